@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import {after, before} from 'node:test';
+import {launchChromium} from '../../scripts/chromium.mjs';
+import {serveBuild} from '../../scripts/site.mjs';
+import {makeFingers} from './touch.mjs';
+
+export const PHONE = {
+  viewport: {width: 390, height: 844},
+  deviceScaleFactor: 2,
+  hasTouch: true,
+  isMobile: true,
+};
+
+let browser;
+let site;
+
+// `npm test` builds once and sets APP_URL; a file run alone builds for itself.
+before(async () => {
+  site = process.env.APP_URL ? {url: process.env.APP_URL} : await serveBuild();
+  browser = await launchChromium();
+});
+
+after(async () => {
+  await browser.close();
+  await site.close?.();
+});
+
+/** A fresh install of the app for test `t`, which fails on any page error. */
+export async function openApp(t, {prepare, ...options} = {}) {
+  const context = await browser.newContext({...PHONE, ...options});
+  context.setDefaultTimeout(30000);
+  const page = await context.newPage();
+  const errors = [];
+  page.on('pageerror', error => errors.push(error.stack));
+  t.after(async () => {
+    await context.close();
+    assert.deepEqual(errors, []);
+  });
+
+  const byId = id => page.getByTestId(id).filter({visible: true});
+  const byText = (text, match) =>
+    page.getByText(text, match).filter({visible: true});
+  await prepare?.(page);
+  await page.goto(site.url);
+  await byId('add').waitFor();
+  return {
+    page,
+    byId,
+    byText,
+    tap: id => byId(id).tap(),
+    fingers: await makeFingers(page),
+  };
+}

@@ -1,0 +1,47 @@
+/** `steps` + 1 evenly spaced points from one [x, y] to another. */
+export const line = ([x0, y0], [x1, y1], steps = 8) =>
+  Array.from({length: steps + 1}, (_, step) => [
+    x0 + ((x1 - x0) * step) / steps,
+    y0 + ((y1 - y0) * step) / steps,
+  ]);
+
+export const nextFrames = page =>
+  page.evaluate(
+    () =>
+      new Promise(resolve =>
+        requestAnimationFrame(() => requestAnimationFrame(resolve)),
+      ),
+  );
+
+/** Real touches. Points are [x, y] in the page; a finger's id is its index. */
+export async function makeFingers(page) {
+  const cdp = await page.context().newCDPSession(page);
+  const send = (type, points) =>
+    cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.flatMap((at, id) =>
+        at ? [{x: at[0], y: at[1], id}] : [],
+      ),
+    });
+
+  const fingers = {
+    /** Lists every finger that is down, the new ones included. */
+    down: (...points) => send('touchStart', points),
+    move: (...points) => send('touchMove', points),
+    /** Lifts the listed fingers, or all of them. */
+    up: (...points) => send('touchEnd', points),
+    cancel: () => send('touchCancel', []),
+
+    /** One finger per path, all moving in step. */
+    async swipe(...paths) {
+      const at = step => paths.map(path => path[step]);
+      await fingers.down(...at(0));
+      for (let step = 1; step < paths[0].length; step++) {
+        await fingers.move(...at(step));
+      }
+      await fingers.up();
+      await nextFrames(page);
+    },
+  };
+  return fingers;
+}

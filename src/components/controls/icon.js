@@ -1,0 +1,69 @@
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Crop from 'lucide-react-native/icons/crop';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eraser from 'lucide-react-native/icons/eraser';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Folder from 'lucide-react-native/icons/folder';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import FolderTree from 'lucide-react-native/icons/folder-tree';
+import Image from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Info from 'lucide-react-native/icons/info';
+import Link from 'lucide-react-native/icons/link';
+import Lock from 'lucide-react-native/icons/lock';
+import Minus from 'lucide-react-native/icons/minus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import {SIZES} from '../../utils/theme';
+import usePalette from './use_palette';
+
+// One import per icon: the package's index would add 1.9 MB to the bundle.
+const GLYPHS = {
+  add: Plus,
+  addCategory: FolderPlus,
+  archive: Archive,
+  back: ChevronLeft,
+  category: Folder,
+  categories: FolderTree,
+  check: Check,
+  close: X,
+  crop: Crop,
+  delete: Trash,
+  details: Info,
+  eraser: Eraser,
+  forward: ChevronRight,
+  image: Image,
+  link: Link,
+  lock: Lock,
+  missingImage: ImageOff,
+  more: Ellipsis,
+  move: FolderInput,
+  open: ExternalLink,
+  pen: Pencil,
+  redo: Redo2,
+  rename: TextCursorInput,
+  search: Search,
+  settings: Settings,
+  sort: ArrowUpDown,
+  subtract: Minus,
+  undo: Undo2,
+  warning: TriangleAlert,
+};
+
+export default function Icon({name, size = SIZES.icon, tone = 'text'}) {
+  const Glyph = GLYPHS[name];
+  return <Glyph size={size} color={usePalette()[tone]} aria-hidden />;
+}

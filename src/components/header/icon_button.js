@@ -1,0 +1,10 @@
+import Icon from '../controls/icon';
+import Tappable from '../controls/tappable';
+
+export default function IconButton({icon, label, tone, ...props}) {
+  return (
+    <Tappable aria-label={label} {...props}>
+      <Icon name={icon} tone={tone} />
+    </Tappable>
+  );
+}

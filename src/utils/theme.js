@@ -1,0 +1,43 @@
+const shared = {
+  accent: '#FF8800',
+  on_accent: '#1A1000',
+  // Mid-grey, so that light and dark screenshots both show their edges.
+  surround: '#6B7078',
+};
+
+export const PALETTES = {
+  light: {
+    ...shared,
+    background: '#FFFFFF',
+    bar: '#FFFFFF',
+    card: '#FFFFFF',
+    input: '#F2F2F2',
+    text: '#000000',
+    muted: '#5F6672',
+    divider: '#E5E7EB',
+    note: '#FFF9D6',
+    danger: '#C62828',
+    on_danger: '#FFFFFF',
+  },
+  dark: {
+    ...shared,
+    background: '#1D2530',
+    bar: '#212936',
+    card: '#1F2937',
+    input: '#171C24',
+    text: '#E5E7EB',
+    muted: '#9CA3AF',
+    divider: '#374151',
+    note: '#1F2937',
+    danger: '#FF8A80',
+    on_danger: '#1A0000',
+  },
+};
+
+export const FONTS = {regular: 'Inter-Regular', bold: 'Inter-Bold'};
+
+export const TEXT_SIZES = {title: 18, body: 15, small: 13, tab: 12};
+
+export const SIZES = {gutter: 12, target: 44, bar: 50, radius: 10, icon: 22};
+
+export const OPACITY = {pressed: 0.6, disabled: 0.35};

@@ -1,0 +1,18 @@
+import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+
+/** Loads what the app's modules expect to find. Import them only afterwards. */
+export const loadRuntime = () =>
+  Promise.all([
+    LoadSkiaWeb({locateFile: () => canvasKitUrl}),
+    ...[...document.fonts].map(font => font.load()),
+  ]);
+
+export async function launch() {
+  const [{AppRegistry}, {name}] = await Promise.all([
+    import('react-native'),
+    import('../app.json'),
+    import('../index'),
+  ]);
+  AppRegistry.runApplication(name, {rootTag: document.getElementById('root')});
+}

@@ -1,0 +1,3 @@
+import {launch, loadRuntime} from './launch';
+
+loadRuntime().then(launch);
