@@ -1,0 +1,31 @@
+import {AppState} from 'react-native';
+import {copyFailed} from '../utils/import_problems';
+import ShareInbox from './ShareInbox';
+
+// One collection at a time, so that none sees a file that another is taking.
+let collecting = Promise.resolve();
+
+export default {
+  /** Delivers each shared image once, in order. Returns how to stop. */
+  subscribe(onOriginal, onProblem) {
+    const report = cause => onProblem(copyFailed(cause));
+
+    async function deliverWaiting() {
+      for (const source of await ShareInbox.list()) {
+        await ShareInbox.take(source).then(onOriginal, report);
+      }
+    }
+
+    function collect() {
+      collecting = collecting.then(deliverWaiting).catch(report);
+    }
+
+    // Sharing happens in another app, so a share always precedes a return.
+    const subscription = AppState.addEventListener(
+      'change',
+      state => state === 'active' && collect(),
+    );
+    collect();
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,25 @@
+import Originals from './Originals';
+
+export default {
+  host: 'browser',
+
+  // Skia's surfaces are sRGB here, so it converts colours as it draws.
+  convertsProfiles: false,
+
+  async redraw(original, {longestSide, lossless}) {
+    const bitmap = await createImageBitmap(Originals.blobOf(original));
+    const {width, height} = bitmap;
+    const scale = Math.min(1, longestSide / Math.max(width, height));
+    const canvas = new OffscreenCanvas(
+      Math.round(width * scale),
+      Math.round(height * scale),
+    );
+    // Keeps the canvas off the GPU, whose textures are too small for these.
+    const context = canvas.getContext('2d', {willReadFrequently: true});
+    context.imageSmoothingQuality = 'medium';
+    context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
+    bitmap.close();
+    const type = lossless ? 'image/png' : 'image/jpeg';
+    return Originals.hold(await canvas.convertToBlob({type, quality: 1}));
+  },
+};
