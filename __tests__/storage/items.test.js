@@ -1,0 +1,163 @@
+import fs from 'node:fs';
+import {query} from '../support/phone';
+import Storage from '../../src/api/Storage';
+import {
+  addImage,
+  addLink,
+  addPath,
+  archivePath,
+  imageOf,
+  relaunch,
+  storedFiles,
+} from './support';
+
+let inbox;
+beforeEach(async () => {
+  await Storage.open();
+  [inbox] = await addPath('Inbox');
+});
+afterEach(() => jest.restoreAllMocks());
+
+const setClock = time => jest.spyOn(Date, 'now').mockReturnValue(time);
+
+test('an image is stored with both files, and survives a relaunch', async () => {
+  setClock(1800000000000);
+  const item = await addImage(inbox, {title: ' Chart ', note: ' a\nb '});
+  await relaunch();
+
+  expect(await Storage.getItem(item.id)).toEqual({
+    id: item.id,
+    type: 'image',
+    title: 'Chart',
+    note: ' a\nb ',
+    categoryId: inbox,
+    createdAt: 1800000000000,
+    updatedAt: 1800000000000,
+    lastOpenedAt: null,
+    link: null,
+    image: {
+      filePath: expect.stringMatching(/^images\/[\w-]+\.webp$/),
+      thumbPath: expect.stringMatching(/^images\/[\w-]+\.thumb\.webp$/),
+      width: 600,
+      height: 400,
+      bytes: 1000,
+      format: 'webp',
+      quality: 80,
+    },
+  });
+  const {bytes, thumbBytes} = imageOf();
+  expect(await Storage.readImage(item.image.filePath)).toEqual(bytes);
+  expect(await Storage.readImage(item.image.thumbPath)).toEqual(thumbBytes);
+});
+
+test('Edit again replaces the files under new names and keeps the date', async () => {
+  setClock(1000);
+  const first = await addImage(inbox);
+  setClock(2000);
+  const second = await addImage(inbox, {id: first.id, image: imageOf(2)});
+
+  expect(second).toMatchObject({
+    id: first.id,
+    createdAt: 1000,
+    updatedAt: 2000,
+  });
+  const {filePath, thumbPath} = second.image;
+  expect(filePath).not.toBe(first.image.filePath);
+  expect(storedFiles()).toEqual([thumbPath, filePath]);
+  expect(await Storage.readImage(filePath)).toEqual(imageOf(2).bytes);
+  expect((await Storage.listItems()).items).toEqual([second]);
+});
+
+test('an update without an image keeps the files', async () => {
+  const {id, image} = await addImage(inbox);
+  const updated = await addImage(inbox, {id, title: 'New', image: undefined});
+  expect(updated).toMatchObject({title: 'New', image});
+  expect(storedFiles()).toHaveLength(2);
+});
+
+test.each([
+  [{title: ' '}, 'title', 'Enter a title'],
+  [{note: 'n'.repeat(5001)}, 'note', 'at most 5000'],
+  [{categoryId: null}, 'category', 'Choose a category'],
+  [{categoryId: 'gone'}, 'category', 'no longer exists'],
+  [{type: 'link', url: 'ftp://example.org'}, 'url', 'http and https'],
+  [{id: 'gone'}, undefined, 'no longer exists'],
+  [{image: undefined}, undefined, 'no image'],
+])(
+  'refusal %# names its cause and stores nothing',
+  async (fields, field, words) => {
+    await expect(addImage(inbox, fields)).rejects.toMatchObject({
+      kind: 'invalid',
+      field,
+      message: expect.stringContaining(words),
+    });
+    expect(query('SELECT * FROM Item')).toEqual([]);
+    expect(storedFiles()).toEqual([]);
+  },
+);
+
+test('a link is stored in full, and opening it changes only lastOpenedAt', async () => {
+  const link = await addLink(inbox, {url: 'www.example.org/page'});
+  expect(link.link).toEqual({
+    url: 'https://www.example.org/page',
+    domain: 'example.org',
+  });
+  setClock(77);
+  await Storage.markOpened(link.id);
+  expect(await Storage.getItem(link.id)).toEqual({...link, lastOpenedAt: 77});
+  expect((await addLink(inbox, {id: link.id})).lastOpenedAt).toBe(77);
+});
+
+test('EXAMPLE.org/page/ duplicates example.org/page, and /Page does not', async () => {
+  const link = await addLink(inbox, {url: 'example.org/page'});
+  expect(await Storage.findDuplicate('EXAMPLE.org/page/')).toEqual(link);
+  expect(await Storage.findDuplicate('example.org/Page')).toBeNull();
+});
+
+test('an edited link duplicates other links, but not itself', async () => {
+  const first = await addLink(inbox);
+  const check = () =>
+    Storage.findDuplicate('example.org/page', {exceptId: first.id});
+  expect(await check()).toBeNull();
+  const second = await addLink(inbox);
+  expect(await check()).toEqual(second);
+  await addLink(inbox, {id: second.id, url: 'example.net'});
+  expect(await check()).toBeNull();
+});
+
+test('a missing file is reported, and its record can be deleted', async () => {
+  const {id, image} = await addImage(inbox);
+  fs.rmSync(archivePath(image.filePath));
+  await expect(Storage.readImage(image.filePath)).rejects.toMatchObject({
+    kind: 'file-missing',
+    message: 'Image file not found',
+  });
+  await Storage.deleteItem(id);
+  expect(await Storage.getItem(id)).toBeNull();
+  expect(storedFiles()).toEqual([]);
+});
+
+test('storage used is added up from rows, thumbnails included', async () => {
+  const empty = await Storage.usage();
+  await addImage(inbox);
+  await addImage(inbox);
+  await addLink(inbox);
+  fs.rmSync(archivePath('images'), {recursive: true});
+  expect(empty.bytes).toBeGreaterThan(0);
+  expect(await Storage.usage()).toEqual({
+    bytes: empty.bytes + 2200,
+    images: 2,
+    links: 1,
+  });
+});
+
+test('calls made at once take turns, and a refusal undoes no other', async () => {
+  const results = await Promise.allSettled([
+    addImage(inbox),
+    Storage.createCategory({name: 'INBOX'}),
+    addLink(inbox),
+    Storage.listItems(),
+  ]);
+  expect(results[1].reason.kind).toBe('invalid');
+  expect(results[3].value.items).toEqual([results[2].value, results[0].value]);
+});

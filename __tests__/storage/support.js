@@ -1,0 +1,67 @@
+import fs from 'node:fs';
+import {join} from 'node:path';
+import {device, query, quit} from '../support/phone';
+import Storage from '../../src/api/Storage';
+
+export const archivePath = (...parts) =>
+  join(device.documents, 'archive', ...parts);
+
+export const storedFiles = () =>
+  fs
+    .readdirSync(archivePath('images'))
+    .map(name => `images/${name}`)
+    .sort();
+
+export const namedFiles = () =>
+  query('SELECT filePath, thumbPath FROM ImageAsset')
+    .flatMap(Object.values)
+    .sort();
+
+/** Stands in for an encoded image. Storage never looks inside one. */
+export const imageOf = (mark = 1) => ({
+  bytes: new Uint8Array(1000).fill(mark),
+  thumbBytes: new Uint8Array(100).fill(mark),
+  width: 600,
+  height: 400,
+  quality: 80,
+});
+
+/** Nested categories, each inside the one before. */
+export async function addPath(...names) {
+  const ids = [];
+  for (const name of names) {
+    ids.push((await Storage.createCategory({name, parentId: ids.at(-1)})).id);
+  }
+  return ids;
+}
+
+export const addImage = (categoryId, fields) =>
+  Storage.saveItem({
+    type: 'image',
+    title: 'Image',
+    note: '',
+    categoryId,
+    image: imageOf(),
+    ...fields,
+  });
+
+export const addLink = (categoryId, fields) =>
+  Storage.saveItem({
+    type: 'link',
+    title: 'Link',
+    note: '',
+    categoryId,
+    url: 'example.org/page',
+    ...fields,
+  });
+
+export async function titlesOf(filters) {
+  const {items} = await Storage.listItems(filters);
+  return items.map(item => item.title);
+}
+
+export async function relaunch() {
+  quit();
+  await Storage.open();
+  await Storage.sweep();
+}

@@ -1,0 +1,22 @@
+import {wrap} from 'comlink';
+import {Problem} from '../utils/problem';
+
+const worker = wrap(
+  new Worker(new URL('./Database.worker.js', import.meta.url), {
+    type: 'module',
+  }),
+);
+
+export default {
+  async open() {
+    if (!(await worker.claim())) {
+      throw new Problem(
+        'already-open',
+        'The app is already open in another tab. Close that tab to use it here.',
+      );
+    }
+    await worker.open();
+  },
+  close: () => worker.close(),
+  execute: (statement, params) => worker.execute(statement, params),
+};

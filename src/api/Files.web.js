@@ -1,0 +1,48 @@
+import {ARCHIVE_FOLDER, IMAGE_FOLDER} from './archive/layout';
+
+let images;
+
+const nameOf = path => path.slice(`${IMAGE_FOLDER}/`.length);
+
+async function getFile(path) {
+  const handle = await images.getFileHandle(nameOf(path));
+  return handle.getFile();
+}
+
+export default {
+  async prepare() {
+    const create = {create: true};
+    const root = await navigator.storage.getDirectory();
+    const archive = await root.getDirectoryHandle(ARCHIVE_FOLDER, create);
+    images = await archive.getDirectoryHandle(IMAGE_FOLDER, create);
+  },
+
+  async write(path, bytes) {
+    const handle = await images.getFileHandle(nameOf(path), {create: true});
+    // Piping closes the file, or aborts it on failure so that it can be removed.
+    await new Blob([bytes]).stream().pipeTo(await handle.createWritable());
+  },
+
+  async read(path) {
+    const file = await getFile(path);
+    return new Uint8Array(await file.arrayBuffer());
+  },
+
+  remove: path => images.removeEntry(nameOf(path)),
+
+  async listImages() {
+    const names = await Array.fromAsync(images.keys());
+    return names.map(name => `${IMAGE_FOLDER}/${name}`);
+  },
+
+  async lendUri(path) {
+    const uri = URL.createObjectURL(await getFile(path));
+    return {uri, release: () => URL.revokeObjectURL(uri)};
+  },
+
+  isNotFound: error => error.name === 'NotFoundError',
+
+  /** Chromium reports a full quota under each of these names. */
+  isDiskFull: async error =>
+    /QuotaExceededError|AbortError|SQLITE_(FULL|IOERR)/.test(String(error)),
+};

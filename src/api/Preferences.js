@@ -1,0 +1,52 @@
+// The default instance, because only it keeps its file out of iOS backups.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {Problem} from '../utils/problem';
+
+const SETTINGS = {
+  webpQuality: {
+    fallback: 80,
+    accepts: value => Number.isInteger(value) && value >= 50 && value <= 100,
+  },
+  defaultCategoryId: {
+    fallback: null,
+    accepts: value => typeof value === 'string',
+  },
+  sort: {
+    fallback: 'new',
+    accepts: value => ['new', 'old', 'title'].includes(value),
+  },
+};
+
+async function read(key) {
+  const {fallback, accepts} = SETTINGS[key];
+  try {
+    const value = JSON.parse(await AsyncStorage.getItem(key));
+    return accepts(value) ? value : fallback;
+  } catch {
+    return fallback;
+  }
+}
+
+export default {
+  /** Never rejects: a setting that cannot be read has its default. */
+  async load() {
+    const entries = Object.keys(SETTINGS).map(async key => [
+      key,
+      await read(key),
+    ]);
+    return Object.fromEntries(await Promise.all(entries));
+  },
+
+  /** Stores the given settings and leaves the others as they are. */
+  async store(values) {
+    const entries = Object.keys(SETTINGS)
+      .filter(key => key in values)
+      .map(key => [key, JSON.stringify(values[key])]);
+    try {
+      await AsyncStorage.setMany(Object.fromEntries(entries));
+    } catch (cause) {
+      const message = `The setting could not be saved: ${cause.message}`;
+      throw new Problem('storage', message, {cause});
+    }
+  },
+};

@@ -1,0 +1,82 @@
+// The archive: its rows and its files. Every call is async, returns plain
+// objects and fails with a Problem. See docs/storage.md.
+import Files from './Files';
+import {open, takeTurn, transact} from './Repository';
+import * as categories from './archive/categories';
+import {toProblem} from './archive/failures';
+import {explainReadFailure, removeFiles} from './archive/image_files';
+import {listItems} from './archive/item_pages';
+import * as items from './archive/items';
+import {saveItem} from './archive/save_item';
+import {assertIntact} from './archive/schema';
+
+const inTurn =
+  action =>
+  (...args) =>
+    takeTurn(sql => action(sql, ...args));
+
+const inTransaction = action =>
+  inTurn((sql, ...args) => transact(() => action(sql, ...args)));
+
+/** Rows go first and files afterwards, so no row is ever without its files. */
+async function deleteWithFiles(findPaths, deleteRows) {
+  const paths = await takeTurn(() =>
+    transact(async sql => {
+      const found = await findPaths(sql);
+      await deleteRows(sql);
+      return found;
+    }),
+  );
+  await removeFiles(paths);
+}
+
+/**
+ * Removes the files that no row names. The folder is listed before the rows
+ * are read, so by then any save that wrote a listed file has had its turn.
+ */
+async function sweep() {
+  const listed = await Files.listImages().catch(async error => {
+    throw await toProblem(error);
+  });
+  const strays = await takeTurn(async sql => {
+    const named = new Set(await items.allPaths(sql));
+    const unnamed = listed.filter(path => !named.has(path));
+    if (unnamed.length > 0) {
+      // In a damaged database, they may belong to rows that cannot be read.
+      await assertIntact(sql);
+    }
+    return unnamed;
+  });
+  await removeFiles(strays);
+}
+
+export default {
+  open,
+  sweep,
+  usage: inTurn(items.usage),
+
+  listCategories: inTurn(categories.listCategories),
+  createCategory: inTransaction(categories.createCategory),
+  renameCategory: inTransaction(categories.renameCategory),
+  moveCategory: inTransaction(categories.moveCategory),
+  dissolveCategory: inTransaction(categories.dissolveCategory),
+  deleteCategory: id =>
+    deleteWithFiles(
+      sql => items.pathsInCategory(sql, id),
+      sql => categories.deleteCategory(sql, id),
+    ),
+
+  listItems: inTurn(listItems),
+  getItem: inTurn(items.getItem),
+  findDuplicate: inTurn(items.findDuplicate),
+  saveItem: inTurn(saveItem),
+  markOpened: inTurn(items.markOpened),
+  deleteItem: id =>
+    deleteWithFiles(
+      async sql => items.pathsOf((await items.getItem(sql, id))?.image),
+      sql => items.deleteItem(sql, id),
+    ),
+
+  readImage: path => Files.read(path).catch(explainReadFailure),
+  lendUri: path => Files.lendUri(path).catch(explainReadFailure),
+};

@@ -1,0 +1,115 @@
+import {Problem} from '../../utils/problem';
+
+export const SCHEMA_VERSION = 1;
+
+// Runs on SQLite 3.39, the phone's. docs/storage.md explains each table.
+const TABLES = [
+  `CREATE TABLE Category (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    nameKey TEXT NOT NULL,
+    parentId TEXT REFERENCES Category DEFERRABLE INITIALLY DEFERRED,
+    depth INTEGER NOT NULL CHECK (depth BETWEEN 0 AND 2),
+    sortOrder INTEGER NOT NULL,
+    ownCount INTEGER NOT NULL DEFAULT 0,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL
+  )`,
+  `CREATE TABLE Item (
+    serial INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
+    type TEXT NOT NULL CHECK (type IN ('image', 'link')),
+    title TEXT NOT NULL,
+    titleKey TEXT NOT NULL,
+    categoryId TEXT NOT NULL REFERENCES Category,
+    createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    lastOpenedAt INTEGER,
+    note TEXT NOT NULL
+  )`,
+  `CREATE TABLE ImageAsset (
+    itemId TEXT PRIMARY KEY NOT NULL REFERENCES Item (id) ON DELETE CASCADE,
+    filePath TEXT NOT NULL,
+    thumbPath TEXT NOT NULL,
+    width INTEGER NOT NULL,
+    height INTEGER NOT NULL,
+    bytes INTEGER NOT NULL,
+    thumbBytes INTEGER NOT NULL,
+    format TEXT NOT NULL,
+    quality INTEGER NOT NULL
+  )`,
+  `CREATE TABLE LinkData (
+    itemId TEXT PRIMARY KEY NOT NULL REFERENCES Item (id) ON DELETE CASCADE,
+    url TEXT NOT NULL,
+    urlKey TEXT NOT NULL,
+    domain TEXT NOT NULL
+  )`,
+  `CREATE TABLE ItemSearch (
+    serial INTEGER PRIMARY KEY REFERENCES Item ON DELETE CASCADE,
+    text TEXT NOT NULL
+  )`,
+];
+
+const INDEXES = [
+  'CREATE INDEX Category_parentId ON Category (parentId)',
+  // UNIQUE takes nulls as distinct, which would let roots share a name.
+  "CREATE UNIQUE INDEX Category_name ON Category (ifnull(parentId, ''), nameKey)",
+  'CREATE INDEX Item_categoryId ON Item (categoryId)',
+  'CREATE INDEX Item_type ON Item (type)',
+  // One for each list order. Each also holds what the list filters on.
+  'CREATE INDEX Item_createdAt ON Item (createdAt, serial, type, categoryId)',
+  'CREATE INDEX Item_titleKey ON Item (titleKey, serial, type, categoryId)',
+  'CREATE INDEX LinkData_urlKey ON LinkData (urlKey)',
+];
+
+// Counting at launch would take longer with every item saved.
+const COUNT_IN =
+  'UPDATE Category SET ownCount = ownCount + 1 WHERE id = new.categoryId;';
+const COUNT_OUT =
+  'UPDATE Category SET ownCount = ownCount - 1 WHERE id = old.categoryId;';
+const TRIGGERS = [
+  `CREATE TRIGGER Item_added AFTER INSERT ON Item BEGIN ${COUNT_IN} END`,
+  `CREATE TRIGGER Item_deleted AFTER DELETE ON Item BEGIN ${COUNT_OUT} END`,
+  `CREATE TRIGGER Item_moved AFTER UPDATE OF categoryId ON Item
+    BEGIN ${COUNT_OUT} ${COUNT_IN} END`,
+];
+
+export const damagedProblem = cause =>
+  new Problem(
+    'damaged',
+    'The archive’s database is damaged. Nothing has been reset or removed.',
+    {cause},
+  );
+
+/** Whether the database is still blank. Throws if it is not ours to use. */
+export async function isBlank(sql) {
+  const [{version, objects}] = await sql(
+    `SELECT user_version AS version, (SELECT count(*) FROM sqlite_schema) AS objects
+    FROM pragma_user_version`,
+  );
+  if (version > SCHEMA_VERSION) {
+    throw new Problem(
+      'newer',
+      'This archive was saved by a newer version of the app. Update the app to open it. Nothing has been changed.',
+    );
+  }
+  if (version < SCHEMA_VERSION && objects > 0) {
+    throw damagedProblem();
+  }
+  return objects === 0;
+}
+
+export async function createSchema(sql) {
+  for (const statement of [...TABLES, ...INDEXES, ...TRIGGERS]) {
+    await sql(statement);
+  }
+  await sql(`PRAGMA user_version = ${SCHEMA_VERSION}`);
+}
+
+/** Reads every page of the database, so it is slow on a large archive. */
+export async function assertIntact(sql) {
+  const [{quick_check: verdict}] = await sql('PRAGMA quick_check(1)');
+  if (verdict !== 'ok') {
+    throw damagedProblem(new Error(verdict));
+  }
+}

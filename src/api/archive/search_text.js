@@ -1,0 +1,14 @@
+import {fold} from '../../utils/text';
+
+/** Folded, and on one line. SQLite would take a NUL for the end of the text. */
+const flatten = text => fold(text).replace(/[\s\0]/g, ' ');
+
+/** One line for each field. A query has no line break, so it cannot span two. */
+export const searchTextOf = ({title, note, link}) =>
+  [title, link?.domain ?? '', note].map(flatten).join('\n');
+
+/** A GLOB pattern that finds `search` as plain text, or null if it is blank. */
+export function patternOf(search) {
+  const text = flatten(search).trim();
+  return text ? `*${text.replace(/[*?[]/g, '[$&]')}*` : null;
+}
