@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#1D2530</color>
+</resources>
