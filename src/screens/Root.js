@@ -1,5 +1,40 @@
-import Notice from '../components/controls/notice';
+import {observer} from 'mobx-react-lite';
+import {useEffect} from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {SheetProvider} from 'react-native-actions-sheet';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import usePalette from '../components/controls/use_palette';
+import ErrorBoundary from '../components/frame/error_boundary';
+import '../components/sheets/registry';
+import Launch from '../stores/Launch';
+import Opening from './launch/Opening';
+import RootStack from './stacks/RootStack';
 
-export default function Root() {
-  return <Notice icon="archive" title="Nothing saved yet" />;
-}
+export default observer(function Root() {
+  const palette = usePalette();
+  useEffect(() => {
+    Launch.open();
+  }, []);
+
+  return (
+    <GestureHandlerRootView
+      style={[styles.root, {backgroundColor: palette.background}]}>
+      <StatusBar
+        barStyle={palette.is_dark ? 'light-content' : 'dark-content'}
+      />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ErrorBoundary>
+          <SheetProvider>
+            {Launch.is_open ? <RootStack /> : <Opening />}
+          </SheetProvider>
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+});
+
+const styles = StyleSheet.create({root: {flex: 1}});

@@ -8,6 +8,7 @@ const shared = {
 export const PALETTES = {
   light: {
     ...shared,
+    is_dark: false,
     background: '#FFFFFF',
     bar: '#FFFFFF',
     card: '#FFFFFF',
@@ -21,6 +22,7 @@ export const PALETTES = {
   },
   dark: {
     ...shared,
+    is_dark: true,
     background: '#1D2530',
     bar: '#212936',
     card: '#1F2937',
@@ -38,6 +40,33 @@ export const FONTS = {regular: 'Inter-Regular', bold: 'Inter-Bold'};
 
 export const TEXT_SIZES = {title: 18, body: 15, small: 13, tab: 12};
 
-export const SIZES = {gutter: 12, target: 44, bar: 50, radius: 10, icon: 22};
+export const SIZES = {
+  gutter: 12,
+  target: 44,
+  bar: 50,
+  radius: 10,
+  icon: 22,
+  indent: 22,
+  column: 560,
+};
 
 export const OPACITY = {pressed: 0.6, disabled: 0.35};
+
+/** The palette in React Navigation's terms. A weight would lose the font. */
+export const navigationTheme = palette => ({
+  dark: palette.is_dark,
+  colors: {
+    primary: palette.accent,
+    background: palette.background,
+    card: palette.bar,
+    text: palette.text,
+    border: palette.divider,
+    notification: palette.danger,
+  },
+  fonts: {
+    regular: {fontFamily: FONTS.regular},
+    medium: {fontFamily: FONTS.regular},
+    bold: {fontFamily: FONTS.bold},
+    heavy: {fontFamily: FONTS.bold},
+  },
+});

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: 32,
     justifyContent: 'center',
-    paddingHorizontal: 13,
+    paddingHorizontal: 12,
     borderRadius: 999,
   },
 });

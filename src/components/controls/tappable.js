@@ -2,7 +2,12 @@ import {Pressable, StyleSheet} from 'react-native';
 import {OPACITY, SIZES} from '../../utils/theme';
 
 /** The base of every control: a thumb-sized target that shows its state. */
-export default function Tappable({style, disabled, ...props}) {
+export default function Tappable({
+  style,
+  disabled,
+  disabledStyle = styles.disabled,
+  ...props
+}) {
   return (
     <Pressable
       role="button"
@@ -11,7 +16,7 @@ export default function Tappable({style, disabled, ...props}) {
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && disabledStyle,
       ]}
       {...props}
     />

@@ -1,10 +1,10 @@
 import Icon from '../controls/icon';
 import Tappable from '../controls/tappable';
 
-export default function IconButton({icon, label, tone, ...props}) {
+export default function IconButton({icon, label, size, tone, ...props}) {
   return (
     <Tappable aria-label={label} {...props}>
-      <Icon name={icon} tone={tone} />
+      <Icon name={icon} size={size} tone={tone} />
     </Tappable>
   );
 }

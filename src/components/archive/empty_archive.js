@@ -1,0 +1,54 @@
+import {observer} from 'mobx-react-lite';
+import Archive from '../../stores/Archive';
+import Categories from '../../stores/Categories';
+import Button from '../controls/button';
+import FullNotice from '../frame/full_notice';
+import {useAdders} from './use_adders';
+
+/** Says why the list has no rows, and offers the way on. */
+export default observer(function EmptyArchive() {
+  const {categoryId, type, search} = Archive.listing.query;
+  const addButtons = useAdders().map(({id, icon, label, start}, index) => (
+    <Button
+      key={id}
+      kind={index === 0 ? 'primary' : 'plain'}
+      icon={icon}
+      label={label}
+      testID={`empty-${id}`}
+      onPress={start}
+    />
+  ));
+
+  if (!Categories.has_items) {
+    return (
+      <FullNotice
+        icon="archive"
+        title="Nothing saved yet"
+        message="Mark up a screenshot or keep a link. It all stays on this device.">
+        {addButtons}
+      </FullNotice>
+    );
+  }
+  if (type || search) {
+    return (
+      <FullNotice
+        icon="search"
+        title="No matches"
+        message="Try other words, or look in the whole archive.">
+        <Button
+          label="Clear filters"
+          testID="clear-filters"
+          onPress={() => Archive.clearFilters()}
+        />
+      </FullNotice>
+    );
+  }
+  return (
+    <FullNotice
+      icon="category"
+      title="This category is empty"
+      message={`Nothing has been saved in ${Categories.fullName(categoryId)}.`}>
+      {addButtons}
+    </FullNotice>
+  );
+});

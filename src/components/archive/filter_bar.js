@@ -1,0 +1,45 @@
+import {observer} from 'mobx-react-lite';
+import {StyleSheet, View} from 'react-native';
+import Archive from '../../stores/Archive';
+import {SIZES} from '../../utils/theme';
+import Pill from '../controls/pill';
+import SearchBox from './search_box';
+
+const TYPES = [
+  {type: null, label: 'All'},
+  {type: 'image', label: 'Images'},
+  {type: 'link', label: 'Links'},
+];
+
+export default observer(function FilterBar() {
+  return (
+    <View style={styles.bar}>
+      <View role="radiogroup" aria-label="Type" style={styles.types}>
+        {TYPES.map(({type, label}) => (
+          <Pill
+            key={label}
+            label={label}
+            selected={Archive.type === type}
+            testID={`type-${type ?? 'all'}`}
+            onPress={() => Archive.show({type})}
+          />
+        ))}
+      </View>
+      <SearchBox />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Where the search would be too narrow to read, it takes a line of its own.
+  bar: {
+    minHeight: SIZES.bar,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingHorizontal: SIZES.gutter,
+    paddingVertical: 3,
+  },
+  types: {flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+});

@@ -1,0 +1,76 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Archive from '../../stores/Archive';
+import {SIZES} from '../../utils/theme';
+import Icon from '../controls/icon';
+import Input from '../controls/input';
+import usePalette from '../controls/use_palette';
+import IconButton from '../header/icon_button';
+
+export default observer(function SearchBox() {
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const isEmpty = Archive.search === '';
+  return (
+    <View style={styles.box}>
+      <View
+        style={[
+          styles.pill,
+          {
+            backgroundColor: palette.input,
+            borderColor: isFocused ? palette.accent : palette.input,
+          },
+        ]}
+      />
+      {isEmpty && <Icon name="search" size={16} tone="muted" />}
+      <Input
+        role="searchbox"
+        aria-label="Search titles, notes and domains"
+        placeholder="Search"
+        returnKeyType="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        testID="search"
+        value={Archive.search}
+        style={styles.input}
+        onChangeText={Archive.typeSearch}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+      />
+      {!isEmpty && (
+        <IconButton
+          icon="close"
+          size={16}
+          tone="muted"
+          label="Clear search"
+          testID="search-clear"
+          onPress={() => Archive.show({search: ''})}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  box: {
+    flexGrow: 1,
+    flexBasis: 140,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 12,
+  },
+  // As tall as a pill, behind a target as tall as a thumb.
+  pill: {
+    position: 'absolute',
+    top: 6,
+    right: 0,
+    bottom: 6,
+    left: 0,
+    zIndex: -1,
+    borderWidth: 1,
+    borderRadius: 999,
+  },
+  input: {flex: 1, minWidth: 0, minHeight: SIZES.target, padding: 0},
+});

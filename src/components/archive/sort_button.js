@@ -1,0 +1,33 @@
+import {observer} from 'mobx-react-lite';
+import Archive from '../../stores/Archive';
+import Settings from '../../stores/Settings';
+import IconButton from '../header/icon_button';
+import {ask, attempt} from '../sheets/ask';
+
+const ORDERS = {new: 'Newest first', old: 'Oldest first', title: 'Title A–Z'};
+
+async function chooseOrder() {
+  const sort = await ask({
+    title: 'Sort by',
+    choices: Object.entries(ORDERS).map(([id, label]) => ({
+      id,
+      label,
+      selected: id === Settings.sort,
+      testID: `sort-${id}`,
+    })),
+  });
+  if (sort) {
+    await attempt('The order was not remembered', Archive.sortBy(sort));
+  }
+}
+
+export default observer(function SortButton() {
+  return (
+    <IconButton
+      icon="sort"
+      label={`Sort: ${ORDERS[Settings.sort]}`}
+      testID="sort"
+      onPress={chooseOrder}
+    />
+  );
+});

@@ -1,0 +1,57 @@
+import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
+import Categories from '../../stores/Categories';
+import Icon from '../controls/icon';
+import Label from '../controls/label';
+import Tappable from '../controls/tappable';
+import usePalette from '../controls/use_palette';
+import {pickCategory} from '../sheets/pick_category';
+import {boxStyle} from './box_style';
+import Field from './field';
+
+/** Shows a category's full path, and opens the picker. `noneLabel` allows none. */
+export default observer(function CategoryField({
+  label,
+  value,
+  noneLabel,
+  error,
+  blamed,
+  testID,
+  onChange,
+}) {
+  const palette = usePalette();
+  const name = Categories.fullName(value) || noneLabel;
+  const words = name ?? 'Choose a category';
+
+  async function pick() {
+    const picked = await pickCategory({
+      title: label,
+      selectedId: value,
+      noneLabel,
+    });
+    if (picked) {
+      onChange(picked.id);
+    }
+  }
+
+  return (
+    <Field label={label} error={error} current={blamed}>
+      <Tappable
+        aria-label={`${label}: ${words}`}
+        testID={testID}
+        style={[boxStyle(palette, {error}), styles.row]}
+        onPress={pick}>
+        <Icon name="category" size={20} tone="accent" />
+        <Label tone={name ? 'text' : 'muted'} style={styles.name}>
+          {words}
+        </Label>
+        <Icon name="forward" size={18} tone="muted" />
+      </Tappable>
+    </Field>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 10},
+  name: {flex: 1},
+});

@@ -1,0 +1,44 @@
+import {useImperativeHandle, useRef, useState} from 'react';
+import {Platform, StyleSheet} from 'react-native';
+import Input from '../controls/input';
+import usePalette from '../controls/use_palette';
+import {boxStyle} from './box_style';
+import Field from './field';
+
+/** A labelled input. `blamed` marks the first refused field of a form. */
+export default function TextField({label, error, blamed, fill, ref, ...props}) {
+  const palette = usePalette();
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current);
+  const [isFocused, setFocused] = useState(false);
+
+  function onFocus() {
+    setFocused(true);
+    // iOS honours selectTextOnFocus only when code gives the focus.
+    if (Platform.OS === 'ios' && props.selectTextOnFocus) {
+      input.current.setSelection(0, props.value.length);
+    }
+  }
+
+  return (
+    <Field label={label} error={error} current={blamed || isFocused}>
+      <Input
+        ref={input}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        style={[
+          boxStyle(palette, {fill, error, isFocused}),
+          props.multiline && styles.multiline,
+        ]}
+        onFocus={onFocus}
+        onBlur={() => setFocused(false)}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A long text scrolls inside, so the caret never sinks under the keyboard.
+  multiline: {height: 132, textAlignVertical: 'top'},
+});

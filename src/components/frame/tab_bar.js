@@ -1,0 +1,52 @@
+import {StyleSheet, View} from 'react-native';
+import Icon from '../controls/icon';
+import Label from '../controls/label';
+import Tappable from '../controls/tappable';
+import usePalette from '../controls/use_palette';
+
+/** The stock bar has a fixed height, which clips large text. This one grows. */
+export default function TabBar({state, navigation, insets}) {
+  const palette = usePalette();
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          backgroundColor: palette.bar,
+          borderColor: palette.divider,
+        },
+      ]}>
+      {state.routes.map(({key, name}, index) => {
+        const isCurrent = index === state.index;
+        const id = name.toLowerCase();
+        return (
+          <Tappable
+            key={key}
+            role="tab"
+            aria-selected={isCurrent}
+            testID={`tab-${id}`}
+            style={styles.tab}
+            onPress={() => navigation.navigate(name)}>
+            <Icon name={id} size={24} tone={isCurrent ? 'accent' : 'muted'} />
+            <Label
+              size="tab"
+              bold={isCurrent}
+              tone={isCurrent ? 'text' : 'muted'}
+              maxFontSizeMultiplier={1.5}>
+              {name}
+            </Label>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth},
+  tab: {flex: 1, gap: 3, paddingTop: 8, paddingBottom: 6},
+});

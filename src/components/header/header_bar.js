@@ -1,0 +1,56 @@
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SIZES} from '../../utils/theme';
+import Label from '../controls/label';
+import usePalette from '../controls/use_palette';
+
+/** A screen's top bar, clear of the status bar and of a notch at the side. */
+export default function HeaderBar({title, left, right}) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.frame,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          backgroundColor: palette.bar,
+          borderColor: palette.divider,
+        },
+      ]}>
+      <View style={styles.bar}>
+        <View style={styles.side}>{left}</View>
+        <Label
+          size="title"
+          role="heading"
+          numberOfLines={1}
+          style={styles.title}>
+          {title}
+        </Label>
+        <View style={[styles.side, styles.end]}>{right}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {borderBottomWidth: StyleSheet.hairlineWidth},
+  bar: {
+    minHeight: SIZES.bar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 4,
+  },
+  // The sides keep their width and share what is left, so the title gives way.
+  side: {
+    flexGrow: 1,
+    minWidth: SIZES.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  end: {justifyContent: 'flex-end'},
+  title: {flexShrink: 1, textAlign: 'center'},
+});

@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import ItemDraft, {draftSnapshot} from '../../stores/models/ItemDraft';
+import ItemPicture from '../cells/item_picture';
+import Button from '../controls/button';
+import FormScroll from '../forms/form_scroll';
+import Page from '../frame/page';
+import BackButton from '../header/back_button';
+import IconButton from '../header/icon_button';
+import {confirmDeleteItem} from '../sheets/confirm_delete';
+import ItemFacts from './item_facts';
+import ItemFields from './item_fields';
+import {openLink} from './open_link';
+import SaveButton from './save_button';
+import {useLeaveGuard} from './use_leave_guard';
+
+export default observer(function DetailForm({item}) {
+  const navigation = useNavigation();
+  const [draft] = useState(() =>
+    ItemDraft.create(draftSnapshot({type: item.type, item})),
+  );
+  useLeaveGuard(draft);
+
+  return (
+    <Page
+      title="Details"
+      left={<BackButton />}
+      right={
+        <IconButton
+          icon="delete"
+          tone="danger"
+          label="Delete"
+          testID="delete"
+          onPress={() => confirmDeleteItem(item)}
+        />
+      }
+      footer={
+        <SaveButton
+          draft={draft}
+          save={options => draft.save({...options, keepView: true})}
+          onSaved={() => navigation.goBack()}
+        />
+      }>
+      <FormScroll>
+        <View style={styles.summary}>
+          <ItemPicture item={item} />
+          <ItemFacts item={item} />
+        </View>
+        {item.link && (
+          <Button
+            kind="plain"
+            icon="open"
+            label="Open in browser"
+            testID="open-link"
+            onPress={() => openLink(item)}
+          />
+        )}
+        <ItemFields draft={draft} />
+      </FormScroll>
+    </Page>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', alignItems: 'center', gap: 16},
+});

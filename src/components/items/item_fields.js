@@ -1,0 +1,64 @@
+import {observer} from 'mobx-react-lite';
+import {useRef} from 'react';
+import CategoryField from '../forms/category_field';
+import TextField from '../forms/text_field';
+
+/** The fields of an `ItemDraft`. A new item starts with its first one focused. */
+export default observer(function ItemFields({draft}) {
+  const title = useRef(null);
+  const note = useRef(null);
+  const isNew = !draft.item_id;
+  const isLink = draft.type === 'link';
+
+  const field = name => ({
+    value: draft[name],
+    error: draft.errors[name],
+    blamed: draft.first_invalid_field === name,
+    testID: `field-${name}`,
+  });
+  const textField = (name, next) => ({
+    ...field(name),
+    onChangeText: text => draft.change(name, text),
+    ...(next && {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => next.current.focus(),
+    }),
+  });
+
+  return (
+    <>
+      {isLink && (
+        <TextField
+          label="URL"
+          placeholder="example.org/page"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus={isNew}
+          {...textField('url', title)}
+        />
+      )}
+      <TextField
+        ref={title}
+        label="Title"
+        autoFocus={isNew && !isLink}
+        selectTextOnFocus={draft.is_title_suggested}
+        {...textField('title', note)}
+      />
+      <CategoryField
+        label="Category"
+        {...field('category')}
+        onChange={id => draft.change('category', id)}
+      />
+      <TextField
+        ref={note}
+        label="Note"
+        placeholder="Optional"
+        fill="note"
+        multiline
+        {...textField('note')}
+      />
+    </>
+  );
+});

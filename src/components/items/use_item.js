@@ -1,0 +1,28 @@
+import {useEffect, useState} from 'react';
+import Archive from '../../stores/Archive';
+
+/**
+ * The stored item, kept current: undefined while it is first read, and null
+ * once it is gone. A failed read goes to the screen's error boundary.
+ * Call it from an observer.
+ */
+export function useItem(id) {
+  const [{item, error}, setRead] = useState({});
+  const {revision} = Archive;
+
+  useEffect(() => {
+    let isCurrent = true;
+    Archive.findItem(id).then(
+      found => isCurrent && setRead({item: found}),
+      failure => isCurrent && setRead({error: failure}),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [id, revision]);
+
+  if (error) {
+    throw error;
+  }
+  return item;
+}

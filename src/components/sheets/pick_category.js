@@ -1,0 +1,8 @@
+import {present} from './present';
+
+/**
+ * Resolves to `{id}`, or to nothing when cancelled. The options are `title`,
+ * `message`, `selectedId`, `noneLabel` (adds a row whose id is null),
+ * `refusalFor(id)` (why a row cannot be chosen) and `canCreate`.
+ */
+export const pickCategory = options => present('category-picker', options);

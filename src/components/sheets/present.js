@@ -1,0 +1,19 @@
+import {Keyboard} from 'react-native';
+import {SheetManager} from 'react-native-actions-sheet';
+
+// The library answers before its native modal is gone, and until it is, iOS
+// would put the next sheet or the photo picker on top of it and lose both.
+const MODAL_DISMISSAL_MS = 100;
+
+let previous = Promise.resolve();
+
+/** Shows a sheet in its turn, and resolves to its answer once it has closed. */
+export function present(sheetId, payload) {
+  previous = previous.then(async () => {
+    Keyboard.dismiss();
+    const answer = await SheetManager.show(sheetId, {payload});
+    await new Promise(resolve => setTimeout(resolve, MODAL_DISMISSAL_MS));
+    return answer;
+  });
+  return previous;
+}

@@ -1,0 +1,29 @@
+import {StyleSheet} from 'react-native';
+import ActionSheet from 'react-native-actions-sheet';
+import {SIZES} from '../../utils/theme';
+import usePalette from '../controls/use_palette';
+
+/** The look that every bottom sheet shares. */
+export default function SheetFrame(props) {
+  const palette = usePalette();
+  return (
+    <ActionSheet
+      gestureEnabled
+      disableElevation
+      defaultOverlayOpacity={palette.is_dark ? 0.6 : 0.4}
+      containerStyle={[styles.sheet, {backgroundColor: palette.card}]}
+      indicatorStyle={[styles.grip, {backgroundColor: palette.divider}]}
+      backdropProps={{role: 'button', 'aria-label': 'Close'}}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxWidth: SIZES.column,
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+  },
+  grip: {width: 36, height: 5, marginTop: 8},
+});

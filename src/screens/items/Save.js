@@ -1,0 +1,65 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import FormScroll from '../../components/forms/form_scroll';
+import Page from '../../components/frame/page';
+import BackButton from '../../components/header/back_button';
+import ItemFields from '../../components/items/item_fields';
+import OutputSummary from '../../components/items/output_summary';
+import SaveButton from '../../components/items/save_button';
+import {useLeaveGuard} from '../../components/items/use_leave_guard';
+import Editor from '../../stores/Editor';
+import ItemDraft, {draftSnapshot} from '../../stores/models/ItemDraft';
+
+const SaveForm = observer(function SaveForm({draft, session, navigation}) {
+  // An image's draft belongs to its edit, and is there on coming back.
+  useLeaveGuard(draft, () => Boolean(session));
+
+  function showArchive() {
+    Keyboard.dismiss();
+    navigation.popTo('Tabs', {screen: 'Archive'});
+  }
+
+  return (
+    <Page
+      title={`Save ${draft.type}`}
+      left={<BackButton />}
+      footer={
+        <SaveButton
+          draft={draft}
+          save={session ? session.save : draft.save}
+          onSaved={showArchive}
+        />
+      }>
+      <FormScroll>
+        <ItemFields draft={draft} />
+        {session && <OutputSummary session={session} />}
+      </FormScroll>
+    </Page>
+  );
+});
+
+const SaveImage = observer(function SaveImage({navigation}) {
+  const {session} = Editor;
+  return (
+    session && (
+      <SaveForm
+        draft={session.draft}
+        session={session}
+        navigation={navigation}
+      />
+    )
+  );
+});
+
+function SaveLink({navigation}) {
+  const [draft] = useState(() =>
+    ItemDraft.create(draftSnapshot({type: 'link'})),
+  );
+  return <SaveForm draft={draft} navigation={navigation} />;
+}
+
+export default function Save({route, navigation}) {
+  const Form = route.params.type === 'image' ? SaveImage : SaveLink;
+  return <Form navigation={navigation} />;
+}

@@ -1,0 +1,34 @@
+import {observer} from 'mobx-react-lite';
+import CategoryField from '../../components/forms/category_field';
+import FormScroll from '../../components/forms/form_scroll';
+import Page from '../../components/frame/page';
+import PrivacyStatement from '../../components/settings/privacy_statement';
+import QualityStepper from '../../components/settings/quality_stepper';
+import StorageUsed from '../../components/settings/storage_used';
+import {attempt} from '../../components/sheets/ask';
+import Settings from '../../stores/Settings';
+
+const change = values =>
+  attempt('The setting was not remembered', Settings.change(values));
+
+export default observer(function SettingsTab() {
+  return (
+    <Page title="Settings">
+      <FormScroll>
+        <QualityStepper
+          value={Settings.webpQuality}
+          onChange={webpQuality => change({webpQuality})}
+        />
+        <CategoryField
+          label="Default category"
+          noneLabel="None"
+          value={Settings.defaultCategoryId}
+          testID="default-category"
+          onChange={defaultCategoryId => change({defaultCategoryId})}
+        />
+        <StorageUsed />
+        <PrivacyStatement />
+      </FormScroll>
+    </Page>
+  );
+});

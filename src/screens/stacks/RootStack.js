@@ -1,0 +1,48 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect} from 'react';
+import usePalette from '../../components/controls/use_palette';
+import EditorLauncher from '../../components/editor/editor_launcher';
+import ErrorBoundary from '../../components/frame/error_boundary';
+import Launch from '../../stores/Launch';
+import {navigationTheme} from '../../utils/theme';
+import Editor from '../editor/Editor';
+import Detail from '../items/Detail';
+import Save from '../items/Save';
+import Viewer from '../viewer/Viewer';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+// Long enough for the first rows to get their thumbnails.
+const SWEEP_DELAY_MS = 1000;
+
+// A swipe on these screens draws or pans. iOS would take it for Back.
+const CANVAS = {gestureEnabled: false, fullScreenGestureEnabled: false};
+
+const guardScreen = ({children, navigation}) => (
+  <ErrorBoundary onLeave={() => navigation.goBack()}>{children}</ErrorBoundary>
+);
+
+export default function RootStack() {
+  const theme = navigationTheme(usePalette());
+  useEffect(() => {
+    const timer = setTimeout(Launch.sweep, SWEEP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Group screenLayout={guardScreen}>
+          <Stack.Screen name="Editor" component={Editor} options={CANVAS} />
+          <Stack.Screen name="Viewer" component={Viewer} options={CANVAS} />
+          <Stack.Screen name="Save" component={Save} />
+          <Stack.Screen name="Detail" component={Detail} />
+        </Stack.Group>
+      </Stack.Navigator>
+      <EditorLauncher />
+    </NavigationContainer>
+  );
+}

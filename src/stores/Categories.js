@@ -1,0 +1,31 @@
+import {flow, types} from 'mobx-state-tree';
+import Storage from '../api/Storage';
+import {flattenTree, pathOf} from '../utils/category_tree';
+
+/** The category tree as last read. `Organiser` changes it. */
+const Categories = types
+  .model('Categories')
+  .volatile(() => ({
+    /** In tree order, each with a `count` that includes its descendants. */
+    tree: [],
+  }))
+  .views(self => ({
+    get has_items() {
+      return self.tree.some(({count}) => count > 0);
+    },
+    find: id => self.tree.find(category => category.id === id),
+    childrenOf: id => self.tree.filter(({parentId}) => parentId === id),
+    pathTo: id => (self.find(id) ? pathOf(self.tree, id) : []),
+    fullName: id =>
+      self
+        .pathTo(id)
+        .map(({name}) => name)
+        .join(' > '),
+  }))
+  .actions(self => ({
+    load: flow(function* () {
+      self.tree = flattenTree(yield Storage.listCategories());
+    }),
+  }));
+
+export default Categories.create();

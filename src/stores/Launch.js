@@ -1,0 +1,27 @@
+import {flow, types} from 'mobx-state-tree';
+import Storage from '../api/Storage';
+import Archive from './Archive';
+import Categories from './Categories';
+import Settings from './Settings';
+
+/** Opens the archive, and holds the reason when it cannot be opened. */
+const Launch = types
+  .model('Launch', {is_open: false})
+  .volatile(() => ({problem: null}))
+  .actions(self => ({
+    open: flow(function* () {
+      self.problem = null;
+      try {
+        yield Promise.all([Storage.open(), Settings.load()]);
+        yield Promise.all([Categories.load(), Archive.show()]);
+        self.is_open = true;
+      } catch (error) {
+        self.problem = error;
+      }
+    }),
+
+    // A stray file harms nothing, and the next launch tries again.
+    sweep: () => Storage.sweep().catch(() => {}),
+  }));
+
+export default Launch.create();

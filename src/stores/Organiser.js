@@ -1,0 +1,47 @@
+import {flow, types} from 'mobx-state-tree';
+import Storage from '../api/Storage';
+import Archive from './Archive';
+import Categories from './Categories';
+import Settings from './Settings';
+
+/** Changes the category tree, and keeps whatever points into it valid. */
+const Organiser = types.model('Organiser').actions(() => {
+  function* afterRemoval() {
+    yield Archive.refresh();
+    const {defaultCategoryId} = Settings;
+    if (defaultCategoryId && !Categories.find(defaultCategoryId)) {
+      yield Settings.change({defaultCategoryId: null});
+    }
+  }
+
+  return {
+    create: flow(function* (name, parentId) {
+      const category = yield Storage.createCategory({name, parentId});
+      yield Categories.load();
+      return category;
+    }),
+
+    rename: flow(function* (id, name) {
+      yield Storage.renameCategory(id, name);
+      yield Categories.load();
+    }),
+
+    move: flow(function* (id, parentId) {
+      yield Storage.moveCategory(id, parentId);
+      yield Archive.refresh();
+    }),
+
+    /** `itemsTo` takes the items of a root, which has no parent to take them. */
+    dissolve: flow(function* (id, itemsTo) {
+      yield Storage.dissolveCategory(id, {itemsTo});
+      yield* afterRemoval();
+    }),
+
+    deleteEverything: flow(function* (id) {
+      yield Storage.deleteCategory(id);
+      yield* afterRemoval();
+    }),
+  };
+});
+
+export default Organiser.create();

@@ -1,0 +1,41 @@
+import dayjs from 'dayjs';
+
+const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
+// More than a row can show, so that a long note is never laid out whole.
+const EXCERPT_LENGTH = 160;
+
+export const formatDate = time => dayjs(time).format('D MMM YYYY');
+
+export const formatMoment = time => dayjs(time).format('D MMM YYYY, HH:mm');
+
+export const formatSize = ({width, height}) => `${width} × ${height} px`;
+
+export const formatNumber = number =>
+  String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const countOf = (count, one, many = `${one}s`) =>
+  `${formatNumber(count)} ${count === 1 ? one : many}`;
+
+/** In powers of 1,000, as phones count their storage. */
+export function formatBytes(bytes) {
+  if (bytes < 1000) {
+    return countOf(bytes, 'byte');
+  }
+  let amount = bytes / 1000;
+  let unit = 0;
+  while (Math.round(amount) >= 1000) {
+    amount /= 1000;
+    unit++;
+  }
+  return `${Number(amount.toFixed(amount < 10 ? 1 : 0))} ${BYTE_UNITS[unit]}`;
+}
+
+/** The start of a note, on one line. */
+export function excerptOf(note) {
+  const text = note.trim();
+  const start =
+    text.length > EXCERPT_LENGTH
+      ? `${text.slice(0, EXCERPT_LENGTH).replace(/[\uD800-\uDBFF]$/, '')}…`
+      : text;
+  return start.replace(/\s+/g, ' ');
+}
