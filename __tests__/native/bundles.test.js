@@ -1,0 +1,60 @@
+/** @jest-environment node */
+import {statSync} from 'node:fs';
+import {relative} from 'node:path';
+import {reactNative, read, run, scratchFolder} from './support';
+
+const BUNDLING_MS = 300000;
+const HERMESC = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+}[process.platform];
+
+const BROWSER_ONLY =
+  /\.(web|worker)\.\w+$|node_modules\/(react-native-web|react-dom|canvaskit-wasm|comlink|@sqlite\.org)\//;
+const SHIPPED = /^(src\/|index\.js$|app\.json$)/;
+// How code reaches a browser, or lets a test or a benchmark reach into it.
+const GLOBAL_ACCESS =
+  /(?<![.\w])(window|document|navigator|globalThis|global|process)(\.\w|\[)/;
+
+const scratch = scratchFolder();
+
+describe.each(['ios', 'android'])('the %s release bundle', platform => {
+  const bundle = `${scratch}/${platform}.js`;
+  let modules;
+  let ours;
+
+  beforeAll(() => {
+    reactNative(
+      ...['bundle', '--entry-file', 'index.js', '--platform', platform],
+      ...['--dev', 'false', '--minify', 'false'],
+      ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
+    );
+    modules = JSON.parse(read(`${bundle}.map`))
+      .sources.filter(path => path.startsWith(process.cwd()))
+      .map(path => relative('.', path).replaceAll('\\', '/'));
+    ours = modules.filter(path => !path.startsWith('node_modules/'));
+  }, BUNDLING_MS);
+
+  test(
+    'compiles to Hermes bytecode',
+    () => {
+      run(
+        `node_modules/hermes-compiler/hermesc/${HERMESC}`,
+        ...['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle],
+      );
+      expect(statSync(`${bundle}.hbc`).size).toBeGreaterThan(0);
+    },
+    BUNDLING_MS,
+  );
+
+  test("holds this system's share-in, and no browser-only module", () => {
+    expect(ours).toContain(`src/api/ShareInbox.${platform}.js`);
+    expect(modules.filter(path => BROWSER_ONLY.test(path))).toEqual([]);
+  });
+
+  test('holds no test, benchmark or hook for one', () => {
+    expect(ours.filter(path => !SHIPPED.test(path))).toEqual([]);
+    expect(ours.filter(path => GLOBAL_ACCESS.test(read(path)))).toEqual([]);
+  });
+});

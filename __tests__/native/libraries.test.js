@@ -1,0 +1,80 @@
+/** @jest-environment node */
+import {existsSync, readdirSync} from 'node:fs';
+import {dependencies} from '../../package.json';
+import {filesIn, reactNative, read, run, scratchFolder} from './support';
+
+const scratch = scratchFolder();
+const folderOf = library => `node_modules/${library}`;
+const packageOf = library =>
+  JSON.parse(read(`${folderOf(library)}/package.json`));
+
+const NATIVE = Object.keys(dependencies).filter(
+  library =>
+    library !== 'react-native' &&
+    readdirSync(folderOf(library)).some(file => file.endsWith('.podspec')),
+);
+
+test('autolinking finds every native library', () => {
+  const linked = JSON.parse(reactNative('config')).dependencies;
+  const linkedOn = platform =>
+    Object.keys(linked)
+      .filter(library => linked[library].platforms[platform])
+      .sort();
+  expect(linkedOn('android')).toEqual(NATIVE);
+  expect(linkedOn('ios')).toEqual(
+    NATIVE.filter(library => library !== 'react-native-share-menu'),
+  );
+});
+
+test('codegen writes the interface of every library that declares one', () => {
+  run(
+    process.execPath,
+    'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+    ...['-p', '.', '-t', 'all', '-o', scratch],
+  );
+  const written = readdirSync(scratch, {recursive: true}).join('\n');
+  const specs = NATIVE.flatMap(
+    library => packageOf(library).codegenConfig?.name ?? [],
+  );
+  expect(specs).toContain('rnskia');
+  expect(specs.filter(spec => !written.includes(spec))).toEqual([]);
+});
+
+test.each(readdirSync('patches'))('%s is applied to that version', patch => {
+  const parts = patch.replace('.patch', '').split('+');
+  expect(packageOf(parts.slice(0, -1).join('/')).version).toBe(parts.at(-1));
+
+  for (const diff of read(`patches/${patch}`)
+    .split(/^diff .*\n/m)
+    .slice(1)) {
+    const [header, ...hunks] = diff.split(/^@@.*\n/m);
+    const installed = read(header.match(/^\+\+\+ b\/(.*)/m)[1]);
+    const patched = hunks.map(hunk =>
+      hunk.replace(/^[-\\].*\n/gm, '').replace(/^[ +]/gm, ''),
+    );
+    expect(patched.filter(text => !installed.includes(text))).toEqual([]);
+  }
+});
+
+test('every library that builds C++ on Android allows 16 KB pages', () => {
+  const builds = NATIVE.flatMap(library =>
+    filesIn(`${folderOf(library)}/android`, /android\/build\.gradle(\.kts)?$/),
+  ).filter(path => read(path).includes('externalNativeBuild'));
+  expect(builds.length).toBeGreaterThan(0);
+  expect(
+    builds.filter(path => !read(path).includes('FLEXIBLE_PAGE_SIZES=ON')),
+  ).toEqual([]);
+});
+
+test("Skia's prebuilt binaries came with the install", () => {
+  const [, list] = read('android/gradle.properties').match(
+    /^reactNativeArchitectures=(.*)/m,
+  );
+  const binaries = [
+    ...list.split(',').map(abi => `android/libs/${abi}/libskia.a`),
+    'apple-ios/libs/libskia.xcframework',
+    // Skia's podspec insists on this one too.
+    'apple-macos/libs/libskia.xcframework',
+  ].map(path => folderOf(`react-native-skia-${path}`));
+  expect(binaries.filter(path => !existsSync(path))).toEqual([]);
+});
