@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import {after, before} from 'node:test';
 import {launchChromium} from '../../scripts/chromium.mjs';
 import {serveBuild} from '../../scripts/site.mjs';
-import {makeFingers} from './touch.mjs';
+import {makeFingers, PHONE_DENSITY} from './touch.mjs';
 
 export const PHONE = {
   viewport: {width: 390, height: 844},
-  deviceScaleFactor: 2,
+  deviceScaleFactor: PHONE_DENSITY,
   hasTouch: true,
   isMobile: true,
 };

@@ -1,3 +1,5 @@
+export const PHONE_DENSITY = 2;
+
 /** `steps` + 1 evenly spaced points from one [x, y] to another. */
 export const line = ([x0, y0], [x1, y1], steps = 8) =>
   Array.from({length: steps + 1}, (_, step) => [

@@ -1,0 +1,25 @@
+import {JsiSkApi} from '@shopify/react-native-skia/lib/module/skia/web';
+import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import {expose} from 'comlink';
+import {encode} from '../canvas/encode';
+
+const BYTES_PER_PIXEL = 4;
+
+const loading = loadCanvasKit({locateFile: () => canvasKitUrl}).then(JsiSkApi);
+
+expose({
+  async encode(pixels, info, quality) {
+    const Skia = await loading;
+    const image = Skia.Image.MakeImage(
+      info,
+      Skia.Data.fromBytes(pixels),
+      info.width * BYTES_PER_PIXEL,
+    );
+    try {
+      return encode(Skia, image, quality);
+    } finally {
+      image.dispose();
+    }
+  },
+});

@@ -1,0 +1,5 @@
+import {Skia} from '@shopify/react-native-skia';
+
+export default {
+  decode: bytes => Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)),
+};

@@ -1,0 +1,28 @@
+'worklet';
+
+export const MAX_SAVED_SIDE_PX = 4096;
+const THUMBNAIL_SIDE_PX = 320;
+// A longer thumbnail would be a sliver, so it shows one end instead.
+const THUMBNAIL_MAX_RATIO = 3;
+
+function shrunkTo(side, {w, h}) {
+  const scale = Math.min(1, side / Math.max(w, h));
+  const width = Math.max(1, Math.round(w * scale));
+  const height = Math.max(1, Math.round(h * scale));
+  // Rounding up must not leave a blank fringe, so the image covers the result.
+  return {width, height, scale: Math.max(width / w, height / h)};
+}
+
+/** The {width, height, scale} at which a part of the source is saved. */
+export const savedSize = frame => shrunkTo(MAX_SAVED_SIDE_PX, frame);
+
+/** The part of a saved image that its thumbnail shows. */
+export const thumbnailFrame = ({width, height}) => ({
+  x: 0,
+  y: 0,
+  w: Math.min(width, height * THUMBNAIL_MAX_RATIO),
+  h: Math.min(height, width * THUMBNAIL_MAX_RATIO),
+});
+
+export const thumbnailSize = size =>
+  shrunkTo(THUMBNAIL_SIDE_PX, thumbnailFrame(size));

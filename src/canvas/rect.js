@@ -1,0 +1,78 @@
+'worklet';
+
+// A rect is {x, y, w, h} and a point is {x, y}.
+
+export const clamp = (value, least, most) =>
+  Math.min(Math.max(value, least), most);
+
+export const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+export const centreOf = ({x, y, w, h}) => ({x: x + w / 2, y: y + h / 2});
+
+export const rectOf = ({width, height}) => ({x: 0, y: 0, w: width, h: height});
+
+export const fromEdges = (left, top, right, bottom) => ({
+  x: left,
+  y: top,
+  w: right - left,
+  h: bottom - top,
+});
+
+export const between = (a, b) =>
+  fromEdges(
+    Math.min(a.x, b.x),
+    Math.min(a.y, b.y),
+    Math.max(a.x, b.x),
+    Math.max(a.y, b.y),
+  );
+
+export const inflate = ({x, y, w, h}, by) => ({
+  x: x - by,
+  y: y - by,
+  w: w + 2 * by,
+  h: h + 2 * by,
+});
+
+export const roundOut = ({x, y, w, h}) =>
+  fromEdges(Math.floor(x), Math.floor(y), Math.ceil(x + w), Math.ceil(y + h));
+
+export const overlaps = (a, b) =>
+  a.x < b.x + b.w && b.x < a.x + a.w && a.y < b.y + b.h && b.y < a.y + a.h;
+
+export const contains = (rect, {x, y, w = 0, h = 0}) =>
+  x >= rect.x &&
+  y >= rect.y &&
+  x + w <= rect.x + rect.w &&
+  y + h <= rect.y + rect.h;
+
+export const intersection = (a, b) =>
+  fromEdges(
+    Math.max(a.x, b.x),
+    Math.max(a.y, b.y),
+    Math.min(a.x + a.w, b.x + b.w),
+    Math.min(a.y + a.h, b.y + b.h),
+  );
+
+export const union = (a, b) =>
+  fromEdges(
+    Math.min(a.x, b.x),
+    Math.min(a.y, b.y),
+    Math.max(a.x + a.w, b.x + b.w),
+    Math.max(a.y + a.h, b.y + b.h),
+  );
+
+export const sameRect = (a, b) =>
+  a.x === b.x && a.y === b.y && a.w === b.w && a.h === b.h;
+
+/** Equal tiles, each `step` past the last, that cover `rect` and end with it. */
+export function tilesOver(rect, side, step) {
+  const tiles = [];
+  for (let y = rect.y; y < rect.y + rect.h; y += step) {
+    for (let x = rect.x; x < rect.x + rect.w; x += step) {
+      tiles.push(intersection({x, y, w: side, h: side}, rect));
+    }
+  }
+  return tiles;
+}
+
+export const toSkiaRect = ({x, y, w, h}) => ({x, y, width: w, height: h});

@@ -1,0 +1,15 @@
+'worklet';
+
+import {Skia} from '@shopify/react-native-skia';
+
+const SHADOW_PX = 2;
+
+/** Strokes a shape in white on a dark rim, which shows on any image. */
+export function outline(paint, width, drawShape) {
+  paint.setColor(Skia.Color('#00000080'));
+  paint.setStrokeWidth(width + SHADOW_PX);
+  drawShape();
+  paint.setColor(Skia.Color('white'));
+  paint.setStrokeWidth(width);
+  drawShape();
+}

@@ -1,0 +1,45 @@
+import {useCallback, useEffect, useState} from 'react';
+import {useSharedValue} from 'react-native-reanimated';
+import {closeStage, createStage, perform, recordPicture} from './stage';
+
+const BLANK = recordPicture(() => {});
+
+/**
+ * Keeps a stage on the UI thread for as long as the component is mounted.
+ * `makeScene` is a worklet, and only its first value counts. `changeScene`
+ * runs a worklet on that scene, and gesture callbacks may call it too.
+ */
+export default function useStage(makeScene, onAction, onShown) {
+  const picture = useSharedValue(BLANK);
+  // Only the UI thread reads this, so the stage is never copied.
+  const stage = useSharedValue(null);
+
+  const [open] = useState(() => () => {
+    'worklet';
+    return createStage(makeScene(), picture, onAction, onShown);
+  });
+
+  useEffect(() => {
+    stage.modify(open);
+    return () =>
+      stage.modify(current => {
+        'worklet';
+        closeStage(current, BLANK);
+        return null;
+      });
+  }, [stage, open]);
+
+  const changeScene = useCallback(
+    change => {
+      'worklet';
+      stage.modify(current => {
+        'worklet';
+        perform(current, change);
+        return current;
+      });
+    },
+    [stage],
+  );
+
+  return {picture, changeScene};
+}

@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
+import Button from '../controls/button';
+import HeaderBar from '../header/header_bar';
+import IconButton from '../header/icon_button';
+import HistoryButton from './history_button';
+
+export default function EditorHeader({session, markup}) {
+  const navigation = useNavigation();
+
+  function showSaveSheet() {
+    session.prepareToSave();
+    navigation.navigate('Save', {type: 'image'});
+  }
+
+  return (
+    <HeaderBar
+      left={
+        <IconButton
+          icon="close"
+          label="Cancel"
+          testID="editor-cancel"
+          onPress={() => navigation.goBack()}
+        />
+      }
+      right={
+        markup && (
+          <>
+            <HistoryButton
+              name="undo"
+              label="Undo"
+              isEnabled={() => markup.can_undo}
+              onPress={markup.undo}
+            />
+            <HistoryButton
+              name="redo"
+              label="Redo"
+              isEnabled={() => markup.can_redo}
+              onPress={markup.redo}
+            />
+            <Button
+              label="Save"
+              testID="editor-save"
+              style={styles.save}
+              onPress={showSaveSheet}
+            />
+          </>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  save: {marginHorizontal: 8, marginVertical: 4},
+});
