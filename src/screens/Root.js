@@ -1,7 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {StatusBar, StyleSheet} from 'react-native';
-import {SheetProvider} from 'react-native-actions-sheet';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -9,7 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import usePalette from '../components/controls/use_palette';
 import ErrorBoundary from '../components/frame/error_boundary';
-import '../components/sheets/registry';
+import SheetHost from '../components/sheets/registry';
 import Launch from '../stores/Launch';
 import Opening from './launch/Opening';
 import RootStack from './stacks/RootStack';
@@ -28,9 +27,7 @@ export default observer(function Root() {
       />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ErrorBoundary>
-          <SheetProvider>
-            {Launch.is_open ? <RootStack /> : <Opening />}
-          </SheetProvider>
+          <SheetHost>{Launch.is_open ? <RootStack /> : <Opening />}</SheetHost>
         </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -50,6 +50,9 @@ export const SIZES = {
   column: 560,
 };
 
+/** Text in bars grows only this much, or the bars would fill the screen. */
+export const BAR_TEXT_SCALE = 1.5;
+
 export const OPACITY = {pressed: 0.6, disabled: 0.35};
 
 /** The palette in React Navigation's terms. A weight would lose the font. */

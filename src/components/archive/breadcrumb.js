@@ -40,6 +40,7 @@ export default observer(function Breadcrumb() {
                   bold={isCurrent}
                   tone={isCurrent ? 'text' : 'muted'}
                   numberOfLines={1}
+                  inBar
                   style={styles.name}>
                   {name}
                 </Label>

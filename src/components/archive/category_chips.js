@@ -18,10 +18,10 @@ function Chip({category: {id, name, count}}) {
       onPress={() => Archive.show({category_id: id})}>
       <View style={[styles.chip, {borderColor: divider}]}>
         <Icon name="category" size={16} tone="accent" />
-        <Label numberOfLines={1} style={styles.name}>
+        <Label numberOfLines={1} inBar style={styles.name}>
           {name}
         </Label>
-        <Label size="small" tone="muted">
+        <Label size="small" tone="muted" inBar>
           {formatNumber(count)}
         </Label>
       </View>

@@ -1,8 +1,10 @@
 import {observer} from 'mobx-react-lite';
+import {StyleSheet} from 'react-native';
 import Archive from '../../stores/Archive';
 import Categories from '../../stores/Categories';
 import Button from '../controls/button';
 import FullNotice from '../frame/full_notice';
+import {ADD_BUTTON_ROOM} from './add_button';
 import {useAdders} from './use_adders';
 
 /** Says why the list has no rows, and offers the way on. */
@@ -22,6 +24,7 @@ export default observer(function EmptyArchive() {
   if (!Categories.has_items) {
     return (
       <FullNotice
+        style={styles.clear}
         icon="archive"
         title="Nothing saved yet"
         message="Mark up a screenshot or keep a link. It all stays on this device.">
@@ -32,6 +35,7 @@ export default observer(function EmptyArchive() {
   if (type || search) {
     return (
       <FullNotice
+        style={styles.clear}
         icon="search"
         title="No matches"
         message="Try other words, or look in the whole archive.">
@@ -45,6 +49,7 @@ export default observer(function EmptyArchive() {
   }
   return (
     <FullNotice
+      style={styles.clear}
       icon="category"
       title="This category is empty"
       message={`Nothing has been saved in ${Categories.fullName(categoryId)}.`}>
@@ -52,3 +57,5 @@ export default observer(function EmptyArchive() {
     </FullNotice>
   );
 });
+
+const styles = StyleSheet.create({clear: {paddingBottom: ADD_BUTTON_ROOM / 2}});

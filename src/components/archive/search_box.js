@@ -2,7 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Archive from '../../stores/Archive';
-import {SIZES} from '../../utils/theme';
+import {BAR_TEXT_SCALE, SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
 import Input from '../controls/input';
 import usePalette from '../controls/use_palette';
@@ -11,7 +11,6 @@ import IconButton from '../header/icon_button';
 export default observer(function SearchBox() {
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
-  const isEmpty = Archive.search === '';
   return (
     <View style={styles.box}>
       <View
@@ -21,9 +20,9 @@ export default observer(function SearchBox() {
             backgroundColor: palette.input,
             borderColor: isFocused ? palette.accent : palette.input,
           },
-        ]}
-      />
-      {isEmpty && <Icon name="search" size={16} tone="muted" />}
+        ]}>
+        <Icon name="search" size={16} tone="muted" />
+      </View>
       <Input
         role="searchbox"
         aria-label="Search titles, notes and domains"
@@ -31,6 +30,7 @@ export default observer(function SearchBox() {
         returnKeyType="search"
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         testID="search"
         value={Archive.search}
         style={styles.input}
@@ -38,7 +38,7 @@ export default observer(function SearchBox() {
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
       />
-      {!isEmpty && (
+      {Archive.search !== '' && (
         <IconButton
           icon="close"
           size={16}
@@ -58,8 +58,6 @@ const styles = StyleSheet.create({
     flexBasis: 140,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingLeft: 12,
   },
   // As tall as a pill, behind a target as tall as a thumb.
   pill: {
@@ -68,9 +66,18 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 6,
     left: 0,
-    zIndex: -1,
+    justifyContent: 'center',
+    paddingLeft: 10,
     borderWidth: 1,
     borderRadius: 999,
   },
-  input: {flex: 1, minWidth: 0, minHeight: SIZES.target, padding: 0},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.target,
+    paddingVertical: 0,
+    paddingLeft: 32,
+    paddingRight: 0,
+    position: 'relative',
+  },
 });

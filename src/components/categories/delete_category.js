@@ -7,16 +7,21 @@ import {pickCategory} from '../sheets/pick_category';
 
 const FAILED = 'The category was not deleted';
 
+/** In words, or '' for an empty category. */
 function contentsOf({id, count}) {
   const below = subtreeOf(Categories.tree, id).length - 1;
-  const items = countOf(count, 'item');
-  return `${items} and ${countOf(below, 'sub-category', 'sub-categories')}`;
+  return [
+    count > 0 && countOf(count, 'item'),
+    below > 0 && countOf(below, 'sub-category', 'sub-categories'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
 }
 
 function describeDissolving({id, parentId}) {
   const destination = parentId
     ? `Its contents move to ${Categories.fullName(parentId)}.`
-    : 'Its sub-categories move to the top level, and its items are kept.';
+    : 'Its items are kept, and any sub-categories move to the top level.';
   const renames = planDissolve(Categories.tree, id)
     .filter(({oldName, name}) => name !== oldName)
     .map(({oldName, name}) => `“${oldName}” becomes “${name}”.`);
@@ -40,29 +45,32 @@ async function dissolve({id, name, parentId, ownCount}) {
   await attempt(FAILED, Organiser.dissolve(id, itemsTo));
 }
 
-async function deleteEverything(category) {
+async function confirmAndDelete({id}, {label, ...question}) {
   const isSure = await ask({
-    title: `Delete everything in “${category.name}”?`,
-    message: `${contentsOf(category)} will be removed from this device. This cannot be undone.`,
-    choices: [
-      {
-        id: 'yes',
-        label: 'Delete everything',
-        kind: 'danger',
-        testID: 'confirm-delete',
-      },
-    ],
+    ...question,
+    choices: [{id: 'yes', label, kind: 'danger', testID: 'confirm-delete'}],
   });
   if (isSure) {
-    await attempt(FAILED, Organiser.deleteEverything(category.id));
+    await attempt(FAILED, Organiser.deleteEverything(id));
   }
 }
 
 /** Asks what becomes of a category's contents, and deletes it. */
 export async function deleteCategory(category) {
+  const title = `Delete “${category.name}”?`;
+  const contents = contentsOf(category);
+  if (!contents) {
+    await confirmAndDelete(category, {
+      title,
+      message: 'It is empty.',
+      label: 'Delete',
+    });
+    return;
+  }
+
   const answer = await ask({
-    title: `Delete “${category.name}”?`,
-    message: `It holds ${contentsOf(category)}.`,
+    title,
+    message: `It holds ${contents}.`,
     choices: [
       {
         id: 'dissolve',
@@ -83,6 +91,10 @@ export async function deleteCategory(category) {
   if (answer === 'dissolve') {
     await dissolve(category);
   } else if (answer === 'everything') {
-    await deleteEverything(category);
+    await confirmAndDelete(category, {
+      title: `Delete everything in “${category.name}”?`,
+      message: `${contents} will be removed from this device. This cannot be undone.`,
+      label: 'Delete everything',
+    });
   }
 }

@@ -29,6 +29,7 @@ export default function CategoryOption({
           icon="category"
           label={name}
           hint={refusal ?? (depth > 0 && Categories.fullName(id))}
+          hintLines={refusal ? undefined : 2}
           selected={selected}
           disabled={Boolean(refusal)}
           testID="category-option"
@@ -53,5 +54,5 @@ export default function CategoryOption({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', paddingRight: 4},
   option: {flex: 1},
-  error: {paddingHorizontal: SIZES.gutter},
+  error: {paddingHorizontal: SIZES.gutter, paddingBottom: 8},
 });

@@ -28,7 +28,7 @@ export default memo(function ItemRow({item, isPinned, onOpen, onInspect}) {
       onLongPress={() => onInspect(item)}>
       <ItemPicture item={item} />
       <View style={styles.words}>
-        <Label size="title" numberOfLines={1}>
+        <Label size="title" numberOfLines={2}>
           {item.title}
         </Label>
         {excerpt !== '' && <Label numberOfLines={2}>{excerpt}</Label>}

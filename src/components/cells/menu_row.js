@@ -9,6 +9,7 @@ export default function MenuRow({
   icon,
   label,
   hint,
+  hintLines,
   kind,
   selected,
   disabled,
@@ -34,7 +35,7 @@ export default function MenuRow({
           {label}
         </Label>
         {hint ? (
-          <Label size="small" tone="muted">
+          <Label size="small" tone="muted" numberOfLines={hintLines}>
             {hint}
           </Label>
         ) : null}

@@ -1,5 +1,5 @@
 import {StyleSheet, Text} from 'react-native';
-import {FONTS, TEXT_SIZES} from '../../utils/theme';
+import {BAR_TEXT_SCALE, FONTS, TEXT_SIZES} from '../../utils/theme';
 import usePalette from './use_palette';
 
 /** Text in the app's font. `size` and `tone` name values of the theme. */
@@ -7,12 +7,14 @@ export default function Label({
   size = 'body',
   tone = 'text',
   bold = size === 'title',
+  inBar = false,
   style,
   ...props
 }) {
   const color = usePalette()[tone];
   return (
     <Text
+      maxFontSizeMultiplier={inBar ? BAR_TEXT_SCALE : undefined}
       style={[
         bold ? styles.bold : styles.regular,
         {color, fontSize: TEXT_SIZES[size]},
@@ -24,6 +26,7 @@ export default function Label({
 }
 
 const styles = StyleSheet.create({
-  regular: {fontFamily: FONTS.regular},
-  bold: {fontFamily: FONTS.bold},
+  // With no least width, a browser lets one long word widen its row.
+  regular: {fontFamily: FONTS.regular, minWidth: 0},
+  bold: {fontFamily: FONTS.bold, minWidth: 0},
 });

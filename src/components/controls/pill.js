@@ -15,7 +15,7 @@ export default function Pill({label, selected, ...props}) {
           styles.pill,
           {backgroundColor: selected ? palette.accent : palette.input},
         ]}>
-        <Label tone={selected ? 'on_accent' : 'text'} numberOfLines={1}>
+        <Label tone={selected ? 'on_accent' : 'text'} numberOfLines={1} inBar>
           {label}
         </Label>
       </View>

@@ -23,16 +23,13 @@ export default observer(function CategoryField({
   const name = Categories.fullName(value) || noneLabel;
   const words = name ?? 'Choose a category';
 
-  async function pick() {
-    const picked = await pickCategory({
+  const pick = () =>
+    pickCategory({
       title: label,
       selectedId: value,
       noneLabel,
+      onChoose: onChange,
     });
-    if (picked) {
-      onChange(picked.id);
-    }
-  }
 
   return (
     <Field label={label} error={error} current={blamed}>

@@ -36,7 +36,7 @@ export default function TabBar({state, navigation, insets}) {
               size="tab"
               bold={isCurrent}
               tone={isCurrent ? 'text' : 'muted'}
-              maxFontSizeMultiplier={1.5}>
+              inBar>
               {name}
             </Label>
           </Tappable>

@@ -26,6 +26,7 @@ export default function HeaderBar({title, left, right}) {
           size="title"
           role="heading"
           numberOfLines={1}
+          inBar
           style={styles.title}>
           {title}
         </Label>
@@ -44,13 +45,12 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: 4,
   },
-  // The sides keep their width and share what is left, so the title gives way.
+  // Equal sides keep the title in the middle.
   side: {
-    flexGrow: 1,
-    minWidth: SIZES.target,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
   },
   end: {justifyContent: 'flex-end'},
-  title: {flexShrink: 1, textAlign: 'center'},
+  title: {maxWidth: '50%'},
 });

@@ -1,13 +1,17 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
+import {View} from 'react-native';
 import Settings from '../../stores/Settings';
-import {countOf, formatBytes} from '../../utils/format';
-import Label from '../controls/label';
+import {formatBytes, formatNumber} from '../../utils/format';
+import FactRow from '../cells/fact_row';
+import usePalette from '../controls/use_palette';
+import {boxStyle} from '../forms/box_style';
 import Field from '../forms/field';
 import {attempt} from '../sheets/ask';
 
 export default observer(function StorageUsed() {
+  const palette = usePalette();
   const {usage} = Settings;
   useFocusEffect(
     useCallback(() => {
@@ -17,11 +21,15 @@ export default observer(function StorageUsed() {
 
   return (
     <Field label="Storage used">
-      <Label testID="storage-used">
-        <Label size="title">{usage ? formatBytes(usage.bytes) : '…'}</Label>
-        {usage &&
-          `  ${countOf(usage.images, 'image')}, ${countOf(usage.links, 'link')}`}
-      </Label>
+      <View testID="storage-used" style={boxStyle(palette, {fill: 'card'})}>
+        {usage && (
+          <>
+            <FactRow name="Total" value={formatBytes(usage.bytes)} />
+            <FactRow name="Images" value={formatNumber(usage.images)} />
+            <FactRow name="Links" value={formatNumber(usage.links)} />
+          </>
+        )}
+      </View>
     </Field>
   );
 });

@@ -17,11 +17,15 @@ export default observer(function CategoryPickerSheet({payload}) {
   const {canCreate = true} = payload;
   const sheet = useSheetRef();
   const [creation, setCreation] = useState(null);
-  const choose = id => sheet.current.hide({id});
+  const choose = id => {
+    payload.onChoose?.(id);
+    sheet.current.hide({id});
+  };
   const createUnder = parentId => setCreation({parentId});
 
   const noneRow = noneLabel && (
     <MenuRow
+      icon="categories"
       label={noneLabel}
       hint={refusalFor?.(null)}
       disabled={Boolean(refusalFor?.(null))}

@@ -7,6 +7,11 @@ const MODAL_DISMISSAL_MS = 100;
 
 let previous = Promise.resolve();
 
+/** Sheets that were unmounted never answer, so nothing may wait behind them. */
+export function forgetSheets() {
+  previous = Promise.resolve();
+}
+
 /** Shows a sheet in its turn, and resolves to its answer once it has closed. */
 export function present(sheetId, payload) {
   previous = previous.then(async () => {
