@@ -1,3 +1,4 @@
+import {Problem} from '../utils/problem';
 import {ARCHIVE_FOLDER, IMAGE_FOLDER} from './archive/layout';
 
 let images;
@@ -11,6 +12,13 @@ async function getFile(path) {
 
 export default {
   async prepare() {
+    if (!isSecureContext) {
+      const message =
+        'A browser stores files only for pages on https or localhost. Open the app from such an address.';
+      throw new Problem('storage', message);
+    }
+    // Asks the browser not to evict the archive. Its answer may be a long wait.
+    navigator.storage.persist();
     const create = {create: true};
     const root = await navigator.storage.getDirectory();
     const archive = await root.getDirectoryHandle(ARCHIVE_FOLDER, create);

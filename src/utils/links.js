@@ -3,10 +3,15 @@ import {URL} from 'react-native-url-polyfill';
 import {Problem} from './problem';
 
 // In "example.org:8080/a", what follows the colon is a port.
-const SCHEME = /^([a-z][a-z\d+.-]*):(?!\d+(?:[/?#]|$))/i;
+const SCHEME = /^([a-z][a-z\d+.-]*):(?!\d{1,5}(?:[/?#]|$))/i;
 
 // The polyfill lets through empty labels, punctuation and non-ASCII spaces.
 const HOST = /^(?:\[.+\]|(?:[^\s.!"$&'()*+,;=`{}~]+(?:\.|$))+)$/;
+
+// It would also take "123" for an IP address, and "https//…" for a host.
+const NOT_A_HOST = /^(?:\d+|https?)(?:\/|$)/i;
+
+const EMAIL = /^[^/:?#]+@/;
 
 const refusal = message => new Problem('invalid', message, {field: 'url'});
 
@@ -20,7 +25,8 @@ function withScheme(text) {
 
 function parseUrl(text) {
   try {
-    return new URL(text);
+    const url = new URL(text);
+    return HOST.test(url.hostname) ? url : null;
   } catch {
     return null;
   }
@@ -35,8 +41,15 @@ export function parseLink(typed) {
   if (!text) {
     throw refusal('Enter a web address');
   }
+  // A URL parser drops line breaks, which would join two addresses into one.
+  if (/[\r\n]/.test(text)) {
+    throw refusal('Enter one web address, on one line');
+  }
+  if (EMAIL.test(text)) {
+    throw refusal('This looks like an email address, not a web address');
+  }
   const url = parseUrl(withScheme(text));
-  if (!url || !HOST.test(url.hostname)) {
+  if (!url || NOT_A_HOST.test(text)) {
     throw refusal(
       /\s/.test(text)
         ? 'A web address cannot have spaces in its site name'

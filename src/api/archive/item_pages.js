@@ -10,9 +10,6 @@ const ORDERS = {
   title: {column: 'titleKey', direction: 'ASC', beyond: '>'},
 };
 
-const MATCHES =
-  '(SELECT text GLOB ? FROM ItemSearch WHERE ItemSearch.serial = Item.serial)';
-
 /**
  * One page of items, and the cursor to pass as `after` for the next one.
  *
@@ -27,17 +24,18 @@ export async function listItems(sql, query = {}) {
   const filters = [
     after && [`(${column}, serial) ${beyond} (?, ?)`, after],
     type && ['type = ?', [type]],
+    pattern && ['searchText GLOB ?', [pattern]],
     categoryId && [`categoryId IN ${SUBTREE_IDS}`, [categoryId]],
-    pattern && [MATCHES, [pattern]],
   ].filter(Boolean);
   const where = filters.map(([condition]) => condition).join(' AND ') || 'TRUE';
+  const index = pattern ? `Item_${column}_search` : `Item_${column}`;
   const order = `${column} ${direction}, serial ${direction}`;
 
   // One row more than asked for tells whether another page follows.
   const rows = await sql(
     `${SELECT_ITEMS}
     WHERE serial IN (
-      SELECT serial FROM Item INDEXED BY Item_${column}
+      SELECT serial FROM Item INDEXED BY ${index}
       WHERE ${where} ORDER BY ${order} LIMIT ?
     )
     ORDER BY ${order}`,

@@ -4,7 +4,9 @@ import {SUBTREE_IDS, upsert} from './rows';
 import {searchTextOf} from './search_text';
 
 export const SELECT_ITEMS = `
-  SELECT Item.*, filePath, thumbPath, width, height, bytes, format, quality, url, domain
+  SELECT serial, id, type, title, titleKey, note, categoryId,
+    createdAt, updatedAt, lastOpenedAt,
+    filePath, thumbPath, width, height, bytes, format, quality, url, domain
   FROM Item
   LEFT JOIN ImageAsset ON ImageAsset.itemId = id
   LEFT JOIN LinkData ON LinkData.itemId = id`;
@@ -43,11 +45,11 @@ export const findDuplicate = (sql, url, {exceptId = null} = {}) =>
  */
 export async function putItem(sql, {link, asset, ...item}) {
   const itemId = item.id;
-  await upsert(sql, 'Item', 'id', {...item, titleKey: sortKey(item.title)});
-  await sql('REPLACE INTO ItemSearch SELECT serial, ? FROM Item WHERE id = ?', [
-    searchTextOf({...item, link}),
-    itemId,
-  ]);
+  await upsert(sql, 'Item', 'id', {
+    ...item,
+    titleKey: sortKey(item.title),
+    searchText: searchTextOf({...item, link}),
+  });
   if (link) {
     const {url, domain, key: urlKey} = link;
     await upsert(sql, 'LinkData', 'itemId', {itemId, url, urlKey, domain});

@@ -1,6 +1,6 @@
 import {Problem} from '../../utils/problem';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 // Runs on SQLite 3.39, the phone's. docs/storage.md explains each table.
 const TABLES = [
@@ -25,7 +25,8 @@ const TABLES = [
     createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL,
     lastOpenedAt INTEGER,
-    note TEXT NOT NULL
+    note TEXT NOT NULL,
+    searchText TEXT NOT NULL
   )`,
   `CREATE TABLE ImageAsset (
     itemId TEXT PRIMARY KEY NOT NULL REFERENCES Item (id) ON DELETE CASCADE,
@@ -44,10 +45,6 @@ const TABLES = [
     urlKey TEXT NOT NULL,
     domain TEXT NOT NULL
   )`,
-  `CREATE TABLE ItemSearch (
-    serial INTEGER PRIMARY KEY REFERENCES Item ON DELETE CASCADE,
-    text TEXT NOT NULL
-  )`,
 ];
 
 const INDEXES = [
@@ -56,9 +53,13 @@ const INDEXES = [
   "CREATE UNIQUE INDEX Category_name ON Category (ifnull(parentId, ''), nameKey)",
   'CREATE INDEX Item_categoryId ON Item (categoryId)',
   'CREATE INDEX Item_type ON Item (type)',
-  // One for each list order. Each also holds what the list filters on.
-  'CREATE INDEX Item_createdAt ON Item (createdAt, serial, type, categoryId)',
-  'CREATE INDEX Item_titleKey ON Item (titleKey, serial, type, categoryId)',
+  // Two for each list order. Both hold what the list filters on, and the wide
+  // one adds the text, so that a search reads straight through it.
+  ...['createdAt', 'titleKey'].flatMap(column => [
+    `CREATE INDEX Item_${column} ON Item (${column}, serial, type, categoryId)`,
+    `CREATE INDEX Item_${column}_search
+      ON Item (${column}, serial, type, categoryId, searchText)`,
+  ]),
   'CREATE INDEX LinkData_urlKey ON LinkData (urlKey)',
 ];
 
@@ -83,20 +84,19 @@ export const damagedProblem = cause =>
 
 /** Whether the database is still blank. Throws if it is not ours to use. */
 export async function isBlank(sql) {
-  const [{version, objects}] = await sql(
-    `SELECT user_version AS version, (SELECT count(*) FROM sqlite_schema) AS objects
-    FROM pragma_user_version`,
-  );
+  // Asked alone, since this SQLite may not be able to parse a newer schema.
+  const [{user_version: version}] = await sql('PRAGMA user_version');
   if (version > SCHEMA_VERSION) {
     throw new Problem(
       'newer',
       'This archive was saved by a newer version of the app. Update the app to open it. Nothing has been changed.',
     );
   }
-  if (version < SCHEMA_VERSION && objects > 0) {
+  const objects = await sql('SELECT 1 FROM sqlite_schema LIMIT 1');
+  if (version < SCHEMA_VERSION && objects.length > 0) {
     throw damagedProblem();
   }
-  return objects === 0;
+  return objects.length === 0;
 }
 
 export async function createSchema(sql) {

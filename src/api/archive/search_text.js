@@ -1,5 +1,8 @@
 import {fold} from '../../utils/text';
 
+// Longer than any note, and short of the 50,000 bytes that SQLite refuses.
+const MAX_SEARCH_LENGTH = 16000;
+
 /** Folded, and on one line. SQLite would take a NUL for the end of the text. */
 const flatten = text => fold(text).replace(/[\s\0]/g, ' ');
 
@@ -7,8 +10,11 @@ const flatten = text => fold(text).replace(/[\s\0]/g, ' ');
 export const searchTextOf = ({title, note, link}) =>
   [title, link?.domain ?? '', note].map(flatten).join('\n');
 
-/** A GLOB pattern that finds `search` as plain text, or null if it is blank. */
+/**
+ * A GLOB pattern that finds `search` as plain text, or null if it is blank.
+ * On folded text GLOB finds what LIKE would, and is faster.
+ */
 export function patternOf(search) {
-  const text = flatten(search).trim();
+  const text = flatten(search).trim().slice(0, MAX_SEARCH_LENGTH);
   return text ? `*${text.replace(/[*?[]/g, '[$&]')}*` : null;
 }

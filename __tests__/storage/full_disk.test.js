@@ -1,0 +1,60 @@
+import {device, query, reinstall} from '../support/phone';
+import Storage from '../../src/api/Storage';
+import {addImage, addPath, imageOf, storedFiles} from './support';
+
+// Long enough to need new database pages.
+const note = '😀'.repeat(5000);
+
+const FAULTS = {
+  image: () => (device.freeBytes = 500),
+  thumbnail: () => (device.freeBytes = 1050),
+  // SQLite's own refusal: the limit cannot go below the pages in use.
+  row: () => query('PRAGMA max_page_count = 1'),
+  // A failed COMMIT has rolled back, so the app's ROLLBACK fails as well.
+  commit() {
+    device.beforeStep = step => {
+      if (step === 'COMMIT') {
+        query('ROLLBACK');
+        throw new Error('database or disk is full');
+      }
+    };
+  },
+};
+
+function makeRoom() {
+  device.freeBytes = Infinity;
+  device.beforeStep = () => {};
+  query('PRAGMA max_page_count = 1000000');
+}
+
+describe.each(['ios', 'android'])('on %s', os => {
+  let inbox, first;
+  beforeEach(async () => {
+    reinstall(os);
+    await Storage.open();
+    [inbox] = await addPath('Inbox');
+    first = await addImage(inbox);
+  });
+
+  test.each(Object.keys(FAULTS))(
+    'a disk that fills at the %s loses nothing, and Save works later',
+    async place => {
+      for (const id of [undefined, first.id]) {
+        const save = () => addImage(inbox, {id, note, image: imageOf(2)});
+        const before = [await Storage.listItems(), storedFiles()];
+        FAULTS[place]();
+        await expect(save()).rejects.toMatchObject({
+          kind: 'no-space',
+          message: expect.stringMatching(/^Not enough space/),
+        });
+        expect([await Storage.listItems(), storedFiles()]).toEqual(before);
+
+        makeRoom();
+        const {image} = await save();
+        expect(await Storage.readImage(image.filePath)).toEqual(
+          imageOf(2).bytes,
+        );
+      }
+    },
+  );
+});

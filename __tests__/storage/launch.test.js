@@ -1,0 +1,164 @@
+import fs from 'node:fs';
+import {join} from 'node:path';
+import {device, query, quit} from '../support/phone';
+import Storage from '../../src/api/Storage';
+import {
+  addImage,
+  addPath,
+  archivePath,
+  imageOf,
+  namedFiles,
+  relaunch,
+  storedFiles,
+} from './support';
+
+const database = () => archivePath('archive.sqlite');
+const leaveStray = () => fs.writeFileSync(archivePath('images/x.webp'), 'x');
+
+let inbox, item;
+beforeEach(async () => {
+  await Storage.open();
+  [inbox] = await addPath('Inbox');
+  item = await addImage(inbox);
+});
+
+test('the database and images are in one folder, which iOS does not back up', () => {
+  expect(fs.readdirSync(device.documents)).toEqual(['archive']);
+  expect(fs.readdirSync(archivePath())).toEqual(['archive.sqlite', 'images']);
+  expect(device.excludedFromBackup).toEqual([archivePath()]);
+});
+
+test('images still open after the app’s folder is renamed', async () => {
+  quit();
+  const renamed = join(device.appFolder, '../second');
+  fs.renameSync(device.appFolder, renamed);
+  device.appFolder = renamed;
+  await relaunch();
+
+  const {filePath} = (await Storage.getItem(item.id)).image;
+  expect(await Storage.readImage(filePath)).toEqual(imageOf().bytes);
+  const {uri} = await Storage.lendUri(filePath);
+  expect(fs.readFileSync(new URL(uri).pathname)).toHaveLength(1000);
+});
+
+test('opening lists no folder, so it does not slow down as images are added', async () => {
+  quit();
+  device.beforeStep = jest.fn();
+  await Storage.open();
+  expect(device.beforeStep).toHaveBeenCalledWith('mkdir');
+  expect(device.beforeStep).not.toHaveBeenCalledWith('list folder');
+});
+
+describe('the sweep', () => {
+  /** Holds up the next `step` until the function that it resolves to is called. */
+  const pauseAt = step =>
+    new Promise(onPaused => {
+      device.beforeStep = current => {
+        if (current.startsWith(step)) {
+          device.beforeStep = () => {};
+          return new Promise(onPaused);
+        }
+      };
+    });
+
+  function expectBothImagesAndNoStray() {
+    expect(namedFiles()).toHaveLength(4);
+    expect(storedFiles()).toEqual(namedFiles());
+  }
+
+  beforeEach(leaveStray);
+
+  test.each(['create file', 'finish file', 'BEGIN', 'COMMIT'])(
+    'spares a save that it finds at "%s"',
+    async step => {
+      const paused = pauseAt(step);
+      const saving = addImage(inbox);
+      const resume = await paused;
+      const sweeping = Storage.sweep();
+      await new Promise(setImmediate);
+      resume();
+      await Promise.all([saving, sweeping]);
+      expectBothImagesAndNoStray();
+    },
+  );
+
+  test.each(['list folder', 'remove file'])(
+    'neither delays nor harms a save that starts at its "%s"',
+    async step => {
+      const paused = pauseAt(step);
+      const sweeping = Storage.sweep();
+      const resume = await paused;
+      await addImage(inbox);
+      resume();
+      await sweeping;
+      expectBothImagesAndNoStray();
+    },
+  );
+});
+
+describe('an archive that cannot be used', () => {
+  const rewrite = change => () => {
+    quit();
+    fs.writeFileSync(database(), change(fs.readFileSync(database())));
+  };
+  const readAll = () => ({
+    database: fs.existsSync(database())
+      ? fs.readFileSync(database(), 'base64')
+      : '',
+    files: storedFiles(),
+  });
+
+  function upgrade() {
+    query('PRAGMA user_version = 2');
+    query('PRAGMA writable_schema = ON');
+    query("UPDATE sqlite_schema SET sql = sql || ' NOVEL' WHERE name = 'Item'");
+  }
+
+  async function expectLeftAlone(kind, action) {
+    quit();
+    leaveStray();
+    const before = readAll();
+    await expect(action()).rejects.toMatchObject({kind});
+    await expect(Storage.sweep()).rejects.toMatchObject({kind});
+    await expect(Storage.deleteItem(item.id)).rejects.toMatchObject({kind});
+    await expect(action()).rejects.toMatchObject({kind});
+    quit();
+    expect(readAll()).toEqual(before);
+  }
+
+  test.each([
+    ['overwritten', 'damaged', rewrite(bytes => bytes.fill('junk'))],
+    ['cut short', 'damaged', rewrite(bytes => bytes.subarray(0, 40000))],
+    ['someone else’s', 'damaged', () => query('PRAGMA user_version = 0')],
+    ['from a later app', 'newer', upgrade],
+    ['emptied', 'missing', rewrite(() => '')],
+    ['gone', 'missing', () => [quit(), fs.rmSync(database())]],
+  ])('with its database %s is reported as %s', async (_, kind, spoil) => {
+    spoil();
+    await expectLeftAlone(kind, Storage.open);
+  });
+
+  test.each(['ImageAsset', 'Item_titleKey'])(
+    'with damage deep in %s loses no file to the sweep',
+    async name => {
+      const [{rootpage, page_size: size}] = query(
+        'SELECT * FROM sqlite_schema, pragma_page_size WHERE name = ?',
+        [name],
+      );
+      rewrite(bytes => bytes.fill(0, (rootpage - 1) * size, rootpage * size))();
+      await expectLeftAlone('damaged', () =>
+        Storage.open().then(Storage.sweep),
+      );
+    },
+  );
+
+  test('opens once its database is put back', async () => {
+    quit();
+    fs.renameSync(database(), archivePath('aside'));
+    await expect(Storage.open()).rejects.toMatchObject({kind: 'missing'});
+    quit();
+    fs.renameSync(archivePath('aside'), database());
+    await Storage.open();
+    expect(await Storage.getItem(item.id)).toEqual(item);
+  });
+});

@@ -1,0 +1,21 @@
+import {checkItem} from '../../src/utils/item_rules';
+
+const valid = {type: 'image', title: 'Chart', note: '', categoryId: 'c'};
+
+test('every field at fault is reported at once', () => {
+  const note = 'n'.repeat(5001);
+  expect(checkItem({type: 'link', title: ' \n', note, url: ''})).toEqual({
+    title: 'Enter a title',
+    note: 'A note can have at most 5000 characters; this one has 5001',
+    url: 'Enter a web address',
+    category: 'Choose a category',
+  });
+});
+
+test.each(['a', '😀', 'e\u0301'])('limits count %s as one', letter => {
+  const title = letter.repeat(120);
+  expect(checkItem({...valid, title, note: letter.repeat(5000)})).toEqual({});
+  expect(checkItem({...valid, title: title + letter})).toEqual({
+    title: expect.stringContaining('at most 120'),
+  });
+});
