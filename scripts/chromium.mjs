@@ -45,3 +45,11 @@ export function ensureChromium() {
 
 export const launchChromium = (flags = []) =>
   chromium.launch({executablePath: findChromium(), args: [...FLAGS, ...flags]});
+
+/** A browser whose storage is on disk, in `folder`. */
+export const launchProfile = (folder, options) =>
+  chromium.launchPersistentContext(folder, {
+    executablePath: findChromium(),
+    args: FLAGS,
+    ...options,
+  });

@@ -1,5 +1,6 @@
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import './long_press';
 
 /** Loads what the app's modules expect to find. Import them only afterwards. */
 export const loadRuntime = () =>

@@ -9,8 +9,7 @@ function shrunkTo(side, {w, h}) {
   const scale = Math.min(1, side / Math.max(w, h));
   const width = Math.max(1, Math.round(w * scale));
   const height = Math.max(1, Math.round(h * scale));
-  // Rounding up must not leave a blank fringe, so the image covers the result.
-  return {width, height, scale: Math.max(width / w, height / h)};
+  return {width, height, scale};
 }
 
 /** The {width, height, scale} at which a part of the source is saved. */

@@ -1,6 +1,7 @@
 'worklet';
 
 import {Skia} from '@shopify/react-native-skia';
+import {PALETTES} from '../../utils/theme';
 import {dragBox, handleAt, handlePoint, HANDLES} from '../crop_box';
 import {clipOut} from '../drawing';
 import {sameRect, toSkiaRect} from '../rect';
@@ -9,6 +10,7 @@ import {outline} from './outline';
 
 const LEAST_SIDE_PX = 24;
 const HANDLE_LENGTH_PX = 18;
+const HANDLE_COLOR = PALETTES.light.accent;
 
 function down({view, box}, finger) {
   return {box, finger, handle: handleAt(rectToScreen(view, box), finger)};
@@ -78,8 +80,8 @@ function draw(canvas, scene) {
   clipOut(canvas, box);
   canvas.drawColor(Skia.Color('#00000088'));
   canvas.restore();
-  outline(paint, 1, () => canvas.drawRect(toSkiaRect(box), paint));
-  outline(paint, 4, () =>
+  outline(paint, 'white', 1, () => canvas.drawRect(toSkiaRect(box), paint));
+  outline(paint, HANDLE_COLOR, 4, () =>
     HANDLES.forEach(handle => drawHandle(canvas, paint, box, handle)),
   );
 }

@@ -39,7 +39,7 @@ function cancel(scene, swipe) {
 
 function draw(canvas, {board: {paint}}, swipe) {
   if (swipe) {
-    outline(paint, 1.5, () =>
+    outline(paint, 'white', 1.5, () =>
       canvas.drawCircle(swipe.tip.x, swipe.tip.y, ERASER_REACH_PX, paint),
     );
   }

@@ -49,7 +49,7 @@ export default function PhotoCanvas({
   const {scale: density} = useWindowDimensions();
 
   const [nextOrder] = useState(() => markup?.next_order ?? 0);
-  const {picture, changeScene} = useStage(
+  const {stage, picture, changeScene} = useStage(
     () => {
       'worklet';
       return createScene(photo, nextOrder);
@@ -87,7 +87,7 @@ export default function PhotoCanvas({
 
   return (
     <View ref={viewRef} style={styles.fill} onLayout={onLayout}>
-      <GestureDetector gesture={useTouches(changeScene)}>
+      <GestureDetector gesture={useTouches(stage)}>
         <View
           accessible
           role="img"

@@ -7,7 +7,7 @@ const BLANK = recordPicture(() => {});
 /**
  * Keeps a stage on the UI thread for as long as the component is mounted.
  * `makeScene` is a worklet, and only its first value counts. `changeScene`
- * runs a worklet on that scene, and gesture callbacks may call it too.
+ * runs a worklet on that scene, from the JS thread.
  */
 export default function useStage(makeScene, onAction, onShown) {
   const picture = useSharedValue(BLANK);
@@ -31,7 +31,6 @@ export default function useStage(makeScene, onAction, onShown) {
 
   const changeScene = useCallback(
     change => {
-      'worklet';
       stage.modify(current => {
         'worklet';
         perform(current, change);
@@ -41,5 +40,5 @@ export default function useStage(makeScene, onAction, onShown) {
     [stage],
   );
 
-  return {picture, changeScene};
+  return {stage, picture, changeScene};
 }

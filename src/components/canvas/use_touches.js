@@ -9,13 +9,14 @@ import {
   touchMove,
   touchUp,
 } from '../../canvas/touch/fingers';
+import {perform} from './stage';
 
 /** One gesture that hands raw touches to the scene. Stock ones start late. */
-export default function useTouches(changeScene) {
+export default function useTouches(stage) {
   const callbacks = useMemo(() => {
     function forward(handle, {changedTouches}) {
       'worklet';
-      changeScene((scene, now) => handle(scene, changedTouches, now));
+      perform(stage.value, (scene, now) => handle(scene, changedTouches, now));
     }
 
     return {
@@ -40,7 +41,7 @@ export default function useTouches(changeScene) {
         forward(touchCancel, event);
       },
     };
-  }, [changeScene]);
+  }, [stage]);
 
   return useManualGesture(callbacks);
 }
