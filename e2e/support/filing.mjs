@@ -1,4 +1,5 @@
 // What a user does to file an item, for the tests of every screen.
+import assert from 'node:assert/strict';
 
 /** The elements with a test id that show exactly this text somewhere inside. */
 export const named = (app, id, text) =>
@@ -85,4 +86,32 @@ export async function openDetails(app, title) {
   await app.fingers.down([x + width / 2, y + height / 2]);
   await app.byId('field-title').waitFor();
   await app.fingers.up();
+}
+
+/** Waits until the elements with a test id read, top to bottom, as `patterns`. */
+export async function expectRows(app, id, patterns) {
+  const read = () =>
+    app.byId(id).evaluateAll(rows =>
+      rows
+        // A list reuses its rows, so their order in the page says nothing.
+        .sort(
+          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+        )
+        .map(row => row.innerText.replace(/\s+/g, ' ')),
+    );
+  const matches = texts =>
+    texts.length === patterns.length &&
+    texts.every((text, index) => patterns[index].test(text));
+
+  for (let tries = 0; tries < 200 && !matches(await read()); tries++) {
+    await app.page.waitForTimeout(100);
+  }
+  const texts = await read();
+  assert.ok(matches(texts), `[${texts.join(' | ')}] is not [${patterns}]`);
+}
+
+/** Taps a choice in the open sheet, and waits for it to go. */
+export async function answer(app, id) {
+  await app.tap(id);
+  await app.byId(id).waitFor({state: 'hidden'});
 }

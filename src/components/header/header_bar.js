@@ -45,12 +45,13 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: 4,
   },
-  // Equal sides keep the title in the middle.
+  // Equal sides centre the title. A long one leaves room for the buttons.
   side: {
     flex: 1,
+    minWidth: SIZES.target,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  end: {justifyContent: 'flex-end'},
-  title: {maxWidth: '50%'},
+  end: {minWidth: 2 * SIZES.target, justifyContent: 'flex-end'},
+  title: {flexShrink: 1},
 });

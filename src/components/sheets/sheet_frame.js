@@ -3,6 +3,9 @@ import ActionSheet from 'react-native-actions-sheet';
 import {SIZES} from '../../utils/theme';
 import usePalette from '../controls/use_palette';
 
+// Rests in a quarter of a second. The library's own spring creeps for twice that.
+const OPENING = {mass: 1, stiffness: 500, damping: 40, overshootClamping: true};
+
 /** The look that every bottom sheet shares. */
 export default function SheetFrame(props) {
   const palette = usePalette();
@@ -10,6 +13,7 @@ export default function SheetFrame(props) {
     <ActionSheet
       gestureEnabled
       disableElevation
+      openAnimationConfig={OPENING}
       defaultOverlayOpacity={palette.is_dark ? 0.6 : 0.4}
       containerStyle={[styles.sheet, {backgroundColor: palette.card}]}
       indicatorStyle={[styles.grip, {backgroundColor: palette.divider}]}

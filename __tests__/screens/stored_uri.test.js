@@ -1,0 +1,59 @@
+import '../support/phone';
+import {act, renderHook} from '@testing-library/react-native';
+import Storage from '../../src/api/Storage';
+import {useStoredUri} from '../../src/components/cells/use_stored_uri';
+
+/** Renders the hook as a recycled row does. The test answers each loan. */
+function renderRow(firstPath) {
+  const loans = {};
+  const released = [];
+  const shown = [];
+  jest.spyOn(Storage, 'lendUri').mockImplementation(
+    path =>
+      new Promise((resolve, reject) => {
+        const file = {uri: `uri:${path}`, release: () => released.push(path)};
+        loans[path] = {grant: () => resolve(file), reject};
+      }),
+  );
+  const row = renderHook(
+    path => {
+      const uri = useStoredUri(path);
+      shown.push([path, uri]);
+      return uri;
+    },
+    {initialProps: firstPath},
+  );
+  return {...row, loans, released, shown};
+}
+
+test('a recycled row never shows another item’s thumbnail', async () => {
+  const {loans, rerender, result, shown} = renderRow('a');
+  await act(async () => loans.a.grant());
+  rerender('slow');
+  rerender('c');
+  await act(async () => loans.c.grant());
+  await act(async () => loans.slow.grant());
+
+  expect(result.current).toBe('uri:c');
+  expect(shown.filter(([path, uri]) => uri && uri !== `uri:${path}`)).toEqual(
+    [],
+  );
+});
+
+test('every address is released, and never shown afterwards', async () => {
+  const {loans, released, rerender, result, unmount} = renderRow('a');
+  await act(async () => loans.a.grant());
+  rerender('late');
+  rerender('a');
+  expect(result.current).toBeNull();
+
+  unmount();
+  await act(async () => [loans.late, loans.a].forEach(loan => loan.grant()));
+  expect(released.sort()).toEqual(['a', 'a', 'late']);
+});
+
+test('a missing file gives no address', async () => {
+  const {loans, result} = renderRow('gone');
+  await act(async () => loans.gone.reject(new Error('Image file not found')));
+  expect(result.current).toBeNull();
+});

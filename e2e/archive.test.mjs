@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {openApp} from './support/app.mjs';
+import {importImage} from './support/editor.mjs';
+import {
+  addLink,
+  answer,
+  expectRows,
+  fileAs,
+  fillIn,
+  named,
+  openDetails,
+} from './support/filing.mjs';
+import {makeImage} from './support/images.mjs';
+import {line} from './support/touch.mjs';
+
+const topOf = async (app, title) =>
+  (await named(app, 'item-row', title).boundingBox()).y;
+
+async function isInView(app, title) {
+  const list = await app.byId('item-list').boundingBox();
+  const row = await named(app, 'item-row', title).boundingBox();
+  return row.y >= list.y - 1 && row.y + row.height <= list.y + list.height + 1;
+}
+
+test('check 1: a first run shows an empty Archive and no categories', async t => {
+  const app = await openApp(t);
+  await app.byText('Nothing saved yet').waitFor();
+  await expectRows(app, /^empty-add/, [/Add image/, /Add link/]);
+  await app.tap('tab-categories');
+  await app.byText('Create your first category').waitFor();
+  assert.equal(await app.byId('category-row').count(), 0);
+});
+
+test('check 8: Links in Research shows only the link, and “zzz” has no matches', async t => {
+  const app = await openApp(t);
+  await importImage(app, makeImage());
+  await app.tap('editor-save');
+  await fileAs(app, {title: 'Chart', path: ['Research', 'AI']});
+  await addLink(app, {url: 'example.org/page', title: 'A page'});
+
+  await named(app, 'crumb', 'Research').tap();
+  await expectRows(app, 'category-chip', [/AI 2/]);
+  await expectRows(app, 'item-row', [/^A page/, /^Chart/]);
+  await app.tap('type-link');
+  await expectRows(app, 'item-row', [/^A page/]);
+  await app.byId('search').fill('zzz');
+  await app.byText('No matches').waitFor();
+
+  await app.byText('Clear filters').tap();
+  await expectRows(app, 'item-row', [/^A page/, /^Chart/]);
+  assert.equal(await app.byId('search').inputValue(), '');
+
+  await openDetails(app, 'Chart');
+  await app
+    .byText(/^FormatWEBPFile size[\d.]+ \w+Dimensions800 × 600 px/)
+    .waitFor();
+  await fillIn(app, {path: ['Research', 'Empty']});
+  await app.tap('back');
+  await answer(app, 'discard');
+  await named(app, 'category-chip', 'Research').tap();
+  await named(app, 'category-chip', 'Empty').tap();
+  await app.byText('This category is empty').waitFor();
+});
+
+test('a saved item is in view in any order, and the list keeps its place', async t => {
+  const app = await openApp(t, {viewport: {width: 390, height: 480}});
+  await addLink(app, {url: 'example.org/b', title: 'B', path: ['Inbox']});
+  for (const title of 'DCFE') {
+    await addLink(app, {url: `example.org/${title}`, title});
+  }
+
+  for (const [sort, title] of [
+    ['old', 'A'],
+    ['title', 'Z'],
+  ]) {
+    await app.tap('sort');
+    await answer(app, `sort-${sort}`);
+    await app.byId('search').fill('hides everything');
+    await addLink(app, {url: `example.org/${title}`, title});
+    await app.page.waitForTimeout(300);
+    assert.ok(
+      await isInView(app, title),
+      `${title} is hidden when sorted by ${sort}`,
+    );
+  }
+
+  await app.fingers.down([150, 250]);
+  for (const point of line([150, 250], [150, 310])) {
+    await app.fingers.move(point);
+  }
+  // Resting first leaves the list without momentum.
+  await app.page.waitForTimeout(300);
+  await app.fingers.up();
+  const top = await topOf(app, 'F');
+  await openDetails(app, 'F');
+  await fileAs(app, {title: 'G'});
+  await app.tap('tab-settings');
+  await app.tap('tab-archive');
+  assert.equal(await topOf(app, 'G'), top);
+
+  await app.page.reload();
+  await app.page.getByLabel('Sort: Title A–Z').waitFor();
+  assert.ok(await isInView(app, 'A'));
+});

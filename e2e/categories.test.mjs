@@ -1,0 +1,144 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {openApp} from './support/app.mjs';
+import {
+  addLink,
+  answer,
+  createNamed,
+  expectRows,
+  named,
+  startLink,
+} from './support/filing.mjs';
+
+async function fromMenu(app, name, action) {
+  await named(app, 'category-row', name).last().tap();
+  await answer(app, `menu-${action}`);
+}
+
+async function addRoot(app, name) {
+  await app.tap('categories-add');
+  await createNamed(app, name);
+}
+
+async function addChild(app, parent, name) {
+  await fromMenu(app, parent, 'add-child');
+  await createNamed(app, name);
+}
+
+/** Waits until the tree holds just these rows, each as "full path, count". */
+async function expectTree(app, names) {
+  for (const name of names) {
+    await app.page
+      .getByRole('button', {name, exact: true})
+      .and(app.byId('category-row'))
+      .waitFor();
+  }
+  await expectRows(
+    app,
+    'category-row',
+    names.map(() => /./),
+  );
+}
+
+test('check 2: categories nest three deep, and a fourth level is refused', async t => {
+  const app = await openApp(t);
+  await app.tap('tab-categories');
+  await app.tap('empty-add-category');
+  await createNamed(app, 'Research');
+  await addChild(app, 'Research', 'AI');
+  await expectTree(app, ['Research, 0 items', 'Research > AI, 0 items']);
+
+  await addChild(app, 'AI', 'Papers');
+  await named(app, 'category-row', 'Papers').tap();
+  assert.match(
+    await app.byId('menu-add-child').innerText(),
+    /at most 3 levels/,
+  );
+  assert.ok(await app.byId('menu-add-child').isDisabled());
+  await answer(app, 'sheet-cancel');
+
+  await app.tap('tab-archive');
+  await startLink(app);
+  await app.tap('field-category');
+  await app.byId('category-add-child').nth(2).tap();
+  assert.match(
+    await app.page.getByRole('alert').innerText(),
+    /at most 3 levels/,
+  );
+  assert.equal(await app.byId('category-name').count(), 0);
+});
+
+test('check 9: moving the contents to the parent makes AI a root, with its items', async t => {
+  const app = await openApp(t);
+  await addLink(app, {
+    url: 'example.org',
+    title: 'Kept',
+    path: ['Research', 'AI'],
+  });
+  await app.tap('tab-categories');
+  await fromMenu(app, 'Research', 'delete');
+  await app.byText('Move contents to parent').tap();
+  await expectTree(app, ['AI, 1 item']);
+
+  await app.tap('tab-archive');
+  await expectRows(app, 'crumb', [/All/, /AI/]);
+  await expectRows(app, 'item-row', [/^Kept/]);
+});
+
+test('renaming and moving refuse a clash, and say why', async t => {
+  const app = await openApp(t);
+  await app.tap('tab-categories');
+  await addRoot(app, 'Work');
+  await addChild(app, 'Work', 'Ideas');
+  await addRoot(app, 'Notes');
+
+  await fromMenu(app, 'Notes', 'rename');
+  await app.byId('category-name').fill('WORK');
+  await app.tap('category-rename');
+  await app.byText('There is already a category named “Work”').waitFor();
+  assert.equal(await app.byId('category-name').inputValue(), 'WORK');
+  await app.byId('category-name').fill('ideas');
+  await answer(app, 'category-rename');
+
+  await fromMenu(app, 'ideas', 'move');
+  await expectRows(app, 'category-option', [
+    /^Work There is already/,
+    /^Ideas Work > Ideas$/,
+    /^ideas A category cannot move into itself$/,
+  ]);
+  assert.ok(await app.byId('category-option').first().isDisabled());
+  await app.byId('category-option').nth(1).tap();
+  await expectTree(app, [
+    'Work, 0 items',
+    'Work > Ideas, 0 items',
+    'Work > Ideas > ideas, 0 items',
+  ]);
+});
+
+test('deleting says what is renamed, asks where items go, and counts what goes', async t => {
+  const app = await openApp(t);
+  await addLink(app, {url: 'example.org', path: ['Work']});
+  await app.tap('tab-categories');
+  await addChild(app, 'Work', 'Ideas');
+  await addRoot(app, 'Ideas');
+
+  await fromMenu(app, 'Work', 'delete');
+  await app.byText('“Ideas” becomes “Ideas (2)”').waitFor();
+  await answer(app, 'delete-keep-contents');
+  await app.byText('Move 1 item to').waitFor();
+  await named(app, 'category-option', 'Work > Ideas').tap();
+  await expectTree(app, ['Ideas, 0 items', 'Ideas (2), 1 item']);
+
+  await fromMenu(app, 'Ideas', 'delete');
+  await app.byText('It is empty.').waitFor();
+  await answer(app, 'confirm-delete');
+
+  await addChild(app, 'Ideas (2)', 'Old');
+  await fromMenu(app, 'Ideas (2)', 'delete');
+  await answer(app, 'delete-everything');
+  await app.byText('1 item and 1 sub-category will be removed').waitFor();
+  await answer(app, 'confirm-delete');
+  await app.byText('Create your first category').waitFor();
+  await app.tap('tab-archive');
+  await app.byText('Nothing saved yet').waitFor();
+});
