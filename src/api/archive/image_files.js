@@ -20,11 +20,7 @@ export function describeImage({bytes, thumbBytes, width, height, quality}) {
 }
 
 /** Never rejects: a file that stays behind goes in the next launch's sweep. */
-export async function removeFiles(paths) {
-  for (const path of paths) {
-    await Files.remove(path).catch(() => {});
-  }
-}
+export const removeFiles = paths => Promise.allSettled(paths.map(Files.remove));
 
 export async function explainReadFailure(cause) {
   throw Files.isNotFound(cause)
