@@ -18,6 +18,8 @@ test('copies from earlier runs go, and nothing else', async () => {
   ];
   const foreign = leaveOldFile('Cache.db', RNFS.CachesDirectoryPath);
   const beingPicked = new URL(leaveFile(`${randomUUID()}.jpg`, 'pixels'));
+  // A file system's own clock can lag by a few milliseconds.
+  fs.utimesSync(beingPicked, new Date(), new Date(Date.now() + 1));
 
   await Originals.sweep();
   expect([...leftOver, foreign, beingPicked].filter(fs.existsSync)).toEqual([
