@@ -17,7 +17,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
-  ignorePatterns: ['dist/', 'android/', 'ios/', '!.*.js'],
+  ignorePatterns: ['dist/', 'vendor/', 'android/', 'ios/', '!.*.js'],
   overrides: [
     {
       files: ['src/**'],

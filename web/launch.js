@@ -1,11 +1,15 @@
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import Background from '../src/api/Background';
+import './canvas_touches';
 import './long_press';
 
 /** Loads what the app's modules expect to find. Import them only afterwards. */
 export const loadRuntime = () =>
   Promise.all([
     LoadSkiaWeb({locateFile: () => canvasKitUrl}),
+    // Now, so that the running app requests nothing. Saving can do without it.
+    Background.start().catch(() => {}),
     ...[...document.fonts].map(font => font.load()),
   ]);
 

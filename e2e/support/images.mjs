@@ -56,6 +56,8 @@ export function readPixels(bytes) {
 
 export const isRed = ([r, g, b]) => r > 200 && g < 150 && b < 150;
 
+export const isDark = pixel => Math.max(...pixel) < 110;
+
 export const isNear = (pixel, hex, tolerance = 8) =>
   pixel.every(
     (value, channel) =>

@@ -1,21 +1,26 @@
 import {transfer, wrap} from 'comlink';
 
-let worker;
+let starting;
+
+const startWorker = () =>
+  new Promise((resolve, reject) => {
+    const worker = new Worker(
+      new URL('./Background.worker.js', import.meta.url),
+      {type: 'module'},
+    );
+    const remote = wrap(worker);
+    worker.onerror = reject;
+    remote.load().then(() => resolve({remote}), reject);
+  });
 
 export default {
-  async start() {
-    worker ??= wrap(
-      new Worker(new URL('./Background.worker.js', import.meta.url), {
-        type: 'module',
-      }),
-    );
-  },
+  start: () => (starting ??= startWorker()),
 
   // A worker has a heap of its own, so the image travels as its pixels.
   async encode(image, quality) {
+    const {remote} = await this.start();
     const pixels = image.readPixels();
-    await this.start();
-    return worker.encode(
+    return remote.encode(
       transfer(pixels, [pixels.buffer]),
       image.getImageInfo(),
       quality,

@@ -6,11 +6,14 @@ import {encode} from '../canvas/encode';
 
 const BYTES_PER_PIXEL = 4;
 
-const loading = loadCanvasKit({locateFile: () => canvasKitUrl}).then(JsiSkApi);
+let Skia;
 
 expose({
-  async encode(pixels, info, quality) {
-    const Skia = await loading;
+  async load() {
+    Skia = JsiSkApi(await loadCanvasKit({locateFile: () => canvasKitUrl}));
+  },
+
+  encode(pixels, info, quality) {
     const image = Skia.Image.MakeImage(
       info,
       Skia.Data.fromBytes(pixels),

@@ -12,6 +12,7 @@ import Icon from '../controls/icon';
 
 // A press may be as slow as it likes.
 const LONGEST_PRESS_MS = 60000;
+const SCREEN_READER_ACTIONS = [{name: 'activate'}];
 
 /**
  * Undo or redo. The tap is read on the UI thread, as strokes are, so it reaches
@@ -58,9 +59,8 @@ export default observer(function HistoryButton({
         aria-label={label}
         aria-disabled={!enabled}
         testID={name}
-        // Screen readers and keyboards press with no pointer.
-        onAccessibilityTap={() => onPress()}
-        onClick={({nativeEvent}) => !nativeEvent.pointerType && onPress()}
+        accessibilityActions={SCREEN_READER_ACTIONS}
+        onAccessibilityAction={() => onPress()}
         style={[styles.button, !enabled && styles.disabled]}>
         <Animated.View style={pressedStyle}>
           <Icon name={name} />

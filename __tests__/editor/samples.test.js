@@ -1,0 +1,101 @@
+import {Skia} from '@shopify/react-native-skia';
+import {existsSync, readdirSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import Decoder from '../../src/api/Decoder.web';
+import {encode} from '../../src/canvas/encode';
+import {flatten} from '../../src/canvas/flatten';
+import {makePhoto, releasePhoto} from '../../src/canvas/photo';
+import {rectOf} from '../../src/canvas/rect';
+import {decode} from '../support/pixels';
+
+const SAMPLES = join(__dirname, '../../../shared/samples');
+const withSamples = existsSync(SAMPLES) ? test : test.skip;
+const imagesIn = folder =>
+  readdirSync(join(SAMPLES, folder)).filter(name => name.includes('.'));
+
+function save(folder, name, frameOf = rectOf) {
+  const photo = makePhoto(
+    Decoder.decode(new Uint8Array(readFileSync(join(SAMPLES, folder, name)))),
+  );
+  const flat = flatten(photo, [], frameOf(photo));
+  const {bytes, thumbBytes} = encode(Skia, flat, 80);
+  flat.dispose();
+  releasePhoto(photo);
+  return {
+    bytes: Buffer.from(bytes),
+    image: decode(bytes),
+    thumbnail: decode(thumbBytes),
+  };
+}
+
+const quartersOf = ({width, height, at}) =>
+  [
+    [1, 1],
+    [3, 1],
+    [3, 3],
+    [1, 3],
+  ].map(([x, y]) => at((x * width) / 4, (y * height) / 4));
+
+const furthest = (a, b) =>
+  Math.max(
+    ...a.flat().map((value, index) => Math.abs(value - b.flat()[index])),
+  );
+
+withSamples('every encoding is saved in its colours, with no metadata', () => {
+  const expected = [
+    [200, 60, 60],
+    [60, 160, 80],
+    [230, 200, 60],
+    [60, 90, 200],
+  ];
+  const special = ['photo.heic', 'transparent.png', 'cmyk.jpg'];
+  for (const name of imagesIn('formats').filter(
+    each => !special.includes(each),
+  )) {
+    const {image, bytes} = save('formats', name);
+    expect([name, image.width, image.height]).toEqual([name, 600, 400]);
+    expect([name, furthest(quartersOf(image), expected) <= 8]).toEqual([
+      name,
+      true,
+    ]);
+    expect(bytes.toString('latin1')).not.toMatch(/EXIF|XMP |GPS/);
+  }
+  expect(
+    furthest(quartersOf(save('formats', 'cmyk.jpg').image), expected),
+  ).toBeLessThan(60);
+  expect(save('formats', 'transparent.png').image.at(5, 5)).toEqual([
+    255, 255, 255,
+  ]);
+});
+
+withSamples('every EXIF orientation is saved upright', () => {
+  const [upright, ...turned] = imagesIn('orientation').map(name =>
+    save('orientation', name),
+  );
+  for (const {image, thumbnail} of turned) {
+    expect([image.width, image.height]).toEqual([1800, 1200]);
+    expect(
+      furthest(quartersOf(thumbnail), quartersOf(upright.thumbnail)),
+    ).toBeLessThan(30);
+  }
+});
+
+withSamples(
+  'every kind of PNG crops and saves, and no thumbnail is enlarged',
+  () => {
+    const leftHalf = ({width, height}) => ({
+      x: 0,
+      y: 0,
+      w: Math.ceil(width / 2),
+      h: height,
+    });
+    for (const name of imagesIn('pngsuite')) {
+      const {image, thumbnail} = save('pngsuite', name, leftHalf);
+      expect(image.width).toBe(Math.ceil(image.height / 2));
+      expect([thumbnail.width, thumbnail.height]).toEqual([
+        image.width,
+        image.height,
+      ]);
+    }
+  },
+);
