@@ -30,8 +30,8 @@ export default function ItemPicture({item}) {
 
 const styles = StyleSheet.create({
   tile: {
-    width: 72,
-    height: 72,
+    width: 80,
+    height: 80,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: StyleSheet.hairlineWidth,

@@ -28,7 +28,7 @@ export default memo(function ItemRow({item, isPinned, onOpen, onInspect}) {
       onLongPress={() => onInspect(item)}>
       <ItemPicture item={item} />
       <View style={styles.words}>
-        <Label size="title" numberOfLines={2}>
+        <Label size="title" numberOfLines={1}>
           {item.title}
         </Label>
         {excerpt !== '' && <Label numberOfLines={2}>{excerpt}</Label>}
@@ -42,6 +42,8 @@ export default memo(function ItemRow({item, isPinned, onOpen, onInspect}) {
 
 const styles = StyleSheet.create({
   row: {
+    // The fullest row's height. Equal rows spare the list a second layout.
+    minHeight: 106,
     flexDirection: 'row',
     gap: 12,
     padding: SIZES.gutter,

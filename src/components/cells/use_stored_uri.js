@@ -1,24 +1,25 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import Archive from '../../stores/Archive';
 
 /** An address for an `<Image>`; null until it is ready, or if the file is gone. */
 export function useStoredUri(path) {
-  const [lent, setLent] = useState(null);
+  // New for each change of path, so that a recycled row, which still has the
+  // last item's state, shows neither its picture nor a released address.
+  const request = useMemo(() => ({path}), [path]);
+  const [answer, setAnswer] = useState(null);
 
   useEffect(() => {
-    if (!path) {
+    if (!request.path) {
       return;
     }
     let isWanted = true;
-    const loan = Archive.lendUri(path).catch(() => null);
-    loan.then(file => isWanted && setLent({path, uri: file?.uri ?? null}));
+    const loan = Archive.lendUri(request.path).catch(() => null);
+    loan.then(file => isWanted && file && setAnswer({request, uri: file.uri}));
     return () => {
       isWanted = false;
-      setLent(null);
       loan.then(file => file?.release());
     };
-  }, [path]);
+  }, [request]);
 
-  // A recycled row renders before its effects run, with the last item's state.
-  return lent && lent.path === path ? lent.uri : null;
+  return answer?.request === request ? answer.uri : null;
 }
