@@ -1,6 +1,11 @@
 'worklet';
 
-import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
+import {
+  AlphaType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+} from '@shopify/react-native-skia';
 import {applyView, makeSurface} from './drawing';
 import {
   contains,
@@ -42,18 +47,15 @@ export function render(source, view, region, drawOver) {
   return image;
 }
 
+const fitsOneSlice = ({w, h}) => Math.max(w, h) <= MAX_SLICE_SIDE_PX;
+
 function cutSlices(source, rect, scale) {
   const view = magnify(FULL_SIZE, scale);
-  const {w, h} = rect;
-  const step =
-    Math.max(w, h) * scale > MAX_SLICE_SIDE_PX
-      ? MAX_SLICE_SIDE_PX - SLICE_OVERLAP_PX
-      : Infinity;
-  return tilesOver(
-    roundOut(rectToScreen(view, rect)),
-    MAX_SLICE_SIDE_PX,
-    step,
-  ).map(region => ({
+  const whole = roundOut(rectToScreen(view, rect));
+  const regions = fitsOneSlice(whole)
+    ? [whole]
+    : tilesOver(whole, MAX_SLICE_SIDE_PX, MAX_SLICE_SIDE_PX - SLICE_OVERLAP_PX);
+  return regions.map(region => ({
     image: render(source, view, region),
     rect: rectToImage(view, region),
     scale,
@@ -62,14 +64,13 @@ function cutSlices(source, rect, scale) {
 
 /** Prepares a decoded image for editing. The photo owns it from then on. */
 export function makePhoto(source) {
-  const size = {width: source.width(), height: source.height()};
-  const scale = size.width * size.height > MAX_SHOWN_PIXELS ? 0.5 : 1;
-  const slices = cutSlices(source, rectOf(size), scale);
-  if (scale === 1 && slices.length === 1) {
-    source.dispose();
-    return {...size, source: slices[0].image, slices};
-  }
-  return {...size, source, slices};
+  const {width, height, alphaType} = source.getImageInfo();
+  const rect = rectOf({width, height});
+  const showsAsItIs = alphaType === AlphaType.Opaque && fitsOneSlice(rect);
+  const slices = showsAsItIs
+    ? [{image: source, rect, scale: 1}]
+    : cutSlices(source, rect, width * height > MAX_SHOWN_PIXELS ? 0.5 : 1);
+  return {width, height, source, slices};
 }
 
 /** Shows a stored image, which needs no preparing, over `rect` of a photo. */
