@@ -10,6 +10,7 @@ import {
   openDetails,
   startLink,
 } from './support/filing.mjs';
+import {makeImage} from './support/images.mjs';
 
 const PAGE = {
   url: 'example.org/page',
@@ -130,4 +131,28 @@ test('Details edits an item, asks before dropping changes, and deletes it', asyn
   await app.tap('delete');
   await answer(app, 'confirm-delete');
   await app.byText('Nothing saved yet').waitFor();
+});
+
+test('an image shared while a link is half typed leads back to that link', async t => {
+  const app = await openApp(t);
+  await app.tap('empty-add-link');
+  await fillIn(app, {url: 'example.org/half'});
+  await app.page.evaluate(
+    bytes => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([new Uint8Array(bytes)], 'shared.png'));
+      document.body.dispatchEvent(
+        new DragEvent('drop', {dataTransfer, bubbles: true}),
+      );
+    },
+    [...makeImage().buffer],
+  );
+  await app.tap('editor-save');
+  await fillIn(app, {title: 'Shared', path: ['Inbox']});
+  await app.tap('save');
+
+  assert.equal(await valueOf(app, 'url'), 'example.org/half');
+  await app.tap('back');
+  await answer(app, 'discard');
+  await expectRows(app, 'item-row', [/^Shared/]);
 });

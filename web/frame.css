@@ -26,7 +26,13 @@ body,
   html {
     display: grid;
     place-items: center;
-    background: light-dark(#e5e7eb, #0e1218);
+    background: #e5e7eb;
+  }
+
+  @media (prefers-color-scheme: dark) {
+    html {
+      background: #0e1218;
+    }
   }
 
   body {

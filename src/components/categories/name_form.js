@@ -60,7 +60,7 @@ export default function NameForm({category, parentId, onDone, onCancel}) {
             value={name}
             error={error}
             autoFocus
-            selectTextOnFocus={name === category?.name}
+            selectTextOnFocus={Boolean(category)}
             returnKeyType="done"
             submitBehavior="submit"
             testID="category-name"

@@ -1,20 +1,11 @@
 import {
-  StackActions,
   useNavigation,
   usePreventRemove,
   useRoute,
 } from '@react-navigation/native';
-import {ask} from '../sheets/ask';
+import {confirmDiscard} from '../sheets/confirm_discard';
 
-const askToDiscard = () =>
-  ask({
-    title: 'Discard changes?',
-    message: 'What you typed has not been saved.',
-    choices: [
-      {id: 'discard', label: 'Discard', kind: 'danger', testID: 'discard'},
-    ],
-    cancelLabel: 'Keep editing',
-  });
+const WARNING = 'What you typed has not been saved.';
 
 /**
  * Holds the screen while `draft` is being saved, and asks before its changes
@@ -32,8 +23,9 @@ export function useLeaveGuard(draft, isKept = () => false) {
     }
     if (wouldLose() && !navigation.isFocused()) {
       // A screen above is closing the whole stack. It may close down to here.
-      navigation.dispatch(StackActions.popTo(route.name, route.params));
-    } else if (!wouldLose() || (await askToDiscard())) {
+      const {index, routes} = navigation.getState();
+      navigation.pop(index - routes.findIndex(({key}) => key === route.key));
+    } else if (!wouldLose() || (await confirmDiscard(WARNING))) {
       navigation.dispatch(data.action);
     }
   });

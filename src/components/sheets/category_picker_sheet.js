@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useSheetRef} from 'react-native-actions-sheet';
 import Categories from '../../stores/Categories';
 import NameForm from '../categories/name_form';
@@ -10,15 +11,26 @@ import SheetFrame from './sheet_frame';
 import SheetHeading from './sheet_heading';
 import {SheetList} from './sheet_scroll';
 
+// Of the window's height. What is left shows the screen underneath.
+const LIST_SHARE = 0.6;
 const NO_CATEGORIES = 'There are no categories yet. Create your first one.';
 
-export default observer(function CategoryPickerSheet({payload}) {
-  const {title, message, selectedId, noneLabel, refusalFor} = payload;
-  const {canCreate = true} = payload;
+export default observer(function CategoryPickerSheet({
+  payload: {
+    title,
+    message,
+    selectedId,
+    noneLabel,
+    refusalFor,
+    onChoose,
+    canCreate = true,
+  },
+}) {
   const sheet = useSheetRef();
+  const {height} = useWindowDimensions();
   const [creation, setCreation] = useState(null);
   const choose = id => {
-    payload.onChoose?.(id);
+    onChoose?.(id);
     sheet.current.hide({id});
   };
   const createUnder = parentId => setCreation({parentId});
@@ -45,18 +57,16 @@ export default observer(function CategoryPickerSheet({payload}) {
         />
       ) : (
         <>
+          <SheetHeading
+            title={title}
+            message={Categories.tree.length > 0 ? message : NO_CATEGORIES}
+          />
           <SheetList
             data={Categories.tree}
-            initialNumToRender={16}
-            ListHeaderComponent={
-              <>
-                <SheetHeading
-                  title={title}
-                  message={Categories.tree.length > 0 ? message : NO_CATEGORIES}
-                />
-                {noneRow}
-              </>
-            }
+            initialNumToRender={12}
+            windowSize={5}
+            style={{maxHeight: height * LIST_SHARE}}
+            ListHeaderComponent={noneRow}
             renderItem={({item}) => (
               <CategoryOption
                 category={item}

@@ -5,7 +5,7 @@ import Label from '../controls/label';
 export default function SheetHeading({title, message}) {
   return (
     <View style={styles.heading}>
-      <Label size="title" role="heading">
+      <Label size="title" role="heading" inBar>
         {title}
       </Label>
       {message ? <Label tone="muted">{message}</Label> : null}

@@ -6,13 +6,13 @@ import {LegacyFlatList, LegacyScrollView} from 'react-native-gesture-handler';
 // Gesture Handler 3 only the legacy ones read. Without it the sheet's drag
 // would take every swipe on Android.
 const scrollerOf = Scroller =>
-  function SheetScroller(props) {
+  function SheetScroller({style, ...props}) {
     return (
       <Scroller
         {...useScrollHandlers()}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
+        style={[styles.scroller, style]}
         {...props}
       />
     );
