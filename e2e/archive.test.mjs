@@ -30,6 +30,7 @@ test('check 1: a first run shows an empty Archive and no categories', async t =>
   await app.tap('tab-categories');
   await app.byText('Create your first category').waitFor();
   assert.equal(await app.byId('category-row').count(), 0);
+  await app.byId('add').waitFor({state: 'hidden'});
 });
 
 test('check 8: Links in Research shows only the link, and “zzz” has no matches', async t => {

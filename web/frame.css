@@ -49,3 +49,8 @@ body,
   display: flex !important;
   visibility: hidden;
 }
+
+/* The other tabs stay laid out behind the current one, within the Tab key's reach. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}

@@ -18,7 +18,6 @@ export const PALETTES = {
     divider: '#E5E7EB',
     note: '#FFF9D6',
     danger: '#C62828',
-    on_danger: '#FFFFFF',
   },
   dark: {
     ...shared,
@@ -32,7 +31,6 @@ export const PALETTES = {
     divider: '#374151',
     note: '#1F2937',
     danger: '#FF8A80',
-    on_danger: '#1A0000',
   },
 };
 

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 12,
+    columnGap: 8,
     paddingVertical: 4,
   },
 });

@@ -64,5 +64,5 @@ export default observer(function DetailForm({item}) {
 });
 
 const styles = StyleSheet.create({
-  summary: {flexDirection: 'row', alignItems: 'center', gap: 16},
+  summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
 });
