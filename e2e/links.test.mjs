@@ -107,8 +107,6 @@ test('the Save sheet explains each refusal, and loses no text unasked', async t 
 test('Details edits an item, asks before dropping changes, and deletes it', async t => {
   const app = await openWithLinks(t);
   await addLink(app, PAGE);
-  await named(app, 'crumb', 'All categories').tap();
-  await app.byId('breadcrumb').waitFor({state: 'hidden'});
 
   await openDetails(app, 'A page');
   await fillIn(app, {title: 'Dropped'});
@@ -123,6 +121,9 @@ test('Details edits an item, asks before dropping changes, and deletes it', asyn
     path: ['Travel'],
   });
   await app.tap('save');
+  // Archive stays where it was, and the item has left.
+  await app.byText('This category is empty').waitFor();
+  await named(app, 'crumb', 'All categories').tap();
   await expectRows(app, 'item-row', [/^Edited A note .* example\.net$/]);
   await expectRows(app, 'category-chip', [/Research 0/, /Travel 1/]);
 
