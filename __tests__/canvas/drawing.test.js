@@ -35,7 +35,7 @@ describe('the pen', () => {
     expect(at(107, 107)).toEqual(WHITE);
   });
 
-  test.each([2, 48, 49, 97, 150])(
+  test.each([2, 24, 25, 49, 150])(
     'changes no pixel as it lifts from %i points',
     count => {
       const canvas = openCanvas();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {applyView, clipTo} from '../../src/canvas/drawing';
 import {piecesOf} from '../../src/canvas/ink/curve';
-import {drawPieceOnce, makeInkPaint} from '../../src/canvas/ink/paint';
+import {drawPiece, makeInkPaint} from '../../src/canvas/ink/paint';
 import {rectToScreen, toImage} from '../../src/canvas/viewport';
 import {PEN_COLORS, PEN_WIDTHS} from '../../src/utils/pen';
 import {countDifferences, makeImage, pixelsOf} from '../support/pixels';
@@ -67,9 +67,7 @@ function renderAfresh({scene: {view}, markup: {frame, strokes}}) {
     applyView(canvas, view);
     clipTo(canvas, frame);
     canvas.clear(Float32Array.of(1, 1, 1, 1));
-    strokes
-      .flatMap(piecesOf)
-      .forEach(piece => drawPieceOnce(canvas, piece, paint));
+    strokes.flatMap(piecesOf).forEach(piece => drawPiece(canvas, piece, paint));
   });
   return pixelsOf(image);
 }

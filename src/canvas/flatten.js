@@ -1,5 +1,5 @@
 import {piecesOf} from './ink/curve';
-import {drawPieceOnce, makeInkPaint} from './ink/paint';
+import {drawPiece, makeInkPaint, releasePiece} from './ink/paint';
 import {savedSize} from './output_size';
 import {render} from './photo';
 import {overlaps, rectOf} from './rect';
@@ -14,7 +14,10 @@ export function flatten(photo, strokes, frame) {
     strokes
       .flatMap(piecesOf)
       .filter(piece => overlaps(piece.bounds, frame))
-      .forEach(piece => drawPieceOnce(canvas, piece, paint));
+      .forEach(piece => {
+        drawPiece(canvas, piece, paint);
+        releasePiece(piece);
+      });
     paint.dispose();
   });
 }

@@ -22,7 +22,7 @@ export function paintScene(canvas, scene) {
 
   if (tool) {
     canvas.save();
-    TOOLS[action?.tool ?? tool.name].draw(canvas, scene, action?.state);
+    TOOLS[action?.tool ?? tool.name].draw?.(canvas, scene, action?.state);
     canvas.restore();
   }
   scene.needsPaint = false;

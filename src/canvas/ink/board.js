@@ -8,15 +8,17 @@ import {isHit} from './hit';
 import {makeInkPaint, releasePiece} from './paint';
 import {invalidate, stamp} from './tiles';
 
-// The UI thread's copy of the ink. It is kept in two tiers, so that undo
-// repaints among the recent strokes only, however many lie beneath them.
+// The UI thread's copy of the ink. It is kept in tiers, so that undo repaints
+// only recent strokes, and a moving finger only the piece that it is drawing.
 
 const SETTLED = 0;
 const RECENT = 1;
+const WET = 2;
 
 export const createBoard = (bounds, nextOrder) => ({
   piecesById: new Map(),
-  grids: [createGrid(bounds), createGrid(bounds)],
+  grids: [SETTLED, RECENT, WET].map(() => createGrid(bounds)),
+  wetPiece: null,
   /** Cached pixels by name, each with a set of tiles per tier: see layers.js. */
   layers: new Map(),
   paint: makeInkPaint(),
@@ -67,7 +69,27 @@ export function startStroke(board, {color, width}) {
   return stroke;
 }
 
+/** Shows the unfinished piece. It differs from the last one only in `tip`. */
+export function setWetPiece(board, piece, tip) {
+  if (board.wetPiece) {
+    removeFromGrid(board.grids[WET], board.wetPiece);
+    releasePiece(board.wetPiece);
+  }
+  board.wetPiece = piece;
+  addToGrid(board.grids[WET], piece);
+  board.layers.forEach(layer => invalidate(layer.tiers[WET], tip));
+}
+
+export function dropWetPiece(board) {
+  if (board.wetPiece) {
+    lift(board, board.wetPiece, WET);
+    releasePiece(board.wetPiece);
+    board.wetPiece = null;
+  }
+}
+
 export function layPiece(board, piece) {
+  dropWetPiece(board);
   board.piecesById.get(piece.stroke.id).push(piece);
   place(board, piece, RECENT, stamp);
 }
@@ -103,6 +125,7 @@ export function strokesHitBy(board, swipe) {
 }
 
 export function releaseBoard(board) {
+  dropWetPiece(board);
   board.piecesById.forEach(pieces => pieces.forEach(releasePiece));
   board.paint.dispose();
 }

@@ -9,7 +9,7 @@ import {fromEdges, inflate} from '../rect';
 // Spans are grouped in pieces, which are drawn, cached and hit one at a time.
 // That is why no work depends on how long a stroke is.
 
-export const SPANS_PER_PIECE = 48;
+export const SPANS_PER_PIECE = 24;
 
 export const pointCount = stroke => stroke.points.length / 2;
 

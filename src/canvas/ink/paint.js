@@ -42,8 +42,3 @@ export function releasePiece(piece) {
   piece.path?.dispose();
   piece.path = null;
 }
-
-export function drawPieceOnce(canvas, piece, paint) {
-  drawPiece(canvas, piece, paint);
-  releasePiece(piece);
-}

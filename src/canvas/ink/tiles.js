@@ -48,6 +48,12 @@ function dropSnapshot(tile) {
   tile.image = null;
 }
 
+function releaseTile(tile) {
+  dropSnapshot(tile);
+  tile.surface?.dispose();
+  tile.surface = null;
+}
+
 /** Draws pieces over the tile, or in place of what it has in `replaced`. */
 function paintTile(tile, view, pieces, paint, replaced) {
   dropSnapshot(tile);
@@ -84,12 +90,13 @@ export function invalidate(tiles, piece) {
 
 function refresh({grid, view}, tile, paint) {
   if (tile.dirty) {
-    const pieces = piecesIn(
-      grid,
-      rectToImage(view, inflate(tile.dirty, FRINGE_PX)),
-    );
-    if (pieces.length > 0 || tile.surface) {
+    const piecesOver = rect =>
+      piecesIn(grid, rectToImage(view, inflate(rect, FRINGE_PX)));
+    const pieces = piecesOver(tile.dirty);
+    if (pieces.length > 0 || piecesOver(tile.rect).length > 0) {
       paintTile(tile, view, pieces, paint, tile.dirty);
+    } else {
+      releaseTile(tile);
     }
     tile.dirty = null;
   }
@@ -120,9 +127,4 @@ export function drawTiles(canvas, tiles, visible, paint) {
   canvas.restore();
 }
 
-export function releaseTiles(tiles) {
-  for (const tile of tiles.all) {
-    dropSnapshot(tile);
-    tile.surface?.dispose();
-  }
-}
+export const releaseTiles = tiles => tiles.all.forEach(releaseTile);

@@ -1,11 +1,15 @@
 'worklet';
 
-import {layPiece, removeStrokes, startStroke} from '../ink/board';
+import {
+  dropWetPiece,
+  layPiece,
+  removeStrokes,
+  setWetPiece,
+  startStroke,
+} from '../ink/board';
 import {pieceFrom, pointCount, SPANS_PER_PIECE} from '../ink/curve';
-import {drawPieceOnce} from '../ink/paint';
-import {applyView, clipTo} from '../drawing';
 import {distance, overlaps} from '../rect';
-import {rectToScreen, toImage} from '../viewport';
+import {toImage} from '../viewport';
 
 // Closer samples add a finger's tremor and no shape.
 const LEAST_STEP_PX = 0.75;
@@ -24,6 +28,10 @@ function extend(scene, mark, finger) {
   if (pointCount(mark.stroke) > mark.laid + SPANS_PER_PIECE) {
     layNextPiece(scene, mark);
   }
+  const {stroke, laid} = mark;
+  // A new point reshapes the span before its own, and no other.
+  const tip = pieceFrom(stroke, Math.max(laid, pointCount(stroke) - 2));
+  setWetPiece(scene.board, pieceFrom(stroke, laid), tip);
 }
 
 function down(scene, finger) {
@@ -44,6 +52,7 @@ function move(scene, mark, finger) {
 }
 
 function cancel(scene, mark) {
+  dropWetPiece(scene.board);
   removeStrokes(scene.board, [mark.stroke.id]);
 }
 
@@ -59,13 +68,4 @@ function up(scene, mark, finger) {
   }
 }
 
-/** Only the unfinished piece is drawn anew in each frame. */
-function draw(canvas, scene, mark) {
-  if (mark) {
-    clipTo(canvas, rectToScreen(scene.view, scene.limits.frame));
-    applyView(canvas, scene.view);
-    drawPieceOnce(canvas, pieceFrom(mark.stroke, mark.laid), scene.board.paint);
-  }
-}
-
-export const pen = {down, move, up, cancel, draw};
+export const pen = {down, move, up, cancel};

@@ -8,12 +8,9 @@ import {advance, releaseScene} from '../../canvas/scene';
 // A stage runs a scene on the UI thread. It paints at most once a frame, into
 // the shared value `picture`, and hands finished actions to the JS thread.
 
-export function recordPicture(paint) {
-  const recorder = Skia.PictureRecorder();
+export function recordPicture(recorder, paint) {
   paint(recorder.beginRecording());
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
+  return recorder.finishRecordingAsPicture();
 }
 
 export const createStage = (scene, picture, onAction, onShown) => ({
@@ -21,13 +18,16 @@ export const createStage = (scene, picture, onAction, onShown) => ({
   picture,
   onAction,
   onShown,
+  recorder: Skia.PictureRecorder(),
   painted: null,
   frameRequest: null,
 });
 
 function present(stage) {
   const previous = stage.painted;
-  stage.painted = recordPicture(canvas => paintScene(canvas, stage.scene));
+  stage.painted = recordPicture(stage.recorder, canvas =>
+    paintScene(canvas, stage.scene),
+  );
   stage.picture.value = stage.painted;
   if (previous) {
     previous.dispose();
@@ -66,5 +66,6 @@ export function closeStage(stage, blank) {
   cancelAnimationFrame(stage.frameRequest);
   stage.picture.value = blank;
   stage.painted?.dispose();
+  stage.recorder.dispose();
   releaseScene(stage.scene);
 }

@@ -1,8 +1,9 @@
+import {Skia} from '@shopify/react-native-skia';
 import {useCallback, useEffect, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
 import {closeStage, createStage, perform, recordPicture} from './stage';
 
-const BLANK = recordPicture(() => {});
+const BLANK = recordPicture(Skia.PictureRecorder(), () => {});
 
 /**
  * Keeps a stage on the UI thread for as long as the component is mounted.

@@ -4,25 +4,17 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import EditorBody from '../../components/editor/editor_body';
 import EditorHeader from '../../components/editor/editor_header';
-import {ask} from '../../components/sheets/ask';
+import {confirmDiscard} from '../../components/sheets/confirm_discard';
 import EditorStore from '../../stores/Editor';
 
-const askToDiscard = () =>
-  ask({
-    title: 'Discard changes?',
-    message: 'This edit has not been saved.',
-    choices: [
-      {id: 'discard', label: 'Discard', kind: 'danger', testID: 'discard'},
-    ],
-    cancelLabel: 'Keep editing',
-  });
+const WARNING = 'This edit has not been saved.';
 
 // A component of its own, so that a first stroke re-renders nothing else.
 const LeaveGuard = observer(function LeaveGuard({session}) {
   const navigation = useNavigation();
   // The session is read again here: a save leaves before the next render.
   usePreventRemove(session.has_changes, async ({data}) => {
-    if (!session.has_changes || (await askToDiscard())) {
+    if (!session.has_changes || (await confirmDiscard(WARNING))) {
       navigation.dispatch(data.action);
     }
   });
