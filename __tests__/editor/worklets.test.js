@@ -30,7 +30,7 @@ const runJsThread = () =>
   act(() => jsThreadQueue.splice(0).forEach(task => task()));
 const nextFrame = () => jest.advanceTimersByTime(20);
 
-function openEditor() {
+function openEditor({isLaidOut = true} = {}) {
   const photo = makePhoto(makeImage(400, 400));
   const markup = Markup.create({bounds: rectOf(photo)});
   render(
@@ -49,9 +49,11 @@ function openEditor() {
       />
     </>,
   );
-  fireEvent(screen.getByLabelText('Image'), 'layout', {
-    nativeEvent: {layout: {width: 400, height: 400}},
-  });
+  if (isLaidOut) {
+    fireEvent(screen.getByLabelText('Image'), 'layout', {
+      nativeEvent: {layout: {width: 400, height: 400}},
+    });
+  }
   nextFrame();
   runJsThread();
 
@@ -126,4 +128,9 @@ test('while the JS thread is busy, undo still takes the stroke just before it', 
   stroke(300);
   runJsThread();
   expect(markup.strokes.map(({points}) => points[0])).toEqual([100, 300]);
+});
+
+test('a touch that comes before the layout does nothing', () => {
+  openEditor({isLaidOut: false}).stroke(100);
+  expect(jsThreadQueue).toHaveLength(0);
 });

@@ -65,6 +65,10 @@ function begin(scene, finger, now) {
 
 /** Each of these takes the changed touches, as a list of {id, x, y}. */
 export function touchDown(scene, touches, now) {
+  // A touch can come before the JS thread has passed on the layout.
+  if (!scene.view) {
+    return;
+  }
   for (const {id, x, y} of touches) {
     if (!scene.gesture) {
       begin(scene, {x, y}, now);
@@ -176,7 +180,7 @@ export function interrupt(scene) {
 }
 
 export function zoomBy(scene, focus, factor, now) {
-  if (!scene.gesture) {
+  if (scene.view && !scene.gesture) {
     const {limits, view} = scene;
     scene.glide = null;
     moveView(
