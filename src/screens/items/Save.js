@@ -17,7 +17,8 @@ const SaveForm = observer(function SaveForm({draft, session, navigation}) {
 
   function showArchive() {
     Keyboard.dismiss();
-    navigation.popTo('Tabs', {screen: 'Archive'});
+    // Archive has just rendered the item. Leaving too would make one long task.
+    setTimeout(() => navigation.popTo('Tabs', {screen: 'Archive'}), 0);
   }
 
   return (
