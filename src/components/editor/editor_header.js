@@ -52,5 +52,5 @@ export default function EditorHeader({session, markup}) {
 }
 
 const styles = StyleSheet.create({
-  save: {marginHorizontal: 8, marginVertical: 4},
+  save: {marginHorizontal: 8, marginVertical: 3},
 });
