@@ -107,22 +107,23 @@ function refresh({grid, view}, tile, paint) {
 export function drawTiles(canvas, tiles, visible, paint) {
   const {view} = tiles;
   const wanted = rectToScreen(view, visible);
+  const onShow = tiles.all.filter(({rect}) => overlaps(rect, wanted));
+  onShow.forEach(tile => refresh(tiles, tile, paint));
+  const inked = onShow.filter(({image}) => image);
+  if (inked.length === 0) {
+    return;
+  }
   canvas.save();
   canvas.scale(1 / view.scale, 1 / view.scale);
   canvas.translate(-view.x, -view.y);
-  for (const tile of tiles.all) {
-    if (overlaps(tile.rect, wanted)) {
-      refresh(tiles, tile, paint);
-      if (tile.image) {
-        canvas.drawImageOptions(
-          tile.image,
-          tile.rect.x,
-          tile.rect.y,
-          FilterMode.Linear,
-          MipmapMode.None,
-        );
-      }
-    }
+  for (const {image, rect} of inked) {
+    canvas.drawImageOptions(
+      image,
+      rect.x,
+      rect.y,
+      FilterMode.Linear,
+      MipmapMode.None,
+    );
   }
   canvas.restore();
 }
