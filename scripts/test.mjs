@@ -2,7 +2,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
-import {availableParallelism, tmpdir} from 'node:os';
+import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {ensureChromium} from './chromium.mjs';
 import {serveBuild} from './site.mjs';
@@ -45,7 +45,7 @@ async function browser() {
   const site = await serveBuild();
   const command = [
     'node --test',
-    `--test-concurrency=${Math.ceil(availableParallelism() / 2)}`,
+    '--test-concurrency=2',
     '--test-reporter=spec --test-reporter-destination=stdout',
     `--test-reporter=tap --test-reporter-destination="${report}"`,
     ...readdirSync('e2e')

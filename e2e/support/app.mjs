@@ -17,7 +17,8 @@ let site;
 // `npm test` builds once and sets APP_URL; a file run alone builds for itself.
 before(async () => {
   site = process.env.APP_URL ? {url: process.env.APP_URL} : await serveBuild();
-  browser = await launchChromium();
+  // Compositing through the software GPU would take most of the tests' time.
+  browser = await launchChromium(['--disable-gpu-compositing']);
 });
 
 after(async () => {
