@@ -1,6 +1,6 @@
 'worklet';
 
-export const MAX_SAVED_SIDE_PX = 4096;
+const MAX_SAVED_SIDE_PX = 4096;
 const THUMBNAIL_SIDE_PX = 320;
 // A longer thumbnail would be a sliver, so it shows one end instead.
 const THUMBNAIL_MAX_RATIO = 3;

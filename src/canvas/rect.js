@@ -64,7 +64,7 @@ export const union = (a, b) =>
 export const sameRect = (a, b) =>
   a.x === b.x && a.y === b.y && a.w === b.w && a.h === b.h;
 
-/** Equal tiles, each `step` past the last, that cover `rect` and end with it. */
+/** Squares, each `step` past the last, that cover `rect` and are cut to it. */
 export function tilesOver(rect, side, step) {
   const tiles = [];
   for (let y = rect.y; y < rect.y + rect.h; y += step) {

@@ -4,7 +4,7 @@ import {centreOf, clamp} from './rect';
 
 // A view is {scale, x, y}: it puts image point p at p * scale + (x, y).
 
-export const MAX_ZOOM = 8;
+const MAX_ZOOM = 8;
 // Past this height for its width, a whole image is too small to read.
 const TALL_RATIO = 3;
 // How far a pinch can stretch past a limit, as a logarithm of scale.

@@ -2,8 +2,8 @@
 // use them to explain, and the repository to enforce. A root's parent is null.
 import {fold, lengthOf, lengthRefusal} from './text';
 
-export const MAX_DEPTH = 2;
-export const MAX_NAME_LENGTH = 60;
+const MAX_DEPTH = 2;
+const MAX_NAME_LENGTH = 60;
 
 const TOO_DEEP = `Categories nest at most ${MAX_DEPTH + 1} levels deep`;
 

@@ -1,8 +1,8 @@
 import {parseLink} from './links';
 import {lengthRefusal} from './text';
 
-export const MAX_TITLE_LENGTH = 120;
-export const MAX_NOTE_LENGTH = 5000;
+const MAX_TITLE_LENGTH = 120;
+const MAX_NOTE_LENGTH = 5000;
 
 function urlRefusal(url) {
   try {

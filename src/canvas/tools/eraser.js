@@ -4,7 +4,7 @@ import {addStrokes, removeStrokes, strokesHitBy} from '../ink/board';
 import {toImage} from '../viewport';
 import {outline} from './outline';
 
-export const ERASER_REACH_PX = 12;
+const ERASER_REACH_PX = 12;
 
 const idsOf = strokes => strokes.map(({id}) => id);
 
