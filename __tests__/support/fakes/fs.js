@@ -30,10 +30,10 @@ export default {
     const bytes = Buffer.from(contents, encoding);
     await device.beforeStep('create file');
     const room = Math.min(bytes.length, device.freeBytes);
+    device.freeBytes -= room;
     fs.writeFileSync(path, bytes.subarray(0, room / 2));
     await device.beforeStep('finish file');
     fs.writeFileSync(path, bytes.subarray(0, room));
-    device.freeBytes -= room;
     if (room < bytes.length) {
       throw onEach({
         ios: noSuchFile(path),

@@ -19,6 +19,16 @@ export function describeImage({bytes, thumbBytes, width, height, quality}) {
   };
 }
 
+/** Side by side. A failure waits for both, so that no write outlives the clean-up. */
+export async function writeFiles({filePath, thumbPath}, {bytes, thumbBytes}) {
+  const writes = [
+    Files.write(filePath, bytes),
+    Files.write(thumbPath, thumbBytes),
+  ];
+  await Promise.allSettled(writes);
+  await Promise.all(writes);
+}
+
 /** Never rejects: a file that stays behind goes in the next launch's sweep. */
 export const removeFiles = paths => Promise.allSettled(paths.map(Files.remove));
 

@@ -2,11 +2,11 @@ import uuid from 'react-native-uuid';
 import {checkItem} from '../../utils/item_rules';
 import {parseLink} from '../../utils/links';
 import {Problem} from '../../utils/problem';
-import Files from '../Files';
+
 import {transact} from '../Repository';
 import {assertCategory} from './categories';
 import {toProblem} from './failures';
-import {describeImage, removeFiles} from './image_files';
+import {describeImage, removeFiles, writeFiles} from './image_files';
 import {getItem, pathsOf, putItem} from './items';
 
 function assertSavable(input, stored) {
@@ -50,8 +50,7 @@ export async function saveItem(sql, input) {
 
   try {
     if (asset) {
-      await Files.write(asset.filePath, input.image.bytes);
-      await Files.write(asset.thumbPath, input.image.thumbBytes);
+      await writeFiles(asset, input.image);
     }
     const item = await transact(async () => {
       await putItem(sql, record);
