@@ -10,7 +10,8 @@ export default function EditorHeader({session, markup}) {
 
   function showSaveSheet() {
     session.prepareToSave();
-    navigation.navigate('Save', {type: 'image'});
+    // The image goes to the encoder first, which then works while the sheet renders.
+    setTimeout(() => navigation.navigate('Save', {type: 'image'}), 0);
   }
 
   return (
