@@ -1,8 +1,9 @@
 import {Skia} from '@shopify/react-native-skia';
 import {encode} from '../canvas/encode';
+import {createQueue} from '../utils/queue';
 import Background from './Background';
 
-let lastJob = Promise.resolve();
+const enqueue = createQueue();
 
 async function run(makeImage, quality) {
   const image = makeImage();
@@ -24,14 +25,6 @@ export default {
    * Encodes the image that `makeImage()` gives. An encode cannot be stopped, so
    * they run in turn, and one whose `isWanted()` has turned false gives null.
    */
-  encode(makeImage, quality, isWanted) {
-    const job = lastJob.then(() =>
-      isWanted() ? run(makeImage, quality) : null,
-    );
-    lastJob = job.then(
-      () => {},
-      () => {},
-    );
-    return job;
-  },
+  encode: (makeImage, quality, isWanted) =>
+    enqueue(() => (isWanted() ? run(makeImage, quality) : null)),
 };

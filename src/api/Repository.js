@@ -1,6 +1,7 @@
 // The one way to the database. Tasks take turns, because quick-sqlite runs
 // statements in no order and a transaction must not take in a stranger's.
 import {Problem} from '../utils/problem';
+import {createQueue} from '../utils/queue';
 import Database from './Database';
 import Files from './Files';
 import {toProblem} from './archive/failures';
@@ -21,15 +22,9 @@ const SETTINGS = [
 
 const sql = (statement, params = []) => Database.execute(statement, params);
 
-let lastTurn = Promise.resolve();
+const enqueue = createQueue();
 // While set, the database is left alone and every task fails with this.
 let refusal = new Problem('storage', 'The archive is not open.');
-
-function enqueue(task) {
-  const turn = lastTurn.then(task);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
 
 /** Runs `task` as one transaction. Call it only during a turn. */
 export async function transact(task) {

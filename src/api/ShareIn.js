@@ -1,9 +1,10 @@
 import {AppState} from 'react-native';
 import {copyFailed} from '../utils/import_problems';
+import {createQueue} from '../utils/queue';
 import ShareInbox from './ShareInbox';
 
 // One collection at a time, so that none sees a file that another is taking.
-let collecting = Promise.resolve();
+const enqueue = createQueue();
 
 export default {
   /** Delivers each shared image once, in order. Returns how to stop. */
@@ -17,7 +18,7 @@ export default {
     }
 
     function collect() {
-      collecting = collecting.then(deliverWaiting).catch(report);
+      enqueue(deliverWaiting).catch(report);
     }
 
     // Sharing happens in another app, so a share always precedes a return.
