@@ -2,6 +2,7 @@ import {scheduleOnUI} from 'react-native-worklets';
 import {thumbnailFrame} from '../canvas/output_size';
 import {makePhoto, releasePhoto, wrapPhoto} from '../canvas/photo';
 import {rectOf} from '../canvas/rect';
+import {damagedImage} from '../utils/import_problems';
 import {Problem} from '../utils/problem';
 import Decoder from './Decoder';
 import Storage from './Storage';
@@ -17,7 +18,7 @@ async function decode(bytes, isWanted) {
   }
   const image = Decoder.decode(bytes);
   if (!image) {
-    throw new Problem('unreadable', 'This image is damaged or incomplete.');
+    throw damagedImage();
   }
   return image;
 }

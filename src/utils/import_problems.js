@@ -1,13 +1,14 @@
 import {Problem} from './problem';
 
 const SIGNATURE_BYTES = 256;
+const DAMAGED = 'This image is damaged or incomplete.';
 
 /** What a file is when it has no readable header, by how it starts. */
 const IMPOSTORS = [
   [/^$/, 'This file is empty.'],
   [
     /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF[^]{4}WEBP|[^]{4}ftyp(hei|mif1|avi))/,
-    'This image is damaged or incomplete.',
+    DAMAGED,
   ],
   [/<!doctype html|<html/i, 'This file is a web page, not an image.'],
   [/^/, 'This file is not a JPEG, PNG, WEBP, GIF, HEIC or AVIF image.'],
@@ -18,6 +19,8 @@ export function notAnImage(bytes) {
   const [, message] = IMPOSTORS.find(([pattern]) => pattern.test(start));
   return new Problem('unreadable', message);
 }
+
+export const damagedImage = () => new Problem('unreadable', DAMAGED);
 
 export const tooLarge = (amount, limit, unit) =>
   new Problem(

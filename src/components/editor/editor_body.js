@@ -4,8 +4,8 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
 import Label from '../controls/label';
-import Notice from '../controls/notice';
 import usePalette from '../controls/use_palette';
+import FullNotice from '../frame/full_notice';
 import Toolbar from './toolbar';
 
 export default observer(function EditorBody({session}) {
@@ -15,7 +15,7 @@ export default observer(function EditorBody({session}) {
 
   if (failure) {
     return (
-      <Notice
+      <FullNotice
         icon="missingImage"
         title="This file cannot be opened"
         message={failure}>
@@ -24,7 +24,7 @@ export default observer(function EditorBody({session}) {
           testID="editor-close"
           onPress={() => navigation.goBack()}
         />
-      </Notice>
+      </FullNotice>
     );
   }
   if (!photo) {

@@ -7,8 +7,8 @@ import ViewedImage from '../../stores/models/ViewedImage';
 import BottomBar from '../canvas/bottom_bar';
 import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
-import Notice from '../controls/notice';
 import usePalette from '../controls/use_palette';
+import FullNotice from '../frame/full_notice';
 
 const WHAT_REMAINS = 'Its title and note are still here, under Details.';
 
@@ -26,14 +26,17 @@ export default observer(function ViewerBody({item, onDelete}) {
 
   if (viewed.failure) {
     return (
-      <Notice icon="missingImage" title={viewed.failure} message={WHAT_REMAINS}>
+      <FullNotice
+        icon="missingImage"
+        title={viewed.failure}
+        message={WHAT_REMAINS}>
         <Button
           label="Delete record"
           kind="danger"
           testID="delete-record"
           onPress={onDelete}
         />
-      </Notice>
+      </FullNotice>
     );
   }
   return (
