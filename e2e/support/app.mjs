@@ -2,14 +2,7 @@ import assert from 'node:assert/strict';
 import {after, before} from 'node:test';
 import {launchChromium} from '../../scripts/chromium.mjs';
 import {serveBuild} from '../../scripts/site.mjs';
-import {makeFingers, PHONE_DENSITY} from './touch.mjs';
-
-export const PHONE = {
-  viewport: {width: 390, height: 844},
-  deviceScaleFactor: PHONE_DENSITY,
-  hasTouch: true,
-  isMobile: true,
-};
+import {makeFingers, PHONE} from './touch.mjs';
 
 let browser;
 let site;

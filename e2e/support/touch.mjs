@@ -1,5 +1,12 @@
 export const PHONE_DENSITY = 2;
 
+export const PHONE = {
+  viewport: {width: 390, height: 844},
+  deviceScaleFactor: PHONE_DENSITY,
+  hasTouch: true,
+  isMobile: true,
+};
+
 /** `steps` + 1 evenly spaced points from one [x, y] to another. */
 export const line = ([x0, y0], [x1, y1], steps = 8) =>
   Array.from({length: steps + 1}, (_, step) => [
