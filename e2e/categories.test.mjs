@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
+import {addChild, addRoot, fromMenu} from './support/categories.mjs';
 import {
   addLink,
   answer,
@@ -9,21 +10,6 @@ import {
   named,
   startLink,
 } from './support/filing.mjs';
-
-async function fromMenu(app, name, action) {
-  await named(app, 'category-row', name).last().tap();
-  await answer(app, `menu-${action}`);
-}
-
-async function addRoot(app, name) {
-  await app.tap('categories-add');
-  await createNamed(app, name);
-}
-
-async function addChild(app, parent, name) {
-  await fromMenu(app, parent, 'add-child');
-  await createNamed(app, name);
-}
 
 /** Waits until the tree holds just these rows, each as "full path, count". */
 async function expectTree(app, names) {

@@ -6,20 +6,17 @@ import {ask, attempt} from '../sheets/ask';
 
 const ORDERS = {new: 'Newest first', old: 'Oldest first', title: 'Title A–Z'};
 
-async function chooseOrder() {
-  const sort = await ask({
+const chooseOrder = () =>
+  ask({
     title: 'Sort by',
     choices: Object.entries(ORDERS).map(([id, label]) => ({
       id,
       label,
       selected: id === Settings.sort,
       testID: `sort-${id}`,
+      action: () => attempt('The order was not remembered', Archive.sortBy(id)),
     })),
   });
-  if (sort) {
-    await attempt('The order was not remembered', Archive.sortBy(sort));
-  }
-}
 
 export default observer(function SortButton() {
   return (

@@ -8,18 +8,17 @@ import {deleteCategory} from './delete_category';
 
 export const addCategory = parentId => present('name', {parentId});
 
-async function move({id, name, parentId}) {
-  const target = await pickCategory({
+const move = ({id, name, parentId}) =>
+  pickCategory({
     title: `Move “${name}” to`,
     selectedId: parentId,
     noneLabel: 'Top level',
     canCreate: false,
     refusalFor: targetId => moveRefusal(Categories.tree, id, targetId),
+    onChoose: targetId =>
+      targetId !== parentId &&
+      attempt('The category was not moved', Organiser.move(id, targetId)),
   });
-  if (target && target.id !== parentId) {
-    await attempt('The category was not moved', Organiser.move(id, target.id));
-  }
-}
 
 /** Offers what can be done with a category, and does it. */
 export async function showCategoryMenu(category) {

@@ -3,6 +3,7 @@ import Organiser from '../../stores/Organiser';
 import {planDissolve, subtreeOf} from '../../utils/category_tree';
 import {countOf} from '../../utils/format';
 import {ask, attempt} from '../sheets/ask';
+import {confirmDelete} from '../sheets/confirm_delete';
 import {pickCategory} from '../sheets/pick_category';
 
 const FAILED = 'The category was not deleted';
@@ -28,46 +29,35 @@ function describeDissolving({id, parentId}) {
   return [destination, ...renames].join(' ');
 }
 
-async function dissolve({id, name, parentId, ownCount}) {
-  let itemsTo;
-  if (!parentId && ownCount > 0) {
-    const target = await pickCategory({
-      title: `Move ${countOf(ownCount, 'item')} to`,
-      message: `“${name}” has no parent to take the items that it holds itself.`,
-      refusalFor: targetId =>
-        targetId === id ? 'This category is being deleted' : null,
-    });
-    if (!target) {
-      return;
-    }
-    itemsTo = target.id;
-  }
-  await attempt(FAILED, Organiser.dissolve(id, itemsTo));
-}
+const dissolve = ({id}, itemsTo) =>
+  attempt(FAILED, Organiser.dissolve(id, itemsTo));
 
-async function confirmAndDelete({id}, {label, ...question}) {
-  const isSure = await ask({
-    ...question,
-    choices: [{id: 'yes', label, kind: 'danger', testID: 'confirm-delete'}],
+const deleteEverything = ({id}) =>
+  attempt(FAILED, Organiser.deleteEverything(id));
+
+const askWhereItemsGo = category =>
+  pickCategory({
+    title: `Move ${countOf(category.ownCount, 'item')} to`,
+    message: `“${category.name}” has no parent to take the items that it holds itself.`,
+    refusalFor: targetId =>
+      targetId === category.id ? 'This category is being deleted' : null,
+    onChoose: targetId => dissolve(category, targetId),
   });
-  if (isSure) {
-    await attempt(FAILED, Organiser.deleteEverything(id));
-  }
-}
 
 /** Asks what becomes of a category's contents, and deletes it. */
 export async function deleteCategory(category) {
   const title = `Delete “${category.name}”?`;
   const contents = contentsOf(category);
   if (!contents) {
-    await confirmAndDelete(category, {
+    await confirmDelete({
       title,
       message: 'It is empty.',
-      label: 'Delete',
+      action: () => deleteEverything(category),
     });
     return;
   }
 
+  const strandsItems = !category.parentId && category.ownCount > 0;
   const answer = await ask({
     title,
     message: `It holds ${contents}.`,
@@ -78,6 +68,7 @@ export async function deleteCategory(category) {
         label: 'Move contents to parent',
         hint: describeDissolving(category),
         testID: 'delete-keep-contents',
+        action: strandsItems ? null : () => dissolve(category),
       },
       {
         id: 'everything',
@@ -88,13 +79,14 @@ export async function deleteCategory(category) {
       },
     ],
   });
-  if (answer === 'dissolve') {
-    await dissolve(category);
+  if (answer === 'dissolve' && strandsItems) {
+    await askWhereItemsGo(category);
   } else if (answer === 'everything') {
-    await confirmAndDelete(category, {
+    await confirmDelete({
       title: `Delete everything in “${category.name}”?`,
       message: `${contents} will be removed from this device. This cannot be undone.`,
       label: 'Delete everything',
+      action: () => deleteEverything(category),
     });
   }
 }

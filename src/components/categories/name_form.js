@@ -1,7 +1,6 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Categories from '../../stores/Categories';
-import Organiser from '../../stores/Organiser';
 import {explain} from '../../utils/problem';
 import {SIZES} from '../../utils/theme';
 import TextField from '../forms/text_field';
@@ -21,29 +20,15 @@ function headingFor(category, parentId) {
     : {title: 'New category'};
 }
 
-/** Renames `category`, or else creates one under `parentId`. It fills a sheet. */
-export default function NameForm({category, parentId, onDone, onCancel}) {
+/**
+ * Fills a sheet, and asks for a name: for `category`, or else for a new one
+ * under `parentId`. If `onSubmit(name)` rejects, it shows why.
+ */
+export default function NameForm({category, parentId, onSubmit, onCancel}) {
   const [name, setName] = useState(category?.name ?? '');
   const [error, setError] = useState(null);
-  // Stays set after a success, while the sheet slides away.
-  const isSubmitted = useRef(false);
-
-  async function submit() {
-    if (isSubmitted.current) {
-      return;
-    }
-    isSubmitted.current = true;
-    try {
-      onDone(
-        await (category
-          ? Organiser.rename(category.id, name)
-          : Organiser.create(name, parentId)),
-      );
-    } catch (problem) {
-      setError(explain(problem));
-      isSubmitted.current = false;
-    }
-  }
+  const submit = () =>
+    onSubmit(name).catch(problem => setError(explain(problem)));
 
   function type(text) {
     setName(text);

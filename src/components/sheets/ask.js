@@ -5,16 +5,15 @@ import {present} from './present';
  * Asks `{title, message, choices, cancelLabel}`, and resolves to the id of the
  * choice taken, if any. A choice is `{id, label, kind, testID}`: a button, or
  * with `icon` or `selected` a menu row, which may have `hint` and `disabled`.
+ * The sheet waits for a choice's `action()`, so that must wait for no sheet.
  */
 export const ask = question => present('choice', question);
 
-/** Waits for `work`, and tells the user if it fails. Resolves to its success. */
+/** Waits for `work`. If it fails, the user is told in the next sheet. */
 export async function attempt(failureTitle, work) {
   try {
     await work;
-    return true;
   } catch (error) {
-    await ask({title: failureTitle, message: explain(error)});
-    return false;
+    ask({title: failureTitle, message: explain(error)});
   }
 }

@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {useSheetRef} from 'react-native-actions-sheet';
 import Categories from '../../stores/Categories';
+import Organiser from '../../stores/Organiser';
 import NameForm from '../categories/name_form';
 import CategoryOption from '../cells/category_option';
 import MenuRow from '../cells/menu_row';
@@ -10,6 +10,7 @@ import SheetButtons from './sheet_buttons';
 import SheetFrame from './sheet_frame';
 import SheetHeading from './sheet_heading';
 import {SheetList} from './sheet_scroll';
+import useSheet from './use_sheet';
 
 // Of the window's height. What is left shows the screen underneath.
 const LIST_SHARE = 0.6;
@@ -26,13 +27,15 @@ export default observer(function CategoryPickerSheet({
     canCreate = true,
   },
 }) {
-  const sheet = useSheetRef();
+  const sheet = useSheet();
   const {height} = useWindowDimensions();
   const [creation, setCreation] = useState(null);
-  const choose = id => {
-    onChoose?.(id);
-    sheet.current.hide({id});
-  };
+  const choose = id => sheet.closeAfter(() => onChoose(id));
+  const chooseNew = name =>
+    sheet.closeAfter(async () => {
+      const {id} = await Organiser.create(name, creation.parentId);
+      await onChoose(id);
+    });
   const createUnder = parentId => setCreation({parentId});
 
   const noneRow = noneLabel && (
@@ -48,11 +51,11 @@ export default observer(function CategoryPickerSheet({
   );
 
   return (
-    <SheetFrame>
+    <SheetFrame {...sheet.frameProps}>
       {creation ? (
         <NameForm
           parentId={creation.parentId}
-          onDone={({id}) => choose(id)}
+          onSubmit={chooseNew}
           onCancel={() => setCreation(null)}
         />
       ) : (
@@ -86,7 +89,7 @@ export default observer(function CategoryPickerSheet({
                 onPress: () => createUnder(null),
               }
             }
-            onCancel={() => sheet.current.hide()}
+            onCancel={sheet.cancel}
           />
         </>
       )}

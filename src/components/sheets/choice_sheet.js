@@ -1,41 +1,49 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSheetRef} from 'react-native-actions-sheet';
 import {SIZES} from '../../utils/theme';
 import MenuRow from '../cells/menu_row';
 import Button from '../controls/button';
 import SheetFrame from './sheet_frame';
 import SheetHeading from './sheet_heading';
 import {SheetScroll} from './sheet_scroll';
+import useSheet from './use_sheet';
 
 const isMenuRow = ({icon, selected}) => icon || selected !== undefined;
 
 export default function ChoiceSheet({payload}) {
   const {title, message, choices = [], cancelLabel} = payload;
-  const sheet = useSheetRef();
-  const answerWith = id => () => sheet.current.hide(id);
+  const sheet = useSheet();
+  const [busyId, setBusyId] = useState(null);
+  const take = (id, action) =>
+    sheet.closeAfter(() => {
+      setBusyId(action && id);
+      return action?.();
+    }, id);
+
   return (
-    <SheetFrame>
+    <SheetFrame {...sheet.frameProps}>
       <SheetScroll>
         <SheetHeading title={title} message={message} />
-        {choices.filter(isMenuRow).map(({id, ...choice}) => (
-          <MenuRow key={id} {...choice} onPress={answerWith(id)} />
+        {choices.filter(isMenuRow).map(({id, action, ...choice}) => (
+          <MenuRow key={id} {...choice} onPress={() => take(id, action)} />
         ))}
         <View style={styles.buttons}>
           {choices
             .filter(choice => !isMenuRow(choice))
-            .map(({id, kind = 'plain', ...choice}) => (
+            .map(({id, action, kind = 'plain', ...choice}) => (
               <Button
                 key={id}
                 kind={kind}
                 {...choice}
-                onPress={answerWith(id)}
+                busy={id === busyId}
+                onPress={() => take(id, action)}
               />
             ))}
           <Button
             kind="plain"
             label={cancelLabel ?? (choices.length > 0 ? 'Cancel' : 'OK')}
             testID="sheet-cancel"
-            onPress={answerWith(undefined)}
+            onPress={sheet.cancel}
           />
         </View>
       </SheetScroll>

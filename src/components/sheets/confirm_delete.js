@@ -1,17 +1,19 @@
 import Archive from '../../stores/Archive';
 import {ask, attempt} from './ask';
 
-/** Resolves to whether the item is gone. */
-export async function confirmDeleteItem(item) {
-  const answer = await ask({
-    title: `Delete this ${item.type}?`,
-    message: `“${item.title}” will be removed from this device. This cannot be undone.`,
+/** Asks `question`, and runs `action()` if the user confirms. */
+export const confirmDelete = ({label = 'Delete', action, ...question}) =>
+  ask({
+    ...question,
     choices: [
-      {id: 'delete', label: 'Delete', kind: 'danger', testID: 'confirm-delete'},
+      {id: 'delete', label, kind: 'danger', testID: 'confirm-delete', action},
     ],
   });
-  return (
-    answer === 'delete' &&
-    attempt(`The ${item.type} was not deleted`, Archive.deleteItem(item.id))
-  );
-}
+
+export const confirmDeleteItem = ({id, type, title}) =>
+  confirmDelete({
+    title: `Delete this ${type}?`,
+    message: `“${title}” will be removed from this device. This cannot be undone.`,
+    action: () =>
+      attempt(`The ${type} was not deleted`, Archive.deleteItem(id)),
+  });

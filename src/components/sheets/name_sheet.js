@@ -1,14 +1,24 @@
-import {useSheetRef} from 'react-native-actions-sheet';
+import Organiser from '../../stores/Organiser';
 import NameForm from '../categories/name_form';
 import SheetFrame from './sheet_frame';
+import useSheet from './use_sheet';
 
-/** Names a new category under `payload.parentId`, or renames `payload.category`. */
-export default function NameSheet({payload}) {
-  const sheet = useSheetRef();
-  const close = () => sheet.current.hide();
+/** Names a new category under `parentId`, or renames `category`. */
+export default function NameSheet({payload: {category, parentId}}) {
+  const sheet = useSheet();
+  const store = name =>
+    category
+      ? Organiser.rename(category.id, name)
+      : Organiser.create(name, parentId);
+
   return (
-    <SheetFrame>
-      <NameForm {...payload} onDone={close} onCancel={close} />
+    <SheetFrame {...sheet.frameProps}>
+      <NameForm
+        category={category}
+        parentId={parentId}
+        onSubmit={name => sheet.closeAfter(() => store(name))}
+        onCancel={sheet.cancel}
+      />
     </SheetFrame>
   );
 }

@@ -10,12 +10,7 @@ import ViewerBody from '../../components/viewer/viewer_body';
 export default observer(function Viewer({route, navigation}) {
   const {itemId} = route.params;
   const item = useItem(itemId);
-
-  async function deleteItem() {
-    if (await confirmDeleteItem(item)) {
-      navigation.goBack();
-    }
-  }
+  const deleteItem = () => confirmDeleteItem(item);
 
   return (
     <View style={styles.screen}>

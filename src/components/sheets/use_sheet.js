@@ -1,0 +1,37 @@
+import {useRef} from 'react';
+import {useSheetRef} from 'react-native-actions-sheet';
+
+/**
+ * Lets a sheet take one answer. It stays up until what the answer changes has
+ * changed, so nobody taps a row that is about to move or go.
+ */
+export default function useSheet() {
+  const sheet = useSheetRef();
+  const isAnswered = useRef(false);
+
+  /** If `work()` fails, this rejects and the sheet takes another answer. */
+  async function closeAfter(work, answer) {
+    if (isAnswered.current) {
+      return;
+    }
+    isAnswered.current = true;
+    try {
+      await work?.();
+    } catch (error) {
+      isAnswered.current = false;
+      throw error;
+    }
+    sheet.current?.hide(answer);
+  }
+
+  return {
+    closeAfter,
+    cancel: () => closeAfter(),
+    frameProps: {
+      onRequestClose: () => !isAnswered.current,
+      onBeforeClose() {
+        isAnswered.current = true;
+      },
+    },
+  };
+}
