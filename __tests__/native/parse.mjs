@@ -10,6 +10,20 @@ await Parser.init();
 const parser = new Parser();
 parser.setLanguage(await Parser.Language.load(grammar));
 
-const isBroken = file =>
-  parser.parse(readFileSync(file, 'utf8')).rootNode.hasError;
+// The Objective-C grammar knows neither React Native's macros nor C++.
+const plainObjectiveC = source =>
+  source
+    .replace(/^RCT_EXPORT_MODULE.*/gm, '')
+    .replace(
+      /^RCT_(?:EXPORT_METHOD\(|REMAP_METHOD\(\w+,)([^{]*)\)\s*{/gm,
+      '- (void)$1 {',
+    )
+    .replace(/^#ifdef RCT_NEW_ARCH_ENABLED[^]*?^#endif/gm, '');
+
+function isBroken(file) {
+  const source = readFileSync(file, 'utf8');
+  const text = language === 'objc' ? plainObjectiveC(source) : source;
+  return parser.parse(text).rootNode.hasError;
+}
+
 process.stdout.write(files.filter(isBroken).join('\n'));

@@ -1,14 +1,16 @@
 /** @jest-environment node */
 import {filesIn, read, run} from './support';
 
-const patchedJava = filesIn('patches', /\.patch$/).flatMap(
-  patch => read(patch).match(/(?<=^\+\+\+ b\/).*\.java$/gm) ?? [],
+const PATCHED = filesIn('patches', /\.patch$/).flatMap(patch =>
+  read(patch).match(/(?<=^\+\+\+ b\/).*/gm),
 );
+const patched = ending => PATCHED.filter(path => ending.test(path));
 
 test.each([
   ['swift', filesIn('ios', /\.swift$/)],
   ['kotlin', filesIn('android', /\.kt$/)],
-  ['java', patchedJava],
+  ['java', patched(/\.java$/)],
+  ['objc', patched(/\.mm?$/)],
   ['ruby', ['ios/Podfile']],
 ])('the %s files parse', (language, files) => {
   // Optimising the large grammars would take far longer than parsing.
