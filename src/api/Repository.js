@@ -16,6 +16,8 @@ const SETTINGS = [
   // A journal that keeps its room lets items be deleted from a full disk.
   'journal_mode = PERSIST',
   'journal_size_limit = 1048576',
+  // On iOS, an old image could otherwise go before the commit reached the disk.
+  'fullfsync = ON',
   // Android gives SQLite no folder for temporary files.
   'temp_store = MEMORY',
 ];
