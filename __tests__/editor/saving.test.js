@@ -4,6 +4,7 @@ import {when} from 'mobx';
 import Background from '../../src/api/Background';
 import Intake from '../../src/api/Intake';
 import Originals from '../../src/api/Originals';
+import ShareIn from '../../src/api/ShareIn';
 import Storage from '../../src/api/Storage';
 import {encode} from '../../src/canvas/encode';
 import Editor from '../../src/stores/Editor';
@@ -16,9 +17,9 @@ jest.mock('../../src/api/Background', () => ({
 }));
 jest.mock('../../src/api/Haptics', () => ({tap() {}}));
 jest.mock('../../src/api/Intake', () => ({read: jest.fn()}));
-jest.mock('../../src/api/Originals', () => ({discard: jest.fn()}));
+jest.mock('../../src/api/Originals', () => ({discard: jest.fn(), sweep() {}}));
 jest.mock('../../src/api/Picker', () => ({}));
-jest.mock('../../src/api/ShareIn', () => ({}));
+jest.mock('../../src/api/ShareIn', () => ({subscribe: jest.fn()}));
 
 const ORIGINAL = {uri: 'file:///picked.png'};
 const settle = () => new Promise(resolve => setTimeout(resolve, 50));
@@ -175,4 +176,20 @@ test('a file that cannot be decoded says so', async () => {
   expect((await importImage()).failure).toBe(
     'This image is damaged or incomplete.',
   );
+});
+
+test('the next share is asked for only once no edit is open or waiting', async () => {
+  Editor.listenForShares();
+  const [{whenFree}] = ShareIn.subscribe.mock.lastCall;
+  await importImage();
+  Editor.receive(ORIGINAL);
+  const onFree = jest.fn();
+  whenFree().then(onFree);
+
+  Editor.endSession();
+  await opened();
+  expect(onFree).not.toHaveBeenCalled();
+  Editor.endSession();
+  await settle();
+  expect(onFree).toHaveBeenCalled();
 });

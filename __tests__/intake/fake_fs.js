@@ -32,16 +32,18 @@ export default {
       })
       .reverse(), // Neither system promises an order.
 
-  /** iOS keeps the source's date. A failure can leave part of the copy. */
+  /** A failure can leave part of the copy. */
   async copyFile(source, path) {
     const from = source.replace('content://', inApp('provider/'));
-    const {atime, mtime} = fs.statSync(from);
     fs.writeFileSync(path, '');
     await device.beforeStep('copy file');
     fs.copyFileSync(from, path);
-    if (device.os === 'ios') {
-      fs.utimesSync(path, atime, mtime);
-    }
+  },
+
+  /** A rename, which keeps the date. */
+  async moveFile(source, path) {
+    await device.beforeStep('move file');
+    fs.renameSync(source, path);
   },
 
   async pathForGroup(group) {

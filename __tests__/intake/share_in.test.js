@@ -22,7 +22,7 @@ jest.mock('../../src/api/ShareInbox', () => {
     jest.requireActual(
       `../../src/api/ShareInbox.${require('./support').device.os}.js`,
     ).default;
-  return {list: () => inbox().list(), take: source => inbox().take(source)};
+  return {locate: () => inbox().locate(), fill: report => inbox().fill(report)};
 });
 
 function leaveIn(folder, names) {
@@ -43,12 +43,14 @@ const SHARE = {
 // The fakes never wait for the disk, so one turn of the event loop drains them.
 const settle = () => new Promise(resolve => setTimeout(resolve));
 
-function launch() {
+function launch(whenFree = async () => {}) {
   const arrivals = [];
-  const stop = ShareIn.subscribe(
-    original => arrivals.push(Originals.readAll(original).then(Buffer.from)),
-    problem => arrivals.push(problem.kind),
-  );
+  const stop = ShareIn.subscribe({
+    onOriginal: original =>
+      arrivals.push(Originals.readAll(original).then(Buffer.from)),
+    onProblem: problem => arrivals.push(problem.kind),
+    whenFree,
+  });
   const [, onChange] = AppState.addEventListener.mock.lastCall;
   return {
     stop,
@@ -57,6 +59,20 @@ function launch() {
       await settle();
       return (await Promise.all(arrivals)).map(String);
     },
+  };
+}
+
+/** An Editor that takes one image, and stays busy with it. */
+const busyAfterOne = () =>
+  jest.fn(() => new Promise(() => {})).mockResolvedValueOnce();
+
+function failOnce(step) {
+  let hasFailed = false;
+  device.beforeStep = async name => {
+    if (name === step && !hasFailed) {
+      hasFailed = true;
+      throw new Error('ENOSPC');
+    }
   };
 }
 
@@ -91,15 +107,48 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(await launch().received()).toEqual([]);
   });
 
-  test('a failed copy is reported once, and the rest still arrive', async () => {
+  // The open one must not return: it may be what killed the app.
+  test('images that wait for an edit outlast a kill', async () => {
     share('1', '2');
-    device.beforeStep = jest.fn().mockRejectedValueOnce(new Error('ENOSPC'));
+    const app = launch(busyAfterOne());
+    await settle();
+    share('3');
+    app.returnToApp();
+    expect(await app.received()).toEqual(['1']);
+
+    expect(await launch().received()).toEqual(['2', '3']);
+  });
+
+  test('a listener that has stopped takes nothing', async () => {
+    share('1');
+    const app = launch(async () => app.stop());
+    expect(await app.received()).toEqual([]);
+    expect(await launch().received()).toEqual(['1']);
+  });
+});
+
+test('on iOS, an image that cannot be taken stays for the next return', async () => {
+  device.os = 'ios';
+  SHARE.ios('1', '2');
+  failOnce('move file');
+  const app = launch();
+  expect(await app.received()).toEqual(['unreadable', '2']);
+  app.returnToApp();
+  expect(await app.received()).toEqual(['unreadable', '2', '1']);
+});
+
+test.each(['copy file', 'move file'])(
+  'on Android, a failure to %s is reported once, and the rest still arrive',
+  async step => {
+    device.os = 'android';
+    SHARE.android('1', '2');
+    failOnce(step);
     const app = launch();
     app.returnToApp();
     expect(await app.received()).toEqual(['unreadable', '2']);
     expect(cachedFiles()).toHaveLength(1);
-  });
-});
+  },
+);
 
 test("Android refuses a share that names one of the app's own files", async () => {
   device.os = 'android';

@@ -28,8 +28,8 @@ test('copies from earlier runs go, and nothing else', async () => {
   ]);
 });
 
-test('a waiting share stays, though its copy has an old date', async () => {
-  await Originals.copyOf(leaveOldFile('shared').pathname);
+test('a share being edited stays, though its file has an old date', async () => {
+  await Originals.moveIn(leaveOldFile('shared').pathname);
   await Originals.sweep();
   expect(cachedFiles()).toHaveLength(1);
 });

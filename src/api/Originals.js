@@ -2,7 +2,7 @@ import {toByteArray} from 'base64-js';
 import RNFS from 'react-native-fs';
 import uuid from 'react-native-uuid';
 
-// The picker, the system's decoder and `copyOf` all name their files by a UUID.
+// The picker, the system's decoder and `bringIn` all name their files by a UUID.
 const COPY_NAME = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}\.\w+$/i;
 const FOLDERS = [RNFS.TemporaryDirectoryPath, RNFS.CachesDirectoryPath];
 
@@ -13,9 +13,22 @@ const pathOf = ({uri}) => decodeURIComponent(uri.replace('file://', ''));
 const nameOf = ({uri}) => uri.split('/').pop();
 const remove = path => RNFS.unlink(path).catch(() => {});
 
-// A copy can keep its source's date, so the date alone does not make it old.
+// A moved file keeps its date, so the date alone does not make it old.
 const isLeftOver = ({name, mtime}) =>
   COPY_NAME.test(name) && mtime < startedAt && !heldNames.has(name);
+
+/** An original that `write(path)` makes. A failure leaves no part of it. */
+async function bringIn(write) {
+  const path = `${RNFS.CachesDirectoryPath}/${uuid.v4()}.original`;
+  const original = Originals.hold(`file://${encodeURI(path)}`);
+  try {
+    await write(path);
+    return original;
+  } catch (error) {
+    await Originals.discard(original);
+    throw error;
+  }
+}
 
 /** The app's temporary, unmarked copies of imported images. Each is a `{uri}`. */
 const Originals = {
@@ -25,18 +38,16 @@ const Originals = {
     return {uri};
   },
 
-  /** Copies a path or a `content://` address into the app. */
-  async copyOf(source) {
-    const path = `${RNFS.CachesDirectoryPath}/${uuid.v4()}.original`;
-    const original = Originals.hold(`file://${encodeURI(path)}`);
-    try {
-      await RNFS.copyFile(source, path);
-      return original;
-    } catch (error) {
-      await Originals.discard(original);
-      throw error;
-    }
-  },
+  /** Copies a `content://` address into the app. */
+  copyOf: address => bringIn(path => RNFS.copyFile(address, path)),
+
+  moveIn: source => bringIn(path => RNFS.moveFile(source, path)),
+
+  /** Gives up charge of the file, which goes even if the move fails. */
+  moveOut: (original, destination) =>
+    RNFS.moveFile(pathOf(original), destination).finally(() =>
+      Originals.discard(original),
+    ),
 
   sizeOf: async original => (await RNFS.stat(pathOf(original))).size,
 

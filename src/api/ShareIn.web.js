@@ -2,7 +2,7 @@ import Originals from './Originals';
 
 /** A browser has no share sheet: dropping or pasting files stands for it. */
 export default {
-  subscribe(onOriginal) {
+  subscribe({onOriginal}) {
     const receive = event => {
       const {files} = event.dataTransfer ?? event.clipboardData;
       if (files.length > 0) {

@@ -1,3 +1,4 @@
+import {when} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import Originals from '../api/Originals';
 import Picker from '../api/Picker';
@@ -57,7 +58,11 @@ export default types
       /** Takes in the images that other apps share. Returns how to stop. */
       listenForShares() {
         Originals.sweep();
-        return ShareIn.subscribe(self.receive, self.setProblem);
+        return ShareIn.subscribe({
+          onOriginal: self.receive,
+          onProblem: self.setProblem,
+          whenFree: () => when(() => !self.session),
+        });
       },
 
       editAgain(item) {
