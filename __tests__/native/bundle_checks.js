@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import {statSync} from 'node:fs';
 import {relative} from 'node:path';
 import {reactNative, read, run, scratchFolder} from './support';
@@ -17,10 +16,9 @@ const SHIPPED = /^(src\/|index\.js$|app\.json$)/;
 const GLOBAL_ACCESS =
   /(?<![.\w])(window|document|navigator|globalThis|global|process)(\.\w|\[)/;
 
-const scratch = scratchFolder();
-
-describe.each(['ios', 'android'])('the %s release bundle', platform => {
-  const bundle = `${scratch}/${platform}.js`;
+/** Each platform calls this from its own file, so that both build at once. */
+export function checkBundle(platform) {
+  const bundle = `${scratchFolder()}/${platform}.js`;
   let modules;
   let ours;
 
@@ -57,4 +55,4 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
     expect(ours.filter(path => !SHIPPED.test(path))).toEqual([]);
     expect(ours.filter(path => GLOBAL_ACCESS.test(read(path)))).toEqual([]);
   });
-});
+}
