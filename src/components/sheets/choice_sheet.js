@@ -42,6 +42,7 @@ export default function ChoiceSheet({payload}) {
           <Button
             kind="plain"
             label={cancelLabel ?? (choices.length > 0 ? 'Cancel' : 'OK')}
+            disabled={Boolean(busyId)}
             testID="sheet-cancel"
             onPress={sheet.cancel}
           />
