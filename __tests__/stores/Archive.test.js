@@ -159,6 +159,13 @@ test('a save clears the filters that would hide the item, and no others', async 
   expect(shownTitles()).toEqual(['Image', 'Link']);
 });
 
+test('a save keeps a search that finds the item across a line break', async () => {
+  await Archive.show({search: 'red fox'});
+  await Archive.reveal(await addLink(ai, {note: 'red\nfox'}));
+  expect(Archive.search).toBe('red fox');
+  expect(shownTitles()).toEqual(['Link']);
+});
+
 test('a link counts as opened only once the browser took it', async () => {
   const link = await addLink(ai);
   Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));

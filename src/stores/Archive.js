@@ -1,18 +1,13 @@
 import {flow, types} from 'mobx-state-tree';
 import {openInBrowser} from '../api/Links';
 import Storage from '../api/Storage';
+import {isFoundBy} from '../api/archive/matching';
 import {explain} from '../utils/problem';
-import {fold} from '../utils/text';
 import Categories from './Categories';
 import Settings from './Settings';
 
 export const PAGE_SIZE = 50;
 export const SEARCH_DELAY_MS = 200;
-
-const mentions = ({title, note, link}, search) =>
-  [title, note, link?.domain ?? ''].some(text =>
-    fold(text).includes(fold(search)),
-  );
 
 /** The filters, and the pages of items read for them so far. */
 const Archive = types
@@ -158,7 +153,7 @@ const Archive = types
         if (self.type !== item.type) {
           self.type = null;
         }
-        if (!mentions(item, self.query.search)) {
+        if (!isFoundBy(item, self.search)) {
           self.search = '';
         }
         view++;

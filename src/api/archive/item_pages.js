@@ -1,6 +1,6 @@
 import {SELECT_ITEMS, toItem} from './items';
 import {SUBTREE_IDS} from './rows';
-import {patternOf} from './search_text';
+import {patternOf} from './matching';
 
 const PAGE_LENGTH = 50;
 

@@ -1,7 +1,7 @@
 import {parseLink} from '../../utils/links';
 import {sortKey} from '../../utils/text';
 import {SUBTREE_IDS, upsert} from './rows';
-import {searchTextOf} from './search_text';
+import {searchTextOf} from './matching';
 
 export const SELECT_ITEMS = `
   SELECT serial, id, type, title, titleKey, note, categoryId,

@@ -10,11 +10,17 @@ const flatten = text => fold(text).replace(/[\s\0]/g, ' ');
 export const searchTextOf = ({title, note, link}) =>
   [title, link?.domain ?? '', note].map(flatten).join('\n');
 
+const needleOf = search => flatten(search).trim().slice(0, MAX_SEARCH_LENGTH);
+
+/** What the database would answer for one item. */
+export const isFoundBy = (item, search) =>
+  searchTextOf(item).includes(needleOf(search));
+
 /**
  * A GLOB pattern that finds `search` as plain text, or null if it is blank.
  * On folded text GLOB finds what LIKE would, and is faster.
  */
 export function patternOf(search) {
-  const text = flatten(search).trim().slice(0, MAX_SEARCH_LENGTH);
+  const text = needleOf(search);
   return text ? `*${text.replace(/[*?[]/g, '[$&]')}*` : null;
 }
