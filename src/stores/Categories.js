@@ -1,6 +1,6 @@
 import {flow, types} from 'mobx-state-tree';
 import Storage from '../api/Storage';
-import {flattenTree, pathOf} from '../utils/category_tree';
+import {childrenOf, flattenTree, pathOf} from '../utils/category_tree';
 
 /** The category tree as last read. `Organiser` changes it. */
 const Categories = types
@@ -14,8 +14,8 @@ const Categories = types
       return self.tree.some(({count}) => count > 0);
     },
     find: id => self.tree.find(category => category.id === id),
-    childrenOf: id => self.tree.filter(({parentId}) => parentId === id),
-    pathTo: id => (self.find(id) ? pathOf(self.tree, id) : []),
+    childrenOf: id => childrenOf(self.tree, id),
+    pathTo: id => pathOf(self.tree, id),
     fullName: id =>
       self
         .pathTo(id)
