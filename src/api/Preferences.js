@@ -1,11 +1,15 @@
 // The default instance, because only it keeps its file out of iOS backups.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {Problem} from '../utils/problem';
+import {HIGHEST_QUALITY, LOWEST_QUALITY} from '../utils/quality';
 
 const SETTINGS = {
   webpQuality: {
     fallback: 80,
-    accepts: value => Number.isInteger(value) && value >= 50 && value <= 100,
+    accepts: value =>
+      Number.isInteger(value) &&
+      value >= LOWEST_QUALITY &&
+      value <= HIGHEST_QUALITY,
   },
   defaultCategoryId: {
     fallback: null,

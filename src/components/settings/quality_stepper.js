@@ -1,12 +1,11 @@
 import {StyleSheet, View} from 'react-native';
+import {HIGHEST_QUALITY, LOWEST_QUALITY} from '../../utils/quality';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
 import {boxStyle} from '../forms/box_style';
 import Field from '../forms/field';
 import IconButton from '../header/icon_button';
 
-const LOWEST = 50;
-const HIGHEST = 100;
 const STEP = 5;
 
 export default function QualityStepper({value, onChange}) {
@@ -17,9 +16,9 @@ export default function QualityStepper({value, onChange}) {
         <IconButton
           icon="subtract"
           label="Lower the quality"
-          disabled={value <= LOWEST}
+          disabled={value <= LOWEST_QUALITY}
           testID="quality-down"
-          onPress={() => onChange(Math.max(LOWEST, value - STEP))}
+          onPress={() => onChange(Math.max(LOWEST_QUALITY, value - STEP))}
         />
         <Label size="title" aria-live="polite" testID="quality">
           {value}
@@ -27,14 +26,14 @@ export default function QualityStepper({value, onChange}) {
         <IconButton
           icon="add"
           label="Raise the quality"
-          disabled={value >= HIGHEST}
+          disabled={value >= HIGHEST_QUALITY}
           testID="quality-up"
-          onPress={() => onChange(Math.min(HIGHEST, value + STEP))}
+          onPress={() => onChange(Math.min(HIGHEST_QUALITY, value + STEP))}
         />
       </View>
       <Label size="small" tone="muted">
-        From {LOWEST}, the smallest files, to {HIGHEST}, which loses nothing. It
-        applies to images saved from now on.
+        From {LOWEST_QUALITY}, the smallest files, to {HIGHEST_QUALITY}, which
+        loses nothing. It applies to images saved from now on.
       </Label>
     </Field>
   );
