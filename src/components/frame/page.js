@@ -1,15 +1,15 @@
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZES} from '../../utils/theme';
-import usePalette from '../controls/use_palette';
 import HeaderBar from '../header/header_bar';
+import useBottomBarStyle from './use_bottom_bar_style';
 
 /**
  * A screen: its header, its content, and a footer that rides on the keyboard.
  * Android draws edge to edge, so neither system makes room by itself.
  */
 export default function Page({title, left, right, footer, children}) {
-  const palette = usePalette();
+  const footerStyle = useBottomBarStyle();
   const insets = useSafeAreaInsets();
   const sides = {paddingLeft: insets.left, paddingRight: insets.right};
   return (
@@ -21,16 +21,7 @@ export default function Page({title, left, right, footer, children}) {
       <HeaderBar title={title} left={left} right={right} />
       <View style={[styles.fill, sides]}>{children}</View>
       {footer && (
-        <View
-          style={[
-            styles.footer,
-            sides,
-            {
-              paddingBottom: insets.bottom,
-              backgroundColor: palette.bar,
-              borderColor: palette.divider,
-            },
-          ]}>
+        <View style={footerStyle}>
           <View style={styles.actions}>{footer}</View>
         </View>
       )}
@@ -40,6 +31,5 @@ export default function Page({title, left, right, footer, children}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  footer: {borderTopWidth: StyleSheet.hairlineWidth},
   actions: {gap: 8, paddingHorizontal: SIZES.gutter, paddingVertical: 8},
 });

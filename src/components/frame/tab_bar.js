@@ -2,24 +2,12 @@ import {StyleSheet, View} from 'react-native';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
-import usePalette from '../controls/use_palette';
+import useBottomBarStyle from './use_bottom_bar_style';
 
 /** The stock bar has a fixed height, which clips large text. This one grows. */
-export default function TabBar({state, navigation, insets}) {
-  const palette = usePalette();
+export default function TabBar({state, navigation}) {
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {
-          paddingBottom: insets.bottom,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-          backgroundColor: palette.bar,
-          borderColor: palette.divider,
-        },
-      ]}>
+    <View role="tablist" style={[useBottomBarStyle(), styles.bar]}>
       {state.routes.map(({key, name}, index) => {
         const isCurrent = index === state.index;
         const id = name.toLowerCase();
@@ -47,6 +35,6 @@ export default function TabBar({state, navigation, insets}) {
 }
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth},
+  bar: {flexDirection: 'row'},
   tab: {flex: 1, gap: 3, paddingTop: 8, paddingBottom: 6},
 });
