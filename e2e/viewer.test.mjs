@@ -7,8 +7,10 @@ import {
   pinch,
   sample,
   saveEdit,
+  storedFiles,
   WITH_SAMPLES,
 } from './support/editor.mjs';
+import {answer} from './support/filing.mjs';
 import {watchFrames} from './support/frames.mjs';
 import {isDark, makeImage, runsOf} from './support/images.mjs';
 import {line} from './support/touch.mjs';
@@ -129,6 +131,20 @@ test('the full image takes its thumbnail’s place without a jump, and fine line
   // mipmaps they run from black to white; with them, a quarter of that is left.
   const banding = Math.max(...full.hairlines) - Math.min(...full.hairlines);
   assert.ok(banding < 255 / 3, `bands of ${banding}`);
+});
+
+test('Delete in the Viewer, or in Details above it, leads back to Archive', async t => {
+  const app = await openApp(t);
+  for (const steps of [['viewer-delete'], ['details', 'delete']]) {
+    await importImage(app, makeImage());
+    await saveEdit(app);
+    for (const id of ['item-row', ...steps]) {
+      await app.tap(id);
+    }
+    await answer(app, 'confirm-delete');
+    await app.byText('Nothing saved yet').waitFor();
+    assert.equal((await storedFiles(app)).size, 0);
+  }
 });
 
 test('a damaged file and a missing file each say so, and the record can be deleted', async t => {
