@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
+import {share} from './support/editor.mjs';
 import {
   addLink,
   answer,
@@ -138,16 +139,7 @@ test('an image shared while a link is half typed leads back to that link', async
   const app = await openApp(t);
   await app.tap('empty-add-link');
   await fillIn(app, {url: 'example.org/half'});
-  await app.page.evaluate(
-    bytes => {
-      const dataTransfer = new DataTransfer();
-      dataTransfer.items.add(new File([new Uint8Array(bytes)], 'shared.png'));
-      document.body.dispatchEvent(
-        new DragEvent('drop', {dataTransfer, bubbles: true}),
-      );
-    },
-    [...makeImage().buffer],
-  );
+  await share(app, 'drop', makeImage());
   await app.tap('editor-save');
   await fillIn(app, {title: 'Shared', path: ['Inbox']});
   await app.tap('save');

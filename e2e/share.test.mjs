@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
-import {canvasOf, importImage, saveEdit} from './support/editor.mjs';
+import {canvasOf, importImage, saveEdit, share} from './support/editor.mjs';
 import {addLink, answer, expectRows, fillIn} from './support/filing.mjs';
 import {isNear, isRed, makeImage} from './support/images.mjs';
 import {line} from './support/touch.mjs';
@@ -11,22 +11,6 @@ const [GREEN, BLUE, YELLOW] = ['#3CA050', '#3C5AC8', '#E6C83C'];
 const WEB_PAGE = {buffer: Buffer.from('<html><body>Not found</body></html>')};
 
 const imageOf = color => makeImage({width: 300, height: 300, color});
-
-const share = ({page}, how, ...files) =>
-  page.evaluate(
-    ([type, contents]) => {
-      const data = new DataTransfer();
-      for (const bytes of contents) {
-        data.items.add(new File([new Uint8Array(bytes)], 'shared.png'));
-      }
-      document.body.dispatchEvent(
-        type === 'drop'
-          ? new DragEvent(type, {dataTransfer: data, bubbles: true})
-          : new ClipboardEvent(type, {clipboardData: data, bubbles: true}),
-      );
-    },
-    [how, files.map(({buffer}) => [...buffer])],
-  );
 
 /** Waits until the Editor shows the image of this colour. */
 async function expectEditing(app, color) {

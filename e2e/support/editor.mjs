@@ -21,6 +21,23 @@ export async function chooseImage(app, file) {
   await (await opening).setFiles(file);
 }
 
+/** Shares files into the app. `how` is 'drop' or 'paste'. */
+export const share = ({page}, how, ...files) =>
+  page.evaluate(
+    ([type, contents]) => {
+      const data = new DataTransfer();
+      for (const bytes of contents) {
+        data.items.add(new File([new Uint8Array(bytes)], 'shared.png'));
+      }
+      document.body.dispatchEvent(
+        type === 'drop'
+          ? new DragEvent(type, {dataTransfer: data, bubbles: true})
+          : new ClipboardEvent(type, {clipboardData: data, bubbles: true}),
+      );
+    },
+    [how, files.map(({buffer}) => [...buffer])],
+  );
+
 /** The canvas with a test id. Its points are in px from its top left. */
 export async function canvasOf(app, id) {
   const box = await app.byId(id).boundingBox();
