@@ -1,6 +1,6 @@
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
-import Background from '../src/api/Background';
+import Background from '../src/api/pixels/Background';
 import './canvas_touches';
 import './long_press';
 

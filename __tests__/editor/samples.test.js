@@ -1,7 +1,7 @@
 import {Skia} from '@shopify/react-native-skia';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import Decoder from '../../src/api/Decoder.web';
+import Decoder from '../../src/api/pixels/Decoder.web';
 import {encode} from '../../src/canvas/encode';
 import {flatten} from '../../src/canvas/flatten';
 import {makePhoto, releasePhoto} from '../../src/canvas/photo';

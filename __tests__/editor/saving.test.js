@@ -1,30 +1,33 @@
 import {device} from '../support/phone';
 import {Skia} from '@shopify/react-native-skia';
 import {when} from 'mobx';
-import Background from '../../src/api/Background';
-import Intake from '../../src/api/Intake';
-import Originals from '../../src/api/Originals';
-import ShareIn from '../../src/api/ShareIn';
-import Storage from '../../src/api/Storage';
+import Background from '../../src/api/pixels/Background';
+import Intake from '../../src/api/intake/Intake';
+import Originals from '../../src/api/intake/Originals';
+import ShareIn from '../../src/api/intake/ShareIn';
+import Repository from '../../src/api/archive/Repository';
 import {encode} from '../../src/canvas/encode';
 import Editor from '../../src/stores/Editor';
 import {decode, isRed, makeImage} from '../support/pixels';
 
 jest.mock('react-native-worklets', () => require('./thread_fakes').worklets);
-jest.mock('../../src/api/Background', () => ({
+jest.mock('../../src/api/pixels/Background', () => ({
   start: async () => {},
   encode: jest.fn(),
 }));
 jest.mock('../../src/api/Haptics', () => ({tap() {}}));
-jest.mock('../../src/api/Intake', () => ({read: jest.fn()}));
-jest.mock('../../src/api/Originals', () => ({discard: jest.fn(), sweep() {}}));
-jest.mock('../../src/api/Picker', () => ({}));
-jest.mock('../../src/api/ShareIn', () => ({subscribe: jest.fn()}));
+jest.mock('../../src/api/intake/Intake', () => ({read: jest.fn()}));
+jest.mock('../../src/api/intake/Originals', () => ({
+  discard: jest.fn(),
+  sweep() {},
+}));
+jest.mock('../../src/api/intake/Picker', () => ({}));
+jest.mock('../../src/api/intake/ShareIn', () => ({subscribe: jest.fn()}));
 
 const ORIGINAL = {uri: 'file:///picked.png'};
 const settle = () => new Promise(resolve => setTimeout(resolve, 50));
 const storedPixels = async item =>
-  decode(await Storage.readImage(item.image.filePath));
+  decode(await Repository.readImage(item.image.filePath));
 
 let categoryId;
 
@@ -71,8 +74,8 @@ beforeEach(async () => {
   Background.encode.mockImplementation(async (...args) =>
     encode(Skia, ...args),
   );
-  await Storage.open();
-  ({id: categoryId} = await Storage.createCategory({
+  await Repository.open();
+  ({id: categoryId} = await Repository.createCategory({
     name: 'Inbox',
     parentId: null,
   }));
@@ -89,7 +92,7 @@ test('Save uses the encode that began as the sheet opened, and makes one item of
   const [item] = await Promise.all([session.save(), session.save()]);
   expect(Background.encode).toHaveBeenCalledTimes(1);
   expect(isRed((await storedPixels(item)).at(50, 50))).toBe(true);
-  expect((await Storage.usage()).images).toBe(1);
+  expect((await Repository.usage()).images).toBe(1);
 });
 
 test('encodes run one at a time, and an outdated one is skipped or dropped', async () => {
@@ -104,7 +107,7 @@ test('encodes run one at a time, and an outdated one is skipped or dropped', asy
   for (const index of [0, 1, 2]) {
     await settle();
     expect(finishers).toHaveLength(index + 1);
-    expect((await Storage.usage()).images).toBe(0);
+    expect((await Repository.usage()).images).toBe(0);
     if (index === 1) {
       drawAt(session, 150);
     }

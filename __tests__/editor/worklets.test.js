@@ -1,8 +1,8 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useManualGesture, useTapGesture} from 'react-native-gesture-handler';
 import {runOnRuntimeAsync} from 'react-native-worklets';
-import Background from '../../src/api/Background';
-import Photos from '../../src/api/Photos';
+import Background from '../../src/api/pixels/Background';
+import Photos from '../../src/api/pixels/Photos';
 import {makePhoto} from '../../src/canvas/photo';
 import {rectOf} from '../../src/canvas/rect';
 import PhotoCanvas from '../../src/components/canvas/photo_canvas';
@@ -22,7 +22,7 @@ jest.mock(
   () => require('./thread_fakes').gestureHandler,
 );
 jest.mock('../../src/api/Haptics', () => ({tap() {}}));
-jest.mock('../../src/api/Storage', () => ({}));
+jest.mock('../../src/api/archive/Repository', () => ({}));
 jest.mock('../../src/components/controls/icon', () => () => null);
 jest.useFakeTimers();
 

@@ -4,7 +4,7 @@ import ImageResizer from '@bam.tech/react-native-image-resizer';
 import fc from 'fast-check';
 import {Buffer} from 'node:buffer';
 import fs from 'node:fs';
-import Intake from '../../src/api/Intake';
+import Intake from '../../src/api/intake/Intake';
 import {Problem} from '../../src/utils/problem';
 import {heif, jpeg, png} from './headers';
 

@@ -2,8 +2,8 @@
 import {leaveFile} from './support';
 import fs from 'node:fs';
 import {launchImageLibrary} from 'react-native-image-picker';
-import Originals from '../../src/api/Originals';
-import Picker from '../../src/api/Picker';
+import Originals from '../../src/api/intake/Originals';
+import Picker from '../../src/api/intake/Picker';
 
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 

@@ -3,8 +3,8 @@ import {cachedFiles, device, leaveFile} from './support';
 import {Buffer} from 'node:buffer';
 import fs from 'node:fs';
 import {AppState} from 'react-native';
-import Originals from '../../src/api/Originals';
-import ShareIn from '../../src/api/ShareIn';
+import Originals from '../../src/api/intake/Originals';
+import ShareIn from '../../src/api/intake/ShareIn';
 
 let mockIntent = null;
 
@@ -17,10 +17,10 @@ jest.mock('react-native-share-menu', () => ({
 }));
 
 // Jest would always choose the iOS file.
-jest.mock('../../src/api/ShareInbox', () => {
+jest.mock('../../src/api/intake/ShareInbox', () => {
   const inbox = () =>
     jest.requireActual(
-      `../../src/api/ShareInbox.${require('./support').device.os}.js`,
+      `../../src/api/intake/ShareInbox.${require('./support').device.os}.js`,
     ).default;
   return {locate: () => inbox().locate(), fill: report => inbox().fill(report)};
 });

@@ -2,7 +2,7 @@
 import {cachedFiles, leaveFile, RNFS} from './support';
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
-import Originals from '../../src/api/Originals';
+import Originals from '../../src/api/intake/Originals';
 
 function leaveOldFile(name, folder) {
   const file = new URL(leaveFile(name, 'pixels', folder));

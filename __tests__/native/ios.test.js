@@ -71,7 +71,7 @@ test('the extension takes images, into the folder that the app empties', () => {
   expect(sourceOf(extension)).toContain(classNamed(NSExtensionPrincipalClass));
 
   const [, folder] = sourceOf(extension).match(/"(\w+)", isDirectory/);
-  expect(read('src/api/ShareInbox.ios.js')).toContain(`}/${folder}\``);
+  expect(read('src/api/intake/ShareInbox.ios.js')).toContain(`}/${folder}\``);
 });
 
 test.each(['Debug', 'Release'])('both targets agree in %s', configuration => {

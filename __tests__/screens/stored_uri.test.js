@@ -1,6 +1,6 @@
 import '../support/phone';
 import {act, renderHook} from '@testing-library/react-native';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import {useStoredUri} from '../../src/components/cells/use_stored_uri';
 
 /** Renders the hook as a recycled row does. The test answers each loan. */
@@ -8,7 +8,7 @@ function renderRow(firstPath) {
   const loans = {};
   const released = [];
   const shown = [];
-  jest.spyOn(Storage, 'lendUri').mockImplementation(
+  jest.spyOn(Repository, 'lendUri').mockImplementation(
     path =>
       new Promise((resolve, reject) => {
         const file = {uri: `uri:${path}`, release: () => released.push(path)};

@@ -1,11 +1,11 @@
 import {query} from '../support/phone';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import {flattenTree} from '../../src/utils/category_tree';
 import {addImage, addPath, storedFiles, titlesOf} from './support';
 
 let a, b, c;
 beforeEach(async () => {
-  await Storage.open();
+  await Repository.open();
   [a, b, c] = await addPath('A', 'B', 'C');
   await addImage(a, {title: 'in A'});
   await addImage(b, {title: 'in B'});
@@ -13,12 +13,12 @@ beforeEach(async () => {
 });
 
 const outline = async () =>
-  flattenTree(await Storage.listCategories()).map(
+  flattenTree(await Repository.listCategories()).map(
     ({name, depth, count}) => `${'-'.repeat(depth)}${name} ${count}`,
   );
 
 test('deleting everything leaves no row and no file', async () => {
-  await Storage.deleteCategory(a);
+  await Repository.deleteCategory(a);
   for (const table of ['Category', 'Item', 'ImageAsset']) {
     expect(query(`SELECT * FROM ${table}`)).toEqual([]);
   }
@@ -26,7 +26,7 @@ test('deleting everything leaves no row and no file', async () => {
 });
 
 test('moving contents to the parent leaves all three images reachable', async () => {
-  await Storage.dissolveCategory(b);
+  await Repository.dissolveCategory(b);
   expect(await outline()).toEqual(['A 3', '-C 1']);
   expect(await titlesOf({categoryId: a})).toEqual(['in C', 'in B', 'in A']);
   expect(storedFiles()).toHaveLength(6);
@@ -34,37 +34,37 @@ test('moving contents to the parent leaves all three images reachable', async ()
 
 test('a dissolved root must be told where its own items go', async () => {
   for (const itemsTo of [undefined, a]) {
-    await expect(Storage.dissolveCategory(a, {itemsTo})).rejects.toThrow(
+    await expect(Repository.dissolveCategory(a, {itemsTo})).rejects.toThrow(
       'Choose where its items should go',
     );
   }
-  await Storage.dissolveCategory(a, {itemsTo: c});
+  await Repository.dissolveCategory(a, {itemsTo: c});
   expect(await outline()).toEqual(['B 3', '-C 2']);
 });
 
 test('promoted categories go last, numbered where a name clashes', async () => {
-  await Storage.createCategory({name: 'c', parentId: a});
-  await Storage.createCategory({name: 'B', parentId: b});
-  await Storage.dissolveCategory(b);
+  await Repository.createCategory({name: 'c', parentId: a});
+  await Repository.createCategory({name: 'B', parentId: b});
+  await Repository.dissolveCategory(b);
   expect(await outline()).toEqual(['A 3', '-c 0', '-C (2) 1', '-B 0']);
 });
 
 test('a move takes descendants and items along', async () => {
-  await Storage.moveCategory(b, null);
+  await Repository.moveCategory(b, null);
   expect(await outline()).toEqual(['A 1', 'B 2', '-C 1']);
 });
 
 test('a rename may change only the case', async () => {
-  await Storage.renameCategory(b, ' b ');
+  await Repository.renameCategory(b, ' b ');
   expect(await outline()).toEqual(['A 3', '-b 2', '--C 1']);
 });
 
 test.each([
-  ['3 levels', () => Storage.createCategory({name: 'D', parentId: c})],
-  ['already', () => Storage.createCategory({name: 'a'})],
-  ['no longer', () => Storage.createCategory({name: 'D', parentId: 'gone'})],
-  ['Enter a name', () => Storage.renameCategory(a, '')],
-  ['own sub-category', () => Storage.moveCategory(a, c)],
+  ['3 levels', () => Repository.createCategory({name: 'D', parentId: c})],
+  ['already', () => Repository.createCategory({name: 'a'})],
+  ['no longer', () => Repository.createCategory({name: 'D', parentId: 'gone'})],
+  ['Enter a name', () => Repository.renameCategory(a, '')],
+  ['own sub-category', () => Repository.moveCategory(a, c)],
 ])('the refusal "%s" is about the name field', async (words, action) => {
   await expect(action()).rejects.toMatchObject({
     kind: 'invalid',

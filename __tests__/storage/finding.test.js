@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import {device, query, reinstall} from '../support/phone';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import {addImage, addLink, addPath, titlesOf} from './support';
 
 let research, ai;
 async function start() {
-  await Storage.open();
+  await Repository.open();
   [research, ai] = await addPath('Research', 'AI');
 }
 beforeEach(start);
@@ -118,12 +118,12 @@ test('paging skips and repeats nothing, among equals and during changes', async 
       const seen = [];
       let after = null;
       do {
-        const {items, next} = await Storage.listItems({...list, after});
+        const {items, next} = await Repository.listItems({...list, after});
         expect(items.length).toBeGreaterThan(0);
         seen.push(...items.map(({id}) => id));
         after = next;
         if (deletesAsItGoes) {
-          await Storage.deleteItem(seen.at(-1));
+          await Repository.deleteItem(seen.at(-1));
         }
       } while (after);
       expect(seen).toEqual(saved.sort(comparers[list.sort]).map(({id}) => id));
@@ -138,9 +138,9 @@ test.each(['new', 'old', 'title'])(
     await addTitles('one', 'none');
     for (const search of ['', 'one']) {
       const list = {sort, search, type: 'image', categoryId: ai, limit: 1};
-      const {next} = await Storage.listItems(list);
+      const {next} = await Repository.listItems(list);
       device.beforeStep = jest.fn();
-      await Storage.listItems({...list, after: next});
+      await Repository.listItems({...list, after: next});
       const [[statement]] = device.beforeStep.mock.calls;
       const plan = query(`EXPLAIN QUERY PLAN ${statement}`)
         .map(({detail}) => detail)

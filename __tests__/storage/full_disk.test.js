@@ -1,5 +1,5 @@
 import {device, query, reinstall} from '../support/phone';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import {addImage, addPath, imageOf, storedFiles} from './support';
 
 // Long enough to need new database pages.
@@ -31,7 +31,7 @@ describe.each(['ios', 'android'])('on %s', os => {
   let inbox, first;
   beforeEach(async () => {
     reinstall(os);
-    await Storage.open();
+    await Repository.open();
     [inbox] = await addPath('Inbox');
     first = await addImage(inbox);
   });
@@ -41,17 +41,17 @@ describe.each(['ios', 'android'])('on %s', os => {
     async place => {
       for (const id of [undefined, first.id]) {
         const save = () => addImage(inbox, {id, note, image: imageOf(2)});
-        const before = [await Storage.listItems(), storedFiles()];
+        const before = [await Repository.listItems(), storedFiles()];
         FAULTS[place]();
         await expect(save()).rejects.toMatchObject({
           kind: 'no-space',
           message: expect.stringMatching(/^Not enough space/),
         });
-        expect([await Storage.listItems(), storedFiles()]).toEqual(before);
+        expect([await Repository.listItems(), storedFiles()]).toEqual(before);
 
         makeRoom();
         const {image} = await save();
-        expect(await Storage.readImage(image.filePath)).toEqual(
+        expect(await Repository.readImage(image.filePath)).toEqual(
           imageOf(2).bytes,
         );
       }

@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import {join} from 'node:path';
 import {device, query, reinstall} from '../support/phone';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import {
   addImage,
   addLink,
@@ -19,18 +19,18 @@ const CHANGES = [
   ['Saving an image', 10, ({b}) => addImage(b, {title: 'New'})],
   ['Saving a link', 6, ({b}) => addLink(b, {title: 'New'})],
   ['Edit again', 13, ({a, id}) => addImage(a, {id, image: imageOf(2)})],
-  ['Deleting an item', 6, ({id}) => Storage.deleteItem(id)],
-  ['Moving a category', 5, ({b}) => Storage.moveCategory(b, null)],
-  ['Moving contents to the parent', 9, ({b}) => Storage.dissolveCategory(b)],
-  ['Deleting everything', 9, ({b}) => Storage.deleteCategory(b)],
+  ['Deleting an item', 6, ({id}) => Repository.deleteItem(id)],
+  ['Moving a category', 5, ({b}) => Repository.moveCategory(b, null)],
+  ['Moving contents to the parent', 9, ({b}) => Repository.dissolveCategory(b)],
+  ['Deleting everything', 9, ({b}) => Repository.deleteCategory(b)],
 ];
 
 async function furnish() {
   reinstall();
-  await Storage.open();
+  await Repository.open();
   const [a, b, c] = await addPath('A', 'B', 'C');
-  await Storage.createCategory({name: 'c', parentId: a});
-  await Storage.createCategory({name: 'D', parentId: b});
+  await Repository.createCategory({name: 'c', parentId: a});
+  await Repository.createCategory({name: 'D', parentId: b});
   const {id} = await addImage(b, {title: 'In B'});
   await addImage(c, {title: 'In C'});
   await addLink(c);
@@ -121,10 +121,10 @@ describe.each(CHANGES)('%s', (name, stepCount, change) => {
 });
 
 test('a first launch killed at any step leaves an archive that opens', async () => {
-  const {steps} = await attempt(Storage.open, {}, () => false);
+  const {steps} = await attempt(Repository.open, {}, () => false);
   for (const at of steps.keys()) {
     reinstall();
-    await attempt(Storage.open, {}, index => index >= at);
+    await attempt(Repository.open, {}, index => index >= at);
     await relaunch();
     await addImage(...(await addPath('A')));
     expect(contents().items).toHaveLength(1);

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {query} from '../support/phone';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import {
   addImage,
   addLink,
@@ -13,7 +13,7 @@ import {
 
 let inbox;
 beforeEach(async () => {
-  await Storage.open();
+  await Repository.open();
   [inbox] = await addPath('Inbox');
 });
 afterEach(() => jest.restoreAllMocks());
@@ -25,7 +25,7 @@ test('an image is stored with both files, and survives a relaunch', async () => 
   const item = await addImage(inbox, {title: ' Chart ', note: ' a\nb '});
   await relaunch();
 
-  expect(await Storage.getItem(item.id)).toEqual({
+  expect(await Repository.getItem(item.id)).toEqual({
     id: item.id,
     type: 'image',
     title: 'Chart',
@@ -46,8 +46,8 @@ test('an image is stored with both files, and survives a relaunch', async () => 
     },
   });
   const {bytes, thumbBytes} = imageOf();
-  expect(await Storage.readImage(item.image.filePath)).toEqual(bytes);
-  expect(await Storage.readImage(item.image.thumbPath)).toEqual(thumbBytes);
+  expect(await Repository.readImage(item.image.filePath)).toEqual(bytes);
+  expect(await Repository.readImage(item.image.thumbPath)).toEqual(thumbBytes);
 });
 
 test('Edit again replaces the files under new names and keeps the date', async () => {
@@ -64,8 +64,8 @@ test('Edit again replaces the files under new names and keeps the date', async (
   const {filePath, thumbPath} = second.image;
   expect(filePath).not.toBe(first.image.filePath);
   expect(storedFiles()).toEqual([thumbPath, filePath]);
-  expect(await Storage.readImage(filePath)).toEqual(imageOf(2).bytes);
-  expect((await Storage.listItems()).items).toEqual([second]);
+  expect(await Repository.readImage(filePath)).toEqual(imageOf(2).bytes);
+  expect((await Repository.listItems()).items).toEqual([second]);
 });
 
 test('an update without an image keeps the files', async () => {
@@ -103,21 +103,24 @@ test('a link is stored in full, and opening it changes only lastOpenedAt', async
     domain: 'example.org',
   });
   setClock(77);
-  await Storage.markOpened(link.id);
-  expect(await Storage.getItem(link.id)).toEqual({...link, lastOpenedAt: 77});
+  await Repository.markOpened(link.id);
+  expect(await Repository.getItem(link.id)).toEqual({
+    ...link,
+    lastOpenedAt: 77,
+  });
   expect((await addLink(inbox, {id: link.id})).lastOpenedAt).toBe(77);
 });
 
 test('EXAMPLE.org/page/ duplicates example.org/page, and /Page does not', async () => {
   const link = await addLink(inbox, {url: 'example.org/page'});
-  expect(await Storage.findDuplicate('EXAMPLE.org/page/')).toEqual(link);
-  expect(await Storage.findDuplicate('example.org/Page')).toBeNull();
+  expect(await Repository.findDuplicate('EXAMPLE.org/page/')).toEqual(link);
+  expect(await Repository.findDuplicate('example.org/Page')).toBeNull();
 });
 
 test('an edited link duplicates other links, but not itself', async () => {
   const first = await addLink(inbox);
   const check = () =>
-    Storage.findDuplicate('example.org/page', {exceptId: first.id});
+    Repository.findDuplicate('example.org/page', {exceptId: first.id});
   expect(await check()).toBeNull();
   const second = await addLink(inbox);
   expect(await check()).toEqual(second);
@@ -128,23 +131,23 @@ test('an edited link duplicates other links, but not itself', async () => {
 test('a missing file is reported, and its record can be deleted', async () => {
   const {id, image} = await addImage(inbox);
   fs.rmSync(archivePath(image.filePath));
-  await expect(Storage.readImage(image.filePath)).rejects.toMatchObject({
+  await expect(Repository.readImage(image.filePath)).rejects.toMatchObject({
     kind: 'file-missing',
     message: 'Image file not found',
   });
-  await Storage.deleteItem(id);
-  expect(await Storage.getItem(id)).toBeNull();
+  await Repository.deleteItem(id);
+  expect(await Repository.getItem(id)).toBeNull();
   expect(storedFiles()).toEqual([]);
 });
 
 test('storage used is added up from rows, thumbnails included', async () => {
-  const empty = await Storage.usage();
+  const empty = await Repository.usage();
   await addImage(inbox);
   await addImage(inbox);
   await addLink(inbox);
   fs.rmSync(archivePath('images'), {recursive: true});
   expect(empty.bytes).toBeGreaterThan(0);
-  expect(await Storage.usage()).toEqual({
+  expect(await Repository.usage()).toEqual({
     bytes: empty.bytes + 2200,
     images: 2,
     links: 1,
@@ -154,9 +157,9 @@ test('storage used is added up from rows, thumbnails included', async () => {
 test('calls made at once take turns, and a refusal undoes no other', async () => {
   const results = await Promise.allSettled([
     addImage(inbox),
-    Storage.createCategory({name: 'INBOX'}),
+    Repository.createCategory({name: 'INBOX'}),
     addLink(inbox),
-    Storage.listItems(),
+    Repository.listItems(),
   ]);
   expect(results[1].reason.kind).toBe('invalid');
   expect(results[3].value.items).toEqual([results[2].value, results[0].value]);

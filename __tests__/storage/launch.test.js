@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import {join} from 'node:path';
 import {device, query, quit} from '../support/phone';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import {
   addImage,
   addPath,
@@ -17,7 +17,7 @@ const leaveStray = () => fs.writeFileSync(archivePath('images/x.webp'), 'x');
 
 let inbox, item;
 beforeEach(async () => {
-  await Storage.open();
+  await Repository.open();
   [inbox] = await addPath('Inbox');
   item = await addImage(inbox);
 });
@@ -35,16 +35,16 @@ test('images still open after the app’s folder is renamed', async () => {
   device.appFolder = renamed;
   await relaunch();
 
-  const {filePath} = (await Storage.getItem(item.id)).image;
-  expect(await Storage.readImage(filePath)).toEqual(imageOf().bytes);
-  const {uri} = await Storage.lendUri(filePath);
+  const {filePath} = (await Repository.getItem(item.id)).image;
+  expect(await Repository.readImage(filePath)).toEqual(imageOf().bytes);
+  const {uri} = await Repository.lendUri(filePath);
   expect(fs.readFileSync(new URL(uri).pathname)).toHaveLength(1000);
 });
 
 test('opening lists no folder, so it does not slow down as images are added', async () => {
   quit();
   device.beforeStep = jest.fn();
-  await Storage.open();
+  await Repository.open();
   expect(device.beforeStep).toHaveBeenCalledWith('mkdir');
   expect(device.beforeStep).not.toHaveBeenCalledWith('list folder');
 });
@@ -74,7 +74,7 @@ describe('the sweep', () => {
       const paused = pauseAt(step);
       const saving = addImage(inbox);
       const resume = await paused;
-      const sweeping = Storage.sweep();
+      const sweeping = Repository.sweep();
       await new Promise(setImmediate);
       resume();
       await Promise.all([saving, sweeping]);
@@ -86,7 +86,7 @@ describe('the sweep', () => {
     'neither delays nor harms a save that starts at its "%s"',
     async step => {
       const paused = pauseAt(step);
-      const sweeping = Storage.sweep();
+      const sweeping = Repository.sweep();
       const resume = await paused;
       await addImage(inbox);
       resume();
@@ -119,8 +119,8 @@ describe('an archive that cannot be used', () => {
     leaveStray();
     const before = readAll();
     await expect(action()).rejects.toMatchObject({kind});
-    await expect(Storage.sweep()).rejects.toMatchObject({kind});
-    await expect(Storage.deleteItem(item.id)).rejects.toMatchObject({kind});
+    await expect(Repository.sweep()).rejects.toMatchObject({kind});
+    await expect(Repository.deleteItem(item.id)).rejects.toMatchObject({kind});
     await expect(action()).rejects.toMatchObject({kind});
     quit();
     expect(readAll()).toEqual(before);
@@ -135,7 +135,7 @@ describe('an archive that cannot be used', () => {
     ['gone', 'missing', () => [quit(), fs.rmSync(database())]],
   ])('with its database %s is reported as %s', async (_, kind, spoil) => {
     spoil();
-    await expectLeftAlone(kind, Storage.open);
+    await expectLeftAlone(kind, Repository.open);
   });
 
   test.each(['ImageAsset', 'Item_titleKey'])(
@@ -147,7 +147,7 @@ describe('an archive that cannot be used', () => {
       );
       rewrite(bytes => bytes.fill(0, (rootpage - 1) * size, rootpage * size))();
       await expectLeftAlone('damaged', () =>
-        Storage.open().then(Storage.sweep),
+        Repository.open().then(Repository.sweep),
       );
     },
   );
@@ -155,10 +155,10 @@ describe('an archive that cannot be used', () => {
   test('opens once its database is put back', async () => {
     quit();
     fs.renameSync(database(), archivePath('aside'));
-    await expect(Storage.open()).rejects.toMatchObject({kind: 'missing'});
+    await expect(Repository.open()).rejects.toMatchObject({kind: 'missing'});
     quit();
     fs.renameSync(archivePath('aside'), database());
-    await Storage.open();
-    expect(await Storage.getItem(item.id)).toEqual(item);
+    await Repository.open();
+    expect(await Repository.getItem(item.id)).toEqual(item);
   });
 });

@@ -1,8 +1,8 @@
-// Plays random operations against Storage and against a naive model, which
+// Plays random operations against Repository and against a naive model, which
 // shares no code with it. They must agree on every refusal and every result.
 import fc from 'fast-check';
 import {query, reinstall} from '../support/phone';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import {addImage, addLink, namedFiles, relaunch, storedFiles} from './support';
 
 const keyOf = name => name.normalize('NFC').toLowerCase();
@@ -32,21 +32,21 @@ const keepsRules = ({categories, items}) =>
       lineage(categories, id).length <= 3 && !isTaken(categories, id, category),
   );
 
-// Each changes the model with no regard for the rules, and calls Storage.
+// Each changes the model with no regard for the rules, and calls Repository.
 const OPERATIONS = {
   async create({categories}, {name, other: parentId}) {
     categories.set('new', {name, parentId});
-    const {id} = await Storage.createCategory({name, parentId});
+    const {id} = await Repository.createCategory({name, parentId});
     categories.delete('new');
     categories.set(id, {name, parentId});
   },
   rename({categories}, {id, name}) {
     categories.set(id, {...categories.get(id), name});
-    return Storage.renameCategory(id, name);
+    return Repository.renameCategory(id, name);
   },
   move({categories}, {id, other: parentId}) {
     categories.set(id, {...categories.get(id), parentId});
-    return Storage.moveCategory(id, parentId);
+    return Repository.moveCategory(id, parentId);
   },
   async dissolve({categories, items}, {id, other}) {
     const {parentId} = categories.get(id);
@@ -59,10 +59,10 @@ const OPERATIONS = {
     children.forEach(([childId, {name}]) =>
       categories.set(childId, {name, parentId}),
     );
-    await Storage.dissolveCategory(id, {itemsTo});
+    await Repository.dissolveCategory(id, {itemsTo});
 
-    // Which number a clash gets is Storage's choice.
-    const stored = await Storage.listCategories();
+    // Which number a clash gets is Repository's choice.
+    const stored = await Repository.listCategories();
     const clashing = children.filter(([childId]) =>
       isTaken(categories, childId, categories.get(childId)),
     );
@@ -78,19 +78,19 @@ const OPERATIONS = {
     );
     doomed.forEach(each => categories.delete(each));
     items.forEach((home, item) => doomed.includes(home) && items.delete(item));
-    return Storage.deleteCategory(id);
+    return Repository.deleteCategory(id);
   },
   async add({items}, {id, isImage}) {
     items.set((await (isImage ? addImage : addLink)(id)).id, id);
   },
   async edit({items}, {id, itemId}) {
-    const {type} = await Storage.getItem(itemId);
+    const {type} = await Repository.getItem(itemId);
     items.set(itemId, id);
     await (type === 'image' ? addImage : addLink)(id, {id: itemId});
   },
   remove({items}, {itemId}) {
     items.delete(itemId);
-    return Storage.deleteItem(itemId);
+    return Repository.deleteItem(itemId);
   },
   relaunch,
 };
@@ -106,7 +106,7 @@ const stepArbitrary = fc.record({
   isImage: fc.boolean(),
 });
 
-/** The model after one step. A step that Storage refuses leaves it as it was. */
+/** The model after one step. A step that Repository refuses leaves it as it was. */
 async function play(model, {kind, picks: [first, second], ...step}) {
   const id = nth(model.categories, first);
   const itemId = nth(model.items, second ?? 0);
@@ -135,7 +135,7 @@ async function play(model, {kind, picks: [first, second], ...step}) {
 }
 
 async function expectStorageToMatch({categories, items}) {
-  const stored = await Storage.listCategories();
+  const stored = await Repository.listCategories();
   expect(stored).toHaveLength(categories.size);
   for (const category of stored) {
     const {id} = category;
@@ -144,7 +144,7 @@ async function expectStorageToMatch({categories, items}) {
       depth: lineage(categories, id).length - 1,
       ownCount: [...items.values()].filter(home => home === id).length,
     });
-    const listed = (await Storage.listItems({categoryId: id})).items;
+    const listed = (await Repository.listItems({categoryId: id})).items;
     expect(new Map(listed.map(item => [item.id, item.categoryId]))).toEqual(
       new Map(
         [...items].filter(([, home]) => lineage(categories, home).includes(id)),
@@ -161,7 +161,7 @@ test('random category and item operations keep every rule', async () => {
   await fc.assert(
     fc.asyncProperty(plays, async steps => {
       reinstall();
-      await Storage.open();
+      await Repository.open();
       let model = {categories: new Map(), items: new Map()};
       for (const step of steps) {
         model = await play(model, step);

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import {join} from 'node:path';
 import {device, query, quit} from '../support/phone';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 
 export const archivePath = (...parts) =>
   join(device.documents, 'archive', ...parts);
@@ -17,7 +17,7 @@ export const namedFiles = () =>
     .flatMap(Object.values)
     .sort();
 
-/** Stands in for an encoded image. Storage never looks inside one. */
+/** Stands in for an encoded image. Repository never looks inside one. */
 export const imageOf = (mark = 1) => ({
   bytes: new Uint8Array(1000).fill(mark),
   thumbBytes: new Uint8Array(100).fill(mark),
@@ -30,13 +30,15 @@ export const imageOf = (mark = 1) => ({
 export async function addPath(...names) {
   const ids = [];
   for (const name of names) {
-    ids.push((await Storage.createCategory({name, parentId: ids.at(-1)})).id);
+    ids.push(
+      (await Repository.createCategory({name, parentId: ids.at(-1)})).id,
+    );
   }
   return ids;
 }
 
 export const addImage = (categoryId, fields) =>
-  Storage.saveItem({
+  Repository.saveItem({
     type: 'image',
     title: 'Image',
     note: '',
@@ -46,7 +48,7 @@ export const addImage = (categoryId, fields) =>
   });
 
 export const addLink = (categoryId, fields) =>
-  Storage.saveItem({
+  Repository.saveItem({
     type: 'link',
     title: 'Link',
     note: '',
@@ -56,12 +58,12 @@ export const addLink = (categoryId, fields) =>
   });
 
 export async function titlesOf(filters) {
-  const {items} = await Storage.listItems(filters);
+  const {items} = await Repository.listItems(filters);
   return items.map(item => item.title);
 }
 
 export async function relaunch() {
   quit();
-  await Storage.open();
-  await Storage.sweep();
+  await Repository.open();
+  await Repository.sweep();
 }

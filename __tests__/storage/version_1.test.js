@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import {join} from 'node:path';
 import {gunzipSync} from 'node:zlib';
 import {query, reinstall} from '../support/phone';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import {addImage, archivePath, relaunch, titlesOf} from './support';
 import contents from './version_1/contents.json';
 
@@ -18,19 +18,19 @@ beforeEach(async () => {
 });
 
 test('every category, item and file is there', async () => {
-  expect(await Storage.listCategories()).toMatchObject(contents.categories);
-  const {items} = await Storage.listItems();
+  expect(await Repository.listCategories()).toMatchObject(contents.categories);
+  const {items} = await Repository.listItems();
   expect(items).toMatchObject(contents.items);
   const {filePath, thumbPath} = items.find(item => item.image).image;
   for (const path of [filePath, thumbPath]) {
     const bytes = Uint8Array.from(fs.readFileSync(fixture(path)));
-    expect(await Storage.readImage(path)).toEqual(bytes);
+    expect(await Repository.readImage(path)).toEqual(bytes);
   }
 });
 
 test('its stored keys still serve search, duplicates and new items', async () => {
   expect(await titlesOf({search: 'ÄGY'})).toEqual(['Chart 📈']);
-  expect(await Storage.findDuplicate('WWW.example.org/Page')).toMatchObject({
+  expect(await Repository.findDuplicate('WWW.example.org/Page')).toMatchObject({
     title: 'Opened link',
   });
   await addImage(contents.categories[0].id, {title: 'Diagram'});
@@ -49,6 +49,6 @@ test('it ends up with the schema of a new archive', async () => {
     );
   const opened = schema();
   reinstall();
-  await Storage.open();
+  await Repository.open();
   expect(opened).toEqual(schema());
 });

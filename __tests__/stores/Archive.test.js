@@ -2,7 +2,7 @@ import {holdNext, shownTitles} from '../support/stores';
 import fc from 'fast-check';
 import {isObservable} from 'mobx';
 import {Linking} from 'react-native';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import Archive, {PAGE_SIZE, SEARCH_DELAY_MS} from '../../src/stores/Archive';
 import Categories from '../../src/stores/Categories';
 import {Problem} from '../../src/utils/problem';
@@ -30,7 +30,7 @@ describe('searching', () => {
 
   test('waits for a pause in the typing', () => {
     jest.useFakeTimers();
-    const listItems = jest.spyOn(Storage, 'listItems');
+    const listItems = jest.spyOn(Repository, 'listItems');
     Archive.typeSearch('a');
     jest.advanceTimersByTime(SEARCH_DELAY_MS - 1);
     Archive.typeSearch('ap');
@@ -57,9 +57,9 @@ describe('searching', () => {
         fc.array(fc.constantFrom('apple', 'banana', 'zzz', ''), {minLength: 1}),
         async (scheduler, searches) => {
           jest.restoreAllMocks();
-          const {listItems} = Storage;
+          const {listItems} = Repository;
           jest
-            .spyOn(Storage, 'listItems')
+            .spyOn(Repository, 'listItems')
             .mockImplementation(scheduler.scheduleFunction(listItems));
           await scheduler.waitFor(
             Promise.all(searches.map(search => Archive.show({search}))),
@@ -73,7 +73,7 @@ describe('searching', () => {
 
   test('a failed read is shown, and trying again recovers', async () => {
     jest
-      .spyOn(Storage, 'listItems')
+      .spyOn(Repository, 'listItems')
       .mockRejectedValueOnce(new Problem('storage', 'The disk did not answer'));
     await Archive.show({search: 'apple'});
     expect(Archive.problem).toBe('The disk did not answer');

@@ -1,5 +1,5 @@
 import {shownTitles} from '../support/stores';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import Archive from '../../src/stores/Archive';
 import Settings from '../../src/stores/Settings';
 import ItemDraft, {draftSnapshot} from '../../src/stores/models/ItemDraft';
@@ -89,7 +89,7 @@ test('a failed save keeps the text, and Save works again', async () => {
   const typed = {title: 'Chart', note: 'Keep me', category: ai};
   const draft = draftOf({type: 'image'}, typed);
   jest
-    .spyOn(Storage, 'saveItem')
+    .spyOn(Repository, 'saveItem')
     .mockRejectedValueOnce(new Problem('no-space', 'Not enough space'));
   expect(await draft.save({getImage})).toBeNull();
   expect(draft).toMatchObject({...typed, failure: 'Not enough space'});
@@ -101,7 +101,9 @@ test('a failed save keeps the text, and Save works again', async () => {
 
 test('a stored item counts as saved even if the list cannot be read', async () => {
   const draft = draftOf({type: 'link'}, {url: 'example.org', category: ai});
-  jest.spyOn(Storage, 'listCategories').mockRejectedValueOnce(new Error('I/O'));
+  jest
+    .spyOn(Repository, 'listCategories')
+    .mockRejectedValueOnce(new Error('I/O'));
   expect(await draft.save()).toMatchObject({title: 'example.org'});
   expect(Archive.problem).toContain('I/O');
 });

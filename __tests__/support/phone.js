@@ -1,4 +1,4 @@
-// Import this before any of the app's modules. The real Storage then runs on
+// Import this before any of the app's modules. The real Repository then runs on
 // in-memory SQLite and a temporary folder, which are empty for each test.
 import {device} from './fakes/device';
 import {closeDatabase} from './fakes/quick_sqlite';

@@ -2,7 +2,7 @@
 // an empty archive.
 import './phone';
 import {applySnapshot} from 'mobx-state-tree';
-import Storage from '../../src/api/Storage';
+import Repository from '../../src/api/archive/Repository';
 import Archive from '../../src/stores/Archive';
 import Launch from '../../src/stores/Launch';
 
@@ -14,14 +14,14 @@ export async function launch() {
 
 export const shownTitles = () => Archive.rows.map(({title}) => title);
 
-/** Holds back the answer to Storage's next `method` call, until it is released. */
+/** Holds back the answer to Repository's next `method` call, until it is released. */
 export function holdNext(method) {
-  const real = Storage[method];
+  const real = Repository[method];
   let release;
   const released = new Promise(resolve => {
     release = resolve;
   });
-  jest.spyOn(Storage, method).mockImplementationOnce(async (...args) => {
+  jest.spyOn(Repository, method).mockImplementationOnce(async (...args) => {
     const answer = await real(...args);
     await released;
     return answer;

@@ -34,7 +34,7 @@ function encodeThumbnail(Skia, image, size, quality) {
   return bytes;
 }
 
-/** A flattened image and its thumbnail as WEBP, in the shape Storage takes. */
+/** A flattened image and its thumbnail as WEBP, in the shape Repository takes. */
 export function encode(Skia, image, quality) {
   const size = {width: image.width(), height: image.height()};
   return {

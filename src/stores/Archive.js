@@ -1,6 +1,6 @@
 import {flow, types} from 'mobx-state-tree';
 import {openInBrowser} from '../api/Links';
-import Storage from '../api/Storage';
+import Repository from '../api/archive/Repository';
 import {isFoundBy} from '../api/archive/matching';
 import {explain} from '../utils/problem';
 import Categories from './Categories';
@@ -51,8 +51,8 @@ const Archive = types
       return index > 0 ? index : undefined;
     },
 
-    findItem: id => Storage.getItem(id),
-    lendUri: path => Storage.lendUri(path),
+    findItem: id => Repository.getItem(id),
+    lendUri: path => Repository.lendUri(path),
   }))
   .actions(self => {
     let view = 0;
@@ -69,7 +69,7 @@ const Archive = types
         self.listing?.view === view ? self.listing.items.length : 0;
       const limit = Math.max(PAGE_SIZE, onShow);
       try {
-        const page = yield Storage.listItems({...asked.query, limit});
+        const page = yield Repository.listItems({...asked.query, limit});
         if (read === latestRead) {
           self.listing = Object.freeze({...asked, ...page});
           self.problem = null;
@@ -125,7 +125,7 @@ const Archive = types
         }
         pagedListing = listing;
         try {
-          const {items, next} = yield Storage.listItems({
+          const {items, next} = yield Repository.listItems({
             ...listing.query,
             after: listing.next,
             limit: PAGE_SIZE,
@@ -162,12 +162,12 @@ const Archive = types
 
       openLink: flow(function* (item) {
         yield openInBrowser(item.link.url);
-        yield Storage.markOpened(item.id);
+        yield Repository.markOpened(item.id);
         self.revision++;
       }),
 
       deleteItem: flow(function* (id) {
-        yield Storage.deleteItem(id);
+        yield Repository.deleteItem(id);
         yield* readAfterChange();
       }),
     };

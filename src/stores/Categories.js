@@ -1,5 +1,5 @@
 import {flow, types} from 'mobx-state-tree';
-import Storage from '../api/Storage';
+import Repository from '../api/archive/Repository';
 import {childrenOf, flattenTree, pathOf} from '../utils/category_tree';
 
 /** The category tree as last read. `Organiser` changes it. */
@@ -24,7 +24,7 @@ const Categories = types
   }))
   .actions(self => ({
     load: flow(function* () {
-      self.tree = flattenTree(yield Storage.listCategories());
+      self.tree = flattenTree(yield Repository.listCategories());
     }),
   }));
 

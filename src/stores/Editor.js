@@ -1,8 +1,8 @@
 import {when} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
-import Originals from '../api/Originals';
-import Picker from '../api/Picker';
-import ShareIn from '../api/ShareIn';
+import Originals from '../api/intake/Originals';
+import Picker from '../api/intake/Picker';
+import ShareIn from '../api/intake/ShareIn';
 import EditSession from './models/EditSession';
 import {draftSnapshot} from './models/ItemDraft';
 

@@ -1,5 +1,5 @@
 import {flow, types} from 'mobx-state-tree';
-import Storage from '../api/Storage';
+import Repository from '../api/archive/Repository';
 import Archive from './Archive';
 import Categories from './Categories';
 import Settings from './Settings';
@@ -12,7 +12,7 @@ const Launch = types
     open: flow(function* () {
       self.problem = null;
       try {
-        yield Promise.all([Storage.open(), Settings.load()]);
+        yield Promise.all([Repository.open(), Settings.load()]);
         yield Promise.all([Categories.load(), Archive.show()]);
         self.is_open = true;
       } catch (error) {
@@ -21,7 +21,7 @@ const Launch = types
     }),
 
     // A stray file harms nothing, and the next launch tries again.
-    sweep: () => Storage.sweep().catch(() => {}),
+    sweep: () => Repository.sweep().catch(() => {}),
   }));
 
 export default Launch.create();

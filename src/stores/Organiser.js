@@ -1,5 +1,5 @@
 import {flow, types} from 'mobx-state-tree';
-import Storage from '../api/Storage';
+import Repository from '../api/archive/Repository';
 import Archive from './Archive';
 import Categories from './Categories';
 import Settings from './Settings';
@@ -16,29 +16,29 @@ const Organiser = types.model('Organiser').actions(() => {
 
   return {
     create: flow(function* (name, parentId) {
-      const category = yield Storage.createCategory({name, parentId});
+      const category = yield Repository.createCategory({name, parentId});
       yield Categories.load();
       return category;
     }),
 
     rename: flow(function* (id, name) {
-      yield Storage.renameCategory(id, name);
+      yield Repository.renameCategory(id, name);
       yield Categories.load();
     }),
 
     move: flow(function* (id, parentId) {
-      yield Storage.moveCategory(id, parentId);
+      yield Repository.moveCategory(id, parentId);
       yield Archive.refresh();
     }),
 
     /** `itemsTo` takes the items of a root, which has no parent to take them. */
     dissolve: flow(function* (id, itemsTo) {
-      yield Storage.dissolveCategory(id, {itemsTo});
+      yield Repository.dissolveCategory(id, {itemsTo});
       yield* afterRemoval();
     }),
 
     deleteEverything: flow(function* (id) {
-      yield Storage.deleteCategory(id);
+      yield Repository.deleteCategory(id);
       yield* afterRemoval();
     }),
   };

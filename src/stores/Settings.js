@@ -1,7 +1,7 @@
 import {flow, getSnapshot, types} from 'mobx-state-tree';
 import {openSystemSettings} from '../api/Links';
 import Preferences from '../api/Preferences';
-import Storage from '../api/Storage';
+import Repository from '../api/archive/Repository';
 
 const Settings = types
   .model('Settings', {
@@ -22,7 +22,7 @@ const Settings = types
     },
 
     measureUsage: flow(function* () {
-      self.usage = yield Storage.usage();
+      self.usage = yield Repository.usage();
     }),
 
     openSystemSettings,

@@ -1,5 +1,5 @@
 import {Problem} from '../../utils/problem';
-import Files from '../Files';
+import Files from './Files';
 import {damagedProblem} from './schema';
 
 // quick-sqlite passes on SQLite's messages, but not its codes.

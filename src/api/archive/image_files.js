@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
 import {Problem} from '../../utils/problem';
-import Files from '../Files';
+import Files from './Files';
 import {toProblem} from './failures';
 import {IMAGE_FOLDER} from './layout';
 

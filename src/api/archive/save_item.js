@@ -3,7 +3,7 @@ import {checkItem} from '../../utils/item_rules';
 import {parseLink} from '../../utils/links';
 import {Problem} from '../../utils/problem';
 
-import {transact} from '../Repository';
+import {transact} from './connection';
 import {assertCategory} from './categories';
 import {toProblem} from './failures';
 import {describeImage, removeFiles, writeFiles} from './image_files';

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import usePalette from '../controls/use_palette';
 import IconButton from '../header/icon_button';
 import {ask} from '../sheets/ask';
-import {useAdders} from './use_adders';
+import {useAdders} from './use_add_choices';
 
 const DIAMETER = 56;
 const MARGIN = 16;

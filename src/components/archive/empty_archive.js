@@ -5,7 +5,7 @@ import Categories from '../../stores/Categories';
 import Button from '../controls/button';
 import FullNotice from '../frame/full_notice';
 import {ADD_BUTTON_ROOM} from './add_button';
-import {useAdders} from './use_adders';
+import {useAdders} from './use_add_choices';
 
 /** Says why the list has no rows, and offers the way on. */
 export default observer(function EmptyArchive() {

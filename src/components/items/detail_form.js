@@ -7,7 +7,7 @@ import ItemPicture from '../cells/item_picture';
 import Button from '../controls/button';
 import FormScroll from '../forms/form_scroll';
 import Page from '../frame/page';
-import BackButton from '../header/back_button';
+import BackButton from '../header/back_arrow';
 import IconButton from '../header/icon_button';
 import {confirmDeleteItem} from '../sheets/confirm_delete';
 import ItemFacts from './item_facts';

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import FormScroll from '../../components/forms/form_scroll';
 import Page from '../../components/frame/page';
-import BackButton from '../../components/header/back_button';
+import BackButton from '../../components/header/back_arrow';
 import ItemFields from '../../components/items/item_fields';
 import OutputSummary from '../../components/items/output_summary';
 import SaveButton from '../../components/items/save_button';

@@ -1,9 +1,9 @@
 import {flow, types} from 'mobx-state-tree';
-import Encoder from '../../api/Encoder';
-import Intake from '../../api/Intake';
-import Originals from '../../api/Originals';
-import Photos from '../../api/Photos';
-import Storage from '../../api/Storage';
+import Encoder from '../../api/pixels/Encoder';
+import Intake from '../../api/intake/Intake';
+import Originals from '../../api/intake/Originals';
+import Photos from '../../api/pixels/Photos';
+import Repository from '../../api/archive/Repository';
 import {flatten} from '../../canvas/flatten';
 import {savedSize} from '../../canvas/output_size';
 import {rectOf} from '../../canvas/rect';
@@ -89,7 +89,7 @@ const EditSession = types
         try {
           const bytes = yield self.original
             ? Intake.read(self.original)
-            : Storage.readImage(self.stored_path);
+            : Repository.readImage(self.stored_path);
           const photo = yield Photos.forEditing(bytes, isOpen);
           if (!isOpen()) {
             Photos.release(photo);

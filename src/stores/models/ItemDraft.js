@@ -1,5 +1,5 @@
 import {flow, types} from 'mobx-state-tree';
-import Storage from '../../api/Storage';
+import Repository from '../../api/archive/Repository';
 import {formatMoment} from '../../utils/format';
 import {checkItem} from '../../utils/item_rules';
 import {parseLink} from '../../utils/links';
@@ -111,7 +111,7 @@ const ItemDraft = types
         self.is_saving = true;
         try {
           if (self.url !== self.initial.url && !allowDuplicate) {
-            self.duplicate = yield Storage.findDuplicate(self.url, {
+            self.duplicate = yield Repository.findDuplicate(self.url, {
               exceptId: self.item_id,
             });
             if (self.duplicate) {
@@ -119,7 +119,7 @@ const ItemDraft = types
             }
           }
           const image = getImage && (yield Promise.resolve(getImage()));
-          const item = yield Storage.saveItem({...self.values, image});
+          const item = yield Repository.saveItem({...self.values, image});
           yield keepView ? Archive.refresh() : Archive.reveal(item);
           self.is_saved = true;
           return item;

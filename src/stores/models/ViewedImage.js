@@ -1,5 +1,5 @@
 import {flow, types} from 'mobx-state-tree';
-import Photos from '../../api/Photos';
+import Photos from '../../api/pixels/Photos';
 import {explain} from '../../utils/problem';
 
 /** A stored image while the Viewer shows it: first its thumbnail, then itself. */

@@ -1,7 +1,7 @@
 import {AppState} from 'react-native';
 import RNFS from 'react-native-fs';
-import {copyFailed} from '../utils/import_problems';
-import {createQueue} from '../utils/queue';
+import {copyFailed} from '../../utils/import_problems';
+import {createQueue} from '../../utils/queue';
 import Originals from './Originals';
 import ShareInbox from './ShareInbox';
 

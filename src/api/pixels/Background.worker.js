@@ -2,7 +2,7 @@ import {JsiSkApi} from '@shopify/react-native-skia/lib/module/skia/web';
 import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import {expose} from 'comlink';
-import {encode} from '../canvas/encode';
+import {encode} from '../../canvas/encode';
 
 const BYTES_PER_PIXEL = 4;
 

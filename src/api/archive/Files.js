@@ -1,6 +1,6 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 import RNFS from 'react-native-fs';
-import {ARCHIVE_FOLDER, IMAGE_FOLDER} from './archive/layout';
+import {ARCHIVE_FOLDER, IMAGE_FOLDER} from './layout';
 
 // Both systems refuse writes somewhat before they report no free space.
 const RESERVE_BYTES = 64 * 1024 * 1024;

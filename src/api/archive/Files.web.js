@@ -1,5 +1,5 @@
-import {Problem} from '../utils/problem';
-import {ARCHIVE_FOLDER, IMAGE_FOLDER} from './archive/layout';
+import {Problem} from '../../utils/problem';
+import {ARCHIVE_FOLDER, IMAGE_FOLDER} from './layout';
 
 let images;
 

@@ -1,11 +1,11 @@
 // The one way to the database. Tasks take turns, because quick-sqlite runs
 // statements in no order and a transaction must not take in a stranger's.
-import {Problem} from '../utils/problem';
-import {createQueue} from '../utils/queue';
+import {Problem} from '../../utils/problem';
+import {createQueue} from '../../utils/queue';
 import Database from './Database';
 import Files from './Files';
-import {toProblem} from './archive/failures';
-import {createSchema, isBlank} from './archive/schema';
+import {toProblem} from './failures';
+import {createSchema, isBlank} from './schema';
 
 const SETTINGS = [
   'foreign_keys = ON',

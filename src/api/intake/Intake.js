@@ -1,10 +1,10 @@
-import {readHeader} from '../utils/image_header';
+import {readHeader} from '../../utils/image_header';
 import {
   cannotDecode,
   copyFailed,
   notAnImage,
   tooLarge,
-} from '../utils/import_problems';
+} from '../../utils/import_problems';
 import Originals from './Originals';
 import SystemDecoder from './SystemDecoder';
 

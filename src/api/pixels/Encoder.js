@@ -1,6 +1,6 @@
 import {Skia} from '@shopify/react-native-skia';
-import {encode} from '../canvas/encode';
-import {createQueue} from '../utils/queue';
+import {encode} from '../../canvas/encode';
+import {createQueue} from '../../utils/queue';
 import Background from './Background';
 
 const enqueue = createQueue();

@@ -1,5 +1,5 @@
 import {wrap} from 'comlink';
-import {Problem} from '../utils/problem';
+import {Problem} from '../../utils/problem';
 
 const worker = wrap(
   new Worker(new URL('./Database.worker.js', import.meta.url), {

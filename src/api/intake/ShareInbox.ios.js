@@ -1,5 +1,5 @@
 import RNFS from 'react-native-fs';
-import {appGroup} from '../../app.json';
+import {appGroup} from '../../../app.json';
 
 /** The folder where shared images wait. Its names sort by time. */
 export default {

@@ -1,9 +1,9 @@
 import {open} from 'react-native-quick-sqlite';
-import {ARCHIVE_FOLDER, DATABASE_FILE} from './archive/layout';
+import {ARCHIVE_FOLDER, DATABASE_FILE} from './layout';
 
 let connection = null;
 
-/** One SQLite connection. Only Repository uses it, a statement at a time. */
+/** One SQLite connection. Only connection.js uses it, a statement at a time. */
 export default {
   async open() {
     // On both systems `location` is relative to react-native-fs's

@@ -1,6 +1,6 @@
 import {Skia} from '@shopify/react-native-skia';
 import {createWorkletRuntime, runOnRuntimeAsync} from 'react-native-worklets';
-import {encode} from '../canvas/encode';
+import {encode} from '../../canvas/encode';
 
 let runtime;
 

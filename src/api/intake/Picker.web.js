@@ -1,4 +1,4 @@
-import {photoAccessDenied} from '../utils/import_problems';
+import {photoAccessDenied} from '../../utils/import_problems';
 import Originals from './Originals';
 
 const chooseFile = () =>

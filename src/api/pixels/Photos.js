@@ -1,11 +1,11 @@
 import {scheduleOnUI} from 'react-native-worklets';
-import {thumbnailFrame} from '../canvas/output_size';
-import {makePhoto, releasePhoto, wrapPhoto} from '../canvas/photo';
-import {rectOf} from '../canvas/rect';
-import {damagedImage} from '../utils/import_problems';
-import {Problem} from '../utils/problem';
+import {thumbnailFrame} from '../../canvas/output_size';
+import {makePhoto, releasePhoto, wrapPhoto} from '../../canvas/photo';
+import {rectOf} from '../../canvas/rect';
+import {damagedImage} from '../../utils/import_problems';
+import {Problem} from '../../utils/problem';
 import Decoder from './Decoder';
-import Storage from './Storage';
+import Repository from '../archive/Repository';
 
 // Decoding blocks the thread, so the screen and a waiting Cancel go first.
 const afterNextFrame = () =>
@@ -25,7 +25,7 @@ async function decode(bytes, isWanted) {
 
 async function openStored(path, size, rect, isWanted) {
   return wrapPhoto(
-    await decode(await Storage.readImage(path), isWanted),
+    await decode(await Repository.readImage(path), isWanted),
     size,
     rect,
   );

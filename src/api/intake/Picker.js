@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
-import {copyFailed, photoAccessDenied} from '../utils/import_problems';
+import {copyFailed, photoAccessDenied} from '../../utils/import_problems';
 import Originals from './Originals';
 
 export default {

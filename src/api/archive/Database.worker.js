@@ -1,6 +1,6 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
-import {ARCHIVE_FOLDER, DATABASE_FILE} from './archive/layout';
+import {ARCHIVE_FOLDER, DATABASE_FILE} from './layout';
 
 // After a reload, the last page's worker takes a moment to let go.
 const HANDOVER_MS = 2000;

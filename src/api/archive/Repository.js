@@ -1,14 +1,14 @@
 // The archive: its rows and its files. Every call is async, returns plain
 // objects and fails with a Problem. See docs/storage.md.
 import Files from './Files';
-import {open, takeTurn, transact} from './Repository';
-import * as categories from './archive/categories';
-import {toProblem} from './archive/failures';
-import {explainReadFailure, removeFiles} from './archive/image_files';
-import {listItems} from './archive/item_pages';
-import * as items from './archive/items';
-import {saveItem} from './archive/save_item';
-import {assertIntact} from './archive/schema';
+import {open, takeTurn, transact} from './connection';
+import * as categories from './categories';
+import {toProblem} from './failures';
+import {explainReadFailure, removeFiles} from './image_files';
+import {listItems} from './item_pages';
+import * as items from './items';
+import {saveItem} from './save_item';
+import {assertIntact} from './schema';
 
 const inTurn =
   action =>
