@@ -1,3 +1,4 @@
+import * as frames from '../../src/canvas/advance';
 import {paintScene} from '../../src/canvas/paint_scene';
 import {makePhoto} from '../../src/canvas/photo';
 import {rectOf} from '../../src/canvas/rect';
@@ -9,7 +10,7 @@ import {toUi} from '../support/ui_runtime';
 
 jest.mock('../../src/api/Haptics', () => ({tap: jest.fn()}));
 
-const ui = toUi({...scenes, ...fingers, paintScene});
+const ui = toUi({...scenes, ...frames, ...fingers, paintScene});
 const FRAME_MS = 16;
 
 export const line = ([x0, y0], [x1, y1], steps = 8) =>

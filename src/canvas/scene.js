@@ -1,16 +1,10 @@
 'worklet';
 
-import {
-  addStrokes,
-  createBoard,
-  releaseBoard,
-  removeStrokes,
-} from './ink/board';
-import {releaseLayers, resetLayers, sharpenInk} from './ink/layers';
-import {closeUpOf, releaseSlices} from './photo';
+import {releaseCloseUp} from './close_up';
+import {createBoard, releaseBoard} from './ink/board';
+import {releaseLayers, resetLayers} from './ink/layers';
 import {inflate, intersection, rectOf, sameRect} from './rect';
 import {interrupt, moveView} from './touch/fingers';
-import {hasEnded, viewDuring} from './touch/glide';
 import {carryOver, homeView, limitsFor, magnify, rectToImage} from './viewport';
 
 // A scene is all that the Editor or the Viewer shows. It lives on the UI
@@ -18,8 +12,6 @@ import {carryOver, homeView, limitsFor, magnify, rectToImage} from './viewport';
 
 // Keeps crop handles away from the screen's sides, where system gestures live.
 const CROP_MARGIN_PX = 32;
-// Fingers that stay this still get a sharp picture before they lift.
-const REST_MS = 200;
 
 /** `nextOrder` is above that of any stroke that the scene may be given. */
 export const createScene = (photo, nextOrder) => ({
@@ -83,56 +75,14 @@ export function configure(scene, {screen, density, frame, tool}) {
   scene.box = isCropping ? tool.box : null;
 }
 
-function setCloseUp(scene, slices) {
-  if (slices !== scene.closeUp) {
-    releaseSlices(scene.closeUp);
-    scene.closeUp = slices;
-  }
-}
-
 /** Swaps in another rendition of the same image, leaving the view alone. */
 export function showPhoto(scene, photo) {
   scene.photo = photo;
   scene.needsPaint = true;
 }
 
-/** Follows a change that the store made: an undo or a redo. */
-export function changeInk(scene, added, removedIds) {
-  removeStrokes(scene.board, removedIds);
-  addStrokes(scene.board, added);
-  scene.needsPaint = true;
-}
-
-function sharpen(scene) {
-  const view = magnify(scene.view, scene.density);
-  const visible = visiblePart(scene);
-  if (visible.w > 0 && visible.h > 0) {
-    setCloseUp(
-      scene,
-      closeUpOf(scene.photo, scene.closeUp, view.scale, visible),
-    );
-    sharpenInk(scene.board, view, visible);
-  }
-  scene.isSharp = true;
-  scene.needsPaint = true;
-}
-
-/** Moves time on. Returns whether it should be called again next frame. */
-export function advance(scene, now) {
-  const {glide, gesture} = scene;
-  if (glide) {
-    moveView(scene, viewDuring(glide, scene.limits, now), now);
-    scene.glide = hasEnded(glide, now) ? null : glide;
-  }
-  const isHeld = Boolean(gesture?.grip) && now - scene.movedAt < REST_MS;
-  if (!scene.isSharp && !scene.glide && !isHeld) {
-    sharpen(scene);
-  }
-  return !scene.isSharp;
-}
-
 export function releaseScene(scene) {
-  setCloseUp(scene, []);
+  releaseCloseUp(scene);
   releaseLayers(scene.board);
   releaseBoard(scene.board);
 }

@@ -3,7 +3,8 @@
 import {Skia} from '@shopify/react-native-skia';
 import {scheduleOnRN} from 'react-native-worklets';
 import {paintScene} from '../../canvas/paint_scene';
-import {advance, releaseScene} from '../../canvas/scene';
+import {advance} from '../../canvas/advance';
+import {releaseScene} from '../../canvas/scene';
 
 // A stage runs a scene on the UI thread. It paints at most once a frame, into
 // the shared value `picture`, and hands finished actions to the JS thread.
