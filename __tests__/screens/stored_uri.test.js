@@ -8,7 +8,7 @@ function renderRow(firstPath) {
   const loans = {};
   const released = [];
   const shown = [];
-  jest.spyOn(Repository, 'lendUri').mockImplementation(
+  jest.spyOn(Repository, 'openImageUri').mockImplementation(
     path =>
       new Promise((resolve, reject) => {
         const file = {uri: `uri:${path}`, release: () => released.push(path)};

@@ -37,7 +37,7 @@ test('images still open after the app’s folder is renamed', async () => {
 
   const {filePath} = (await Repository.getItem(item.id)).image;
   expect(await Repository.readImage(filePath)).toEqual(imageOf().bytes);
-  const {uri} = await Repository.lendUri(filePath);
+  const {uri} = await Repository.openImageUri(filePath);
   expect(fs.readFileSync(new URL(uri).pathname)).toHaveLength(1000);
 });
 

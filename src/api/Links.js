@@ -1,5 +1,5 @@
 import {Linking} from 'react-native';
 
-export const openInBrowser = url => Linking.openURL(url);
+export const launchUrl = url => Linking.openURL(url);
 
 export const openSystemSettings = () => Linking.openSettings();

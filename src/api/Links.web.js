@@ -1,7 +1,7 @@
 import {Linking} from 'react-native';
 import {Problem} from '../utils/problem';
 
-export const openInBrowser = url => Linking.openURL(url);
+export const launchUrl = url => Linking.openURL(url);
 
 export async function openSystemSettings() {
   throw new Problem(

@@ -1,5 +1,5 @@
 import {flow, types} from 'mobx-state-tree';
-import {openInBrowser} from '../api/Links';
+import {launchUrl} from '../api/Links';
 import Repository from '../api/archive/Repository';
 import {isFoundBy} from '../api/archive/matching';
 import {explain} from '../utils/problem';
@@ -52,7 +52,7 @@ const Archive = types
     },
 
     findItem: id => Repository.getItem(id),
-    lendUri: path => Repository.lendUri(path),
+    openImageUri: path => Repository.openImageUri(path),
   }))
   .actions(self => {
     let view = 0;
@@ -161,7 +161,7 @@ const Archive = types
       }),
 
       openLink: flow(function* (item) {
-        yield openInBrowser(item.link.url);
+        yield launchUrl(item.link.url);
         yield Repository.markOpened(item.id);
         self.revision++;
       }),

@@ -4,7 +4,7 @@ const SIGNATURE_BYTES = 256;
 const DAMAGED = 'This image is damaged or incomplete.';
 
 /** What a file is when it has no readable header, by how it starts. */
-const IMPOSTORS = [
+const MESSAGES_BY_FIRST_BYTES = [
   [/^$/, 'This file is empty.'],
   [
     /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF[^]{4}WEBP|[^]{4}ftyp(hei|mif1|avi))/,
@@ -16,7 +16,9 @@ const IMPOSTORS = [
 
 export function notAnImage(bytes) {
   const start = String.fromCharCode(...bytes.slice(0, SIGNATURE_BYTES));
-  const [, message] = IMPOSTORS.find(([pattern]) => pattern.test(start));
+  const [, message] = MESSAGES_BY_FIRST_BYTES.find(([pattern]) =>
+    pattern.test(start),
+  );
   return new Problem('unreadable', message);
 }
 

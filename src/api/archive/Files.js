@@ -29,7 +29,7 @@ export default {
     return names.map(name => `${IMAGE_FOLDER}/${name}`);
   },
 
-  lendUri: async path => ({uri: `file://${locate(path)}`, release() {}}),
+  openImageUri: async path => ({uri: `file://${locate(path)}`, release() {}}),
 
   isNotFound: error => error.code === 'ENOENT',
 

@@ -43,7 +43,7 @@ export default {
     return names.map(name => `${IMAGE_FOLDER}/${name}`);
   },
 
-  async lendUri(path) {
+  async openImageUri(path) {
     const uri = URL.createObjectURL(await getFile(path));
     return {uri, release: () => URL.revokeObjectURL(uri)};
   },

@@ -78,5 +78,5 @@ export default {
     ),
 
   readImage: path => Files.read(path).catch(explainReadFailure),
-  lendUri: path => Files.lendUri(path).catch(explainReadFailure),
+  openImageUri: path => Files.openImageUri(path).catch(explainReadFailure),
 };

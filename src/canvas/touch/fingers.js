@@ -121,7 +121,7 @@ export function touchMove(scene, touches, now) {
 }
 
 /** The glide that a double tap or a fling asks for. A tool would swallow dots. */
-function flourish(scene, gesture, now) {
+function glideOnRelease(scene, gesture, now) {
   const {focus, startedAt, travelled, pinchFocus} = gesture;
   const earlier = scene.lastTap;
   scene.lastTap = null;
@@ -159,7 +159,7 @@ export function touchUp(scene, touches, now) {
     regrip(scene);
   } else {
     endAction(scene, 'up');
-    finish(scene, scene.tool ? null : flourish(scene, gesture, now), now);
+    finish(scene, scene.tool ? null : glideOnRelease(scene, gesture, now), now);
   }
 }
 

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import usePalette from '../controls/use_palette';
 import IconButton from '../header/icon_button';
 import {ask} from '../sheets/ask';
-import {useAdders} from './use_add_choices';
+import {useAddChoices} from './use_add_choices';
 
 const DIAMETER = 56;
 const MARGIN = 16;
@@ -12,19 +12,19 @@ export const ADD_BUTTON_ROOM = DIAMETER + 2 * MARGIN;
 
 export default function AddButton() {
   const {accent} = usePalette();
-  const adders = useAdders();
+  const addChoices = useAddChoices();
 
   async function add() {
     const answer = await ask({
       title: 'Add to your archive',
-      choices: adders.map(({id, icon, label}) => ({
+      choices: addChoices.map(({id, icon, label}) => ({
         id,
         icon,
         label,
         testID: id,
       })),
     });
-    adders.find(({id}) => id === answer)?.start();
+    addChoices.find(({id}) => id === answer)?.start();
   }
 
   return (

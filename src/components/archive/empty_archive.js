@@ -5,12 +5,12 @@ import Categories from '../../stores/Categories';
 import Button from '../controls/button';
 import FullNotice from '../frame/full_notice';
 import {ADD_BUTTON_ROOM} from './add_button';
-import {useAdders} from './use_add_choices';
+import {useAddChoices} from './use_add_choices';
 
 /** Says why the list has no rows, and offers the way on. */
 export default observer(function EmptyArchive() {
   const {categoryId, type, search} = Archive.listing.query;
-  const addButtons = useAdders().map(({id, icon, label, start}, index) => (
+  const addButtons = useAddChoices().map(({id, icon, label, start}, index) => (
     <Button
       key={id}
       kind={index === 0 ? 'primary' : 'plain'}

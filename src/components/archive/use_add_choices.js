@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Editor from '../../stores/Editor';
 
 /** The two ways to add an item, as `{id, icon, label, start}`. */
-export function useAdders() {
+export function useAddChoices() {
   const navigation = useNavigation();
   return [
     {

@@ -13,7 +13,7 @@ export function useStoredUri(path) {
       return;
     }
     let isWanted = true;
-    const loan = Archive.lendUri(request.path).catch(() => null);
+    const loan = Archive.openImageUri(request.path).catch(() => null);
     loan.then(file => isWanted && file && setAnswer({request, uri: file.uri}));
     return () => {
       isWanted = false;

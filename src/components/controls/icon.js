@@ -11,6 +11,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import FolderTree from 'lucide-react-native/icons/folder-tree';
+import Highlighter from 'lucide-react-native/icons/highlighter';
 import Image from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Info from 'lucide-react-native/icons/info';
@@ -45,6 +46,7 @@ const GLYPHS = {
   details: Info,
   eraser: Eraser,
   forward: ChevronRight,
+  highlighter: Highlighter,
   image: Image,
   link: Link,
   lock: Lock,

@@ -15,7 +15,7 @@ export default observer(function CategoryField({
   value,
   noneLabel,
   error,
-  blamed,
+  isFirstInvalid,
   testID,
   onChange,
 }) {
@@ -32,7 +32,7 @@ export default observer(function CategoryField({
     });
 
   return (
-    <Field label={label} error={error} current={blamed}>
+    <Field label={label} error={error} current={isFirstInvalid}>
       <Tappable
         aria-label={`${label}: ${words}`}
         testID={testID}

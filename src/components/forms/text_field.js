@@ -5,8 +5,15 @@ import usePalette from '../controls/use_palette';
 import {boxStyle} from './box_style';
 import Field from './field';
 
-/** A labelled input. `blamed` marks the first refused field of a form. */
-export default function TextField({label, error, blamed, fill, ref, ...props}) {
+/** A labelled input. `isFirstInvalid` marks the first refused field of a form. */
+export default function TextField({
+  label,
+  error,
+  isFirstInvalid,
+  fill,
+  ref,
+  ...props
+}) {
   const palette = usePalette();
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current);
@@ -21,7 +28,7 @@ export default function TextField({label, error, blamed, fill, ref, ...props}) {
   }
 
   return (
-    <Field label={label} error={error} current={blamed || isFocused}>
+    <Field label={label} error={error} current={isFirstInvalid || isFocused}>
       <Input
         ref={input}
         aria-label={label}

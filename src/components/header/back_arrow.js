@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import IconButton from './icon_button';
 
-export default function BackButton() {
+export default function BackArrow() {
   const navigation = useNavigation();
   return (
     <IconButton

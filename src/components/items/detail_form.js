@@ -7,7 +7,7 @@ import ItemPicture from '../cells/item_picture';
 import Button from '../controls/button';
 import FormScroll from '../forms/form_scroll';
 import Page from '../frame/page';
-import BackButton from '../header/back_arrow';
+import BackArrow from '../header/back_arrow';
 import IconButton from '../header/icon_button';
 import {confirmDeleteItem} from '../sheets/confirm_delete';
 import ItemFacts from './item_facts';
@@ -26,7 +26,7 @@ export default observer(function DetailForm({item}) {
   return (
     <Page
       title="Details"
-      left={<BackButton />}
+      left={<BackArrow />}
       right={
         <IconButton
           icon="delete"

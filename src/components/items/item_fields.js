@@ -13,7 +13,7 @@ export default observer(function ItemFields({draft}) {
   const field = name => ({
     value: draft[name],
     error: draft.errors[name],
-    blamed: draft.first_invalid_field === name,
+    isFirstInvalid: draft.first_invalid_field === name,
     testID: `field-${name}`,
   });
   const textField = (name, next) => ({

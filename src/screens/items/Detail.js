@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import Page from '../../components/frame/page';
-import BackButton from '../../components/header/back_arrow';
+import BackArrow from '../../components/header/back_arrow';
 import DetailForm from '../../components/items/detail_form';
 import {useItem} from '../../components/items/use_item';
 
@@ -9,6 +9,6 @@ export default observer(function Detail({route}) {
   return item ? (
     <DetailForm item={item} />
   ) : (
-    <Page title="Details" left={<BackButton />} />
+    <Page title="Details" left={<BackArrow />} />
   );
 });

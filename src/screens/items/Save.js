@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import FormScroll from '../../components/forms/form_scroll';
 import Page from '../../components/frame/page';
-import BackButton from '../../components/header/back_arrow';
+import BackArrow from '../../components/header/back_arrow';
 import ItemFields from '../../components/items/item_fields';
 import OutputSummary from '../../components/items/output_summary';
 import SaveButton from '../../components/items/save_button';
@@ -24,7 +24,7 @@ const SaveForm = observer(function SaveForm({draft, session, navigation}) {
   return (
     <Page
       title={`Save ${draft.type}`}
-      left={<BackButton />}
+      left={<BackArrow />}
       footer={
         <SaveButton
           draft={draft}

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
-import BackButton from '../../components/header/back_arrow';
+import BackArrow from '../../components/header/back_arrow';
 import HeaderBar from '../../components/header/header_bar';
 import IconButton from '../../components/header/icon_button';
 import {useItem} from '../../components/items/use_item';
@@ -16,7 +16,7 @@ export default observer(function Viewer({route, navigation}) {
     <View style={styles.screen}>
       <HeaderBar
         title={item?.title}
-        left={<BackButton />}
+        left={<BackArrow />}
         right={
           item && (
             <>
