@@ -18,7 +18,15 @@ export default function TabBar({state, navigation}) {
             aria-selected={isCurrent}
             testID={`tab-${id}`}
             style={styles.tab}
-            onPress={() => navigation.navigate(name)}>
+            canRepeat
+            onPress={() => {
+              navigation.emit({
+                type: 'tabPress',
+                target: key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(name);
+            }}>
             <Icon name={id} size={24} tone={isCurrent ? 'accent' : 'muted'} />
             <Label
               size="tab"
