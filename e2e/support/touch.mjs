@@ -1,3 +1,5 @@
+import {setTimeout} from 'node:timers/promises';
+
 export const PHONE_DENSITY = 2;
 
 export const PHONE = {
@@ -22,6 +24,11 @@ export const nextFrames = page =>
       ),
   );
 
+const isUncovered = points =>
+  points.every(
+    at => document.elementFromPoint(...at)?.dataset.testid !== 'touch-cover',
+  );
+
 /** Real touches. Points are [x, y] in the page; a finger's id is its index. */
 export async function makeFingers(page) {
   const cdp = await page.context().newCDPSession(page);
@@ -41,9 +48,16 @@ export async function makeFingers(page) {
     up: (...points) => send('touchEnd', points),
     cancel: () => send('touchCancel', []),
 
-    /** One finger per path, all moving in step. */
+    /** Taps one place twice, whatever has come to be there by then. */
+    async tapTwice(point, gapMs = 120) {
+      const tap = () => Promise.all([fingers.down(point), fingers.up()]);
+      await Promise.all([tap(), setTimeout(gapMs).then(tap)]);
+    },
+
+    /** One finger per path, all moving in step, once no tap's cover is there. */
     async swipe(...paths) {
       const at = step => paths.map(path => path[step]);
+      await page.waitForFunction(isUncovered, at(0));
       await fingers.down(...at(0));
       for (let step = 1; step < paths[0].length; step++) {
         await fingers.move(...at(step));

@@ -8,7 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import usePalette from '../components/controls/use_palette';
 import ErrorBoundary from '../components/frame/error_boundary';
-import SheetHost from '../components/sheets/registry';
+import SheetHost from '../components/sheets/sheet_host';
 import Launch from '../stores/Launch';
 import Opening from './launch/Opening';
 import RootStack from './stacks/RootStack';
@@ -27,8 +27,9 @@ export default observer(function Root() {
       />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ErrorBoundary>
-          <SheetHost>{Launch.is_open ? <RootStack /> : <Opening />}</SheetHost>
+          {Launch.is_open ? <RootStack /> : <Opening />}
         </ErrorBoundary>
+        <SheetHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,11 +1,17 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {OPACITY, SIZES} from '../../utils/theme';
+import {takeTap} from './tap_shield';
 
-/** The base of every control: a thumb-sized target that shows its state. */
+/**
+ * The base of every control: a thumb-sized target that shows its state, and
+ * takes a double tap as one. `canRepeat` is for one whose every tap counts.
+ */
 export default function Tappable({
   style,
   disabled,
   disabledStyle = styles.disabled,
+  canRepeat,
+  onPress,
   ...props
 }) {
   return (
@@ -18,6 +24,7 @@ export default function Tappable({
         pressed && styles.pressed,
         disabled && disabledStyle,
       ]}
+      onPress={event => takeTap(event, onPress, canRepeat)}
       {...props}
     />
   );

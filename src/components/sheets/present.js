@@ -1,24 +1,29 @@
-import {Keyboard} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
-import {createQueue} from '../../utils/queue';
+import {observable, runInAction} from 'mobx';
+import {raiseShield} from '../controls/tap_shield';
 
 // The library answers before its native modal is gone, and until it is, iOS
 // would put the next sheet or the photo picker on top of it and lose both.
 const MODAL_DISMISSAL_MS = 100;
 
-let enqueue = createQueue();
+const requests = observable.array([], {deep: false});
+let requestCount = 0;
 
-/** Sheets that were unmounted never answer, so nothing may wait behind them. */
-export function forgetSheets() {
-  enqueue = createQueue();
-}
+const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
+
+/** The sheet whose turn it is, as `{key, sheetId, payload, close}`. Observable. */
+export const currentSheet = () => (requests.length > 0 ? requests[0] : null);
 
 /** Shows a sheet in its turn, and resolves to its answer once it has closed. */
-export function present(sheetId, payload) {
-  return enqueue(async () => {
-    Keyboard.dismiss();
-    const answer = await SheetManager.show(sheetId, {payload});
-    await new Promise(resolve => setTimeout(resolve, MODAL_DISMISSAL_MS));
-    return answer;
+export async function present(sheetId, payload) {
+  const answer = await new Promise(close => {
+    const request = {key: requestCount++, sheetId, payload, close};
+    runInAction(() => requests.push(request));
   });
+  await pause(MODAL_DISMISSAL_MS);
+  // The caller goes on first, so no gap opens before what its answer leads to.
+  pause(0).then(() => {
+    raiseShield();
+    runInAction(() => requests.shift());
+  });
+  return answer;
 }

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import {SIZES} from '../../utils/theme';
+import TapShield from '../controls/tap_shield';
 import usePalette from '../controls/use_palette';
 
 // Rests in a quarter of a second. The library's own spring creeps for twice that.
@@ -18,6 +19,7 @@ export default function SheetFrame(props) {
       containerStyle={[styles.sheet, {backgroundColor: palette.card}]}
       indicatorStyle={[styles.grip, {backgroundColor: palette.divider}]}
       backdropProps={{role: 'button', 'aria-label': 'Close'}}
+      ExtraOverlayComponent={<TapShield />}
       {...props}
     />
   );

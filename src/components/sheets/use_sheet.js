@@ -1,12 +1,14 @@
-import {useRef} from 'react';
-import {useSheetRef} from 'react-native-actions-sheet';
+import {createContext, useContext, useRef} from 'react';
+
+/** `{ref, isShown, onOpen, onClose}` of the sheet around a component. */
+export const SheetContext = createContext(null);
 
 /**
  * Lets a sheet take one answer. It stays up until what the answer changes has
  * changed, so nobody taps a row that is about to move or go.
  */
 export default function useSheet() {
-  const sheet = useSheetRef();
+  const {ref, onOpen, onClose} = useContext(SheetContext);
   const isAnswered = useRef(false);
 
   /** If `work()` fails, this rejects and the sheet takes another answer. */
@@ -21,13 +23,16 @@ export default function useSheet() {
       isAnswered.current = false;
       throw error;
     }
-    sheet.current?.hide(answer);
+    ref.current?.hide(answer);
   }
 
   return {
     closeAfter,
     cancel: () => closeAfter(),
     frameProps: {
+      ref,
+      onOpen,
+      onClose,
       onRequestClose: () => !isAnswered.current,
       onBeforeClose() {
         isAnswered.current = true;
