@@ -1,15 +1,19 @@
+import {compareShallow} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import {launchUrl} from '../api/Links';
 import Repository from '../api/archive/Repository';
 import {isFoundBy} from '../api/archive/matching';
 import {explain} from '../utils/problem';
 import Categories from './Categories';
+import Listing, {PAGE_SIZE} from './models/Listing';
 import Settings from './Settings';
 
-export const PAGE_SIZE = 50;
 export const SEARCH_DELAY_MS = 200;
 
-/** The filters, and the pages of items read for them so far. */
+/**
+ * The filters, and the listing on show for them. What follows a change never
+ * throws, since that change is stored whatever happens now.
+ */
 const Archive = types
   .model('Archive', {
     category_id: types.maybeNull(types.string),
@@ -18,97 +22,74 @@ const Archive = types
     /** Rises after any item changes. */
     revision: 0,
   })
-  .volatile(() => ({
-    /**
-     * `{view, query, items, next, saved}`: plain data, replaced whole. `view`
-     * changes when the list starts over, and `saved` is the item to show first.
-     */
-    listing: null,
-    problem: null,
-  }))
+  .volatile(() => ({listing: null, tree_problem: null, seen_id: null}))
   .views(self => ({
     get query() {
       const {category_id: categoryId, type, search} = self;
       return {categoryId, type, search: search.trim(), sort: Settings.sort};
     },
 
-    /** A saved item that sorts beyond the pages read leads the list instead. */
-    get pinned() {
-      const {saved, items} = self.listing ?? {};
-      return saved && !items.some(({id}) => id === saved.id) ? saved : null;
-    },
-
     get rows() {
-      const items = self.listing?.items ?? [];
-      return self.pinned ? [self.pinned, ...items] : items;
+      return self.listing.rows;
     },
 
-    /** Where the list opens after a save, if not at its top. */
-    get saved_index() {
-      const index = self.rows.findIndex(
-        ({id}) => id === self.listing.saved?.id,
-      );
-      return index > 0 ? index : undefined;
+    get problem() {
+      return self.tree_problem ?? self.listing.problem;
     },
-
-    findItem: id => Repository.getItem(id),
-    openImageUri: path => Repository.openImageUri(path),
   }))
   .actions(self => {
-    let view = 0;
-    let latestRead = 0;
-    let pagedListing = null;
+    let lastKey = 0;
+    let latest;
     let searchTimer;
 
-    function* readListing(saved) {
+    /** The listing on show stays until the new one has its rows. */
+    function* readListing({key = ++lastKey, length = 0, openAt} = {}) {
       clearTimeout(searchTimer);
-      const read = ++latestRead;
-      const asked = {view, query: self.query, saved};
-      // Reading as much as is on show keeps the scroll position.
-      const onShow =
-        self.listing?.view === view ? self.listing.items.length : 0;
-      const limit = Math.max(PAGE_SIZE, onShow);
-      try {
-        const page = yield Repository.listItems({...asked.query, limit});
-        if (read === latestRead) {
-          self.listing = Object.freeze({...asked, ...page});
-          self.problem = null;
-        }
-      } catch (error) {
-        if (read === latestRead) {
-          self.problem = explain(error);
-        }
+      const listing = Listing.create({query: self.query, key});
+      latest = listing;
+      yield listing.readFirst(Math.max(PAGE_SIZE, length));
+      if (openAt) {
+        listing.openAt(openAt);
+      }
+      if (listing === latest) {
+        self.listing = listing;
       }
     }
 
-    // Never throws: the change that led here is stored, whatever happens now.
-    function* readAfterChange(saved) {
+    /** Reading as much as is on show keeps the scroll position. */
+    function* readListingAgain() {
+      const {query, key, rows} = self.listing;
+      const isSame = compareShallow(query, self.query);
+      yield* readListing(isSame ? {key, length: rows.length} : {});
+    }
+
+    function* noteChange() {
       self.revision++;
       const viewedPath = Categories.pathTo(self.category_id);
       try {
         yield Categories.load();
+        self.tree_problem = null;
       } catch (error) {
-        self.problem = explain(error);
-        return;
+        self.tree_problem = explain(error);
       }
-      if (self.category_id && !Categories.find(self.category_id)) {
+      if (!Categories.find(self.category_id)) {
         const remaining = viewedPath.filter(({id}) => Categories.find(id));
         self.category_id = remaining.pop()?.id ?? null;
-        view++;
       }
-      yield* readListing(saved);
     }
 
     return {
       /** Starts the list over, with any of `category_id`, `type` and `search`. */
       show: flow(function* (filters) {
         Object.assign(self, filters);
-        view++;
         yield* readListing();
       }),
 
-      clearFilters: () =>
-        self.show({category_id: null, type: null, search: ''}),
+      showCategory: id => self.show({category_id: id, type: null, search: ''}),
+
+      searchEverywhere: () => self.show({category_id: null, type: null}),
+
+      clearFilters: () => self.showCategory(null),
 
       typeSearch(text) {
         self.search = text;
@@ -118,57 +99,59 @@ const Archive = types
 
       sortBy: sort => Promise.all([Settings.change({sort}), self.show()]),
 
-      readNextPage: flow(function* () {
-        const {listing} = self;
-        if (!listing?.next || listing === pagedListing) {
-          return;
-        }
-        pagedListing = listing;
-        try {
-          const {items, next} = yield Repository.listItems({
-            ...listing.query,
-            after: listing.next,
-            limit: PAGE_SIZE,
-          });
-          if (self.listing === listing) {
-            self.listing = Object.freeze({
-              ...listing,
-              items: listing.items.concat(items),
-              next,
-            });
-          }
-        } catch (error) {
-          self.problem = explain(error);
-        }
-      }),
+      readNextPage: () => self.listing.readNextPage(),
 
-      /** Reads again what is on show, after items or categories changed. */
+      /** After categories, or many items, changed. */
       refresh: flow(function* () {
-        yield* readAfterChange();
+        yield* noteChange();
+        yield* readListingAgain();
       }),
 
-      /** Shows a saved item in its category, without filters that hide it. */
-      reveal: flow(function* (item) {
-        self.category_id = item.categoryId;
-        if (self.type !== item.type) {
+      /** Shows saved items in their category, without filters that hide them. */
+      reveal: flow(function* (...items) {
+        yield* noteChange();
+        self.category_id = items[0].categoryId;
+        if (self.type !== items[0].type) {
           self.type = null;
         }
-        if (!isFoundBy(item, self.search)) {
+        if (!items.every(item => isFoundBy(item, self.search))) {
           self.search = '';
         }
-        view++;
-        yield* readAfterChange(item);
+        yield* readListing({openAt: items});
       }),
 
-      openLink: flow(function* (item) {
-        yield launchUrl(item.link.url);
-        yield Repository.markOpened(item.id);
-        self.revision++;
+      itemChanged: flow(function* (item) {
+        yield* noteChange();
+        if (self.listing.indexOf(item.id) >= 0) {
+          self.listing.update(item);
+        } else {
+          yield* readListingAgain();
+        }
       }),
 
       deleteItem: flow(function* (id) {
         yield Repository.deleteItem(id);
-        yield* readAfterChange();
+        yield* noteChange();
+        self.listing.remove(id);
+      }),
+
+      findItem: id => Repository.getItem(id),
+      openImageUri: path => Repository.openImageUri(path),
+      findNeighbours: id => self.listing.findNeighbours(id),
+
+      /** The list shows this item's row when the user comes back to it. */
+      noteSeen(id) {
+        self.seen_id = id;
+      },
+
+      /** Only the stored address counts as this link having been opened. */
+      openLink: flow(function* ({id, link}, url = link.url) {
+        yield launchUrl(url);
+        if (url === link.url) {
+          // The page is open, whether or not that can be recorded.
+          yield Repository.markOpened(id).catch(() => {});
+          self.revision++;
+        }
       }),
     };
   });

@@ -16,7 +16,7 @@ const typeOf = item => item.type;
 
 export default observer(function ItemList() {
   const navigation = useNavigation();
-  const {listing, rows, pinned, problem} = Archive;
+  const {listing, rows, problem} = Archive;
 
   const open = useCallback(
     item =>
@@ -33,12 +33,12 @@ export default observer(function ItemList() {
     ({item}) => (
       <ItemRow
         item={item}
-        isPinned={item === pinned}
+        isPinned={item.displacement === 'saved'}
         onOpen={open}
         onInspect={inspect}
       />
     ),
-    [pinned, open, inspect],
+    [open, inspect],
   );
 
   if (problem) {
@@ -56,12 +56,12 @@ export default observer(function ItemList() {
   }
   return (
     <FlashList
-      key={listing.view}
+      key={listing.key}
       data={rows}
       renderItem={renderRow}
       keyExtractor={idOf}
       getItemType={typeOf}
-      initialScrollIndex={Archive.saved_index}
+      initialScrollIndex={listing.opening_index}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       testID="item-list"

@@ -1,5 +1,6 @@
 import Archive from '../../stores/Archive';
 import {attempt} from '../sheets/ask';
 
-export const openLink = item =>
-  attempt('The link could not be opened', Archive.openLink(item));
+/** Opens `url`, or else the item's own address, and reports a refusal. */
+export const openLink = (item, url) =>
+  attempt('The link could not be opened', Archive.openLink(item, url));
