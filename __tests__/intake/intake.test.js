@@ -30,7 +30,9 @@ beforeEach(() => {
 
 /** 'as is', or the format and bounds that the system was asked for. */
 async function routeOf(bytes) {
-  const read = await Intake.read({uri: leaveFile('any name.jpg', bytes)});
+  const read = await Intake.read({
+    uri: leaveFile('any name.jpg', bytes, device.temporary),
+  });
   return bytes.equals(read) ? 'as is' : Buffer.from(read).toString();
 }
 

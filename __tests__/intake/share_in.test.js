@@ -25,16 +25,15 @@ jest.mock('../../src/api/intake/ShareInbox', () => {
   return {locate: () => inbox().locate(), fill: report => inbox().fill(report)};
 });
 
-function leaveIn(folder, names) {
-  const path = `${device.appFolder}/${folder}`;
+function leaveIn(path, names) {
   fs.mkdirSync(path, {recursive: true});
   names.forEach(name => leaveFile(name, name, path));
 }
 
 const SHARE = {
-  ios: (...names) => leaveIn('group/SharedImages', names),
+  ios: (...names) => leaveIn(`${device.group}/SharedImages`, names),
   android(...names) {
-    leaveIn('provider', names);
+    leaveIn(device.provider, names);
     const addresses = names.map(name => `content://${name}`);
     mockIntent = {data: names.length > 1 ? addresses : addresses[0]};
   },
@@ -152,7 +151,9 @@ test.each(['copy file', 'move file'])(
 
 test("Android refuses a share that names one of the app's own files", async () => {
   device.os = 'android';
-  mockIntent = {data: new URL(leaveFile('private', 'secret')).pathname};
+  mockIntent = {
+    data: new URL(leaveFile('private', 'secret', device.temporary)).pathname,
+  };
   expect(await launch().received()).toEqual(['unreadable']);
   expect(cachedFiles()).toEqual([]);
 });

@@ -2,16 +2,12 @@
 import fs from 'node:fs';
 import {device} from '../support/fakes/device';
 
-jest.mock('react-native-fs', () => require('./fake_fs'));
+jest.mock('react-native-fs', () => require('../support/fakes/fs'));
 
 export const RNFS = require('react-native-fs').default;
 export {device};
 
-beforeEach(() => {
-  device.wipe();
-  fs.mkdirSync(RNFS.CachesDirectoryPath);
-  fs.mkdirSync(RNFS.TemporaryDirectoryPath);
-});
+beforeEach(() => device.wipe());
 
 /** Writes a file as a library would, and gives its address. */
 export function leaveFile(name, bytes, folder = RNFS.TemporaryDirectoryPath) {

@@ -18,11 +18,32 @@ export const device = {
       /** Awaited before each native call. It may throw, or hold the call up. */
       beforeStep() {},
     });
-    mkdirSync(device.documents, {recursive: true});
+    [device.documents, device.caches, device.temporary].forEach(folder =>
+      mkdirSync(folder, {recursive: true}),
+    );
   },
 
   get documents() {
     return join(device.appFolder, 'Documents');
+  },
+
+  // With a space, which a file's address has to escape.
+  get caches() {
+    return join(device.appFolder, 'App Caches');
+  },
+
+  get temporary() {
+    return join(device.appFolder, 'tmp');
+  },
+
+  /** On iOS, what the app has in common with its share extension. */
+  get group() {
+    return join(root, 'group');
+  },
+
+  /** On Android, `content://name` is the file `name` in here. */
+  get provider() {
+    return join(root, 'provider');
   },
 };
 

@@ -1,73 +1,228 @@
-// react-native-fs over a temporary folder, with each system's own errors as
-// RNFSManager.m and RNFSManager.java give them.
+// react-native-fs over a temporary folder, with each system's own behaviour and
+// errors as FS.common.js, RNFSManager.m and RNFSManager.java give them.
 import {Buffer} from 'node:buffer';
 import fs from 'node:fs';
+import {dirname} from 'node:path';
+import {appGroup} from '../../../app.json';
 import {device} from './device';
 
 const DISK_BYTES = 64e9;
+// Android holds what passes through in a small Java heap, about 3.7 times over.
+const ANDROID_BYTES_AT_ONCE = 70e6;
+const ENCODINGS = {utf8: 'utf8', ascii: 'latin1', base64: 'base64'};
 
 const nativeError = (code, message) =>
   Object.assign(new Error(message), {code});
 const noSuchFile = path =>
   nativeError('ENOENT', `ENOENT: no such file or directory, open '${path}'`);
+const javaError = message => nativeError('EUNSPECIFIED', message);
+const cocoaError = (code, message) =>
+  nativeError(`ENSCOCOAERRORDOMAIN${code}`, message);
+const cocoaMissing = code => cocoaError(code, 'The file doesn’t exist.');
 const onEach = errors => errors[device.os];
 
-export default {
+/** The scheme is cut off, but nothing is unescaped. */
+const plain = path => path.replace(/^file:\/\//, '');
+
+/** Android opens streams through its content resolver. */
+const streamed = path =>
+  device.os === 'android'
+    ? plain(path).replace(/^content:\/\//, `${device.provider}/`)
+    : plain(path);
+
+function existing(path, ios = noSuchFile(path), android = noSuchFile(path)) {
+  if (!fs.existsSync(path)) {
+    throw onEach({ios, android});
+  }
+  return path;
+}
+
+function holdInMemory(length) {
+  if (device.os === 'android' && length > ANDROID_BYTES_AT_ONCE) {
+    throw new Error('java.lang.OutOfMemoryError, which ends the app');
+  }
+}
+
+function describe(path) {
+  const stats = fs.statSync(path);
+  return {
+    path,
+    size: stats.size,
+    mtime: stats.mtime,
+    isFile: () => stats.isFile(),
+    isDirectory: () => stats.isDirectory(),
+  };
+}
+
+function sizeOf(path) {
+  const stats = fs.statSync(path);
+  return stats.isFile()
+    ? stats.size
+    : fs
+        .readdirSync(path)
+        .reduce((sum, name) => sum + sizeOf(`${path}/${name}`), 0);
+}
+
+/** Not atomic: a failure at `step`, or a full disk, leaves part of the bytes. */
+async function put(path, bytes, {step, flag = 'w', iosFull}) {
+  existing(dirname(path), noSuchFile(path), noSuchFile(path));
+  if (flag === 'w' && fs.existsSync(path)) {
+    device.freeBytes += sizeOf(path);
+  }
+  const room = Math.min(bytes.length, device.freeBytes);
+  const half = Math.floor(room / 2);
+  device.freeBytes -= room;
+  const file = fs.openSync(path, flag);
+  try {
+    fs.writeSync(file, bytes.subarray(0, half));
+    await device.beforeStep(step);
+    fs.writeSync(file, bytes.subarray(half, room));
+  } finally {
+    fs.closeSync(file);
+  }
+  if (room < bytes.length) {
+    throw onEach({
+      ios: iosFull,
+      android: javaError('write failed: ENOSPC (No space left on device)'),
+    });
+  }
+}
+
+function bytesOf(contents, encoding = 'utf8') {
+  const bytes = Buffer.from(contents, ENCODINGS[encoding]);
+  holdInMemory(bytes.length);
+  return bytes;
+}
+
+/** Android replaces a file that is in the way. */
+function refuseToReplace(path) {
+  if (device.os === 'ios' && fs.existsSync(path)) {
+    throw cocoaError(516, 'An item with the same name already exists.');
+  }
+}
+
+const RNFS = {
   get DocumentDirectoryPath() {
     return device.documents;
   },
 
+  get CachesDirectoryPath() {
+    return device.caches;
+  },
+
+  get TemporaryDirectoryPath() {
+    return onEach({ios: `${device.temporary}/`, android: device.caches});
+  },
+
+  async pathForGroup(group) {
+    if (group !== appGroup) {
+      const message = `ENOENT: no directory for group '${group}' found`;
+      throw nativeError('ENOENT', message);
+    }
+    return device.group;
+  },
+
   async mkdir(path, options = {}) {
     await device.beforeStep('mkdir');
-    fs.mkdirSync(path, {recursive: true});
+    fs.mkdirSync(plain(path), {recursive: true});
     if (device.os === 'ios' && options.NSURLIsExcludedFromBackupKey) {
-      device.excludedFromBackup.push(path);
+      device.excludedFromBackup.push(plain(path));
     }
   },
 
-  /** Not atomic: a failure can leave part of the file. */
-  async writeFile(path, contents, encoding) {
-    const bytes = Buffer.from(contents, encoding);
-    await device.beforeStep('create file');
-    const room = Math.min(bytes.length, device.freeBytes);
-    device.freeBytes -= room;
-    fs.writeFileSync(path, bytes.subarray(0, room / 2));
-    await device.beforeStep('finish file');
-    fs.writeFileSync(path, bytes.subarray(0, room));
-    if (room < bytes.length) {
-      throw onEach({
-        ios: noSuchFile(path),
-        android: nativeError(
-          'EUNSPECIFIED',
-          'write failed: ENOSPC (No space left on device)',
-        ),
-      });
-    }
-  },
+  exists: async path => fs.existsSync(plain(path)),
 
-  async readFile(path, encoding) {
-    await device.beforeStep('read file');
-    if (!fs.existsSync(path)) {
-      throw noSuchFile(path);
-    }
-    return fs.readFileSync(path, encoding);
-  },
+  stat: async path =>
+    describe(
+      existing(
+        plain(path),
+        cocoaMissing(260),
+        javaError('File does not exist'),
+      ),
+    ),
 
-  async readdir(path) {
+  async readDir(path) {
     await device.beforeStep('list folder');
-    return fs.readdirSync(path);
+    const folder = existing(
+      plain(path).replace(/\/$/, ''),
+      cocoaMissing(260),
+      javaError('Folder does not exist'),
+    );
+    return fs
+      .readdirSync(folder)
+      .map(name => ({name, ...describe(`${folder}/${name}`)}))
+      .reverse(); // Neither system promises an order.
+  },
+
+  readdir: async path => (await RNFS.readDir(path)).map(({name}) => name),
+
+  async readFile(path, encoding = 'utf8') {
+    await device.beforeStep('read file');
+    const file = existing(streamed(path));
+    holdInMemory(sizeOf(file));
+    return fs.readFileSync(file, ENCODINGS[encoding]);
+  },
+
+  /** A length of 0 means the rest on iOS, and nothing on Android. */
+  async read(path, length = 0, position = 0, encoding = 'utf8') {
+    await device.beforeStep('read range');
+    const file = existing(streamed(path));
+    const rest = Math.max(0, sizeOf(file) - position);
+    holdInMemory(length);
+    if (device.os === 'android' && length > 0 && rest === 0) {
+      throw javaError('length=-1');
+    }
+    const wanted = length || onEach({ios: rest, android: 0});
+    const bytes = Buffer.alloc(Math.min(wanted, rest));
+    const descriptor = fs.openSync(file);
+    fs.readSync(descriptor, bytes, 0, bytes.length, position);
+    fs.closeSync(descriptor);
+    return bytes.toString(ENCODINGS[encoding]);
+  },
+
+  async writeFile(path, contents, encoding) {
+    const bytes = bytesOf(contents, encoding);
+    await device.beforeStep('create file');
+    await put(streamed(path), bytes, {
+      step: 'finish file',
+      iosFull: noSuchFile(path),
+    });
+  },
+
+  appendFile: async (path, contents, encoding) =>
+    put(streamed(path), bytesOf(contents, encoding), {
+      step: 'append to file',
+      flag: 'a',
+      iosFull: nativeError('ERNFS0', 'The operation couldn’t be completed.'),
+    }),
+
+  async copyFile(source, path) {
+    const from = existing(streamed(source), cocoaMissing(260));
+    refuseToReplace(plain(path));
+    await put(streamed(path), fs.readFileSync(from), {
+      step: 'copy file',
+      iosFull: cocoaError(640, 'There isn’t enough space.'),
+    });
+  },
+
+  /** A rename, which keeps the date and needs no room. */
+  async moveFile(source, path) {
+    await device.beforeStep('move file');
+    const from = existing(plain(source), cocoaMissing(4));
+    existing(dirname(plain(path)), cocoaMissing(4));
+    refuseToReplace(plain(path));
+    fs.renameSync(from, plain(path));
   },
 
   async unlink(path) {
     await device.beforeStep('remove file');
-    if (!fs.existsSync(path)) {
-      throw onEach({
-        ios: noSuchFile(path),
-        android: nativeError('EUNSPECIFIED', 'File does not exist'),
-      });
-    }
-    device.freeBytes += fs.statSync(path).size;
-    fs.rmSync(path, {recursive: true});
+    const found = existing(
+      plain(path),
+      noSuchFile(path),
+      javaError('File does not exist'),
+    );
+    device.freeBytes += sizeOf(found);
+    fs.rmSync(found, {recursive: true});
   },
 
   getFSInfo: async () => ({
@@ -75,3 +230,5 @@ export default {
     freeSpace: Math.min(device.freeBytes, DISK_BYTES),
   }),
 };
+
+export default RNFS;
