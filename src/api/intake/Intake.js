@@ -53,29 +53,40 @@ function divisorFor({width, height}) {
   return divisor;
 }
 
-async function readThroughSystem(original, header, divisor) {
+/**
+ * Resolves to `{file, orientation, release()}`. Skia can decode `file`, a path
+ * or in a browser a Blob, at a size that it can edit. `orientation` is the EXIF
+ * value that Skia will not apply itself. Release it once it has been read.
+ */
+async function prepare(original) {
+  const header = await inspect(original);
+  const divisor = divisorFor(header);
+  const needsSystem =
+    divisor > 1 ||
+    !SKIA_TYPES.includes(header.type) ||
+    (header.hasProfile && SystemDecoder.convertsProfiles);
+  if (!needsSystem) {
+    return {file: Originals.fileOf(original), orientation: 1, release() {}};
+  }
   const redrawn = await SystemDecoder.redraw(original, {
     longestSide: Math.floor(Math.max(header.width, header.height) / divisor),
     lossless: !header.isOpaquePhoto,
   }).catch(cause => {
     throw cannotDecode(header.type, SystemDecoder.host, cause);
   });
-  return orCopyFailed(Originals.readAll(redrawn)).finally(() =>
-    Originals.discard(redrawn),
-  );
+  return {
+    file: Originals.fileOf(redrawn),
+    orientation: 1,
+    release: () => Originals.discard(redrawn),
+  };
 }
 
 export default {
+  prepare,
+
   /** The original as bytes that Skia can decode, at a size that it can edit. */
   async read(original) {
-    const header = await inspect(original);
-    const divisor = divisorFor(header);
-    const needsSystem =
-      divisor > 1 ||
-      !SKIA_TYPES.includes(header.type) ||
-      (header.hasProfile && SystemDecoder.convertsProfiles);
-    return needsSystem
-      ? readThroughSystem(original, header, divisor)
-      : orCopyFailed(Originals.readAll(original));
+    const {file, release} = await prepare(original);
+    return orCopyFailed(Originals.readFile(file)).finally(release);
   },
 };

@@ -49,6 +49,10 @@ const Originals = {
       Originals.discard(original),
     ),
 
+  fileOf: pathOf,
+
+  readFile: async path => toByteArray(await RNFS.readFile(path, 'base64')),
+
   sizeOf: async original => (await RNFS.stat(pathOf(original))).size,
 
   readStart: async (original, length) =>

@@ -10,7 +10,9 @@ export default {
     return {uri};
   },
 
-  blobOf: ({uri}) => blobs.get(uri),
+  fileOf: ({uri}) => blobs.get(uri),
+
+  readFile: bytesOf,
 
   sizeOf: async ({uri}) => blobs.get(uri).size,
 

@@ -7,7 +7,7 @@ export default {
   convertsProfiles: false,
 
   async redraw(original, {longestSide, lossless}) {
-    const bitmap = await createImageBitmap(Originals.blobOf(original));
+    const bitmap = await createImageBitmap(Originals.fileOf(original));
     const {width, height} = bitmap;
     const scale = Math.min(1, longestSide / Math.max(width, height));
     const canvas = new OffscreenCanvas(
