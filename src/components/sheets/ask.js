@@ -5,6 +5,7 @@ import {present} from './present';
  * Asks `{title, message, choices, cancelLabel}`, and resolves to the id of the
  * choice taken, if any. A choice is `{id, label, kind, testID}`: a button, or
  * with `icon` or `selected` a menu row, which may have `hint` and `disabled`.
+ * `cancelFirst` puts Cancel above the buttons.
  * The sheet waits for a choice's `action()`, so that must wait for no sheet.
  */
 export const ask = question => present('choice', question);

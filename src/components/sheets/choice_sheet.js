@@ -11,7 +11,7 @@ import useSheet from './use_sheet';
 const isMenuRow = ({icon, selected}) => icon || selected !== undefined;
 
 export default function ChoiceSheet({payload}) {
-  const {title, message, choices = [], cancelLabel} = payload;
+  const {title, message, choices = [], cancelLabel, cancelFirst} = payload;
   const sheet = useSheet();
   const [busyId, setBusyId] = useState(null);
   const take = (id, action) =>
@@ -27,7 +27,7 @@ export default function ChoiceSheet({payload}) {
         {choices.filter(isMenuRow).map(({id, action, ...choice}) => (
           <MenuRow key={id} {...choice} onPress={() => take(id, action)} />
         ))}
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, cancelFirst && styles.reversed]}>
           {choices
             .filter(choice => !isMenuRow(choice))
             .map(({id, action, kind = 'plain', ...choice}) => (
@@ -52,4 +52,7 @@ export default function ChoiceSheet({payload}) {
   );
 }
 
-const styles = StyleSheet.create({buttons: {gap: 8, padding: SIZES.gutter}});
+const styles = StyleSheet.create({
+  buttons: {gap: 8, padding: SIZES.gutter},
+  reversed: {flexDirection: 'column-reverse'},
+});

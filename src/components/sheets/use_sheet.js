@@ -8,7 +8,7 @@ export const SheetContext = createContext(null);
  * changed, so nobody taps a row that is about to move or go.
  */
 export default function useSheet() {
-  const {ref, onOpen, onClose} = useContext(SheetContext);
+  const {ref, isShown, onOpen, onClose} = useContext(SheetContext);
   const isAnswered = useRef(false);
 
   /** If `work()` fails, this rejects and the sheet takes another answer. */
@@ -27,6 +27,7 @@ export default function useSheet() {
   }
 
   return {
+    isShown,
     closeAfter,
     cancel: () => closeAfter(),
     frameProps: {
