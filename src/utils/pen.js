@@ -9,5 +9,15 @@ export const PEN_COLORS = {
   white: '#FFFFFF',
 };
 
-/** In screen px at the moment of drawing. */
+/** The pen's widths, in screen px at the moment of drawing. */
 export const PEN_WIDTHS = [2, 4, 8, 16];
+
+/**
+ * The tools that lay ink, from the lowest ink up. `breadth` multiplies the
+ * pen's widths. All of one tool's ink is laid down at once, at its `opacity`,
+ * so that no overlap is darker.
+ */
+export const PENS = {
+  highlighter: {opacity: 0.4, breadth: 2},
+  pen: {opacity: 1, breadth: 1},
+};
