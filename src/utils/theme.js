@@ -36,6 +36,15 @@ export const PALETTES = {
   },
 };
 
+/** Around a picture on black, in either mode. It shows through the bars. */
+export const VIEWER_PALETTE = {
+  ...PALETTES.dark,
+  background: '#000000',
+  bar: '#000000CC',
+  divider: 'transparent',
+  muted: '#D1D5DB',
+};
+
 export const FONTS = {regular: 'Inter-Regular', bold: 'Inter-Bold'};
 
 export const TEXT_SIZES = {title: 18, body: 15, small: 13, tab: 12};

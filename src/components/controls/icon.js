@@ -1,9 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Crop from 'lucide-react-native/icons/crop';
+import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -21,6 +25,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Redo2 from 'lucide-react-native/icons/redo-2';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
@@ -37,14 +42,17 @@ const GLYPHS = {
   addCategory: FolderPlus,
   archive: Archive,
   back: ChevronLeft,
+  backUp: Download,
   category: Folder,
   categories: FolderTree,
   check: Check,
   close: X,
+  collapse: ChevronDown,
   crop: Crop,
   delete: Trash,
   details: Info,
   eraser: Eraser,
+  expand: ChevronUp,
   forward: ChevronRight,
   highlighter: Highlighter,
   image: Image,
@@ -57,6 +65,8 @@ const GLYPHS = {
   pen: Pencil,
   redo: Redo2,
   rename: TextCursorInput,
+  reset: RotateCcw,
+  restore: ArchiveRestore,
   search: Search,
   settings: Settings,
   sort: ArrowUpDown,

@@ -1,7 +1,12 @@
+import {createContext, useContext} from 'react';
 import {useColorScheme} from 'react-native';
 import {PALETTES} from '../../utils/theme';
 
-/** The theme's colours for the system's current light or dark mode. */
+/** A palette that holds within it, whatever the system's mode. */
+export const PaletteContext = createContext(null);
+
+/** The colours of the system's light or dark mode. */
 export default function usePalette() {
-  return useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  const system = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  return useContext(PaletteContext) ?? system;
 }
