@@ -1,6 +1,9 @@
 'worklet';
 
-const MAX_SAVED_SIDE_PX = 4096;
+export const MAX_SAVED_SIDE_PX = 4096;
+// A page is long past this shape, if the cap would also take it below this scale.
+const LONG_PAGE_RATIO = 3;
+const LEAST_READABLE_SCALE = 0.75;
 const THUMBNAIL_SIDE_PX = 320;
 // A longer thumbnail would be a sliver, so it shows one end instead.
 const THUMBNAIL_MAX_RATIO = 3;
@@ -14,6 +17,15 @@ function shrunkTo(side, {w, h}) {
 
 /** The {width, height, scale} at which a part of the source is saved. */
 export const savedSize = frame => shrunkTo(MAX_SAVED_SIDE_PX, frame);
+
+/** Whether `frame` is saved in parts, unless the user chooses otherwise. */
+export const isLongPage = frame =>
+  frame.h > frame.w * LONG_PAGE_RATIO &&
+  savedSize(frame).scale < LEAST_READABLE_SCALE;
+
+/** The scale at which `frame` is saved, unless the user chooses otherwise. */
+export const savedScale = frame =>
+  isLongPage(frame) ? 1 : savedSize(frame).scale;
 
 /** The part of a saved image that its thumbnail shows. */
 export const thumbnailFrame = ({width, height}) => ({

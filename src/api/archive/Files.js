@@ -15,8 +15,18 @@ export default {
     await RNFS.mkdir(locate(IMAGE_FOLDER));
   },
 
-  write: (path, bytes) =>
-    RNFS.writeFile(locate(path), fromByteArray(bytes), 'base64'),
+  write: (path, contents) =>
+    RNFS.writeFile(
+      locate(path),
+      contents.base64 ?? fromByteArray(contents),
+      'base64',
+    ),
+
+  /** A file for the pixel service to read, and its size. */
+  async locate(path) {
+    const file = locate(path);
+    return {file, size: (await RNFS.stat(file)).size};
+  },
 
   async read(path) {
     return toByteArray(await RNFS.readFile(locate(path), 'base64'));
@@ -31,7 +41,10 @@ export default {
 
   openImageUri: async path => ({uri: `file://${locate(path)}`, release() {}}),
 
-  isNotFound: error => error.code === 'ENOENT',
+  /** Each call, on each system, has its own way to say so. */
+  isNotFound: ({code, message}) =>
+    /^(ENOENT|ENSCOCOAERRORDOMAIN260)$/.test(code) ||
+    message === 'File does not exist',
 
   /** Android says so in words. iOS says ENOENT, so the disk has to be asked. */
   async isDiskFull(error) {

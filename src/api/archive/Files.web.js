@@ -36,6 +36,11 @@ export default {
     return new Uint8Array(await file.arrayBuffer());
   },
 
+  async locate(path) {
+    const file = await getFile(path);
+    return {file, size: file.size};
+  },
+
   remove: path => images.removeEntry(nameOf(path)),
 
   async listImages() {

@@ -1,4 +1,5 @@
 import uuid from 'react-native-uuid';
+import {damagedImage} from '../../utils/import_problems';
 import {Problem} from '../../utils/problem';
 import Files from './Files';
 import {toProblem} from './failures';
@@ -36,4 +37,14 @@ export async function explainReadFailure(cause) {
   throw Files.isNotFound(cause)
     ? new Problem('file-missing', 'Image file not found', {cause})
     : await toProblem(cause);
+}
+
+/** A stored image as the `{file}` that the pixel service opens. */
+export async function locateImage(path) {
+  const {file, size} = await Files.locate(path).catch(explainReadFailure);
+  // A phone cannot map an empty file, and would take that for a passing failure.
+  if (size === 0) {
+    throw damagedImage();
+  }
+  return {file};
 }
