@@ -8,7 +8,7 @@ import {
   planDissolve,
 } from '../../utils/category_tree';
 import {Problem} from '../../utils/problem';
-import {fold} from '../../utils/text';
+import {nameKey} from '../../utils/text';
 import {SUBTREE_IDS, upsert} from './rows';
 
 const GONE = 'That category no longer exists';
@@ -54,7 +54,7 @@ const put = (sql, {id, name, parentId, depth, sortOrder, createdAt}, now) =>
   upsert(sql, 'Category', 'id', {
     id,
     name,
-    nameKey: fold(name),
+    nameKey: nameKey(name),
     parentId,
     depth,
     sortOrder,

@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+import {matchedRanges} from '../../src/utils/search';
+import {fold} from '../../src/utils/text';
+
+const marked = (text, search) =>
+  matchedRanges(text, search).map(range => text.slice(...range));
+
+test.each([
+  ['needs kaffir lime', 'LIME needs', ['needs', 'lime']],
+  ['banana', 'ana', ['anana']],
+  ['Große Straße', 'strasse', ['Straße']],
+  ['Maße', 'as', ['aß']],
+  ['a cafe\u0301 b', 'cafe', ['cafe\u0301']],
+  ['😀 cinnamon. \n\n Bake', '"cinnamon. bake"', ['cinnamon. \n\n Bake']],
+  ['Donau\u00addampfer', 'udam', ['u\u00addam']],
+  ['ＵＳＢ ｶﾞｽ', 'ガ usb', ['ＵＳＢ', 'ｶﾞ']],
+  ['I ❤\ufe0f 𝐦𝐚𝐩𝐬', '❤ ap', ['❤\ufe0f', '𝐚𝐩']],
+  ['plain', 'other', []],
+  ['plain', ' \u200b', []],
+])('in %j, the search %j marks %j', (text, search, passages) => {
+  expect(marked(text, search)).toEqual(passages);
+});
+
+test('a word is marked where it stands, whatever comes before it', () => {
+  const uneven = fc.constantFrom(' ', '\n', 'ß', '\u200b', 'e\u0301', '😀');
+  const filler = fc.oneof(
+    fc.string({unit: 'grapheme'}),
+    fc.string({unit: uneven}),
+  );
+  fc.assert(
+    fc.property(filler, filler, (before, after) => {
+      const text = `${before}Zébrà ${after}`;
+      expect(matchedRanges(text, 'zebra')).toEqual([
+        [before.length, before.length + 5],
+      ]);
+      marked(text, 's').forEach(each => expect(fold(each)).toContain('s'));
+    }),
+    {numRuns: 300},
+  );
+});
