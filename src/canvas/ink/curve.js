@@ -1,6 +1,6 @@
 'worklet';
 
-import {fromEdges, inflate} from '../rect';
+import {fromEdges, inflate, union} from '../rect';
 
 // A stroke has one span per point: a quadratic curve that the point steers,
 // between the middles of the two segments that meet there. So a span is final
@@ -52,3 +52,9 @@ export function piecesOf(stroke) {
   }
   return pieces;
 }
+
+/** A rect that holds all of a stroke's ink. */
+export const boundsOf = stroke =>
+  piecesOf(stroke)
+    .map(({bounds}) => bounds)
+    .reduce(union);

@@ -6,7 +6,8 @@ import {
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia';
-import {spanAt} from './curve';
+import {overlaps} from '../rect';
+import {piecesOf, spanAt} from './curve';
 
 export function makeInkPaint() {
   const paint = Skia.Paint();
@@ -41,4 +42,16 @@ export function drawPiece(canvas, piece, paint) {
 export function releasePiece(piece) {
   piece.path?.dispose();
   piece.path = null;
+}
+
+/** Draws the strokes over `frame`, on a canvas in image coordinates. */
+export function drawStrokes(_, canvas, strokes, frame) {
+  const paint = makeInkPaint();
+  for (const piece of strokes.flatMap(piecesOf)) {
+    if (overlaps(piece.bounds, frame)) {
+      drawPiece(canvas, piece, paint);
+      releasePiece(piece);
+    }
+  }
+  paint.dispose();
 }
