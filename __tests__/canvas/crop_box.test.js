@@ -1,13 +1,15 @@
+import {isDeepStrictEqual} from 'node:util';
 import fc from 'fast-check';
 import {
   dragBox,
   fitRatio,
   handleAt,
+  handleFrame,
   handlePoint,
   HANDLES,
   RATIOS,
 } from '../../src/canvas/crop_box';
-import {contains} from '../../src/canvas/rect';
+import {centreOf, contains, shifted} from '../../src/canvas/rect';
 
 const whole = (min, max) => fc.integer({min, max});
 const side = fc.oneof(whole(1, 12), whole(1, 15000));
@@ -23,11 +25,15 @@ const scene = fc
     fc.constantFrom(...Object.values(RATIOS)),
     fc.double({min: 0.1, max: 900, noNaN: true}),
   )
-  .map(([[x, w, width], [y, h, height], ratio, least]) => ({
-    outer: {x, y, w, h},
-    box: fitRatio({x, y, w, h}, ratio),
-    rules: {bounds: {x: 0, y: 0, w: width, h: height}, ratio, least},
-  }));
+  .map(([[x, w, width], [y, h, height], ratio, least]) => {
+    const outer = {x, y, w, h};
+    const bounds = {x: 0, y: 0, w: width, h: height};
+    return {
+      outer,
+      box: ratio ? fitRatio(outer, ratio, centreOf(outer), bounds) : outer,
+      rules: {bounds, ratio, least},
+    };
+  });
 const offset = fc.double({min: -20000, max: 20000, noNaN: true});
 const shift = fc.record({x: offset, y: offset});
 const INSIDE = {across: 0, down: 0};
@@ -98,21 +104,46 @@ test('dragging inside moves the box, up to the edge', () => {
   ).toEqual({x: 300, y: 70, w: 200, h: 50});
 });
 
-test.each([
-  [
-    {x: 79, y: 79},
-    {across: -1, down: -1},
-  ],
-  [{x: 77, y: 100}, null],
-  [
-    {x: 300, y: 109},
-    {across: 1, down: 0},
-  ],
-  [
-    {x: 300, y: 106},
-    {across: 1, down: -1},
-  ],
-  [{x: 150, y: 115}, INSIDE],
-])('a finger at %j holds %j', (finger, handle) => {
-  expect(handleAt({x: 100, y: 100, w: 200, h: 30}, finger)).toEqual(handle);
+describe('a finger', () => {
+  const screenBox = fc.record({
+    x: whole(32, 200),
+    y: whole(32, 200),
+    w: whole(1, 600),
+    h: whole(1, 600),
+  });
+  const wobble = reach =>
+    fc.record({x: whole(-reach, reach), y: whole(-reach, reach)});
+
+  test('near the middle moves the box, however small it is', () => {
+    fc.assert(
+      fc.property(screenBox, wobble(13), (box, off) => {
+        expect(handleAt(box, shifted(centreOf(box), off))).toEqual(INSIDE);
+      }),
+    );
+  });
+
+  test('has 44 px to take each handle by, around where it is drawn', () => {
+    fc.assert(
+      fc.property(screenBox, fc.constantFrom(...HANDLES), (box, handle) => {
+        const drawn = handlePoint(handleFrame(box), handle);
+        const outward = by =>
+          shifted(drawn, {x: handle.across * by, y: handle.down * by});
+        const hits = Array.from({length: 100}, (_, at) => at - 49.75).filter(
+          by => isDeepStrictEqual(handleAt(box, outward(by)), handle),
+        );
+        // A corner's target is a rectangle, which this crosses aslant.
+        if (handle.across === 0 || handle.down === 0) {
+          expect(hits).toHaveLength(44);
+        }
+        expect(hits[0]).toBeLessThan(-8);
+        expect(hits.at(-1)).toBeGreaterThan(21);
+      }),
+    );
+  });
+
+  test('takes a side anywhere along it, and nothing further out', () => {
+    const box = {x: 100, y: 100, w: 300, h: 300};
+    expect(handleAt(box, {x: 140, y: 95})).toEqual({across: 0, down: -1});
+    expect(handleAt(box, {x: 140, y: 77})).toBeNull();
+  });
 });

@@ -33,9 +33,7 @@ const area = fc.record({
   w: whole(200, 1400),
   h: whole(200, 1400),
 });
-const limits = fc
-  .tuple(frame, area, fc.boolean())
-  .map(args => limitsFor(...args));
+const limits = fc.tuple(frame, area).map(args => limitsFor(...args));
 
 const near = ({x, y}) => ({x: expect.closeTo(x, 5), y: expect.closeTo(y, 5)});
 
@@ -71,7 +69,6 @@ test('zooming in on an image that fills the screen keeps the focal point', () =>
   const allowed = limitsFor(
     {x: 0, y: 0, w: 4000, h: 3000},
     {x: 0, y: 0, w: 400, h: 300},
-    false,
   );
   const home = homeView(allowed);
   fc.assert(
@@ -100,9 +97,9 @@ test('stretching stays near the limits, and can be undone', () => {
 
 describe('1×', () => {
   const phone = {x: 0, y: 0, w: 390, h: 700};
-  const atHome = (w, h, showsWhole = false) => {
+  const atHome = (w, h) => {
     const image = {x: 0, y: 0, w, h};
-    return rectToScreen(homeView(limitsFor(image, phone, showsWhole)), image);
+    return rectToScreen(homeView(limitsFor(image, phone)), image);
   };
 
   test('fits the whole image, centred', () => {
@@ -113,15 +110,15 @@ describe('1×', () => {
     expect(atHome(780, 15000)).toEqual({x: 0, y: 0, w: 390, h: 7500});
   });
 
-  test('shows all of a tall image for cropping', () => {
-    expect(atHome(780, 14000, true)).toMatchObject({y: 0, h: 700});
+  test('is not the least zoom of a tall image, at which all of it shows', () => {
+    expect(limitsFor({x: 0, y: 0, w: 780, h: 14000}, phone).least).toBe(0.05);
   });
 });
 
 test('turning the screen keeps the zoom and the middle', () => {
   const image = {x: 0, y: 0, w: 4000, h: 3000};
-  const upright = limitsFor(image, {x: 0, y: 0, w: 400, h: 700}, false);
-  const turned = limitsFor(image, {x: 0, y: 0, w: 700, h: 300}, false);
+  const upright = limitsFor(image, {x: 0, y: 0, w: 400, h: 700});
+  const turned = limitsFor(image, {x: 0, y: 0, w: 700, h: 300});
   const before = zoomTo(upright, homeView(upright), {x: 150, y: 330}, 0.6);
   const after = carryOver(before, upright, turned);
   expect(after.scale / turned.least).toBeCloseTo(6);

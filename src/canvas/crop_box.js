@@ -1,46 +1,63 @@
 'worklet';
 
-import {clamp, contains, distance, inflate} from './rect';
+import {centreOf, clamp} from './rect';
 
 /** Width over height, by the name that the user sees. */
 export const RATIOS = {free: null, '1:1': 1, '4:3': 4 / 3, '16:9': 16 / 9};
 
 const HANDLE_TARGET_PX = 44;
+// A handle takes no more of a small box than this, and reaches outward instead.
+const HANDLE_SHARE = 1 / 5;
 
 /** A handle names the edges that it moves: -1 the near one, 1 the far one. */
 export const HANDLES = [-1, 0, 1]
   .flatMap(across => [-1, 0, 1].map(down => ({across, down})))
   .filter(({across, down}) => across !== 0 || down !== 0);
 
-const INSIDE = {across: 0, down: 0};
+export const isMiddle = ({across, down}) => across === 0 && down === 0;
 
 export const handlePoint = (box, {across, down}) => ({
   x: box.x + (box.w * (across + 1)) / 2,
   y: box.y + (box.h * (down + 1)) / 2,
 });
 
-/** What a finger holds: the nearest handle in reach, the inside, or nothing. */
+/** Where the handles stand: off a thin box, which leaves it a middle to hold. */
+export function handleFrame(screenBox) {
+  const {x, y} = centreOf(screenBox);
+  const w = Math.max(screenBox.w, HANDLE_TARGET_PX);
+  const h = Math.max(screenBox.h, HANDLE_TARGET_PX);
+  return {x: x - w / 2, y: y - h / 2, w, h};
+}
+
+function sideAt(fromMiddle, length) {
+  const middle =
+    length / 2 - Math.min(HANDLE_TARGET_PX / 2, length * HANDLE_SHARE);
+  if (Math.abs(fromMiddle) < middle) {
+    return 0;
+  }
+  return Math.abs(fromMiddle) <= middle + HANDLE_TARGET_PX
+    ? Math.sign(fromMiddle)
+    : null;
+}
+
+/** What a finger holds: a corner, any part of a side, the middle or nothing. */
 export function handleAt(screenBox, finger) {
-  const target = inflate({...finger, w: 0, h: 0}, HANDLE_TARGET_PX / 2);
-  const gap = handle => distance(handlePoint(screenBox, handle), finger);
-  const [nearest] = HANDLES.filter(handle =>
-    contains(target, handlePoint(screenBox, handle)),
-  ).sort((a, b) => gap(a) - gap(b));
-  return nearest ?? (contains(screenBox, finger) ? INSIDE : null);
+  const {w, h} = handleFrame(screenBox);
+  const {x, y} = centreOf(screenBox);
+  const across = sideAt(finger.x - x, w);
+  const down = sideAt(finger.y - y, h);
+  return across === null || down === null ? null : {across, down};
 }
 
 const heightFor = (w, ratio, most) => clamp(Math.round(w / ratio), 1, most);
 
-/** The largest box of `ratio` centred in `outer`, in whole pixels. */
-export function fitRatio(outer, ratio) {
-  if (!ratio) {
-    return outer;
-  }
-  const w = Math.min(outer.w, Math.round(outer.h * ratio));
-  const h = heightFor(w, ratio, outer.h);
+/** The largest box of `ratio` that `size` holds, as near `middle` as `bounds` allow. */
+export function fitRatio(size, ratio, middle, bounds) {
+  const w = Math.min(size.w, Math.round(size.h * ratio));
+  const h = heightFor(w, ratio, size.h);
   return {
-    x: outer.x + Math.floor((outer.w - w) / 2),
-    y: outer.y + Math.floor((outer.h - h) / 2),
+    x: clamp(Math.round(middle.x - w / 2), 0, bounds.w - w),
+    y: clamp(Math.round(middle.y - h / 2), 0, bounds.h - h),
     w,
     h,
   };
@@ -90,7 +107,7 @@ function resizedBy(box, {across, down}, shift, {bounds, ratio, least}) {
  */
 export function dragBox(box, handle, shift, rules) {
   const {bounds} = rules;
-  if (handle.across === 0 && handle.down === 0) {
+  if (isMiddle(handle)) {
     return {
       ...box,
       x: clamp(Math.round(box.x + shift.x), 0, bounds.w - box.w),

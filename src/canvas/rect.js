@@ -2,10 +2,23 @@
 
 // A rect is {x, y, w, h} and a point is {x, y}.
 
+/** An axis names a rect's start and its length. */
+export const ACROSS = ['x', 'w'];
+export const DOWN = ['y', 'h'];
+
 export const clamp = (value, least, most) =>
   Math.min(Math.max(value, least), most);
 
 export const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
+export const offsetOf = (from, to) => ({x: to.x - from.x, y: to.y - from.y});
+
+/** A point, a rect or a view, moved by an offset. */
+export const shifted = (placed, {x, y}) => ({
+  ...placed,
+  x: placed.x + x,
+  y: placed.y + y,
+});
 
 export const centreOf = ({x, y, w, h}) => ({x: x + w / 2, y: y + h / 2});
 

@@ -3,19 +3,27 @@
 import {releaseCloseUp} from './close_up';
 import {createBoard, releaseBoard} from './ink/board';
 import {releaseLayers, resetLayers} from './ink/layers';
+import {createPhotoTiles, releasePhotoTiles} from './photo_tiles';
 import {inflate, intersection, rectOf, sameRect} from './rect';
-import {interrupt, moveView} from './touch/fingers';
-import {carryOver, homeView, limitsFor, magnify, rectToImage} from './viewport';
+import {TOOLS} from './tools/tools';
+import {announceRest, interrupt} from './touch/fingers';
+import {moveView} from './touch/glide';
+import {
+  carryOver,
+  homeView,
+  limitsFor,
+  magnify,
+  rectToImage,
+  toImage,
+} from './viewport';
 
 // A scene is all that the Editor or the Viewer shows. It lives on the UI
 // thread, where touches change it in place, and it knows nothing of React.
 
-// Keeps crop handles away from the screen's sides, where system gestures live.
-const CROP_MARGIN_PX = 32;
-
 /** `nextOrder` is above that of any stroke that the scene may be given. */
 export const createScene = (photo, nextOrder) => ({
   photo,
+  photoTiles: createPhotoTiles(),
   closeUp: [],
   board: createBoard(rectOf(photo), nextOrder),
   screen: null,
@@ -23,10 +31,15 @@ export const createScene = (photo, nextOrder) => ({
   limits: null,
   view: null,
   tool: null,
-  box: null,
+  /** The {limits, view} to go back to, while a tool has a view of its own. */
+  place: null,
   gesture: null,
   glide: null,
   lastTap: null,
+  pages: null,
+  turns: 0,
+  left: null,
+  isSliding: false,
   movedAt: 0,
   isSharp: false,
   needsPaint: false,
@@ -38,44 +51,79 @@ export const createScene = (photo, nextOrder) => ({
 export const visiblePart = ({limits, view, screen}) =>
   intersection(limits.frame, rectToImage(view, screen));
 
-/**
- * Shows `frame` of the photo on `screen`, with `tool` for one finger: null, or
- * {name} and that tool's options.
- */
-export function configure(scene, {screen, density, frame, tool}) {
-  const isCropping = tool?.name === 'crop';
-  const before = scene.limits;
-  const isSamePart =
-    before &&
-    sameRect(before.frame, frame) &&
-    isCropping === Boolean(scene.box);
-  if (
-    !isSamePart ||
-    !sameRect(scene.screen, screen) ||
-    scene.density !== density
-  ) {
-    interrupt(scene);
-    const limits = limitsFor(
-      frame,
-      inflate(screen, isCropping ? -CROP_MARGIN_PX : 0),
-      isCropping,
-    );
-    moveView(
-      scene,
-      isSamePart ? carryOver(scene.view, before, limits) : homeView(limits),
-      0,
-    );
-    Object.assign(scene, {screen, density, limits, glide: null});
-    resetLayers(scene.board, frame, magnify(homeView(limits), density));
+/** The view within new `limits` that keeps the user's place. */
+function viewWithin(limits, {place, limits: before, view}, ownView) {
+  if (!view) {
+    return homeView(limits);
   }
-  if (isCropping || scene.box) {
-    scene.needsPaint = true;
+  if (ownView && !place) {
+    return ownView(limits, {limits: before, view});
   }
-  scene.tool = tool;
-  scene.box = isCropping ? tool.box : null;
+  const last = place && !ownView ? place : {limits: before, view};
+  return sameRect(last.limits.frame, limits.frame)
+    ? carryOver(last.view, last.limits, limits)
+    : homeView(limits, toImage(view, before.area));
 }
 
-/** Swaps in another rendition of the same image, leaving the view alone. */
+function layOut(scene, {screen, density, frame, tool}) {
+  const {margin = 0, ownView} = TOOLS[tool?.name] ?? {};
+  const limits = {
+    ...limitsFor(frame, inflate(screen, -margin)),
+    subject: tool?.subject,
+  };
+  if (
+    scene.view &&
+    sameRect(scene.limits.frame, frame) &&
+    sameRect(scene.limits.area, limits.area) &&
+    scene.density === density
+  ) {
+    return;
+  }
+  interrupt(scene);
+  const view = viewWithin(limits, scene, ownView);
+  const place = scene.place ?? {limits: scene.limits, view: scene.view};
+  scene.place = ownView && scene.view ? place : null;
+  Object.assign(scene, {screen, density, limits, glide: null, left: null});
+  moveView(scene, view, 0);
+  resetLayers(scene.board, frame, magnify(homeView(limits), density));
+}
+
+/** Shows `photo` from its top if it is another page, and else in place. */
+function takePages(scene, {photo = scene.photo, pages = null}) {
+  if (pages?.id !== scene.pages?.id) {
+    interrupt(scene);
+    scene.view = null;
+  }
+  scene.photo = photo;
+  scene.pages = pages;
+}
+
+/**
+ * Shows `frame` of `photo` on `screen`, with `tool` for one finger: null, or
+ * {name} and that tool's options. The Viewer adds its `pages`.
+ */
+export function configure(scene, setup) {
+  // The fingers have turned a page that the store has yet to hear of.
+  const isStale = setup.pages?.turns < scene.turns;
+  if (!isStale) {
+    takePages(scene, setup);
+  }
+  layOut(scene, isStale ? {...setup, frame: scene.limits.frame} : setup);
+
+  const {tool} = setup;
+  const isAfresh = tool?.revision !== scene.tool?.revision;
+  const wasInHand = tool?.name === scene.tool?.name;
+  if (isAfresh) {
+    interrupt(scene);
+  }
+  scene.tool = tool;
+  if (isAfresh && wasInHand) {
+    TOOLS[tool.name].revise(scene);
+  }
+  announceRest(scene);
+  scene.needsPaint = true;
+}
+
 export function showPhoto(scene, photo) {
   scene.photo = photo;
   scene.needsPaint = true;
@@ -83,6 +131,7 @@ export function showPhoto(scene, photo) {
 
 export function releaseScene(scene) {
   releaseCloseUp(scene);
+  releasePhotoTiles(scene);
   releaseLayers(scene.board);
   releaseBoard(scene.board);
 }

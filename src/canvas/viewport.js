@@ -1,6 +1,6 @@
 'worklet';
 
-import {centreOf, clamp} from './rect';
+import {ACROSS, centreOf, clamp, DOWN} from './rect';
 
 // A view is {scale, x, y}: it puts image point p at p * scale + (x, y).
 
@@ -9,6 +9,8 @@ const MAX_ZOOM = 8;
 const TALL_RATIO = 3;
 // How far a pinch can stretch past a limit, as a logarithm of scale.
 const STRETCH = Math.log(1.35);
+// Enough to see, and to take hold of.
+const SUBJECT_IN_SIGHT_PX = 88;
 // Views this close, in px, draw the same picture.
 const TOLERANCE_PX = 0.001;
 
@@ -52,61 +54,98 @@ export const sameView = (a, b) =>
   Math.abs(a.x - b.x) < TOLERANCE_PX &&
   Math.abs(a.y - b.y) < TOLERANCE_PX;
 
-export const blend = (from, to, share) => ({
-  scale: from.scale + (to.scale - from.scale) * share,
-  x: from.x + (to.x - from.x) * share,
-  y: from.y + (to.y - from.y) * share,
-});
+export const isTall = ({w, h}) => h > TALL_RATIO * w;
+
+/** The scale at which all of `rect` just fits in `area`. */
+export const scaleToFit = (rect, area) =>
+  Math.min(area.w / rect.w, area.h / rect.h);
+
+/** The scale that counts as 1×. */
+export const oneXOf = (rect, area) =>
+  isTall(rect) ? area.w / rect.w : scaleToFit(rect, area);
 
 /**
  * How `frame`, a part of the image, may be shown in `area`, a part of the
- * screen. With `showsWhole`, even a tall frame can zoom out until it fits.
+ * screen. A `subject`, if one is added, is a part of the frame that can be
+ * centred, and that cannot leave the area.
  */
-export function limitsFor(frame, area, showsWhole) {
-  const whole = Math.min(area.w / frame.w, area.h / frame.h);
-  const oneX = frame.h > TALL_RATIO * frame.w ? area.w / frame.w : whole;
-  return {frame, area, least: showsWhole ? whole : oneX, most: oneX * MAX_ZOOM};
+export function limitsFor(frame, area) {
+  const oneX = oneXOf(frame, area);
+  const least = scaleToFit(frame, area);
+  return {frame, area, least, oneX, most: oneX * MAX_ZOOM, subject: null};
 }
 
-function offsetRange(start, length, areaStart, areaLength) {
-  const flush = areaStart - start;
-  const slack = areaLength - length;
+/** The offsets at which `rect` is centred on an axis, or leaves no gap. */
+function filling(rect, area, scale, [start, length]) {
+  const flush = area[start] - rect[start] * scale;
+  const slack = area[length] - rect[length] * scale;
   return slack > 0
     ? [flush + slack / 2, flush + slack / 2]
     : [flush + slack, flush];
 }
 
-/** The offsets at which each axis is centred, or leaves no gap at an edge. */
-export const offsetRanges = ({frame, area}, scale) => ({
-  x: offsetRange(frame.x * scale, frame.w * scale, area.x, area.w),
-  y: offsetRange(frame.y * scale, frame.h * scale, area.y, area.h),
-});
+function offsetRange({frame, subject, area}, scale, axis) {
+  const [least, most] = filling(frame, area, scale, axis);
+  if (!subject) {
+    return [least, most];
+  }
+  const [start, length] = axis;
+  const [from, to] = filling(subject, area, scale, axis);
+  const size = subject[length] * scale;
+  const kept = Math.min(size, area[length], SUBJECT_IN_SIGHT_PX);
+  const flush = area[start] - subject[start] * scale;
+  const inSight = [flush - size + kept, flush + area[length] - kept];
+  return [
+    clamp(Math.min(least, from), ...inSight),
+    clamp(Math.max(most, to), ...inSight),
+  ];
+}
 
 /** The nearest allowed view, zooming around the screen point `focus`. */
 export function confine(limits, view, focus) {
   const scale = clamp(view.scale, limits.least, limits.most);
   const {x, y} = pin(toImage(view, focus), focus, scale);
-  const ranges = offsetRanges(limits, scale);
-  return {scale, x: clamp(x, ...ranges.x), y: clamp(y, ...ranges.y)};
+  return {
+    scale,
+    x: clamp(x, ...offsetRange(limits, scale, ACROSS)),
+    y: clamp(y, ...offsetRange(limits, scale, DOWN)),
+  };
+}
+
+/** Where a pinch left a gap, panning may close it but not widen it. */
+export function panBy(limits, view, shift) {
+  function along(axis) {
+    const [start] = axis;
+    const [least, most] = offsetRange(limits, view.scale, axis);
+    return clamp(
+      view[start] + shift[start],
+      Math.min(least, view[start]),
+      Math.max(most, view[start]),
+    );
+  }
+  return {scale: view.scale, x: along(ACROSS), y: along(DOWN)};
 }
 
 export const zoomTo = (limits, view, focus, scale) =>
   confine(limits, pin(toImage(view, focus), focus, scale), focus);
 
-/** Fully zoomed out, at the top. */
-export const homeView = limits =>
-  confine(limits, pin(limits.frame, limits.area, limits.least), limits.area);
+/** The allowed view that comes nearest to having an image point in the middle. */
+export function centreOn(limits, point, scale) {
+  const middle = centreOf(limits.area);
+  return confine(limits, pin(point, middle, scale), middle);
+}
+
+/** At 1×, reading on from the image point `top`. */
+export const homeView = (limits, top = limits.frame) =>
+  confine(limits, pin(top, limits.area, limits.oneX), limits.area);
 
 /** The same zoom and the same middle, after the screen changes size. */
-export function carryOver(view, from, to) {
-  const middle = centreOf(to.area);
-  const scale = (view.scale / from.least) * to.least;
-  return confine(
+export const carryOver = (view, from, to) =>
+  centreOn(
     to,
-    pin(toImage(view, centreOf(from.area)), middle, scale),
-    middle,
+    toImage(view, centreOf(from.area)),
+    (view.scale / from.oneX) * to.oneX,
   );
-}
 
 function pastLimits({least, most}, scale, reshape) {
   const allowed = clamp(scale, least, most);

@@ -1,91 +1,111 @@
 'worklet';
 
-import {clamp, distance} from '../rect';
+import {clamp, contains, distance, offsetOf, shifted} from '../rect';
 import {TOOLS} from '../tools/tools';
 import {zoomTo} from '../viewport';
-import {fling, FLING_SAMPLE_MS, springBack, toggleZoom} from './glide';
+import {FLING_SAMPLE_MS, letGo, moveView, springBack} from './glide';
 import {focusOf, followGrip, takeGrip} from './grip';
+import {endSwipe, followSwipe} from './pages';
+import {isTap, takeTap} from './taps';
 
 // Decides what raw touches mean. A gesture lasts from the first finger down to
-// the last one up. It starts with the scene's tool, if there is one, and holds
-// the image from the moment that a second finger lands.
+// the last one up. It starts with the scene's tool, if that wants the finger,
+// and holds the image from the moment that a second finger lands.
 
 // A mark younger or shorter than this was only the start of a pinch.
 const PINCH_LEAD_MS = 150;
 const PINCH_LEAD_PX = 12;
 
-const TAP_MS = 300;
-const TAP_SLOP_PX = 10;
-const DOUBLE_TAP_GAP_MS = 300;
-const DOUBLE_TAP_SLOP_PX = 44;
-
 const heldPoints = gesture => Array.from(gesture.fingers.values());
 
-export function moveView(scene, view, now) {
-  scene.view = view;
-  scene.movedAt = now;
-  scene.isSharp = false;
-  scene.needsPaint = true;
+/** Lets the tool know where the view will come to rest. */
+export function announceRest(scene) {
+  TOOLS[scene.tool?.name]?.rest?.(scene);
 }
 
-function endAction(scene, how) {
+function endAction(scene, how, now) {
   const {gesture} = scene;
   if (gesture.action) {
     const {tool, state} = gesture.action;
     gesture.action = null;
-    TOOLS[tool][how](scene, state, gesture.focus);
+    TOOLS[tool][how](scene, state, gesture.focus, now);
     scene.needsPaint = true;
   }
 }
 
 function regrip(scene) {
   const {gesture} = scene;
-  gesture.grip = takeGrip(scene.limits, scene.view, heldPoints(gesture));
-  gesture.trail = [];
+  const points = heldPoints(gesture);
+  scene.glide = null;
+  gesture.grip = takeGrip(scene.limits, scene.view, points);
+  gesture.focus = focusOf(points);
 }
 
-function begin(scene, finger, now) {
+function begin(scene, {id, x, y}, now) {
   const {tool} = scene;
-  scene.glide = null;
-  scene.gesture = {
-    fingers: new Map(),
+  const finger = {x, y};
+  const gesture = {
+    fingers: new Map([[id, finger]]),
     startedAt: now,
-    travelled: 0,
+    lastAt: now,
+    earlierTap: scene.lastTap,
+    stopped: Boolean(scene.glide),
     focus: finger,
     pinchFocus: null,
-    action: tool && {
-      tool: tool.name,
-      state: TOOLS[tool.name].down(scene, finger),
-    },
-    grip: null,
+    travelled: 0,
+    /** How far the fingers have carried the focus, and its last moments. */
+    pan: {x: 0, y: 0},
     trail: [],
+    action: null,
+    grip: null,
   };
-  scene.needsPaint = scene.needsPaint || Boolean(tool);
+  scene.gesture = gesture;
+  scene.lastTap = null;
+  // A finger on the toolbar does nothing here, unless another joins it.
+  if (contains(scene.screen, finger)) {
+    scene.glide = null;
+    const state = tool && TOOLS[tool.name].down(scene, finger, now);
+    if (state) {
+      gesture.action = {tool: tool.name, state};
+      scene.needsPaint = true;
+    } else {
+      regrip(scene);
+    }
+  }
+}
+
+function join(scene, {id, x, y}, now) {
+  const {gesture} = scene;
+  const wasMeant =
+    now - gesture.startedAt >= PINCH_LEAD_MS &&
+    gesture.travelled >= PINCH_LEAD_PX;
+  endAction(scene, wasMeant ? 'up' : 'cancel', now);
+  gesture.fingers.set(id, {x, y});
+  regrip(scene);
+  gesture.pinchFocus = gesture.focus;
+  gesture.swipe = null;
+  scene.isSliding = false;
 }
 
 /** Each of these takes the changed touches, as a list of {id, x, y}. */
 export function touchDown(scene, touches, now) {
   // A touch can come before the JS thread has passed on the layout.
-  if (!scene.view) {
-    return;
+  if (scene.view) {
+    touches.forEach(touch => (scene.gesture ? join : begin)(scene, touch, now));
   }
-  for (const {id, x, y} of touches) {
-    if (!scene.gesture) {
-      begin(scene, {x, y}, now);
-    }
-    const {gesture} = scene;
-    gesture.fingers.set(id, {x, y});
-    if (gesture.fingers.size > 1) {
-      const wasMeant =
-        now - gesture.startedAt >= PINCH_LEAD_MS &&
-        gesture.travelled >= PINCH_LEAD_PX;
-      endAction(scene, wasMeant ? 'up' : 'cancel');
-      gesture.pinchFocus = focusOf(heldPoints(gesture));
-    }
-    if (!gesture.action) {
-      regrip(scene);
-    }
+}
+
+function carry(scene, points, step, now) {
+  const {gesture, limits} = scene;
+  gesture.pan = shifted(gesture.pan, step);
+  gesture.pinchFocus = points.length > 1 ? gesture.focus : gesture.pinchFocus;
+  if (!followSwipe(scene, gesture, now)) {
+    moveView(scene, followGrip(limits, scene.view, gesture.grip, points), now);
   }
+  gesture.trail = [
+    ...gesture.trail.filter(({at}) => now - at <= FLING_SAMPLE_MS),
+    {...gesture.pan, scale: scene.view.scale, at: now},
+  ];
 }
 
 export function touchMove(scene, touches, now) {
@@ -101,51 +121,32 @@ export function touchMove(scene, touches, now) {
   moved.forEach(({id, x, y}) => gesture.fingers.set(id, {x, y}));
   const points = heldPoints(gesture);
   const focus = focusOf(points);
-  gesture.travelled += distance(gesture.focus, focus);
+  const step = offsetOf(gesture.focus, focus);
+  gesture.travelled += Math.hypot(step.x, step.y);
   gesture.focus = focus;
+  gesture.lastAt = now;
   if (gesture.action) {
-    TOOLS[gesture.action.tool].move(scene, gesture.action.state, focus);
+    TOOLS[gesture.action.tool].move(scene, gesture.action.state, focus, now);
     scene.needsPaint = true;
   } else if (gesture.grip) {
-    gesture.pinchFocus = points.length > 1 ? focus : gesture.pinchFocus;
-    gesture.trail = [
-      ...gesture.trail.filter(({at}) => now - at <= FLING_SAMPLE_MS),
-      {...focus, at: now},
-    ];
-    moveView(
-      scene,
-      followGrip(scene.limits, scene.view, gesture.grip, points),
-      now,
-    );
+    carry(scene, points, step, now);
   }
 }
 
-/** The glide that a double tap or a fling asks for. A tool would swallow dots. */
-function glideOnRelease(scene, gesture, now) {
-  const {focus, startedAt, travelled, pinchFocus} = gesture;
-  const earlier = scene.lastTap;
-  scene.lastTap = null;
-  if (pinchFocus || travelled > TAP_SLOP_PX || now - startedAt > TAP_MS) {
-    return (
-      springBack(scene, pinchFocus ?? focus, now) ??
-      fling(scene, gesture.trail, now)
-    );
+function release(scene, gesture, now) {
+  if (gesture.swipe) {
+    return endSwipe(scene, gesture, now);
   }
-  if (
-    earlier &&
-    startedAt - earlier.at <= DOUBLE_TAP_GAP_MS &&
-    distance(earlier, focus) <= DOUBLE_TAP_SLOP_PX
-  ) {
-    return toggleZoom(scene, focus, now);
-  }
-  scene.lastTap = {...focus, at: now};
-  return null;
+  return !scene.tool && isTap(gesture, now)
+    ? takeTap(scene, gesture, now)
+    : letGo(scene, gesture, now);
 }
 
-function finish(scene, glide, now) {
+function finish(scene) {
   const {pinchFocus, focus} = scene.gesture;
   scene.gesture = null;
-  scene.glide = glide ?? springBack(scene, pinchFocus ?? focus, now);
+  scene.glide = scene.glide ?? springBack(scene, pinchFocus ?? focus);
+  announceRest(scene);
 }
 
 export function touchUp(scene, touches, now) {
@@ -155,26 +156,27 @@ export function touchUp(scene, touches, now) {
   }
   touchMove(scene, touches, now);
   touches.forEach(({id}) => gesture.fingers.delete(id));
-  if (gesture.fingers.size > 0) {
+  if (gesture.fingers.size === 0) {
+    endAction(scene, 'up', now);
+    scene.glide = gesture.grip ? release(scene, gesture, now) : scene.glide;
+    finish(scene);
+  } else if (gesture.grip) {
     regrip(scene);
-  } else {
-    endAction(scene, 'up');
-    finish(scene, scene.tool ? null : glideOnRelease(scene, gesture, now), now);
   }
 }
 
 /** The system took the touches, say for a swipe from the screen's edge. */
 export function touchCancel(scene, touches, now) {
   if (scene.gesture) {
-    endAction(scene, 'cancel');
-    finish(scene, null, now);
+    endAction(scene, 'cancel', now);
+    finish(scene);
   }
 }
 
 /** Ends what a finger is doing, keeping it, before its tool or view changes. */
 export function interrupt(scene) {
   if (scene.gesture) {
-    endAction(scene, 'up');
+    endAction(scene, 'up', scene.gesture.lastAt);
     scene.gesture.grip = null;
   }
 }
@@ -182,16 +184,11 @@ export function interrupt(scene) {
 export function zoomBy(scene, focus, factor, now) {
   if (scene.view && !scene.gesture) {
     const {limits, view} = scene;
+    const scale = clamp(view.scale * factor, limits.least, limits.most);
     scene.glide = null;
-    moveView(
-      scene,
-      zoomTo(
-        limits,
-        view,
-        focus,
-        clamp(view.scale * factor, limits.least, limits.most),
-      ),
-      now,
-    );
+    moveView(scene, zoomTo(limits, view, focus, scale), now);
+    announceRest(scene);
   }
 }
+
+export {moveView};

@@ -1,55 +1,102 @@
 'worklet';
 
-import {blend, confine, sameView, zoomTo} from '../viewport';
+import {offsetOf, shifted} from '../rect';
+import {confine, isTall, sameView, zoomTo} from '../viewport';
 
-// A glide carries the view on after the fingers have left, easing out.
+// A glide carries the view on after the fingers have left. It eases `from` one
+// view `to` another, while a fling adds its `drift`, as far as the edges allow.
 
 const SETTLE_MS = 250;
 const FLING_MS = 900;
-// The speed of a fling is that of the finger's last moments.
+// The speed of a fling is that of the fingers' last moments.
 export const FLING_SAMPLE_MS = 100;
 const LEAST_FLING_PX_PER_MS = 0.1;
+// Fingers whose spread changes by more than this are zooming, not throwing.
+const FLING_SPREAD = 1.12;
 const DOUBLE_TAP_ZOOM = 3;
-// Under this zoom, a double tap counts the view as not zoomed.
+// Within this factor of 1×, the view counts as not zoomed.
 const UNZOOMED = 1.01;
+// Two fingers that scroll a long page never keep their spread exactly.
+const SCROLL_WOBBLE = 1.15;
 
-const glideTo = (from, to, now) =>
-  sameView(from, to) ? null : {from, to, startedAt: now, ms: SETTLE_MS};
+const STILL = {x: 0, y: 0};
 
-/** Back within the limits, or null if the view already is. */
-export const springBack = ({limits, view}, focus, now) =>
-  glideTo(view, confine(limits, view, focus), now);
+const differsBy = (factor, a, b) => Math.max(a / b, b / a) > factor;
 
-export function toggleZoom({limits, view}, tap, now) {
-  const zoom = view.scale > limits.least * UNZOOMED ? 1 : DOUBLE_TAP_ZOOM;
-  return glideTo(view, zoomTo(limits, view, tap, limits.least * zoom), now);
+export const isZoomedIn = ({limits, view}) =>
+  view.scale > limits.oneX * UNZOOMED;
+
+export function moveView(scene, view, now) {
+  scene.view = view;
+  scene.movedAt = now;
+  scene.isSharp = false;
+  scene.needsPaint = true;
 }
 
-/** Onward at the speed of `trail`, a list of {x, y, at}, or null if it is slow. */
-export function fling({view}, trail, now) {
+/** Null if there is nowhere to go. Its clock starts with its first frame. */
+export const glideTo = (from, to) =>
+  sameView(from, to) ? null : {from, to, drift: STILL, ms: SETTLE_MS};
+
+/** Back within the limits. */
+export const springBack = ({limits, view}, focus) =>
+  glideTo(view, confine(limits, view, focus));
+
+export function toggleZoom({limits, view}, tap) {
+  const {oneX} = limits;
+  const zoom = differsBy(UNZOOMED, view.scale, oneX) ? 1 : DOUBLE_TAP_ZOOM;
+  return glideTo(view, zoomTo(limits, view, tap, oneX * zoom));
+}
+
+/** In px per ms, along `trail`, a list of {x, y, scale, at}. */
+export function speedOf(trail, now) {
   const recent = trail.filter(({at}) => now - at <= FLING_SAMPLE_MS);
-  if (recent.length < 2) {
-    return null;
-  }
   const [first, last] = [recent[0], recent[recent.length - 1]];
+  if (!first || differsBy(FLING_SPREAD, first.scale, last.scale)) {
+    return STILL;
+  }
+  const {x, y} = offsetOf(first, last);
   const ms = Math.max(now - first.at, 1);
-  const speed = {x: (last.x - first.x) / ms, y: (last.y - first.y) / ms};
-  if (Math.hypot(speed.x, speed.y) < LEAST_FLING_PX_PER_MS) {
-    return null;
+  return {x: x / ms, y: y / ms};
+}
+
+/** What the image does once `gesture` lets go of it. */
+export function letGo({limits, view}, {focus, pinchFocus, trail}, now) {
+  const wasScrolling =
+    pinchFocus &&
+    isTall(limits.frame) &&
+    !differsBy(SCROLL_WOBBLE, view.scale, limits.oneX);
+  const scale = wasScrolling ? limits.oneX : view.scale;
+  const to = zoomTo(limits, view, pinchFocus ?? focus, scale);
+  const {x, y} = speedOf(trail, now);
+  if (Math.hypot(x, y) < LEAST_FLING_PX_PER_MS) {
+    return glideTo(view, to);
   }
   // A cubic ease-out starts at three times its mean speed.
-  const to = {
-    ...view,
-    x: view.x + (speed.x * FLING_MS) / 3,
-    y: view.y + (speed.y * FLING_MS) / 3,
-  };
-  return {from: view, to, startedAt: now, ms: FLING_MS, stopsAtEdges: true};
+  const drift = {x: (x * FLING_MS) / 3, y: (y * FLING_MS) / 3};
+  return {from: view, to, drift, startedAt: now, ms: FLING_MS};
 }
+
+const shareLeft = (elapsed, ms) => Math.max(0, 1 - elapsed / ms) ** 3;
+
+function viewAfter({from, to, drift}, limits, elapsed) {
+  const flown = 1 - shareLeft(elapsed, FLING_MS);
+  const flung = shifted(to, {x: drift.x * flown, y: drift.y * flown});
+  const {scale, x, y} = confine(limits, flung, limits.area);
+  const left = shareLeft(elapsed, SETTLE_MS);
+  return {
+    scale: scale + (from.scale - to.scale) * left,
+    x: x + (from.x - to.x) * left,
+    y: y + (from.y - to.y) * left,
+  };
+}
+
+/** The view at which the scene will come to rest, if no finger stops it. */
+export const restingView = ({glide, limits, view}) =>
+  glide ? viewAfter(glide, limits, glide.ms) : view;
 
 export const hasEnded = (glide, now) => now - glide.startedAt >= glide.ms;
 
 export function viewDuring(glide, limits, now) {
-  const left = Math.max(0, 1 - (now - glide.startedAt) / glide.ms);
-  const view = blend(glide.from, glide.to, 1 - left ** 3);
-  return glide.stopsAtEdges ? confine(limits, view, limits.area) : view;
+  glide.startedAt = glide.startedAt ?? now;
+  return viewAfter(glide, limits, now - glide.startedAt);
 }

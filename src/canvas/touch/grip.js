@@ -1,7 +1,7 @@
 'worklet';
 
-import {between, centreOf, clamp, distance} from '../rect';
-import {offsetRanges, pin, stretch, toImage, unstretch} from '../viewport';
+import {between, centreOf, distance, offsetOf} from '../rect';
+import {panBy, pin, stretch, toImage, toScreen, unstretch} from '../viewport';
 
 // Fingers that hold the image. The grip is taken anew whenever one lands or
 // lifts, from the view as it then is, so that neither moves anything.
@@ -19,10 +19,6 @@ export const takeGrip = (limits, view, fingers) => ({
   scale: unstretch(limits, view.scale),
 });
 
-// Where a pinch left a gap, panning may close it but not widen it.
-const within = (offset, [least, most], current) =>
-  clamp(offset, Math.min(least, current), Math.max(most, current));
-
 /** The view that keeps the held point between the fingers. */
 export function followGrip(limits, view, grip, fingers) {
   const focus = focusOf(fingers);
@@ -33,13 +29,11 @@ export function followGrip(limits, view, grip, fingers) {
       stretch(limits, (grip.scale * spreadOf(fingers)) / grip.spread),
     );
   }
-  const {scale, x, y} = pin(grip.point, focus, view.scale);
-  const ranges = offsetRanges(limits, scale);
-  const panned = {
-    scale,
-    x: within(x, ranges.x, view.x),
-    y: within(y, ranges.y, view.y),
-  };
+  const panned = panBy(
+    limits,
+    view,
+    offsetOf(toScreen(view, grip.point), focus),
+  );
   // A finger that slid on past an edge pans again as soon as it turns back.
   grip.point = toImage(panned, focus);
   return panned;

@@ -1,28 +1,38 @@
 import {types} from 'mobx-state-tree';
 import Haptics from '../../api/Haptics';
-import {fitRatio, RATIOS} from '../../canvas/crop_box';
 import * as history from '../../canvas/history';
-import {sameRect} from '../../canvas/rect';
-import {PEN_COLORS} from '../../utils/pen';
+import Pens from '../Pens';
+import CropTool from './CropTool';
+
+const penTool = name => ({
+  get options() {
+    return Pens.optionsOf(name);
+  },
+  pickUp: () => Pens.pickUp(name),
+});
 
 /** The strokes and crop on one image, their history, and the tool in hand. */
 const Markup = types
   .model('Markup', {
     /** The whole image, as a rect. */
     bounds: types.frozen(),
-    tool: types.optional(types.enumeration(['pen', 'eraser', 'crop']), 'pen'),
-    color: PEN_COLORS.red,
-    width: 4,
-    ratio: types.optional(types.enumeration(Object.keys(RATIOS)), 'free'),
+    tool: types.optional(types.string, () => Pens.last_used),
+    cropping: types.optional(CropTool, {}),
   })
   // Held by reference: no stroke is copied or made observable.
-  .volatile(() => ({
+  .volatile(self => ({
     edit: history.BLANK_EDIT,
     next_order: 0,
-    /** The crop box, not yet applied, while Crop is the tool. */
-    box: null,
-    /** The last box set by hand, which each ratio is fitted into. */
-    hand_box: null,
+    /**
+     * Each may have `options` for the canvas, a `frame` to show in place of the
+     * crop, a `change` that is not yet a step, and pickUp, putDown and accept.
+     */
+    tools: {
+      pen: penTool('pen'),
+      highlighter: penTool('highlighter'),
+      eraser: {},
+      crop: self.cropping,
+    },
   }))
   .views(self => ({
     get strokes() {
@@ -35,122 +45,119 @@ const Markup = types
     get frame() {
       return self.crop ?? self.bounds;
     },
-    get is_box_changed() {
-      return Boolean(self.box) && !sameRect(self.box, self.frame);
+    get in_hand() {
+      return self.tools[self.tool];
     },
     get has_changes() {
-      return (
-        self.strokes.length > 0 || Boolean(self.crop) || self.is_box_changed
-      );
+      return Boolean(self.strokes.length || self.crop || self.in_hand.change);
     },
     get can_undo() {
-      return self.edit.undoStack.length > 0 || self.is_box_changed;
+      return Boolean(self.edit.undoStack.length || self.in_hand.change);
     },
     get can_redo() {
-      return self.edit.redoStack.length > 0 && !self.is_box_changed;
+      return self.edit.redoStack.length > 0 && !self.in_hand.change;
     },
     /** What the canvas shows, and what one finger does on it. */
     get setup() {
-      const {tool: name, color, width, box, ratio} = self;
-      return name === 'crop'
-        ? {frame: self.bounds, tool: {name, box, ratio: RATIOS[ratio]}}
-        : {frame: self.frame, tool: {name, color, width}};
+      const {frame = self.frame, options} = self.in_hand;
+      return {frame, tool: {name: self.tool, ...options}};
+    },
+    get color() {
+      return Pens[Pens.last_used].color;
+    },
+    get width() {
+      return Pens[Pens.last_used].size;
+    },
+    get ratio() {
+      return self.cropping.ratio;
     },
   }))
-  .extend(self => {
+  .actions(self => {
     const inkListeners = new Set();
+    const announce = step => inkListeners.forEach(listener => listener(step));
 
     function record(change) {
       self.edit = history.record(self.edit, change);
     }
 
-    function applyBox() {
-      if (self.is_box_changed) {
-        record({crop: sameRect(self.box, self.bounds) ? null : self.box});
+    function putDown() {
+      if (self.in_hand.change) {
+        record(self.in_hand.change);
       }
-    }
-
-    function resetBox() {
-      self.box = self.hand_box = self.tool === 'crop' ? self.frame : null;
-      self.ratio = 'free';
+      self.in_hand.putDown?.(self);
     }
 
     function travel(direction) {
+      putDown();
       const {edit, step} = direction(self.edit);
       self.edit = edit;
-      resetBox();
-      inkListeners.forEach(listener => listener(step));
+      self.in_hand.pickUp?.(self);
+      announce(step);
     }
 
     function erase(ids) {
-      const removed = self.strokes.filter(({id}) => ids.includes(id));
+      const removed = self.strokes.filter(({id}) => ids.has(id));
       if (removed.length > 0) {
         record({removed});
+        // A redo may have put them back on the canvas while the finger was down.
+        announce({added: [], removed});
         Haptics.tap();
       }
     }
 
     return {
-      actions: {
-        /** Takes in what a finger has finished doing on the canvas. */
-        accept({stroke, erasedIds, box}) {
-          if (stroke) {
-            record({added: [stroke]});
-            self.next_order = stroke.order + 1;
-          } else if (erasedIds) {
-            erase(erasedIds);
-          } else if (self.box) {
-            self.box = self.hand_box = box;
-          }
-        },
-
-        /** Tells of the steps that undo and redo take. Returns how to stop. */
-        followHistory(listener) {
-          inkListeners.add(listener);
-          return () => inkListeners.delete(listener);
-        },
-
-        undo() {
-          if (self.can_undo) {
-            applyBox();
-            travel(history.undo);
-            Haptics.tap();
-          }
-        },
-
-        redo() {
-          if (self.can_redo) {
-            travel(history.redo);
-          }
-        },
-
-        chooseTool(tool) {
-          if (tool !== self.tool) {
-            applyBox();
-            self.tool = tool;
-            resetBox();
-          }
-        },
-
-        leaveCrop() {
-          if (self.tool === 'crop') {
-            self.chooseTool('pen');
-          }
-        },
-
-        chooseRatio(ratio) {
-          self.ratio = ratio;
-          self.box = fitRatio(self.hand_box, RATIOS[ratio]);
-        },
-
-        chooseColor(color) {
-          self.color = color;
-        },
-
-        chooseWidth(width) {
-          self.width = width;
-        },
+      /** Takes in what a finger has done on the canvas. */
+      accept(action) {
+        if (action.stroke) {
+          record({added: [action.stroke]});
+          self.next_order = action.stroke.order + 1;
+        } else if (action.erasedIds) {
+          erase(new Set(action.erasedIds));
+        } else if (action.straightened) {
+          Haptics.tap();
+        } else {
+          self.in_hand.accept?.(action);
+        }
       },
+
+      /** Tells of the ink that steps add and remove. Returns how to stop. */
+      followHistory(listener) {
+        inkListeners.add(listener);
+        return () => inkListeners.delete(listener);
+      },
+
+      undo() {
+        if (self.can_undo) {
+          travel(history.undo);
+          Haptics.tap();
+        }
+      },
+
+      redo() {
+        if (self.can_redo) {
+          travel(history.redo);
+        }
+      },
+
+      chooseTool(tool) {
+        if (tool !== self.tool) {
+          putDown();
+          self.tool = tool;
+          self.in_hand.pickUp?.(self);
+        }
+      },
+
+      /** Applies what a tool with a view of its own holds, and takes the pen again. */
+      finishTool() {
+        if (self.in_hand.frame) {
+          self.chooseTool(Pens.last_used);
+        }
+      },
+
+      leaveCrop: () => self.finishTool(),
+      chooseRatio: ratio => self.cropping.chooseRatio(ratio),
+      chooseColor: color => Pens[Pens.last_used].chooseColor(color),
+      chooseWidth: width => Pens[Pens.last_used].chooseSize(width),
     };
   });
 

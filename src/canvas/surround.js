@@ -1,0 +1,53 @@
+'worklet';
+
+import {applyView, clipTo} from './drawing';
+import {drawSlices} from './photo';
+import {clamp, intersection} from './rect';
+import {outline} from './tools/outline';
+import {pageInSight} from './touch/pages';
+import {isTall, rectToImage} from './viewport';
+
+// What a scene shows around its own image.
+
+const MARK_WIDTH_PX = 3;
+const MARK_INSET_PX = 5;
+const MARK_LEAST_PX = 32;
+
+/** Where the scroll mark of a long page runs, as {x, top, bottom}, or null. */
+export function scrollMark({limits: {frame, area}, view, screen}) {
+  const shown = rectToImage(view, area);
+  if (!isTall(frame) || shown.h >= frame.h - 1) {
+    return null;
+  }
+  const track = screen.h - 2 * MARK_INSET_PX;
+  const length = Math.max((track * shown.h) / frame.h, MARK_LEAST_PX);
+  const place = clamp((shown.y - frame.y) / (frame.h - shown.h), 0, 1);
+  const top = MARK_INSET_PX + place * (track - length);
+  return {x: screen.w - MARK_INSET_PX, top, bottom: top + length};
+}
+
+function drawPage(canvas, {photo, limits, view}) {
+  canvas.save();
+  applyView(canvas, view);
+  clipTo(canvas, limits.frame);
+  drawSlices(
+    canvas,
+    photo.slices,
+    intersection(limits.frame, rectToImage(view, limits.area)),
+  );
+  canvas.restore();
+}
+
+/** Draws on a canvas in screen px. */
+export function drawSurround(canvas, scene) {
+  const page = pageInSight(scene);
+  const mark = scrollMark(scene);
+  if (page) {
+    drawPage(canvas, page);
+  } else if (mark) {
+    const {paint} = scene.board;
+    outline(paint, '#FFFFFFB3', MARK_WIDTH_PX, () =>
+      canvas.drawLine(mark.x, mark.top, mark.x, mark.bottom, paint),
+    );
+  }
+}

@@ -1,0 +1,26 @@
+'worklet';
+
+import {TOOLS} from '../tools/tools';
+import {hasEnded, moveView, viewDuring} from './glide';
+import {reportLoneTap} from './taps';
+
+// Fingers that stay this still get a sharp picture before they lift.
+const REST_MS = 200;
+
+/** Runs what goes on with no finger moving. Returns whether more is to come. */
+export function followMotion(scene, now) {
+  const {glide, gesture} = scene;
+  if (glide) {
+    moveView(scene, viewDuring(glide, scene.limits, now), now);
+    scene.glide = hasEnded(glide, now) ? null : glide;
+  }
+  scene.isSliding = scene.isSliding && Boolean(glide || gesture);
+  reportLoneTap(scene, now);
+  const action = gesture?.action;
+  const isHolding =
+    action && TOOLS[action.tool].hold?.(scene, action.state, now);
+  return Boolean(isHolding || scene.glide || scene.lastTap);
+}
+
+export const isAtRest = ({glide, gesture, movedAt}, now) =>
+  !glide && (!gesture || now - movedAt >= REST_MS);
