@@ -6,7 +6,7 @@ import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 
 // The slowest double tap, and how far its second tap strays.
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 const REACH_PX = 32;
 
 const shield = observable({spot: null, is_up: false}, {}, {deep: false});
