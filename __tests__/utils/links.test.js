@@ -1,77 +1,211 @@
 import {existsSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import fc from 'fast-check';
-import {parseLink} from '../../src/utils/links';
+import {suggestTitle} from '../../src/utils/item_rules';
+import {describeLink, linkKey, parseLink} from '../../src/utils/links';
 
-const SAMPLES = join(__dirname, '../../../shared/samples/links.json');
 const keyOf = typed => parseLink(typed).key;
 
 test.each([
   ['example.org', 'https://example.org/', 'example.org'],
   [' HTTP://WWW.Example.com/A ', 'http://www.example.com/A', 'example.com'],
   ['localhost:3000', 'https://localhost:3000/', 'localhost'],
+  ['http://nas/films', 'http://nas/films', 'nas'],
+  ['192.0.2.1/admin', 'https://192.0.2.1/admin', '192.0.2.1'],
   ['//example.org/a', 'https://example.org/a', 'example.org'],
-  ['example.org/@bob/a b', 'https://example.org/@bob/a%20b', 'example.org'],
+  ['example.org/@bob/a', 'https://example.org/@bob/a', 'example.org'],
   ['http://[2001:db8::1]/', 'http://[2001:db8::1]/', '[2001:db8::1]'],
   ['ПРИМЕР.example/', 'https://пример.example/', 'пример.example'],
-])('"%s" is stored as %s', (typed, url, domain) => {
-  expect(parseLink(typed)).toMatchObject({url, domain});
+  ['ｓｈｏｐ．ｔｅｓｔ', 'https://shop.test/', 'shop.test'],
+  ['https：／／l.test/a', 'https://l.test/a', 'l.test'],
+  ['https://https://l.test', 'https://l.test/', 'l.test'],
+  ['https://http://l.test', 'http://l.test/', 'l.test'],
+  ['https:// l.test/a', 'https://l.test/a', 'l.test'],
+  [
+    '\ufeff\u200dhttps://l.te\u00adst/a\u200c\u2069',
+    'https://l.test/a',
+    'l.test',
+  ],
+  ['l.test/می\u200cر', 'https://l.test/%D9%85%DB%8C%E2%80%8C%D8%B1', 'l.test'],
+  ['l.test/wiki/Yahoo!', 'https://l.test/wiki/Yahoo!', 'l.test'],
+  ['L.test?to=http://m.test', 'https://l.test/?to=http://m.test', 'l.test'],
+  ['l.test/2020/http://m.test', 'https://l.test/2020/http://m.test', 'l.test'],
+])('%j is stored as %s', (typed, url, domain) => {
+  expect(parseLink(typed)).toMatchObject({url, domain, words: ''});
 });
 
 test.each([
-  [' ', 'Enter a web address'],
-  ['my site.org', 'spaces'],
-  ['my\u00a0site.org', 'spaces'],
-  ['example.org\nexample.net', 'one line'],
+  ['https://c.test/z great read', 'great read'],
+  ['c.test/z great read', 'great read'],
+  ['Soup - https://c.test/z', 'Soup'],
+  ['Why? https://c.test/z', 'Why?'],
+  ['Why?https://c.test/z', 'Why?'],
+  ['Read:https://c.test/z', 'Read'],
+  ['A/B tests\r\n\r\nhttps://c.test/z\n', 'A/B tests'],
+  ['"Soup" https://c.test/z via @cook', '"Soup" via @cook'],
+  ['Look (https://c.test/z).', 'Look'],
+  ['Look (c.test/z), twice', 'Look twice'],
+  ["'https://c.test/z'", ''],
+  ['“https://c.test/z”', ''],
+  ['<https://c.test/z>', ''],
+  ['【汤】https://c.test/z，很好', '【汤】 很好'],
+  [
+    'Node.js/React on Example.com https://c.test/z',
+    'Node.js/React on Example.com',
+  ],
+  ['Ask cook@example.org https://c.test/z', 'Ask cook@example.org'],
+  ['👩\u200d🍳 https://c.test/z', '👩\u200d🍳'],
+])('%j gives its address, and the words %j', (pasted, words) => {
+  expect(parseLink(pasted)).toMatchObject({url: 'https://c.test/z', words});
+});
+
+test.each([
+  ['see example.org.', 'https://example.org/'],
+  ['see notes.txt at example.org', 'https://example.org/'],
+  ['see www.c.test', 'https://www.c.test/'],
+  ['(see https://c.test/Io_(moon))', 'https://c.test/Io_(moon)'],
+  ['see https://c.test/watch?v=a-_', 'https://c.test/watch?v=a-_'],
+  ['see http://[2001:db8::1]/a', 'http://[2001:db8::1]/a'],
+])('%j holds %s', (pasted, url) => {
+  expect(parseLink(pasted).url).toBe(url);
+});
+
+test.each([
+  [' \u200b', 'Enter a web address'],
+  ['two words', 'no web address in this text'],
+  ['about 1.5 or 2.5', 'no web address in this text'],
+  ['example.org\nexample.net', 'holds 2 addresses'],
+  ['a.test/1 and https://b.test', 'holds 2 addresses'],
+  ['https://a.test/1https://a.test/1', 'holds 2 addresses'],
+  ['https://a.test,https://b.test,https://c.test', 'holds 3 addresses'],
   ['file:///notes.txt', '“file:”'],
+  ['get ftp://example.org/a', '“ftp:”'],
   ['tel:5550100', '“tel:”'],
   ['name@example.org', 'email address'],
-  ['http://', 'not a web address'],
-  ['example..org', 'not a web address'],
-  ['example,org', 'not a web address'],
-  ['https//example.org', 'not a web address'],
-  ['example.org:99999', 'not a web address'],
-  ['123', 'not a web address'],
+  ...[
+    ...['hello', 'hello.', 'and/or', 'e.g.', '123', '1.5', '1.2.3', '12:30'],
+    ...[
+      'http://',
+      'https://1.5',
+      'https//example.org',
+      'https://https//l.test',
+    ],
+    ...['example..org', 'example,org', 'example.org:99999'],
+  ].map(typed => [typed, 'not a web address']),
 ])('%j is refused with its cause', (typed, words) => {
   expect(() => parseLink(typed)).toThrow(words);
 });
 
+test('an address has at most 8,000 characters', () => {
+  const longest = 'https://l.test/'.padEnd(8000, 'a');
+  expect(parseLink(`Long ${longest}`).url).toBe(longest);
+  expect(() => parseLink(`${longest}a`)).toThrow('at most 8,000');
+  expect(() => parseLink('word '.repeat(200000))).toThrow('text is too long');
+});
+
 test.each([
   ['HTTPS://EXAMPLE.org/page?q=1', true],
+  ['http://example.org/page?q=1', true],
+  ['www.example.org/page?q=1', true],
   ['example.org:443/page?q=1', true],
+  ['http://example.org:80/page?q=1', true],
   ['example.org/page/?q=1', true],
+  ['example.org/page?utm_source=a&q=1&fbclid=b&UTM_MEDIUM=c', true],
   ['example.org/Page?q=1', false],
-  ['http://example.org/page?q=1', false],
-  ['www.example.org/page?q=1', false],
-  ['example.org:80/page?q=1', false],
+  ['m.example.org/page?q=1', false],
+  ['example.org:8080/page?q=1', false],
+  ['example.org/page?q=2', false],
   ['example.org/page?q=1/', false],
+  ['example.org/page?q=1&si=2', false],
+  ['example.org/page?q=1&gclid_help=2', false],
   ['example.org/page?q=1#top', false],
 ])('%s duplicates example.org/page?q=1: %s', (typed, isDuplicate) => {
   expect(keyOf(typed) === keyOf('example.org/page?q=1')).toBe(isDuplicate);
 });
 
-test('a stored address reads back as itself', () => {
+// Keys are stored, so a change to any of these needs a migration.
+test.each([
+  ['http://www.Bücher.example./a/?utm_id=1', 'xn--bcher-kva.example/a'],
+  ['https://xn--bcher-kva.example/a', 'xn--bcher-kva.example/a'],
+  ['https://youtu.be/a?si=b&t=5', 'youtu.be/a?t=5'],
+  ['https://me:pw@l.test:8080/#top', 'me:pw@l.test:8080#top'],
+  ['https://l.test\u200b/', 'l.test'],
+])('the key of %s is %s', (url, key) => {
+  expect(linkKey(url)).toBe(key);
+});
+
+test.each([
+  ['https://hello/', 'hello'],
+  ['https://https//l.test', 'https'],
+  ['https://www.l.test/'.padEnd(1e6, 'a'), 'l.test'],
+])(
+  'an address stored under older rules keeps its domain (%#)',
+  (url, domain) => {
+    expect(() => parseLink(url.replace('https://hello/', 'hello'))).toThrow();
+    expect(describeLink(url)).toEqual({url, domain, key: expect.any(String)});
+  },
+);
+
+test('only a web address can be described', () => {
+  expect(() => describeLink('file:///notes.txt')).toThrow('http and https');
+});
+
+test('a stored address reads back as itself, also among words', () => {
   const urls = fc.webUrl({withQueryParameters: true, withFragments: true});
   fc.assert(
     fc.property(urls, typed => {
       const link = parseLink(typed);
       expect(parseLink(link.url)).toEqual(link);
+      const page = `${link.url}z`;
+      fc.pre(!/[()[\]]/.test(page));
+      expect(parseLink(`Read ${page}, twice`).url).toBe(page);
     }),
   );
 });
 
-const testWithSamples = existsSync(SAMPLES) ? test : test.skip;
+test('any text gives a web address or a refusal, and has a key', () => {
+  const piece = fc.oneof(
+    fc.constantFrom('https://', 'www.', 'a.test', '/', '?', '@', ':', ' ', '('),
+    fc.string({unit: 'binary', maxLength: 3}),
+  );
+  fc.assert(
+    fc.property(fc.array(piece), pieces => {
+      const text = pieces.join('');
+      expect(linkKey(text)).toEqual(expect.any(String));
+      expect(outcomeOf(text)).toEqual(
+        outcomeOf(text).url
+          ? expect.objectContaining({
+              url: expect.stringMatching(/^https?:\S+$/),
+            })
+          : {refused: true},
+      );
+    }),
+    {numRuns: 500},
+  );
+});
 
-testWithSamples('every sample address gives its listed result', () => {
-  const outcomeOf = typed => {
-    try {
-      return parseLink(typed);
-    } catch (problem) {
-      return {refused: problem.kind === 'invalid' && problem.field === 'url'};
-    }
-  };
-  for (const sample of JSON.parse(readFileSync(SAMPLES, 'utf8'))) {
-    expect({...sample, ...outcomeOf(sample.typed)}).toMatchObject(sample);
-    expect('refused' in outcomeOf(sample.typed)).toBe('refused' in sample);
+function outcomeOf(text) {
+  try {
+    const link = parseLink(text);
+    return {...link, title: suggestTitle(link)};
+  } catch (problem) {
+    return {refused: problem.kind === 'invalid' && problem.field === 'url'};
   }
+}
+
+describe.each(['samples/links.json', 'cases/pasted_links.json'])('%s', name => {
+  const file = join(__dirname, '../../../shared', name);
+
+  (existsSync(file) ? test : test.skip)('gives its listed results', () => {
+    for (const sample of JSON.parse(readFileSync(file, 'utf8'))) {
+      const {typed, pasted = typed, duplicateOf, notDuplicateOf} = sample;
+      const outcome = outcomeOf(pasted);
+      expect({...sample, ...outcome}).toMatchObject(sample);
+      expect('refused' in outcome).toBe('refused' in sample);
+      const other = duplicateOf ?? notDuplicateOf;
+      expect(other && outcome.key === keyOf(other)).toBe(
+        other && Boolean(duplicateOf),
+      );
+    }
+  });
 });

@@ -1,6 +1,16 @@
 import {flow, types} from 'mobx-state-tree';
 import Repository from '../api/archive/Repository';
-import {childrenOf, flattenTree, pathOf} from '../utils/category_tree';
+import {childrenOf, flattenTree} from '../utils/category_tree';
+import {isolate} from '../utils/isolate';
+
+/** Every row of a list asks for its category's path, so each is made once. */
+function indexPaths(tree) {
+  const paths = new Map();
+  for (const category of tree) {
+    paths.set(category.id, [...(paths.get(category.parentId) ?? []), category]);
+  }
+  return paths;
+}
 
 /** The category tree as last read. `Organiser` changes it. */
 const Categories = types
@@ -8,23 +18,26 @@ const Categories = types
   .volatile(() => ({
     /** In tree order, each with a `count` that includes its descendants. */
     tree: [],
+    paths: new Map(),
   }))
   .views(self => ({
     get has_items() {
       return self.tree.some(({count}) => count > 0);
     },
-    find: id => self.tree.find(category => category.id === id),
+    /** From the root down to the category. Empty for null or an unknown id. */
+    pathTo: id => self.paths.get(id) ?? [],
+    find: id => self.pathTo(id).at(-1),
     childrenOf: id => childrenOf(self.tree, id),
-    pathTo: id => pathOf(self.tree, id),
     fullName: id =>
       self
         .pathTo(id)
-        .map(({name}) => name)
+        .map(({name}) => isolate(name))
         .join(' > '),
   }))
   .actions(self => ({
     load: flow(function* () {
       self.tree = flattenTree(yield Repository.listCategories());
+      self.paths = indexPaths(self.tree);
     }),
   }));
 

@@ -1,6 +1,7 @@
 // The rules of the category tree, over a flat array of categories. The screens
 // use them to explain, and the repository to enforce. A root's parent is null.
-import {fold, lengthOf, lengthRefusal} from './text';
+import {quoted} from './isolate';
+import {isBlank, lengthOf, lengthRefusal, nameKey} from './text';
 
 const MAX_DEPTH = 2;
 const MAX_NAME_LENGTH = 60;
@@ -46,20 +47,22 @@ export function subtreeOf(categories, id) {
 export const depthUnder = (categories, parentId) =>
   pathOf(categories, parentId).length;
 
-/** Why a category cannot have this name here. A new one has no `id`. */
-export function nameRefusal(categories, {id, name, parentId}) {
-  const trimmed = name.trim();
-  if (!trimmed) {
-    return 'Enter a name';
-  }
-  const key = fold(trimmed);
+function clashRefusal(categories, {id, name, parentId}) {
+  const key = nameKey(name);
   const twin = childrenOf(categories, parentId).find(
-    sibling => sibling.id !== id && fold(sibling.name) === key,
+    sibling => sibling.id !== id && nameKey(sibling.name) === key,
   );
   return twin
-    ? `There is already a category named “${twin.name}” here`
-    : lengthRefusal('A name', trimmed, MAX_NAME_LENGTH);
+    ? `There is already a category named ${quoted(twin.name)} here`
+    : null;
 }
+
+/** Why a category cannot have this name here. A new one has no `id`. */
+export const nameRefusal = (categories, category) =>
+  isBlank(category.name)
+    ? 'Enter a name'
+    : (lengthRefusal('A name', category.name.trim(), MAX_NAME_LENGTH) ??
+      clashRefusal(categories, category));
 
 /** Why `parentId` cannot take a new sub-category. */
 export const nestingRefusal = (categories, parentId) =>
@@ -77,7 +80,7 @@ export function moveRefusal(categories, id, parentId) {
   const height = Math.max(...subtree.map(({depth}) => depth)) - moved.depth;
   return depthUnder(categories, parentId) + height > MAX_DEPTH
     ? TOO_DEEP
-    : nameRefusal(categories, {...moved, parentId});
+    : clashRefusal(categories, {...moved, parentId});
 }
 
 function numbered(name, number) {
@@ -86,12 +89,21 @@ function numbered(name, number) {
   return [...name.normalize('NFC')].slice(0, room).join('') + suffix;
 }
 
+/** `name`, or else the first of "name (2)", "name (3)"… whose key is not taken. */
+export function freeName(name, takenKeys) {
+  let free = name;
+  for (let number = 2; takenKeys.has(nameKey(free)); number++) {
+    free = numbered(name, number);
+  }
+  return free;
+}
+
 /**
  * The sub-categories that move up when a category is dissolved, as
  * {id, oldName, name}. One that clashes with a new sibling gets a number.
  */
 export function planDissolve(categories, id) {
-  const keysOf = list => list.map(({name}) => fold(name));
+  const keysOf = list => list.map(({name}) => nameKey(name));
   const promoted = childrenOf(categories, id);
   const siblingKeys = keysOf(
     childrenOf(categories, findIn(categories, id).parentId).filter(
@@ -100,20 +112,11 @@ export function planDissolve(categories, id) {
   );
   const taken = new Set([...siblingKeys, ...keysOf(promoted)]);
 
-  function claimNumbered(name) {
-    let number = 2;
-    while (taken.has(fold(numbered(name, number)))) {
-      number++;
-    }
-    taken.add(fold(numbered(name, number)));
-    return numbered(name, number);
-  }
-
-  return promoted.map(child => ({
-    id: child.id,
-    oldName: child.name,
-    name: siblingKeys.includes(fold(child.name))
-      ? claimNumbered(child.name)
-      : child.name,
-  }));
+  return promoted.map(({id: childId, name: oldName}) => {
+    const name = siblingKeys.includes(nameKey(oldName))
+      ? freeName(oldName, taken)
+      : oldName;
+    taken.add(nameKey(name));
+    return {id: childId, oldName, name};
+  });
 }

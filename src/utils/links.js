@@ -1,67 +1,170 @@
+import punycode from 'punycode/';
 // React Native's own URL finds the wrong host in some addresses.
 import {URL} from 'react-native-url-polyfill';
+import {splitPaste} from './pasted_text';
 import {Problem} from './problem';
+import {withoutInvisibles} from './text';
+
+const MAX_URL_LENGTH = 8000;
+// Room for the longest address and words around it. Longer text is not read.
+const MAX_PASTE_LENGTH = 2 * MAX_URL_LENGTH;
+const TOO_LONG = 'A web address can have at most 8,000 characters';
 
 // In "example.org:8080/a", what follows the colon is a port.
-const SCHEME = /^([a-z][a-z\d+.-]*):(?!\d{1,5}(?:[/?#]|$))/i;
+const SCHEME = /^([a-z][a-z\d+-]*):(?!\d{1,5}(?:[/?#]|$))/i;
+const EMAIL = /^[^/:?#]+@.+\./;
 
-// The polyfill lets through empty labels, punctuation and non-ASCII spaces.
+// The polyfill lets through empty labels and punctuation.
 const HOST = /^(?:\[.+\]|(?:[^\s.!"$&'()*+,;=`{}~]+(?:\.|$))+)$/;
+const IP_ADDRESS = /^[\d.]+$/;
+const DOTTED_NAME = /\.[^\d.][^.]+\.?$/;
 
-// It would also take "123" for an IP address, and "https//…" for a host.
-const NOT_A_HOST = /^(?:\d+|https?)(?:\/|$)/i;
+// The parts of an address as it is stored, which a URL parser has spelled.
+const PARTS =
+  /^(?:https?:\/\/)?([^/?#]*@)?(\[[^\]]*\]|[^:/?#]*)(:\d*)?([^?#]*)\??([^#]*)#?([^]*)/i;
 
-const EMAIL = /^[^/:?#]+@/;
+const TRACKING =
+  /^(?:utm_[^=]*|(?:fb|g|d|tt|tw|y)clid|msclkid|[gw]braid|gad_source|srsltid|igsh(?:id)?|mc_[ce]id|mkt_tok|_ga|_gl|_hsenc|_hsmi)(?:=|$)/i;
+// What these sites' Share buttons add. On other sites it may name the page.
+const TRACKING_BY_SITE = [
+  [/(?:^|\.)(?:youtube\.com|youtu\.be|spotify\.com)$/, /^si=/],
+  [/(?:^|\.)(?:twitter|x)\.com$/, /^[st]=/],
+];
 
-const refusal = message => new Problem('invalid', message, {field: 'url'});
+const invalid = message => new Problem('invalid', message, {field: 'url'});
 
-function withScheme(text) {
-  const scheme = SCHEME.exec(text)?.[1];
-  if (scheme && !/^https?$/i.test(scheme)) {
-    throw refusal(`Only http and https links can be saved, not “${scheme}:”`);
+function partsOf(url) {
+  const [, user = '', host, port = '', path, query, fragment] = PARTS.exec(url);
+  return {user, host, port, path, query, fragment};
+}
+
+const withoutWww = host => host.replace(/^www\.(?=.)/, '');
+
+// The polyfill folds only ASCII.
+const foldHost = host =>
+  withoutInvisibles(host).normalize('NFKC').toLowerCase();
+
+function withoutTracking(query, site) {
+  const ownTracking = TRACKING_BY_SITE.find(([sites]) => sites.test(site))?.[1];
+  return query
+    .split('&')
+    .filter(pair => pair && !TRACKING.test(pair) && !ownTracking?.test(pair))
+    .join('&');
+}
+
+/**
+ * Stored addresses with the same key are duplicates. It takes any text. Keys
+ * are stored, so a change here needs a migration.
+ */
+export function linkKey(url) {
+  const {user, host, port, path, query, fragment} = partsOf(url);
+  const name = withoutWww(foldHost(host)).replace(/\.$/, '');
+  // Punycode takes quadratic time, and no real host is longer than this.
+  const site = name.length > 253 ? name : punycode.toASCII(name);
+  const parameters = withoutTracking(query, site);
+  return [
+    user,
+    site,
+    port.replace(/^:(?:80|443)$/, ''),
+    path.replace(/\/$/, ''),
+    parameters && `?${parameters}`,
+    fragment && `#${fragment}`,
+  ].join('');
+}
+
+/** `{url, domain, key}` of a stored address, which `parseLink` may refuse. */
+export function describeLink(url) {
+  if (!/^https?:\/\//i.test(url)) {
+    throw invalid('Only http and https links can be saved');
   }
-  return scheme ? text : `https://${text}`;
+  return {url, domain: withoutWww(partsOf(url).host), key: linkKey(url)};
+}
+
+function decoded(path) {
+  try {
+    return decodeURI(path);
+  } catch {
+    return path;
+  }
+}
+
+/** A stored address as people would say it: its domain and decoded path. */
+export function readableAddress(url) {
+  const {host, path} = partsOf(url);
+  return withoutWww(host) + decoded(path.replace(/\/$/, ''));
 }
 
 function parseUrl(text) {
   try {
     const url = new URL(text);
-    return HOST.test(url.hostname) ? url : null;
+    // Parsed again, since folding can turn a character into a separator.
+    return new URL(url.href.replace(url.hostname, foldHost));
   } catch {
     return null;
   }
 }
 
-/**
- * Reads an address as people type it, or throws a Problem that says why not.
- * Links with the same `key` are duplicates.
- */
-export function parseLink(typed) {
-  const text = typed.trim();
-  if (!text) {
-    throw refusal('Enter a web address');
+/** A URL parser takes any word for a host, and "1.5" for an IP address. */
+function namesSite({hostname}, address) {
+  if (!HOST.test(hostname) || /^https?$/.test(hostname)) {
+    return false;
   }
-  // A URL parser drops line breaks, which would join two addresses into one.
-  if (/[\r\n]/.test(text)) {
-    throw refusal('Enter one web address, on one line');
+  if (IP_ADDRESS.test(hostname)) {
+    return address.includes(hostname);
   }
-  if (EMAIL.test(text)) {
-    throw refusal('This looks like an email address, not a web address');
+  const isBare = !SCHEME.test(address) && !/^[^/?#]*(?::\d|\])/.test(address);
+  return !isBare || DOTTED_NAME.test(hostname);
+}
+
+function readAddress(address) {
+  const scheme = SCHEME.exec(address)?.[1];
+  if (scheme && !/^https?$/i.test(scheme)) {
+    throw invalid(`Only http and https links can be saved, not “${scheme}:”`);
   }
-  const url = parseUrl(withScheme(text));
-  if (!url || NOT_A_HOST.test(text)) {
-    throw refusal(
-      /\s/.test(text)
-        ? 'A web address cannot have spaces in its site name'
-        : 'This is not a web address. It should look like example.org/page',
+  if (EMAIL.test(address)) {
+    throw invalid('This looks like an email address, not a web address');
+  }
+  const url = parseUrl(scheme ? address : `https://${address}`);
+  if (!url || !namesSite(url, address)) {
+    throw invalid(
+      'This is not a web address. It should look like example.org/page',
     );
   }
+  if (url.href.length > MAX_URL_LENGTH) {
+    throw invalid(TOO_LONG);
+  }
+  return url.href;
+}
 
-  // The polyfill lower-cases only ASCII.
-  url.hostname = url.hostname.toLowerCase().normalize('NFC');
-  return {
-    url: url.href,
-    domain: url.hostname.replace(/^www\.(?=.)/, ''),
-    key: url.href.replace(/^([^?#]*?)\/?(?=[?#]|$)/, '$1'),
-  };
+/**
+ * Reads typed or pasted text as `{url, domain, key, words}`, where `words` are
+ * those around its one address. Otherwise it throws a Problem that says why.
+ */
+export function parseLink(text) {
+  if (text.length > MAX_PASTE_LENGTH) {
+    throw invalid(`This text is too long. ${TOO_LONG}`);
+  }
+  const {addresses, words} = splitPaste(text);
+  if (addresses.length > 1) {
+    throw invalid(
+      `This text holds ${addresses.length} addresses. Keep one, and save each as a link of its own`,
+    );
+  }
+  if (addresses.length === 0) {
+    throw invalid(
+      words
+        ? 'There is no web address in this text. One looks like example.org/page'
+        : 'Enter a web address',
+    );
+  }
+  return {...describeLink(readAddress(addresses[0])), words};
+}
+
+/** `parseLink` for text that is still being typed: `{link}` or `{refusal}`. */
+export function readLink(text) {
+  try {
+    return {link: parseLink(text)};
+  } catch ({message}) {
+    return {refusal: message};
+  }
 }
