@@ -54,3 +54,8 @@ body,
 [style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }
+
+/* A phone grows a multiline input by itself. */
+textarea {
+  field-sizing: content;
+}
