@@ -1,6 +1,6 @@
 import {device, query, reinstall} from '../support/phone';
 import Repository from '../../src/api/archive/Repository';
-import {addImage, addPath, imageOf, storedFiles} from './support';
+import {addImage, addPath, imageOf, readStored, storedFiles} from './support';
 
 // Long enough to need new database pages.
 const note = '😀'.repeat(5000);
@@ -51,9 +51,7 @@ describe.each(['ios', 'android'])('on %s', os => {
 
         makeRoom();
         const {image} = await save();
-        expect(await Repository.readImage(image.filePath)).toEqual(
-          imageOf(2).bytes,
-        );
+        expect(readStored(image.filePath)).toEqual(imageOf(2).bytes);
       }
     },
   );

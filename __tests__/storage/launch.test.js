@@ -9,6 +9,7 @@ import {
   imageOf,
   namedFiles,
   relaunch,
+  readStored,
   storedFiles,
 } from './support';
 
@@ -24,7 +25,11 @@ beforeEach(async () => {
 
 test('the database and images are in one folder, which iOS does not back up', () => {
   expect(fs.readdirSync(device.documents)).toEqual(['archive']);
-  expect(fs.readdirSync(archivePath())).toEqual(['archive.sqlite', 'images']);
+  expect(fs.readdirSync(archivePath())).toEqual([
+    'archive.sqlite',
+    'images',
+    'reserve',
+  ]);
   expect(device.excludedFromBackup).toEqual([archivePath()]);
 });
 
@@ -36,7 +41,7 @@ test('images still open after the app’s folder is renamed', async () => {
   await relaunch();
 
   const {filePath} = (await Repository.getItem(item.id)).image;
-  expect(await Repository.readImage(filePath)).toEqual(imageOf().bytes);
+  expect(readStored(filePath)).toEqual(imageOf().bytes);
   const {uri} = await Repository.openImageUri(filePath);
   expect(fs.readFileSync(new URL(uri).pathname)).toHaveLength(1000);
 });
@@ -47,6 +52,14 @@ test('opening lists no folder, so it does not slow down as images are added', as
   await Repository.open();
   expect(device.beforeStep).toHaveBeenCalledWith('mkdir');
   expect(device.beforeStep).not.toHaveBeenCalledWith('list folder');
+});
+
+test('a commit is flushed to the disk itself, on a first launch and a later one', async () => {
+  const flushing = () =>
+    ['fullfsync', 'synchronous'].flatMap(name => query(`PRAGMA ${name}`));
+  expect(flushing()).toEqual([{fullfsync: 1}, {synchronous: 2}]);
+  await relaunch();
+  expect(flushing()).toEqual([{fullfsync: 1}, {synchronous: 2}]);
 });
 
 describe('the sweep', () => {
@@ -109,7 +122,7 @@ describe('an archive that cannot be used', () => {
   });
 
   function upgrade() {
-    query('PRAGMA user_version = 2');
+    query('PRAGMA user_version = 200');
     query('PRAGMA writable_schema = ON');
     query("UPDATE sqlite_schema SET sql = sql || ' NOVEL' WHERE name = 'Item'");
   }

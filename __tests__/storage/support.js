@@ -1,3 +1,5 @@
+import {Buffer} from 'node:buffer';
+import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import {join} from 'node:path';
 import {device, query, quit} from '../support/phone';
@@ -17,10 +19,19 @@ export const namedFiles = () =>
     .flatMap(Object.values)
     .sort();
 
+const contentsOf = bytes => ({
+  base64: bytes.toString('base64'),
+  length: bytes.length,
+});
+
+/** A stored file, in the form in which it was given to be saved. */
+export const readStored = path =>
+  contentsOf(fs.readFileSync(archivePath(path)));
+
 /** Stands in for an encoded image. Repository never looks inside one. */
 export const imageOf = (mark = 1) => ({
-  bytes: new Uint8Array(1000).fill(mark),
-  thumbBytes: new Uint8Array(100).fill(mark),
+  bytes: contentsOf(Buffer.alloc(1000, mark)),
+  thumbBytes: contentsOf(Buffer.alloc(100, mark)),
   width: 600,
   height: 400,
   quality: 80,
@@ -47,6 +58,15 @@ export const addImage = (categoryId, fields) =>
     ...fields,
   });
 
+export const partTitles = count =>
+  Array.from({length: count}, (_, index) => `Page (${index + 1}/${count})`);
+
+export const addParts = (categoryId, count, encodePart = imageOf) =>
+  Repository.saveParts(
+    {titles: partTitles(count), note: 'Long', categoryId},
+    encodePart,
+  );
+
 export const addLink = (categoryId, fields) =>
   Repository.saveItem({
     type: 'link',
@@ -57,6 +77,22 @@ export const addLink = (categoryId, fields) =>
     ...fields,
   });
 
+/** Adds `count` links in one transaction, with the fields that `describe` gives. */
+export async function addMany(count, describe) {
+  const items = Array.from({length: count}, (_, index) => ({
+    id: randomUUID(),
+    type: 'link',
+    title: 'Link',
+    note: '',
+    createdAt: index,
+    updatedAt: index,
+    link: {url: `https://example.org/${index}`},
+    ...describe(index),
+  }));
+  await Repository.addRows(() => ({categories: [], items}));
+  return items;
+}
+
 export async function titlesOf(filters) {
   const {items} = await Repository.listItems(filters);
   return items.map(item => item.title);
@@ -66,4 +102,5 @@ export async function relaunch() {
   quit();
   await Repository.open();
   await Repository.sweep();
+  await Repository.rebuildIfNeeded();
 }

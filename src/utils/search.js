@@ -1,5 +1,5 @@
 // What a search means. The database asks the same of its stored searchText.
-import {parseLink} from './links';
+import {linkKey, parseLink} from './links';
 import {fold, foldApart} from './text';
 
 // Past these a search is as good as exact, and SQLite has limits of its own.
@@ -19,41 +19,49 @@ const spellingsOf = text => [...new Set([fold(text), foldApart(text)])];
 export const searchTextOf = ({title, note, link}) =>
   [title, link?.domain ?? '', note].flatMap(spellingsOf).join('\n');
 
-function linkKeyOf(word) {
-  try {
-    return word.includes('.') ? parseLink(word).key : null;
-  } catch {
+const shortened = text =>
+  text.slice(0, MAX_TERM_LENGTH).replace(/[\ud800-\udbff]$/, '');
+
+/** The key of the link that a word would be saved as, if it looks like one. */
+function addressKeyOf(word) {
+  if (!/\.[^.]|:\/\//.test(word)) {
     return null;
+  }
+  try {
+    return parseLink(word).key;
+  } catch {
+    // Half typed, or an address that only an earlier release would save.
+    return linkKey(word);
   }
 }
 
 /**
  * The words and quoted phrases of a search, which an item must all match. It
  * matches one if its text holds any of the `spellings`, or if it is a link
- * whose key starts with `linkKey`.
+ * whose key starts with `addressKey`.
  */
 export function termsOf(search) {
   const words = Array.from(search.matchAll(TERM), ([word, phrase = word]) =>
-    phrase.slice(0, MAX_TERM_LENGTH),
+    shortened(phrase),
   );
   return [...new Set(words)]
     .filter(word => fold(word).trim())
     .sort((a, b) => b.length - a.length)
     .slice(0, MAX_TERMS)
     .map(word => ({
-      spellings: spellingsOf(word).map(spelling => spelling.trim()),
-      linkKey: linkKeyOf(word),
+      spellings: spellingsOf(word).map(spelling => shortened(spelling).trim()),
+      addressKey: addressKeyOf(word),
     }));
 }
 
 /** What the database would answer for one item. */
 export function isFoundBy(item, search) {
   const text = searchTextOf(item);
-  const key = item.link && linkKeyOf(item.link.url);
+  const key = item.link && linkKey(item.link.url);
   return termsOf(search).every(
-    ({spellings, linkKey}) =>
+    ({spellings, addressKey}) =>
       spellings.some(spelling => text.includes(spelling)) ||
-      Boolean(linkKey && key?.startsWith(linkKey)),
+      Boolean(addressKey && key?.startsWith(addressKey)),
   );
 }
 

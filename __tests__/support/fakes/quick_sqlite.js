@@ -1,16 +1,74 @@
-// react-native-quick-sqlite over sql.js, which is the same SQLite 3.39. The
-// database is in memory while open, and closing writes what was committed.
+// react-native-quick-sqlite over sql.js, which is the same SQLite 3.39. While it
+// is open, the database and its journal are in sql.js's own file system, where
+// they take up the device's free bytes. Closing copies both out as they stand.
 import fs from 'node:fs';
 import {dirname, join} from 'node:path';
-import initSqlJs from 'sql.js';
 import {device} from './device';
 
+const SUFFIXES = ['', '-journal'];
+// As Emscripten numbers them.
+const ERRNO = {io: 29, noSpace: 51};
+
 let SQL;
+let current = null;
+let writesLeft = Infinity;
+
+/** Only the debug build leaves its file system a name to be found by. */
+function loadSqlJs() {
+  const path = require.resolve('sql.js/dist/sql-wasm-debug.js');
+  const source = fs
+    .readFileSync(path, 'utf8')
+    .replace('var FS = {', 'var FS = Module.files = {');
+  // eslint-disable-next-line no-new-func
+  const load = new Function(
+    'require',
+    '__dirname',
+    `${source};return initSqlJs`,
+  );
+  return load(require, dirname(path))();
+}
+
+const openFiles = () =>
+  SUFFIXES.map(suffix => ({
+    inside: `/${current.database.filename}${suffix}`,
+    outside: current.path + suffix,
+  }));
+
+const existsInside = path => SQL.files.analyzePath(path).exists;
+
+/** Makes a call that changes a file answer to the device. */
+function meter(name, growthOf) {
+  const call = SQL.files[name];
+  SQL.files[name] = (...args) => {
+    if (current) {
+      const growth = growthOf(...args);
+      if (writesLeft-- <= 0) {
+        throw new SQL.files.ErrnoError(ERRNO.io);
+      }
+      if (growth > device.freeBytes) {
+        throw new SQL.files.ErrnoError(ERRNO.noSpace);
+      }
+      device.freeBytes -= growth;
+    }
+    return call(...args);
+  };
+}
+
 beforeAll(async () => {
-  SQL = await initSqlJs();
+  SQL = await loadSqlJs();
+  meter('write', ({node, position}, _bytes, _from, length, at = position) =>
+    Math.max(0, at + length - node.usedBytes),
+  );
+  meter('truncate', (node, length) => length - node.usedBytes);
+  meter('unlink', path =>
+    existsInside(path) ? -SQL.files.stat(path).size : 0,
+  );
 });
 
-let current = null;
+/** The process dies inside a statement, after `count` more writes to a file. */
+export function dieAfterWrites(count) {
+  writesLeft = count;
+}
 
 /** Runs a statement on the open database, behind the app's back. */
 export function query(statement, params = []) {
@@ -27,12 +85,25 @@ export function query(statement, params = []) {
   }
 }
 
+/** As a kill would: an open transaction is left for the journal to undo. */
 export function closeDatabase() {
-  if (current) {
-    fs.writeFileSync(current.path, current.database.export());
-    current.database.close();
-    current = null;
+  if (!current) {
+    return;
   }
+  const files = openFiles();
+  for (const {inside, outside} of files) {
+    fs.rmSync(outside, {force: true});
+    if (existsInside(inside)) {
+      fs.writeFileSync(outside, SQL.files.readFile(inside));
+    }
+  }
+  const {database} = current;
+  current = null;
+  writesLeft = Infinity;
+  database.close();
+  files
+    .filter(({inside}) => existsInside(inside))
+    .forEach(({inside}) => SQL.files.unlink(inside));
 }
 
 let isBusy = false;
@@ -59,7 +130,11 @@ export function open({name, location}) {
   const path = join(device.documents, location, name);
   fs.mkdirSync(dirname(path), {recursive: true});
   fs.appendFileSync(path, '');
-  const bytes = Uint8Array.from(fs.readFileSync(path));
-  current = {path, database: new SQL.Database(bytes)};
+  const database = new SQL.Database(Uint8Array.from(fs.readFileSync(path)));
+  if (fs.existsSync(`${path}-journal`)) {
+    const journal = Uint8Array.from(fs.readFileSync(`${path}-journal`));
+    SQL.files.writeFile(`/${database.filename}-journal`, journal);
+  }
+  current = {path, database};
   return {executeAsync, close: closeDatabase};
 }

@@ -1,7 +1,19 @@
+import RNFS from 'react-native-fs';
 import {open} from 'react-native-quick-sqlite';
-import {ARCHIVE_FOLDER, DATABASE_FILE} from './layout';
+import {
+  ARCHIVE_FOLDER,
+  DATABASE_FILE,
+  RESERVE_BYTES,
+  RESERVE_FILE,
+} from './layout';
 
 let connection = null;
+
+const reserve = () =>
+  `${RNFS.DocumentDirectoryPath}/${ARCHIVE_FOLDER}/${RESERVE_FILE}`;
+
+const reservedBytes = async () =>
+  (await RNFS.exists(reserve())) ? (await RNFS.stat(reserve())).size : 0;
 
 /** One SQLite connection. Only connection.js uses it, a statement at a time. */
 export default {
@@ -19,5 +31,21 @@ export default {
   async execute(statement, params) {
     const {rows} = await connection.executeAsync(statement, params);
     return rows._array;
+  },
+
+  reservedBytes,
+
+  async keepReserve() {
+    if ((await reservedBytes()) < RESERVE_BYTES) {
+      // Base64 for zeros, at four characters to three bytes.
+      const zeros = 'AAAA'.repeat(Math.ceil(RESERVE_BYTES / 3));
+      await RNFS.writeFile(reserve(), zeros, 'base64');
+    }
+  },
+
+  async releaseReserve() {
+    if ((await reservedBytes()) > 0) {
+      await RNFS.unlink(reserve());
+    }
   },
 };

@@ -1,5 +1,6 @@
 import {wrap} from 'comlink';
 import {Problem} from '../../utils/problem';
+import {RESERVE_BYTES} from './layout';
 
 const worker = wrap(
   new Worker(new URL('./Database.worker.js', import.meta.url), {
@@ -19,4 +20,7 @@ export default {
   },
   close: () => worker.close(),
   execute: (statement, params) => worker.execute(statement, params),
+  reservedBytes: () => worker.reservedBytes(),
+  keepReserve: () => worker.resizeReserve(RESERVE_BYTES),
+  releaseReserve: () => worker.resizeReserve(0),
 };

@@ -1,6 +1,6 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
-import {ARCHIVE_FOLDER, DATABASE_FILE} from './layout';
+import {ARCHIVE_FOLDER, DATABASE_FILE, RESERVE_FILE} from './layout';
 
 // After a reload, the last page's worker takes a moment to let go.
 const HANDOVER_MS = 2000;
@@ -23,6 +23,18 @@ const takeLock = () =>
       )
       .catch(() => resolve(false));
   });
+
+async function withReserve(task) {
+  const root = await navigator.storage.getDirectory();
+  const archive = await root.getDirectoryHandle(ARCHIVE_FOLDER);
+  const handle = await archive.getFileHandle(RESERVE_FILE, {create: true});
+  const file = await handle.createSyncAccessHandle();
+  try {
+    return task(file);
+  } finally {
+    file.close();
+  }
+}
 
 expose({
   async claim() {
@@ -51,4 +63,7 @@ expose({
 
   execute: (statement, params) =>
     connection.selectObjects(statement, params.length ? params : undefined),
+
+  reservedBytes: () => withReserve(file => file.getSize()),
+  resizeReserve: bytes => withReserve(file => file.truncate(bytes)),
 });

@@ -1,14 +1,14 @@
 // The archive: its rows and its files. Every call is async, returns plain
 // objects and fails with a Problem. See docs/storage.md.
 import Files from './Files';
-import {open, takeTurn, transact} from './connection';
+import {open, takeTurn, transact, transactToDelete} from './connection';
 import * as categories from './categories';
 import {toProblem} from './failures';
-import {explainReadFailure, removeFiles} from './image_files';
-import {listItems} from './item_pages';
+import {explainReadFailure, locateImage, removeFiles} from './image_files';
+import {countItems, findItems, listItems} from './item_pages';
 import * as items from './items';
-import {saveItem} from './save_item';
-import {assertIntact} from './schema';
+import {addRows, saveItem, saveParts} from './saving';
+import {assertIntact, rebuildIfNeeded} from './schema';
 
 const inTurn =
   action =>
@@ -21,7 +21,7 @@ const inTransaction = action =>
 /** Rows go first and files afterwards, so no row is ever without its files. */
 async function deleteWithFiles(findPaths, deleteRows) {
   const paths = await takeTurn(() =>
-    transact(async sql => {
+    transactToDelete(async sql => {
       const found = await findPaths(sql);
       await deleteRows(sql);
       return found;
@@ -50,9 +50,17 @@ async function sweep() {
   await removeFiles(strays);
 }
 
+/** Runs `task` on every row, and no row or file changes until it is done. */
+const withAllRows = async (sql, task) =>
+  task({
+    categories: await categories.listCategories(sql),
+    items: await items.allItems(sql),
+  });
+
 export default {
   open,
   sweep,
+  rebuildIfNeeded: inTurn(rebuildIfNeeded),
   usage: inTurn(items.usage),
 
   listCategories: inTurn(categories.listCategories),
@@ -67,9 +75,16 @@ export default {
     ),
 
   listItems: inTurn(listItems),
+  countItems: inTurn(countItems),
+  findItems: inTurn(findItems),
   getItem: inTurn(items.getItem),
-  findDuplicate: inTurn(items.findDuplicate),
+  newestCategoryId: inTurn(items.newestCategoryId),
+  findDuplicates: inTurn(items.findDuplicates),
+  findDuplicate: inTurn(
+    async (...args) => (await items.findDuplicates(...args))[0] ?? null,
+  ),
   saveItem: inTurn(saveItem),
+  saveParts: inTurn(saveParts),
   markOpened: inTurn(items.markOpened),
   deleteItem: id =>
     deleteWithFiles(
@@ -77,6 +92,10 @@ export default {
       sql => items.deleteItem(sql, id),
     ),
 
+  withAllRows: inTurn(withAllRows),
+  addRows: inTurn(addRows),
+
+  locateImage,
   readImage: path => Files.read(path).catch(explainReadFailure),
   openImageUri: path => Files.openImageUri(path).catch(explainReadFailure),
 };

@@ -71,15 +71,32 @@ async function relocate(sql, category, changes) {
   await put(sql, {...category, ...changes}, Date.now());
 }
 
-export async function createCategory(sql, {name, parentId = null}) {
+/** Adds categories as they are given, parents first, each after its siblings. */
+export async function addCategories(sql, given) {
   const categories = await listCategories(sql);
-  const place = lastPlaceUnder(categories, parentId);
-  refuse(nestingRefusal(categories, parentId));
-  refuse(nameRefusal(categories, {name, parentId}));
+  for (const {id, name, parentId, createdAt, updatedAt} of given) {
+    const place = lastPlaceUnder(categories, parentId);
+    refuse(nestingRefusal(categories, parentId));
+    const category = {id, name, ...place, createdAt, updatedAt, ownCount: 0};
+    await put(sql, category, updatedAt);
+    categories.push(category);
+  }
+  return categories.slice(categories.length - given.length);
+}
+
+export async function createCategory(sql, {name, parentId = null}) {
+  refuse(nameRefusal(await listCategories(sql), {name, parentId}));
   const now = Date.now();
-  const category = {id: uuid.v4(), name: name.trim(), ...place, createdAt: now};
-  await put(sql, category, now);
-  return {...category, updatedAt: now, ownCount: 0};
+  const [category] = await addCategories(sql, [
+    {
+      id: uuid.v4(),
+      name: name.trim(),
+      parentId,
+      createdAt: now,
+      updatedAt: now,
+    },
+  ]);
+  return category;
 }
 
 export async function renameCategory(sql, id, name) {

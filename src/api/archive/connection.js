@@ -5,17 +5,15 @@ import {createQueue} from '../../utils/queue';
 import Database from './Database';
 import Files from './Files';
 import {toProblem} from './failures';
-import {createSchema, isBlank} from './schema';
+import {migrationsFrom, readVersion, rebuildIfNeeded} from './schema';
 
 const SETTINGS = [
   'foreign_keys = ON',
-  // Only a new database takes this. Large pages keep a long note in one piece.
-  'page_size = 16384',
   // In KiB, and filled only as needed: the search text of 100,000 items.
   'cache_size = -65536',
-  // A journal that keeps its room lets items be deleted from a full disk.
-  'journal_mode = PERSIST',
-  'journal_size_limit = 1048576',
+  // Erased text is overwritten, and its copy in the journal goes with the commit.
+  'secure_delete = ON',
+  'journal_mode = TRUNCATE',
   // On iOS, an old image could otherwise go before the commit reached the disk.
   'fullfsync = ON',
   // Android gives SQLite no folder for temporary files.
@@ -42,12 +40,31 @@ export async function transact(task) {
   }
 }
 
-async function connect() {
+// On a full disk there is none to be had, and the next launch tries again.
+const keepReserve = () => Database.keepReserve().catch(() => {});
+
+/**
+ * A transaction that deletes. It needs room for its journal like any other, so
+ * on a full disk it takes the room that was kept in reserve for it.
+ */
+export async function transactToDelete(task) {
+  try {
+    return await transact(task);
+  } catch (error) {
+    if ((await toProblem(error)).kind !== 'no-space') {
+      throw error;
+    }
+    await Database.releaseReserve();
+    return transact(task).finally(keepReserve);
+  }
+}
+
+async function connect(onProgress) {
   await Database.close();
   await Files.prepare();
   await Database.open();
-  const isNew = await isBlank(sql);
-  if (isNew && (await Files.listImages()).length > 0) {
+  const version = await readVersion(sql);
+  if (version === 0 && (await Files.listImages()).length > 0) {
     throw new Problem(
       'missing',
       'The archive’s database is missing, but its images are still here. Nothing has been reset or removed.',
@@ -56,16 +73,25 @@ async function connect() {
   for (const setting of SETTINGS) {
     await sql(`PRAGMA ${setting}`);
   }
-  if (isNew) {
-    await transact(createSchema);
+  const migrations = migrationsFrom(version, onProgress);
+  for (const migration of migrations) {
+    await transact(migration);
   }
+  if (migrations.length > 0) {
+    // The archive can be used without it, and the sweep tries again.
+    await rebuildIfNeeded(sql).catch(() => {});
+  }
+  await keepReserve();
 }
 
-/** Opens the database, or creates it in a new archive. May be tried again. */
-export const open = () =>
+/**
+ * Opens the database, and creates or migrates it if need be. A long migration
+ * calls `onProgress` with the share that is done. May be tried again.
+ */
+export const open = ({onProgress = () => {}} = {}) =>
   enqueue(async () => {
     try {
-      await connect();
+      await connect(onProgress);
       refusal = null;
     } catch (error) {
       refusal = await toProblem(error);

@@ -1,49 +1,102 @@
 import {SELECT_ITEMS, toItem} from './items';
+import {allOf, conditionOf} from './matching';
 import {SUBTREE_IDS} from './rows';
-import {patternOf} from './matching';
 
 const PAGE_LENGTH = 50;
+// Sorting up to this many matches is quicker than walking an index to them.
+const FEW_MATCHES = 1000;
 
+// In every order, equals stand as they were saved: a page's parts first to last.
 const ORDERS = {
   new: {column: 'createdAt', direction: 'DESC', beyond: '<'},
   old: {column: 'createdAt', direction: 'ASC', beyond: '>'},
   title: {column: 'titleKey', direction: 'ASC', beyond: '>'},
 };
 
-/**
- * One page of items, and the cursor to pass as `after` for the next one.
- *
- * It walks the index of the chosen order until the page is full, so nothing is
- * sorted and only the page's own rows are read. The cursor is a place in that
- * index, not an offset, so saving or deleting between pages shifts nothing.
- */
-export async function listItems(sql, query = {}) {
-  const {categoryId, type, search, sort, after, limit = PAGE_LENGTH} = query;
+/** A page of the items that meet `match`, found through `index`. */
+async function readPage(sql, query, {match, index}) {
+  const {categoryId, type, sort, after, limit = PAGE_LENGTH} = query;
   const {column, direction, beyond} = ORDERS[sort ?? 'new'];
-  const pattern = patternOf(search ?? '');
-  const filters = [
-    after && [`(${column}, serial) ${beyond} (?, ?)`, after],
+  const [where, params] = allOf([
+    after && [
+      `${column} ${beyond}= ? AND (${column} <> ? OR serial > ?)`,
+      [after.value, after.value, after.serial],
+    ],
     type && ['type = ?', [type]],
-    pattern && ['searchText GLOB ?', [pattern]],
     categoryId && [`categoryId IN ${SUBTREE_IDS}`, [categoryId]],
-  ].filter(Boolean);
-  const where = filters.map(([condition]) => condition).join(' AND ') || 'TRUE';
-  const index = pattern ? `Item_${column}_search` : `Item_${column}`;
-  const order = `${column} ${direction}, serial ${direction}`;
+    match,
+  ]);
+  const order = `${column} ${direction}, serial`;
 
   // One row more than asked for tells whether another page follows.
   const rows = await sql(
     `${SELECT_ITEMS}
     WHERE serial IN (
-      SELECT serial FROM Item INDEXED BY ${index}
+      SELECT serial FROM Item ${index ?? `INDEXED BY Item_${column}`}
       WHERE ${where} ORDER BY ${order} LIMIT ?
     )
     ORDER BY ${order}`,
-    [...filters.flatMap(([, params]) => params), limit + 1],
+    [...params, limit + 1],
   );
   const last = rows[limit - 1];
   return {
     items: rows.slice(0, limit).map(toItem),
-    next: rows.length > limit ? [last[column], last.serial] : null,
+    next:
+      rows.length > limit ? {value: last[column], serial: last.serial} : null,
   };
+}
+
+/**
+ * One page of items, and the cursor to pass as `after` for the next one.
+ *
+ * It walks the index of the chosen order until the page is full. The cursor is
+ * a place in that index, not an offset, so saving or deleting shifts nothing.
+ */
+export const listItems = (sql, query = {}) =>
+  readPage(sql, query, {match: conditionOf(query.search)});
+
+/** All matches, by category and type, in one pass through an index so ordered. */
+function groupMatches(sql, match) {
+  const [where, params] = allOf([match]);
+  return sql(
+    `SELECT categoryId, type, count(*) AS count
+      ${match ? ', group_concat(serial) AS serials' : ''}
+    FROM Item INDEXED BY ${match ? 'Item_searchText' : 'Item_categoryId'}
+    WHERE ${where} GROUP BY categoryId, type`,
+    params,
+  );
+}
+
+function countsOf(groups, onlyType) {
+  const counts = {byCategory: {}, everywhere: 0};
+  for (const {categoryId, type, count} of groups) {
+    counts.everywhere += count;
+    if (type === (onlyType ?? type)) {
+      counts.byCategory[categoryId] =
+        (counts.byCategory[categoryId] ?? 0) + count;
+    }
+  }
+  return counts;
+}
+
+/**
+ * `byCategory` counts the matches of that type directly inside each category,
+ * and `everywhere` those of any type in the whole archive.
+ */
+export const countItems = async (sql, {type, search}) =>
+  countsOf(await groupMatches(sql, conditionOf(search)), type);
+
+/** A page with its `counts`, for the cost of reading the text once. */
+export async function findItems(sql, query) {
+  const match = conditionOf(query.search);
+  const groups = await groupMatches(sql, match);
+  const counts = countsOf(groups, query.type);
+  const source =
+    match && counts.everywhere <= FEW_MATCHES
+      ? {
+          match: [`serial IN (${groups.map(({serials}) => serials)})`, []],
+          index: 'NOT INDEXED',
+        }
+      : {match};
+  return {...(await readPage(sql, query, source)), counts};
 }

@@ -1,54 +1,78 @@
 import {parseLink} from '../../utils/links';
+import {searchTextOf} from '../../utils/search';
 import {sortKey} from '../../utils/text';
+import Database from './Database';
 import {SUBTREE_IDS, upsert} from './rows';
-import {searchTextOf} from './matching';
 
 export const SELECT_ITEMS = `
   SELECT serial, id, type, title, titleKey, note, categoryId,
     createdAt, updatedAt, lastOpenedAt,
-    filePath, thumbPath, width, height, bytes, format, quality, url, domain
+    filePath, thumbPath, width, height, bytes, thumbBytes, format, quality,
+    url, domain
   FROM Item
   LEFT JOIN ImageAsset ON ImageAsset.itemId = id
   LEFT JOIN LinkData ON LinkData.itemId = id`;
 
+const fieldsOf = item => ({
+  id: item.id,
+  type: item.type,
+  title: item.title,
+  note: item.note,
+  categoryId: item.categoryId,
+  createdAt: item.createdAt,
+  updatedAt: item.updatedAt,
+  lastOpenedAt: item.lastOpenedAt ?? null,
+});
+
 export function toItem(row) {
-  const {filePath, thumbPath, width, height, bytes, format, quality} = row;
+  const {filePath, thumbPath, width, height, format, quality} = row;
+  const sizes = {bytes: row.bytes, thumbBytes: row.thumbBytes};
   return {
-    id: row.id,
-    type: row.type,
-    title: row.title,
-    note: row.note,
-    categoryId: row.categoryId,
-    createdAt: row.createdAt,
-    updatedAt: row.updatedAt,
-    lastOpenedAt: row.lastOpenedAt,
+    ...fieldsOf(row),
     image: filePath
-      ? {filePath, thumbPath, width, height, bytes, format, quality}
+      ? {filePath, thumbPath, width, height, ...sizes, format, quality}
       : null,
     link: row.url ? {url: row.url, domain: row.domain} : null,
   };
 }
 
-async function findItem(sql, condition, params) {
-  const [row] = await sql(`${SELECT_ITEMS} WHERE ${condition} LIMIT 1`, params);
-  return row ? toItem(row) : null;
+async function selectItems(sql, clauses, params) {
+  const rows = await sql(`${SELECT_ITEMS} ${clauses}`, params);
+  return rows.map(toItem);
 }
 
-export const getItem = (sql, id) => findItem(sql, 'id = ?', [id]);
+export async function getItem(sql, id) {
+  const [item = null] = await selectItems(sql, 'WHERE id = ?', [id]);
+  return item;
+}
 
-export const findDuplicate = (sql, url, {exceptId = null} = {}) =>
-  findItem(sql, 'urlKey = ? AND id IS NOT ?', [parseLink(url).key, exceptId]);
+/** Every item, in the order in which they were saved. */
+export const allItems = sql => selectItems(sql, 'ORDER BY serial');
+
+/** The saved links that a typed address would duplicate, newest first. */
+export const findDuplicates = (sql, url, {exceptId = null} = {}) =>
+  selectItems(sql, 'WHERE urlKey = ? AND id IS NOT ? ORDER BY createdAt DESC', [
+    parseLink(url).key,
+    exceptId,
+  ]);
+
+export async function newestCategoryId(sql) {
+  const [newest] = await sql(
+    'SELECT categoryId FROM Item ORDER BY createdAt DESC LIMIT 1',
+  );
+  return newest?.categoryId ?? null;
+}
 
 /**
  * Inserts or updates an item's rows. `link` comes from parseLink, and `asset`
  * has ImageAsset's columns. An image without `asset` keeps the one it has.
  */
-export async function putItem(sql, {link, asset, ...item}) {
-  const itemId = item.id;
+export async function putItem(sql, item) {
+  const {id: itemId, link, asset} = item;
   await upsert(sql, 'Item', 'id', {
-    ...item,
+    ...fieldsOf(item),
     titleKey: sortKey(item.title),
-    searchText: searchTextOf({...item, link}),
+    searchText: searchTextOf(item),
   });
   if (link) {
     const {url, domain, key: urlKey} = link;
@@ -84,15 +108,16 @@ export async function pathsInCategory(sql, categoryId) {
   return rows.flatMap(pathsOf);
 }
 
-/** Bytes of images, thumbnails and used database pages. It opens no file. */
+/** The bytes of all the archive's files. It opens no image. */
 export async function usage(sql) {
   const [totals] = await sql(
     `SELECT
       (SELECT total(bytes + thumbBytes) FROM ImageAsset)
-        + (page_count - freelist_count) * page_size AS bytes,
+        + page_count * page_size + ? AS bytes,
       (SELECT count(*) FROM Item WHERE type = 'image') AS images,
       (SELECT count(*) FROM Item WHERE type = 'link') AS links
-    FROM pragma_page_count, pragma_freelist_count, pragma_page_size`,
+    FROM pragma_page_count, pragma_page_size`,
+    [await Database.reservedBytes()],
   );
   return totals;
 }

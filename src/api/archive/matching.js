@@ -1,26 +1,64 @@
-import {fold} from '../../utils/text';
+// A search as SQL over Item. utils/search.js says what a search means.
+import {termsOf} from '../../utils/search';
 
-// Longer than any note, and short of the 50,000 bytes that SQLite refuses.
-const MAX_SEARCH_LENGTH = 16000;
+export {isFoundBy} from '../../utils/search';
 
-/** Folded, and on one line. SQLite would take a NUL for the end of the text. */
-const flatten = text => fold(text).replace(/[\s\0]/g, ' ');
+// GLOB leaps to each place where its first character stands, and tries the rest
+// there. Starting from "g" and not "e" reads English notes three times as fast.
+const COMMONEST_FIRST = ' etaoinsrhldcumfpgwyb';
+const SHORTEST_TELLING_TAIL = 3;
 
-/** One line for each field. A query has no line break, so it cannot span two. */
-export const searchTextOf = ({title, note, link}) =>
-  [title, link?.domain ?? '', note].map(flatten).join('\n');
+const IS_LINK_UNDER = `serial IN (
+  SELECT serial FROM LinkData JOIN Item ON id = itemId
+  WHERE urlKey BETWEEN ? AND ? || char(0x10ffff)
+)`;
 
-const needleOf = search => flatten(search).trim().slice(0, MAX_SEARCH_LENGTH);
+function rarityOf([first]) {
+  const rank = COMMONEST_FIRST.indexOf(first);
+  return rank < 0 ? COMMONEST_FIRST.length : rank;
+}
 
-/** What the database would answer for one item. */
-export const isFoundBy = (item, search) =>
-  searchTextOf(item).includes(needleOf(search));
+/** The end of `text` that starts with its rarest letter, or all of it. */
+function rarestTailOf(text) {
+  const characters = [...text];
+  const start = characters
+    .slice(0, 1 - SHORTEST_TELLING_TAIL)
+    .map(rarityOf)
+    .reduce((best, rarity, at, all) => (rarity > all[best] ? at : best), 0);
+  return characters.slice(start).join('');
+}
 
-/**
- * A GLOB pattern that finds `search` as plain text, or null if it is blank.
- * On folded text GLOB finds what LIKE would, and is faster.
- */
-export function patternOf(search) {
-  const text = needleOf(search);
-  return text ? `*${text.replace(/[*?[]/g, '[$&]')}*` : null;
+/** Joins conditions, each `[sql, params]`, and leaves out those that are falsy. */
+function joined(operator, conditions) {
+  const given = conditions.filter(Boolean);
+  return [
+    `(${given.map(([sql]) => sql).join(` ${operator} `) || 'TRUE'})`,
+    given.flatMap(([, params]) => params),
+  ];
+}
+
+export const allOf = conditions => joined('AND', conditions);
+
+// On folded text GLOB finds what LIKE would, and is faster.
+const holds = text => [
+  'searchText GLOB ?',
+  [`*${text.replace(/[*?[]/g, '[$&]')}*`],
+];
+
+const holdsQuickly = text =>
+  allOf([...new Set([rarestTailOf(text), text])].map(holds));
+
+const costOf = ({spellings: [text]}) => -rarityOf(rarestTailOf(text));
+
+/** `[sql, params]` that hold for the items found, or null for a blank search. */
+export function conditionOf(search = '') {
+  const conditions = termsOf(search)
+    .sort((a, b) => costOf(a) - costOf(b))
+    .map(({spellings, addressKey}) =>
+      joined('OR', [
+        ...spellings.map(holdsQuickly),
+        addressKey && [IS_LINK_UNDER, [addressKey, addressKey]],
+      ]),
+    );
+  return conditions.length > 0 ? allOf(conditions) : null;
 }

@@ -1,79 +1,10 @@
+// The format's versions. docs/storage.md explains each table.
 import {Problem} from '../../utils/problem';
+import version1 from './versions/version_1';
+import version2 from './versions/version_2';
 
-const SCHEMA_VERSION = 1;
-
-// Runs on SQLite 3.39, the phone's. docs/storage.md explains each table.
-const TABLES = [
-  `CREATE TABLE Category (
-    id TEXT PRIMARY KEY NOT NULL,
-    name TEXT NOT NULL,
-    nameKey TEXT NOT NULL,
-    parentId TEXT REFERENCES Category DEFERRABLE INITIALLY DEFERRED,
-    depth INTEGER NOT NULL CHECK (depth BETWEEN 0 AND 2),
-    sortOrder INTEGER NOT NULL,
-    ownCount INTEGER NOT NULL DEFAULT 0,
-    createdAt INTEGER NOT NULL,
-    updatedAt INTEGER NOT NULL
-  )`,
-  `CREATE TABLE Item (
-    serial INTEGER PRIMARY KEY,
-    id TEXT NOT NULL UNIQUE,
-    type TEXT NOT NULL CHECK (type IN ('image', 'link')),
-    title TEXT NOT NULL,
-    titleKey TEXT NOT NULL,
-    categoryId TEXT NOT NULL REFERENCES Category,
-    createdAt INTEGER NOT NULL,
-    updatedAt INTEGER NOT NULL,
-    lastOpenedAt INTEGER,
-    note TEXT NOT NULL,
-    searchText TEXT NOT NULL
-  )`,
-  `CREATE TABLE ImageAsset (
-    itemId TEXT PRIMARY KEY NOT NULL REFERENCES Item (id) ON DELETE CASCADE,
-    filePath TEXT NOT NULL,
-    thumbPath TEXT NOT NULL,
-    width INTEGER NOT NULL,
-    height INTEGER NOT NULL,
-    bytes INTEGER NOT NULL,
-    thumbBytes INTEGER NOT NULL,
-    format TEXT NOT NULL,
-    quality INTEGER NOT NULL
-  )`,
-  `CREATE TABLE LinkData (
-    itemId TEXT PRIMARY KEY NOT NULL REFERENCES Item (id) ON DELETE CASCADE,
-    url TEXT NOT NULL,
-    urlKey TEXT NOT NULL,
-    domain TEXT NOT NULL
-  )`,
-];
-
-const INDEXES = [
-  'CREATE INDEX Category_parentId ON Category (parentId)',
-  // UNIQUE takes nulls as distinct, which would let roots share a name.
-  "CREATE UNIQUE INDEX Category_name ON Category (ifnull(parentId, ''), nameKey)",
-  'CREATE INDEX Item_categoryId ON Item (categoryId)',
-  'CREATE INDEX Item_type ON Item (type)',
-  // Two for each list order. Both hold what the list filters on, and the wide
-  // one adds the text, so that a search reads straight through it.
-  ...['createdAt', 'titleKey'].flatMap(column => [
-    `CREATE INDEX Item_${column} ON Item (${column}, serial, type, categoryId)`,
-    `CREATE INDEX Item_${column}_search
-      ON Item (${column}, serial, type, categoryId, searchText)`,
-  ]),
-  'CREATE INDEX LinkData_urlKey ON LinkData (urlKey)',
-];
-
-// Counting at launch would take longer with every item saved.
-const COUNT_IN =
-  'UPDATE Category SET ownCount = ownCount + 1 WHERE id = new.categoryId;';
-const COUNT_OUT =
-  'UPDATE Category SET ownCount = ownCount - 1 WHERE id = old.categoryId;';
-const TRIGGERS = [
-  `CREATE TRIGGER Item_added AFTER INSERT ON Item BEGIN ${COUNT_IN} END`,
-  `CREATE TRIGGER Item_deleted AFTER DELETE ON Item BEGIN ${COUNT_OUT} END`,
-  `CREATE TRIGGER Item_moved AFTER UPDATE OF categoryId ON Item
-    BEGIN ${COUNT_OUT} ${COUNT_IN} END`,
-];
+// Each leads from the version before it, on SQLite 3.39, the phone's.
+const MIGRATIONS = [version1, version2];
 
 export const damagedProblem = cause =>
   new Problem(
@@ -82,34 +13,56 @@ export const damagedProblem = cause =>
     {cause},
   );
 
-/** Whether the database is still blank. Throws if it is not ours to use. */
-export async function isBlank(sql) {
+/** The database's version, 0 while it is blank. Throws if it is not ours to use. */
+export async function readVersion(sql) {
   // Asked alone, since this SQLite may not be able to parse a newer schema.
   const [{user_version: version}] = await sql('PRAGMA user_version');
-  if (version > SCHEMA_VERSION) {
+  if (version > MIGRATIONS.length) {
     throw new Problem(
       'newer',
       'This archive was saved by a newer version of the app. Update the app to open it. Nothing has been changed.',
     );
   }
   const objects = await sql('SELECT 1 FROM sqlite_schema LIMIT 1');
-  if (version < SCHEMA_VERSION && objects.length > 0) {
+  if (version < 0 || (version === 0) !== (objects.length === 0)) {
     throw damagedProblem();
   }
-  return objects.length === 0;
+  return version;
 }
 
-export async function createSchema(sql) {
-  for (const statement of [...TABLES, ...INDEXES, ...TRIGGERS]) {
-    await sql(statement);
-  }
-  await sql(`PRAGMA user_version = ${SCHEMA_VERSION}`);
-}
+/**
+ * The steps from `version` to the newest. Run each as one transaction, so that
+ * the archive is always wholly in one version.
+ */
+export const migrationsFrom = (version, onProgress) =>
+  MIGRATIONS.slice(version).map((migrate, index) => async sql => {
+    await migrate(sql, onProgress);
+    await sql(`PRAGMA user_version = ${version + index + 1}`);
+  });
 
 /** Reads every page of the database, so it is slow on a large archive. */
 export async function assertIntact(sql) {
   const [{quick_check: verdict}] = await sql('PRAGMA quick_check(1)');
   if (verdict !== 'ok') {
     throw damagedProblem(new Error(verdict));
+  }
+}
+
+/**
+ * Writes the database anew, if text was erased since the last time.
+ *
+ * `secure_delete` clears a row where it stands. But when SQLite moves rows
+ * between pages it can leave copies in a page's unused middle: about one
+ * deleted row in a thousand survives so.
+ */
+export async function rebuildIfNeeded(sql) {
+  const [{needsRebuild}] = await sql('SELECT needsRebuild FROM Upkeep');
+  if (needsRebuild) {
+    // Only a VACUUM applies these two. A page holds most notes in one piece,
+    // and each commit gives back the pages that it frees.
+    await sql('PRAGMA page_size = 8192');
+    await sql('PRAGMA auto_vacuum = FULL');
+    await sql('VACUUM');
+    await sql('UPDATE Upkeep SET needsRebuild = FALSE');
   }
 }

@@ -1,0 +1,170 @@
+import fs from 'node:fs';
+import {join} from 'node:path';
+import fc from 'fast-check';
+import '../support/phone';
+import Repository from '../../src/api/archive/Repository';
+import {isFoundBy} from '../../src/utils/search';
+import {addImage, addLink, addPath} from './support';
+
+let inbox;
+beforeEach(async () => {
+  await Repository.open();
+  [inbox] = await addPath('Inbox');
+});
+
+/** Whether a search finds an item. Every way of asking must agree. */
+async function finds(item, search) {
+  const isIn = ({items}) => items.some(({id}) => id === item.id);
+  const answer = isIn(await Repository.findItems({search}));
+  expect(isIn(await Repository.listItems({search}))).toBe(answer);
+  expect(isFoundBy(item, search)).toBe(answer);
+  return answer;
+}
+
+const findsNote = async (note, search) =>
+  finds(await addImage(inbox, {title: '0', note}), search);
+
+test.each([
+  ['Un café crème', 'cafe', true],
+  ['Un cafe', 'A\u0301FÉ ', true],
+  ['Текст', 'тЕкСт', true],
+  ['東京', '京', true],
+  ['Don’t', "Don't", true],
+  ["Don't", 'don’t', true],
+  ['Add cinnamon.\n\nBake', 'cinnamon. Bake', true],
+  ['Add cinnamon.\n\nBake', '"cinnamon.   bake"', true],
+  ['red green blue', 'blue red', true],
+  ['red green blue', 'blue pink', false],
+  ['red green blue', '"blue red"', false],
+  ['red green blue', '“green red”', false],
+  ['red green blue', '“red green” lu', true],
+  ['red green blue', '"red gr', true],
+  ['a 5" nail', '5"', true],
+  ['a 5 nail', '5"', false],
+  ['no quote', '"', false],
+  ['かぎ', 'かき', false],
+  ['ｶﾞｽ', 'ガス', true],
+  ['ｶﾞｷﾞ', 'ｶﾞｷ', true],
+  ['ㅋㅋㅠㅠ', 'ㅋㅋ', true],
+  ['한국', '하', false],
+  ['anything', '\u200b', true],
+])('whether the note %j is found by %j is %s', async (note, search, found) => {
+  expect(await findsNote(note, search)).toBe(found);
+});
+
+const CASES = join(__dirname, '../../../shared/cases/searches.json');
+
+(fs.existsSync(CASES) ? test : test.skip)(
+  'searches that once went wrong give their right results',
+  async () => {
+    for (const each of JSON.parse(fs.readFileSync(CASES, 'utf8'))) {
+      const found = await findsNote(each.note, each.search);
+      expect({...each, found}).toEqual(each);
+    }
+  },
+);
+
+test.each([...'%_\\*?[]^'])('%s is plain text', async sign => {
+  expect(await findsNote(`x${sign}y`, sign)).toBe(true);
+  expect(await findsNote('xay', sign)).toBe(false);
+  expect(await findsNote('xay', `x${sign}y`)).toBe(false);
+  expect(await findsNote(`x${sign}y`, '[a-z]')).toBe(false);
+});
+
+test('words may be in different fields, and a phrase is in one', async () => {
+  const link = await addLink(inbox, {
+    title: 'Curry',
+    note: 'needs kaffir lime',
+    url: 'https://www.bücher.example/path',
+  });
+  expect(await finds(link, 'lime BUCHER curry')).toBe(true);
+  for (const search of [
+    '"curry bucher"',
+    '"example needs"',
+    'currybucher',
+    'path',
+  ]) {
+    expect(await finds(link, search)).toBe(false);
+  }
+});
+
+test.each([
+  ['www.bank.test', true],
+  ['https://www.bank.test/München/?id=1', true],
+  ['http://bank.test/M%C3%BCnchen?utm_source=mail&id=1', true],
+  ['https://bank.te', true],
+  ['Link https://bank.test/', true],
+  ['Other https://bank.test/', false],
+  ['https://www.bank.test/elsewhere', false],
+  ['https://', false],
+])('whether pasting %s finds its link is %s', async (search, found) => {
+  const link = await addLink(inbox, {url: 'www.bank.test/München/?id=1'});
+  const other = await addLink(inbox, {url: 'www.shop.test/München/?id=1'});
+  expect(await finds(link, search)).toBe(found);
+  expect(await finds(other, search)).toBe(false);
+});
+
+test('a whole note finds its item, and a search too long for one finds nothing', async () => {
+  const words = Array.from({length: 1200}, (_, index) => index.toString(36));
+  expect(await findsNote(words.join(' '), words.join(' '))).toBe(true);
+  expect(await findsNote('ﷺ'.repeat(5000), 'ﷺ'.repeat(5000))).toBe(true);
+  expect(await findsNote('Anything', 'я'.repeat(1e6))).toBe(false);
+});
+
+test('search follows an edit', async () => {
+  const {id} = await addLink(inbox, {note: 'before'});
+  const link = await addLink(inbox, {id, note: 'after'});
+  expect(await finds(link, 'before')).toBe(false);
+  expect(await finds(link, 'after')).toBe(true);
+});
+
+describe('whatever the text', () => {
+  // Those that fold to more, to nothing, or together with a neighbour.
+  const AWKWARD = [
+    ...'aBi .\n"“”\'*[ßẞςΣİıᾳﬁ…´ｶﾞかㅋㅠ😀йи',
+    ...'\u0301\u0306\u0307\u0345\u3099\u200b\u00a0\u1112\u1161\u11ab',
+  ];
+  const text = fc.oneof(
+    fc.string({unit: fc.constantFrom(...AWKWARD), maxLength: 20}),
+    fc.string({unit: 'grapheme'}),
+  );
+  const scenario = fc.record({
+    title: text.map(each => `${each}x`),
+    note: text,
+    site: fc.constantFrom('example.org', 'www.bücher.test', 'пример.рф'),
+    cut: fc.tuple(fc.nat(20), fc.nat(20)),
+  });
+
+  const holdsFor = searchesOf =>
+    fc.assert(
+      fc.asyncProperty(scenario, async ({title, note, site, cut}) => {
+        const item = await addLink(inbox, {title, note, url: site});
+        for (const field of [item.title, note, item.link.domain]) {
+          const characters = [...searchesOf(field)];
+          const [from, to] = cut
+            .map(at => at % (characters.length + 1))
+            .sort((a, b) => a - b);
+          const search = characters.slice(from, to).join('');
+          expect([search, await finds(item, search)]).toEqual([search, true]);
+        }
+        await Repository.deleteItem(item.id);
+      }),
+      {numRuns: 400},
+    );
+
+  test('any substring of a title, note or domain finds its item', () =>
+    holdsFor(field => field));
+
+  test('what the first release found is still found', () =>
+    holdsFor(field =>
+      field
+        .normalize('NFD')
+        .toLowerCase()
+        .toUpperCase()
+        .toLowerCase()
+        .replace(/ς/g, 'σ')
+        .replace(/i\u0307/g, 'i')
+        .normalize('NFC')
+        .replace(/\s/g, ' '),
+    ));
+});
