@@ -1,9 +1,9 @@
 /** @jest-environment node */
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {basename} from 'node:path';
 import plist from 'simple-plist';
 import {appGroup, displayName, name} from '../../app.json';
-import {version} from '../../package.json';
+import {dependencies, version} from '../../package.json';
 import {FONTS, PALETTES} from '../../src/utils/theme';
 import {attributesOf, filesIn, read, readXml} from './support';
 import {objects, PROJECT_FILE, targetOf} from './xcode_project';
@@ -92,6 +92,18 @@ test.each(['Debug', 'Release'])('both targets agree in %s', configuration => {
   );
 });
 
+test('no library needs a newer iOS than the app and its Podfile ask for', () => {
+  const oldest = app.setting('IPHONEOS_DEPLOYMENT_TARGET');
+  expect(read('ios/Podfile')).toContain(`oldest_ios = '${oldest}'`);
+  const needs = Object.keys(dependencies).flatMap(library =>
+    readdirSync(`node_modules/${library}`)
+      .filter(file => file.endsWith('.podspec'))
+      .map(file => read(`node_modules/${library}/${file}`))
+      .flatMap(spec => spec.match(/:ios\s*(?:,|=>)\s*['"]([\d.]+)/)?.[1] ?? []),
+  );
+  expect(Math.max(...needs.map(parseFloat))).toBe(Number(oldest));
+});
+
 test('the icon is 1024 px and has no alpha channel', () => {
   const set = `${app.setting('ASSETCATALOG_COMPILER_APPICON_NAME')}.appiconset`;
   const png = readFileSync(
@@ -144,7 +156,8 @@ describe('privacy', () => {
     // `pod install` may add the reasons that libraries declare.
     expect(reasons).toMatchObject({
       DiskSpace: expect.arrayContaining(['E174.1']),
-      FileTimestamp: expect.arrayContaining(['C617.1']),
+      // The app's own files, and a backup that the user picks.
+      FileTimestamp: expect.arrayContaining(['C617.1', '3B52.1']),
       SystemBootTime: expect.arrayContaining(['35F9.1']),
       UserDefaults: expect.arrayContaining(['CA92.1']),
     });

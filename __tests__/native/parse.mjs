@@ -13,6 +13,7 @@ parser.setLanguage(await Parser.Language.load(grammar));
 // The Objective-C grammar knows neither React Native's macros nor C++.
 const plainObjectiveC = source =>
   source
+    .replace(/__has_include\(.*?\)/g, '1')
     .replace(/^RCT_EXPORT_MODULE.*/gm, '')
     .replace(
       /^RCT_(?:EXPORT_METHOD\(|REMAP_METHOD\(\w+,)([^{]*)\)\s*{/gm,
@@ -20,9 +21,14 @@ const plainObjectiveC = source =>
     )
     .replace(/^#ifdef RCT_NEW_ARCH_ENABLED[^]*?^#endif/gm, '');
 
+// The Kotlin grammar takes a `when` branch in brackets for a call.
+const plainKotlin = source => source.replace(/^ *\(([\w.]+)\) ->/gm, '$1 ->');
+
+const SIMPLIFIERS = {objc: plainObjectiveC, kotlin: plainKotlin};
+
 function isBroken(file) {
   const source = readFileSync(file, 'utf8');
-  const text = language === 'objc' ? plainObjectiveC(source) : source;
+  const text = SIMPLIFIERS[language]?.(source) ?? source;
   return parser.parse(text).rootNode.hasError;
 }
 

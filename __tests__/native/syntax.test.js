@@ -8,7 +8,7 @@ const patched = ending => PATCHED.filter(path => ending.test(path));
 
 test.each([
   ['swift', filesIn('ios', /\.swift$/)],
-  ['kotlin', filesIn('android', /\.kt$/)],
+  ['kotlin', [...filesIn('android', /\.kt$/), ...patched(/\.kt$/)]],
   ['java', patched(/\.java$/)],
   ['objc', patched(/\.mm?$/)],
   ['ruby', ['ios/Podfile']],
