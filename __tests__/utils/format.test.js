@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {countOf, excerptOf, formatBytes} from '../../src/utils/format';
+import {countOf, formatBytes} from '../../src/utils/format';
 
 test.each([
   [0, '0 bytes'],
@@ -20,24 +20,4 @@ test('counts are grouped as in English', () =>
         `${count.toLocaleString('en')} items`,
       );
     }),
-  ));
-
-test('an excerpt is one short line, and never splits a character', () =>
-  fc.assert(
-    fc.property(
-      fc.string({
-        unit: fc.constantFrom('a', ' ', '\n', '😀'),
-        maxLength: 400,
-        size: 'max',
-      }),
-      note => {
-        const excerpt = excerptOf(note);
-        expect(excerpt).not.toMatch(/\n| {2}/);
-        expect(excerpt.isWellFormed()).toBe(true);
-        expect(excerpt.length).toBeLessThanOrEqual(161);
-        expect(
-          note.trim().replace(/\s+/g, ' ').startsWith(excerpt.replace('…', '')),
-        ).toBe(true);
-      },
-    ),
   ));

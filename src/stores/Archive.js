@@ -2,8 +2,8 @@ import {compareShallow} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import {launchUrl} from '../api/Links';
 import Repository from '../api/archive/Repository';
-import {isFoundBy} from '../api/archive/matching';
 import {explain} from '../utils/problem';
+import {isFoundBy} from '../utils/search';
 import Categories from './Categories';
 import Listing, {PAGE_SIZE} from './models/Listing';
 import Settings from './Settings';
@@ -22,7 +22,7 @@ const Archive = types
     /** Rises after any item changes. */
     revision: 0,
   })
-  .volatile(() => ({listing: null, tree_problem: null, seen_id: null}))
+  .volatile(() => ({listing: null, tree_problem: null}))
   .views(self => ({
     get query() {
       const {category_id: categoryId, type, search} = self;
@@ -89,7 +89,11 @@ const Archive = types
 
       searchEverywhere: () => self.show({category_id: null, type: null}),
 
-      clearFilters: () => self.showCategory(null),
+      /** The words stay if they find anything once the other filters are gone. */
+      clearFilters: () =>
+        self.listing.hidden_count > 0
+          ? self.searchEverywhere()
+          : self.showCategory(null),
 
       typeSearch(text) {
         self.search = text;
@@ -123,7 +127,7 @@ const Archive = types
       itemChanged: flow(function* (item) {
         yield* noteChange();
         if (self.listing.indexOf(item.id) >= 0) {
-          self.listing.update(item);
+          yield self.listing.update(item);
         } else {
           yield* readListingAgain();
         }
@@ -132,17 +136,13 @@ const Archive = types
       deleteItem: flow(function* (id) {
         yield Repository.deleteItem(id);
         yield* noteChange();
-        self.listing.remove(id);
+        yield self.listing.remove(id);
       }),
 
       findItem: id => Repository.getItem(id),
       openImageUri: path => Repository.openImageUri(path),
       findNeighbours: id => self.listing.findNeighbours(id),
-
-      /** The list shows this item's row when the user comes back to it. */
-      noteSeen(id) {
-        self.seen_id = id;
-      },
+      noteSeen: id => self.listing.noteSeen(id),
 
       /** Only the stored address counts as this link having been opened. */
       openLink: flow(function* ({id, link}, url = link.url) {

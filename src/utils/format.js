@@ -1,8 +1,6 @@
 import dayjs from 'dayjs';
 
 const BYTE_UNITS = ['KB', 'MB', 'GB', 'TB'];
-// More than a row can show, so that a long note is never laid out whole.
-const EXCERPT_LENGTH = 160;
 
 export const formatDate = time => dayjs(time).format('D MMM YYYY');
 
@@ -28,14 +26,4 @@ export function formatBytes(bytes) {
     unit++;
   }
   return `${Number(amount.toFixed(amount < 10 ? 1 : 0))} ${BYTE_UNITS[unit]}`;
-}
-
-/** The start of a note, on one line. */
-export function excerptOf(note) {
-  const text = note.trim();
-  const start =
-    text.length > EXCERPT_LENGTH
-      ? `${text.slice(0, EXCERPT_LENGTH).replace(/[\uD800-\uDBFF]$/, '')}…`
-      : text;
-  return start.replace(/\s+/g, ' ');
 }

@@ -3,22 +3,28 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import Archive from '../../stores/Archive';
 import Categories from '../../stores/Categories';
 import {countOf, formatNumber} from '../../utils/format';
+import {isolate} from '../../utils/isolate';
 import {SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
 import usePalette from '../controls/use_palette';
 
-function Chip({category: {id, name, count}}) {
+const Chip = observer(function Chip({category: {id, name}}) {
   const {divider} = usePalette();
+  const count = Archive.listing.countIn(id);
   return (
     <Tappable
-      aria-label={`${name}, ${countOf(count, 'item')}`}
+      aria-label={`${isolate(name)}, ${countOf(count, 'item')}`}
       testID="category-chip"
       onPress={() => Archive.show({category_id: id})}>
       <View style={[styles.chip, {borderColor: divider}]}>
-        <Icon name="category" size={16} tone="accent" />
-        <Label numberOfLines={1} inBar style={styles.name}>
+        <Icon name="category" size={16} tone={count ? 'accent' : 'muted'} />
+        <Label
+          tone={count ? 'text' : 'muted'}
+          numberOfLines={1}
+          inBar
+          style={styles.name}>
           {name}
         </Label>
         <Label size="small" tone="muted" inBar>
@@ -27,7 +33,7 @@ function Chip({category: {id, name, count}}) {
       </View>
     </Tappable>
   );
-}
+});
 
 const renderChip = ({item}) => <Chip category={item} />;
 

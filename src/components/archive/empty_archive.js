@@ -7,9 +7,19 @@ import FullNotice from '../frame/full_notice';
 import {ADD_BUTTON_ROOM} from './add_button';
 import {useAddChoices} from './use_add_choices';
 
+function whyNoMatches({query: {categoryId, type, search}, hidden_count}) {
+  const place = categoryId ? Categories.fullName(categoryId) : 'your archive';
+  if (!search) {
+    return `There are no ${type}s in ${place}.`;
+  }
+  return hidden_count > 0
+    ? `No ${type ?? 'item'} in ${place} has these words, but others do.`
+    : 'No title, note or domain has these words. Try fewer, or shorter ones.';
+}
+
 /** Says why the list has no rows, and offers the way on. */
 export default observer(function EmptyArchive() {
-  const {categoryId, type, search} = Archive.listing.query;
+  const {categoryId, search} = Archive.listing.query;
   const addButtons = useAddChoices().map(({id, icon, label, start}, index) => (
     <Button
       key={id}
@@ -32,28 +42,28 @@ export default observer(function EmptyArchive() {
       </FullNotice>
     );
   }
-  if (type || search) {
+  if (!search && Categories.find(categoryId)?.count === 0) {
     return (
       <FullNotice
         style={styles.clear}
-        icon="search"
-        title="No matches"
-        message="Try other words, or look in the whole archive.">
-        <Button
-          label="Clear filters"
-          testID="clear-filters"
-          onPress={() => Archive.clearFilters()}
-        />
+        icon="category"
+        title="This category is empty"
+        message={`Nothing is saved in ${Categories.fullName(categoryId)}.`}>
+        {addButtons}
       </FullNotice>
     );
   }
   return (
     <FullNotice
       style={styles.clear}
-      icon="category"
-      title="This category is empty"
-      message={`Nothing has been saved in ${Categories.fullName(categoryId)}.`}>
-      {addButtons}
+      icon="search"
+      title="No matches"
+      message={whyNoMatches(Archive.listing)}>
+      <Button
+        label="Clear filters"
+        testID="clear-filters"
+        onPress={() => Archive.clearFilters()}
+      />
     </FullNotice>
   );
 });

@@ -14,24 +14,25 @@ const TYPES = [
 export default observer(function FilterBar() {
   return (
     <View style={styles.bar}>
+      <SearchBox />
       <View role="radiogroup" aria-label="Type" style={styles.types}>
         {TYPES.map(({type, label}) => (
           <Pill
             key={label}
             label={label}
             selected={Archive.type === type}
+            canRepeat
             testID={`type-${type ?? 'all'}`}
             onPress={() => Archive.show({type})}
           />
         ))}
       </View>
-      <SearchBox />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  // Where the search would be too narrow to read, it takes a line of its own.
+  // The types move to a second line when the search needs the whole first one.
   bar: {
     minHeight: SIZES.bar,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useCallback} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import Archive from '../../stores/Archive';
 import ItemRow from '../cells/item_row';
@@ -14,9 +14,46 @@ import EmptyArchive from './empty_archive';
 const idOf = item => item.id;
 const typeOf = item => item.type;
 
+/** Centres a row, unless all of it is in view already. */
+function bringIntoView(list, index) {
+  const {y, height} = list.getLayout(index);
+  const top = y - list.getAbsoluteLastScrollOffset();
+  if (top < 0 || top + height > list.getWindowSize().height) {
+    list.scrollToIndex({index, viewPosition: 0.5, animated: false});
+  }
+}
+
+/** The list's ref. It scrolls to the top for its tab, and to the image last seen. */
+function useScrolling(navigation) {
+  const list = useRef(null);
+
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) {
+          list.current?.scrollToIndex({index: 0, animated: true});
+        }
+      }),
+    [navigation],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      const index = Archive.listing.takeSeenIndex();
+      if (index >= 0 && list.current) {
+        bringIntoView(list.current, index);
+      }
+    }, []),
+  );
+
+  return list;
+}
+
 export default observer(function ItemList() {
   const navigation = useNavigation();
+  const list = useScrolling(navigation);
   const {listing, rows, problem} = Archive;
+  const {search} = listing.query;
 
   const open = useCallback(
     item =>
@@ -31,14 +68,9 @@ export default observer(function ItemList() {
   );
   const renderRow = useCallback(
     ({item}) => (
-      <ItemRow
-        item={item}
-        isPinned={item.displacement === 'saved'}
-        onOpen={open}
-        onInspect={inspect}
-      />
+      <ItemRow item={item} search={search} onOpen={open} onInspect={inspect} />
     ),
-    [open, inspect],
+    [search, open, inspect],
   );
 
   if (problem) {
@@ -57,6 +89,7 @@ export default observer(function ItemList() {
   return (
     <FlashList
       key={listing.key}
+      ref={list}
       data={rows}
       renderItem={renderRow}
       keyExtractor={idOf}

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Archive from '../../stores/Archive';
 import {BAR_TEXT_SCALE, SIZES} from '../../utils/theme';
@@ -8,11 +8,26 @@ import Input from '../controls/input';
 import usePalette from '../controls/use_palette';
 import IconButton from '../header/icon_button';
 
+// The tap that takes the focus away must land before the bar moves.
+const SHRINK_DELAY_MS = 300;
+
+/** True while `isOn` is, and for a moment longer. */
+function useLingering(isOn) {
+  const [wasOn, setWasOn] = useState(isOn);
+  useEffect(() => {
+    const timer = setTimeout(setWasOn, isOn ? 0 : SHRINK_DELAY_MS, isOn);
+    return () => clearTimeout(timer);
+  }, [isOn]);
+  return isOn || wasOn;
+}
+
+/** Takes the whole width of its bar while it is in use. */
 export default observer(function SearchBox() {
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
+  const isWide = useLingering(isFocused) || Archive.search !== '';
   return (
-    <View style={styles.box}>
+    <View style={[styles.box, isWide && styles.wide]}>
       <View
         style={[
           styles.pill,
@@ -55,10 +70,11 @@ export default observer(function SearchBox() {
 const styles = StyleSheet.create({
   box: {
     flexGrow: 1,
-    flexBasis: 140,
+    flexBasis: 96,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  wide: {flexBasis: '100%'},
   // As tall as a pill, behind a target as tall as a thumb.
   pill: {
     position: 'absolute',

@@ -3,6 +3,7 @@ import AddButton from '../../components/archive/add_button';
 import Breadcrumb from '../../components/archive/breadcrumb';
 import CategoryChips from '../../components/archive/category_chips';
 import FilterBar from '../../components/archive/filter_bar';
+import HiddenMatches from '../../components/archive/hidden_matches';
 import ItemList from '../../components/archive/item_list';
 import SortButton from '../../components/archive/sort_button';
 import usePalette from '../../components/controls/use_palette';
@@ -17,6 +18,7 @@ export default function ArchiveTab() {
         <Breadcrumb />
         <CategoryChips />
       </View>
+      <HiddenMatches />
       <View style={styles.list}>
         <ItemList />
         <AddButton />

@@ -1,7 +1,7 @@
 import {flow, types} from 'mobx-state-tree';
 import Repository from '../../api/archive/Repository';
-import {isFoundBy} from '../../api/archive/matching';
 import {explain} from '../../utils/problem';
+import {isFoundBy} from '../../utils/search';
 import Categories from '../Categories';
 
 export const PAGE_SIZE = 50;
@@ -29,15 +29,49 @@ const Listing = types
     rows: [],
     /** Where the next page starts, or null after the last. */
     next: null,
+    /** For a type or a search: `{byCategory, everywhere}`, in any category. */
+    counts: null,
     /** The row that the list opens at, if not its first. */
     opening_index: undefined,
     problem: null,
   }))
   .views(self => ({
     indexOf: id => self.rows.findIndex(row => row.id === id),
+
+    /** Matches by category, descendants included. Under null are all of them. */
+    get totals() {
+      const totals = new Map();
+      for (const [id, count] of Object.entries(self.counts.byCategory)) {
+        for (const holder of [{id: null}, ...Categories.pathTo(id)]) {
+          totals.set(holder.id, (totals.get(holder.id) ?? 0) + count);
+        }
+      }
+      return totals;
+    },
+
+    /** How many items choosing this category would list. */
+    countIn: id =>
+      (self.counts ? self.totals.get(id) : Categories.find(id)?.count) ?? 0,
+
+    /** The search's matches that the category and the type leave out. */
+    get hidden_count() {
+      const {search, categoryId} = self.query;
+      return search && self.counts
+        ? self.counts.everywhere - self.countIn(categoryId)
+        : 0;
+    },
   }))
   .actions(self => {
     let pageRead = null;
+    let seenId = null;
+
+    function* countAgain() {
+      try {
+        self.counts &&= yield Repository.countItems(self.query);
+      } catch (error) {
+        self.problem = explain(error);
+      }
+    }
 
     const appendPage = flow(function* () {
       const page = {after: self.next, limit: PAGE_SIZE};
@@ -75,8 +109,12 @@ const Listing = types
 
     return {
       readFirst: flow(function* (limit) {
+        // Unfiltered, the categories' own counts hold, and cost nothing.
+        const {type, search} = self.query;
+        const read = type || search ? 'findItems' : 'listItems';
         try {
-          const page = yield Repository.listItems({...self.query, limit});
+          const page = yield Repository[read]({...self.query, limit});
+          self.counts = page.counts ?? null;
           self.rows = page.items;
           self.next = page.next;
         } catch (error) {
@@ -92,16 +130,18 @@ const Listing = types
 
       /** Opens at these items. If they sort beyond the first page, they lead it. */
       openAt(items) {
-        if (items.some(isNotAmong(self.rows))) {
+        const index = self.indexOf(items[0].id);
+        if (index < 0) {
           self.rows = items
             .map(item => ({...item, displacement: 'saved'}))
             .concat(self.rows.filter(isNotAmong(items)));
+        } else if (index > 0) {
+          self.opening_index = index;
         }
-        self.opening_index = self.indexOf(items[0].id) || undefined;
       },
 
       /** Gives a row its item's new values, and leaves it where it is. */
-      update(item) {
+      update: flow(function* (item) {
         const isRenamed = row =>
           self.query.sort === 'title' && row.title !== item.title;
         const updated = row => ({
@@ -112,10 +152,23 @@ const Listing = types
         self.rows = self.rows.map(row =>
           row.id === item.id ? updated(row) : row,
         );
+        yield* countAgain();
+      }),
+
+      remove: flow(function* (id) {
+        self.rows = self.rows.filter(row => row.id !== id);
+        yield* countAgain();
+      }),
+
+      noteSeen(id) {
+        seenId = id;
       },
 
-      remove(id) {
-        self.rows = self.rows.filter(row => row.id !== id);
+      /** The row of the image seen since the last call, or -1. */
+      takeSeenIndex() {
+        const index = self.indexOf(seenId);
+        seenId = null;
+        return index;
       },
 
       /** The images before and after a row, reading as many pages as it takes. */

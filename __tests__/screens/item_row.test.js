@@ -1,0 +1,145 @@
+// The phone's own list, rows and Links, over a system that the test plays.
+import '../support/stores';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {Linking, StyleSheet} from 'react-native';
+import Repository from '../../src/api/archive/Repository';
+import ItemRow from '../../src/components/cells/item_row';
+import {openLink} from '../../src/components/items/open_link';
+import {present} from '../../src/components/sheets/present';
+import Archive from '../../src/stores/Archive';
+import {formatDate, formatMoment} from '../../src/utils/format';
+import {addImage, addLink, addPath, imageOf} from '../storage/support';
+
+jest.mock('../../src/components/sheets/present');
+
+const URL = 'https://example.org/page';
+
+let ai;
+
+beforeEach(async () => {
+  [, ai] = await addPath('Research', 'AI');
+  await Archive.refresh();
+  present.mockClear();
+  Linking.openURL.mockReset().mockResolvedValue(true);
+});
+
+async function showRow(item, props) {
+  render(<ItemRow item={item} search="" onOpen={openLink} {...props} />);
+  await waitFor(() => screen.getByTestId('item-row'));
+  return screen.getByTestId('item-row');
+}
+
+const lastOpened = async ({id}) => (await Archive.findItem(id)).lastOpenedAt;
+
+describe('a row', () => {
+  test('names its date and category, but no date that its title gives', async () => {
+    const item = await addImage(ai);
+    const date = formatDate(item.createdAt);
+    expect(await showRow(item)).toHaveTextContent(`Image${date} · AI`);
+
+    const title = `${formatMoment(item.createdAt)} (1/4)`;
+    expect(await showRow({...item, title})).toHaveTextContent(`${title}AI`);
+  });
+
+  test.each([
+    [{displacement: 'saved'}, 'Just saved · AI'],
+    [{displacement: 'renamed'}, 'Renamed · AI'],
+    [
+      {displacement: 'renamed', departure: 'unmatched'},
+      'No longer matches · AI',
+    ],
+    [{departure: 'moved'}, 'Moved to Research > AI'],
+  ])('with %j says “%s”', async (state, words) => {
+    await showRow({...(await addLink(ai)), ...state});
+    expect(screen.getByText(words)).toBeTruthy();
+  });
+
+  test('marks a search’s words in its title, domain and note', async () => {
+    const item = await addLink(ai, {title: 'Curry', note: 'kaffir lime'});
+    await showRow(item, {search: 'lime example cur'});
+    const marked = screen.getAllByTestId('match');
+    expect(marked.map(({children}) => children[0])).toEqual([
+      'Cur',
+      'example',
+      'lime',
+    ]);
+  });
+
+  test.each([
+    [1170, 2532, 1170 / 2532],
+    [4000, 3000, 4 / 3],
+    [300, 4000, 1 / 3],
+    [4000, 100, 3],
+  ])(
+    'gives the thumbnail of %d×%d its own shape',
+    async (width, height, ratio) => {
+      await showRow(await addImage(ai, {image: {...imageOf(), width, height}}));
+      const size = StyleSheet.flatten(
+        screen.getByTestId('thumbnail').props.style,
+      );
+      expect(size.width / size.height).toBeCloseTo(ratio);
+      expect(Math.max(size.width / 80, size.height / 102)).toBeCloseTo(1);
+    },
+  );
+
+  test('of a link has a button for its Details, which does not open it', async () => {
+    const item = await addLink(ai);
+    const onInspect = jest.fn();
+    await showRow(item, {onInspect});
+    fireEvent.press(screen.getByLabelText('Details'));
+    expect(onInspect).toHaveBeenCalledWith(item);
+    expect(Linking.openURL).not.toHaveBeenCalled();
+  });
+});
+
+describe('opening a link', () => {
+  test('hands its address to the system, and records that', async () => {
+    const item = await addLink(ai);
+    const {revision} = Archive;
+    fireEvent.press(await showRow(item));
+    await waitFor(() => expect(Archive.revision).toBe(revision + 1));
+    expect(Linking.openURL.mock.calls).toEqual([[URL]]);
+    expect(await lastOpened(item)).toBeGreaterThan(0);
+    expect(present).not.toHaveBeenCalled();
+  });
+
+  // The words are those of RCTLinkingManager.mm and IntentModule.kt.
+  test.each([
+    ['iOS', `Unable to open URL: ${URL}`],
+    [
+      'Android',
+      `Could not open URL '${URL}': No Activity found to handle Intent`,
+    ],
+  ])('that %s refuses says so, and records nothing', async (_, words) => {
+    const item = await addLink(ai);
+    Linking.openURL.mockRejectedValue(new Error(words));
+    fireEvent.press(await showRow(item));
+    await waitFor(() =>
+      expect(present).toHaveBeenCalledWith('choice', {
+        title: 'The link could not be opened',
+        message: expect.stringMatching(/^No app on this device would open it/),
+      }),
+    );
+    expect(await lastOpened(item)).toBeNull();
+  });
+
+  test('is not called a failure when only recording it fails', async () => {
+    const item = await addLink(ai);
+    jest.spyOn(Repository, 'markOpened').mockRejectedValue(new Error('full'));
+    await openLink(item);
+    expect(Repository.markOpened).toHaveBeenCalled();
+    expect(present).not.toHaveBeenCalled();
+  });
+
+  test('at another address opens that one, and leaves the stored one unopened', async () => {
+    const item = await addLink(ai);
+    await openLink(item, 'https://example.net/');
+    expect(Linking.openURL.mock.calls).toEqual([['https://example.net/']]);
+    expect(await lastOpened(item)).toBeNull();
+  });
+});
