@@ -1,3 +1,4 @@
+import {query} from '../support/phone';
 import {shownTitles} from '../support/stores';
 import Repository from '../../src/api/archive/Repository';
 import Archive from '../../src/stores/Archive';
@@ -26,7 +27,9 @@ function draftOf(source, typed = {}) {
   return draft;
 }
 
-const getImage = async () => imageOf();
+const write = values => Repository.saveItem({...values, image: imageOf()});
+
+const draftFor = (item, typed) => draftOf({type: item.type, item}, typed);
 
 test('an image’s title starts as the date and time', () => {
   jest.useFakeTimers({now: new Date(2027, 0, 6, 9, 5)});
@@ -37,29 +40,64 @@ test('an image’s title starts as the date and time', () => {
   });
 });
 
-test('a link’s title follows its domain until one is typed', () => {
-  const draft = draftOf({type: 'link'}, {url: 'www.example.org/a'});
-  expect(draft.title).toBe('example.org');
+test('a link’s title follows its address until one is typed', () => {
+  const draft = draftOf({type: 'link'}, {url: 'www.example.org/caf%C3%A9/?a'});
+  expect(draft.title).toBe('example.org/café');
+  draft.change('url', 'example');
+  expect(draft.title).toBe('');
   draft.change('title', 'Mine');
   draft.change('url', 'example.net');
   expect(draft.title).toBe('Mine');
+
+  draft.change('title', '');
+  draft.change('url', 'example.com');
+  expect(draft.title).toBe('example.com');
 });
 
-test('the category starts as the default, else the one being viewed', async () => {
-  expect(draftOf({type: 'link'}).category).toBeNull();
+test('pasted words become the title, and leave the address’s field', async () => {
+  const url = 'https://c.test/z great read';
+  const draft = draftOf({type: 'link'}, {url, category: ai});
+  draft.tidyUrl();
+  expect(draft).toMatchObject({url: 'https://c.test/z', title: 'great read'});
+
+  expect(
+    await draftOf({type: 'link'}, {url, category: ai}).save(),
+  ).toMatchObject({title: 'great read', link: {url: 'https://c.test/z'}});
+});
+
+test.each([
+  ['example.org/page', 'example.net/new'],
+  ['example.org', 'example.net/new'],
+  ['Mine', 'Mine'],
+])('a stored title %j is %j after the address changes', async (title, next) => {
+  const item = await addLink(ai, {title});
+  const draft = draftFor(item, {url: 'example.net/new'});
+  expect(draft.title).toBe(next);
+  draft.change('url', item.link.url);
+  expect(draft.has_changes).toBe(false);
+});
+
+test('the category starts as the default, the one in view, or the newest item’s', async () => {
+  const starting = () => draftOf({type: 'link'}).category;
+  expect(starting()).toBeNull();
+  const [inbox] = await addPath('Inbox');
+  await addLink(ai);
+  await addLink(inbox);
+  await Archive.refresh();
+  expect(starting()).toBe(inbox);
   await Archive.show({category_id: ai});
-  expect(draftOf({type: 'link'}).category).toBe(ai);
+  expect(starting()).toBe(ai);
   await Settings.change({defaultCategoryId: research});
-  expect(draftOf({type: 'link'}).category).toBe(research);
+  expect(starting()).toBe(research);
   await Settings.change({defaultCategoryId: 'deleted'});
-  expect(draftOf({type: 'link'}).category).toBe(ai);
+  expect(starting()).toBe(ai);
 });
 
 test('refusals stand beside their fields, and nothing is cut or encoded', async () => {
   const note = 'x'.repeat(5001);
   const draft = draftOf({type: 'image'}, {title: '  ', note});
   const encode = jest.fn();
-  expect(await draft.save({getImage: encode})).toBeNull();
+  expect(await draft.save({write: encode})).toBeNull();
   expect(Object.keys(draft.errors).sort()).toEqual([
     'category',
     'note',
@@ -75,11 +113,11 @@ test('refusals stand beside their fields, and nothing is cut or encoded', async 
 test('saving twice makes one item', async () => {
   const draft = draftOf({type: 'image'}, {title: 'Chart', category: ai});
   const together = await Promise.all([
-    draft.save({getImage}),
-    draft.save({getImage}),
+    draft.save({write}),
+    draft.save({write}),
   ]);
   expect(together).toMatchObject([{title: 'Chart'}, null]);
-  expect(await draft.save({getImage})).toBeNull();
+  expect(await draft.save({write})).toBeNull();
   expect(await titlesOf()).toEqual(['Chart']);
   expect(shownTitles()).toEqual(['Chart']);
   expect(draft).toMatchObject({is_saved: true, has_changes: false});
@@ -91,11 +129,11 @@ test('a failed save keeps the text, and Save works again', async () => {
   jest
     .spyOn(Repository, 'saveItem')
     .mockRejectedValueOnce(new Problem('no-space', 'Not enough space'));
-  expect(await draft.save({getImage})).toBeNull();
+  expect(await draft.save({write})).toBeNull();
   expect(draft).toMatchObject({...typed, failure: 'Not enough space'});
   expect(shownTitles()).toEqual([]);
 
-  expect(await draft.save({getImage})).toMatchObject({note: 'Keep me'});
+  expect(await draft.save({write})).toMatchObject({note: 'Keep me'});
   expect(draft.failure).toBeNull();
 });
 
@@ -115,7 +153,7 @@ test('a duplicate link waits for “Save anyway”', async () => {
     {url: 'EXAMPLE.org/page/', category: ai},
   );
   expect(await draft.save()).toBeNull();
-  expect(draft.duplicate).toEqual(existing);
+  expect(draft.duplicates).toEqual([existing]);
   await draft.save({allowDuplicate: true});
   expect(await titlesOf()).toHaveLength(2);
 });
@@ -125,19 +163,70 @@ test('an edited link is checked when its address changes', async () => {
   const twin = await addLink(ai);
   const other = await addLink(ai, {url: 'example.net'});
 
-  const moved = draftOf({type: 'link', item: other}, {url: 'example.org/page'});
+  const moved = draftFor(other, {url: 'example.org/page'});
   expect(await moved.save()).toBeNull();
-  expect(moved.duplicate).not.toBeNull();
-  const annotated = draftOf({type: 'link', item: twin}, {note: 'Read it'});
+  expect(moved.duplicates).toHaveLength(2);
+  const annotated = draftFor(twin, {note: 'Read it'});
   expect(await annotated.save()).toMatchObject({id: twin.id, note: 'Read it'});
+});
+
+test('a link is no duplicate of itself', async () => {
+  const draft = draftFor(await addLink(ai), {url: 'www.example.org/page'});
+  expect((await draft.save()).link.url).toBe('https://www.example.org/page');
 });
 
 test('editing the details keeps the files and what Archive shows', async () => {
   const item = await addImage(ai);
   await Archive.show({category_id: research});
-  const {view} = Archive.listing;
-  const draft = draftOf({type: 'image', item}, {title: 'Renamed'});
+  const draft = draftFor(item, {title: 'Renamed'});
   expect((await draft.save({keepView: true})).image).toEqual(item.image);
-  expect([Archive.category_id, Archive.listing.view]).toEqual([research, view]);
+  expect(Archive.category_id).toBe(research);
   expect(shownTitles()).toEqual(['Renamed']);
+});
+
+test('a form writes only what it changed', async () => {
+  const item = await addLink(ai);
+  const older = draftFor(item, {title: 'Renamed'});
+  await draftFor(item, {note: 'Keep me', category: research}).save();
+  expect(await older.save()).toMatchObject({
+    title: 'Renamed',
+    note: 'Keep me',
+    categoryId: research,
+  });
+});
+
+test('a form catches up with what another saved, and keeps what was typed', async () => {
+  const item = await addLink(ai);
+  const older = draftFor(item, {title: 'Typed'});
+  older.catchUp(await draftFor(item, {title: 'Other', note: 'New'}).save());
+  expect(older).toMatchObject({title: 'Typed', note: 'New'});
+  expect(older.values).toEqual({id: item.id, type: 'link', title: 'Typed'});
+});
+
+test('an address and a title that would now be refused stop no other edit', async () => {
+  const {id} = await addLink(ai);
+  const url = 'https://https//l.test';
+  query(`UPDATE LinkData SET url = '${url}'`);
+  query('UPDATE Item SET title = char(8203)');
+  const draft = draftFor(await Repository.getItem(id), {note: 'Still mine'});
+  expect(draft.checkUrl()).toBe(url);
+  expect(await draft.save()).toMatchObject({
+    title: '\u200b',
+    note: 'Still mine',
+    link: {url},
+  });
+});
+
+test('parts are saved only with room for their number in the title', async () => {
+  const draft = draftOf(
+    {type: 'image'},
+    {title: 'a'.repeat(115), category: ai},
+  );
+  const writeParts = async values => [await write(values), await write(values)];
+  expect(await draft.save({write: writeParts, partCount: 2})).toBeNull();
+  expect(draft.errors.title).toMatch('at most 114');
+
+  draft.change('title', 'Page');
+  await draft.save({write: writeParts, partCount: 2});
+  expect(shownTitles()).toEqual(['Page', 'Page']);
 });

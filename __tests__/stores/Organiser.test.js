@@ -41,6 +41,12 @@ test('deleting the default category clears the setting', async () => {
   expect((await Preferences.load()).defaultCategoryId).toBeNull();
 });
 
+test('a path keeps its order, whatever the script of its names', async () => {
+  await Organiser.rename(b, 'מאמרים');
+  await Organiser.rename(c, '2024');
+  expect(Categories.fullName(c)).toBe('A > \u200e\u2068מאמרים\u2069 > 2024');
+});
+
 test('a move takes its items out of the list and the counts', async () => {
   await Archive.show({category_id: a});
   await Organiser.move(b, null);

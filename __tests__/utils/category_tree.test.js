@@ -50,6 +50,19 @@ test('a name must be there, short enough, and new among its siblings', () => {
   expect(check('a', null, 'A')).toBeNull();
 });
 
+test.each([
+  ['Maße', 'Masse', null],
+  ['Café', 'Cafe', null],
+  ['Café', 'CAFE\u0301', 'already'],
+  ['My notes', 'My\u00a0notes', 'already'],
+  ['My notes', 'My  no\u200btes', 'already'],
+  ['My notes', '\u200b', 'Enter a name'],
+])('beside %j, the name %j gets the refusal %j', (sibling, name, words) => {
+  expect(nameRefusal(treeOf(sibling), {name, parentId: null})).toEqual(
+    words && expect.stringContaining(words),
+  );
+});
+
 test('a fourth level is refused', () => {
   expect(nestingRefusal(tree, 'A/B')).toBeNull();
   expect(nestingRefusal(tree, 'A/B/C')).toMatch('at most 3 levels');
@@ -57,6 +70,7 @@ test('a fourth level is refused', () => {
 
 test.each([
   ['A', 'A', 'into itself'],
+  ['Gone', 'A', 'no longer exists'],
   ['A', 'A/B/C', 'its own sub-category'],
   ['A', 'X', 'at most 3 levels'],
   ['A/B', 'X/Текст', 'at most 3 levels'],
@@ -68,6 +82,7 @@ test.each([
 test('a move that fits is allowed', () => {
   expect(moveRefusal(tree, 'A/B', 'X')).toBeNull();
   expect(moveRefusal(tree, 'A/B/C', null)).toBeNull();
+  expect(moveRefusal(treeOf('A', '\u200b'), '\u200b', 'A')).toBeNull();
 });
 
 describe('dissolving', () => {

@@ -19,6 +19,8 @@ const Categories = types
     /** In tree order, each with a `count` that includes its descendants. */
     tree: [],
     paths: new Map(),
+    /** The id of the category that holds the newest item. */
+    newest_item_in: null,
   }))
   .views(self => ({
     get has_items() {
@@ -36,7 +38,12 @@ const Categories = types
   }))
   .actions(self => ({
     load: flow(function* () {
-      self.tree = flattenTree(yield Repository.listCategories());
+      const [categories, newestItemIn] = yield Promise.all([
+        Repository.listCategories(),
+        Repository.newestCategoryId(),
+      ]);
+      self.newest_item_in = newestItemIn;
+      self.tree = flattenTree(categories);
       self.paths = indexPaths(self.tree);
     }),
   }));

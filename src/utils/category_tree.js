@@ -71,6 +71,9 @@ export const nestingRefusal = (categories, parentId) =>
 /** Why `parentId` cannot take the category and everything under it. */
 export function moveRefusal(categories, id, parentId) {
   const subtree = subtreeOf(categories, id);
+  if (subtree.length === 0) {
+    return 'That category no longer exists';
+  }
   if (findIn(subtree, parentId)) {
     return parentId === id
       ? 'A category cannot move into itself'
@@ -106,7 +109,7 @@ export function planDissolve(categories, id) {
   const keysOf = list => list.map(({name}) => nameKey(name));
   const promoted = childrenOf(categories, id);
   const siblingKeys = keysOf(
-    childrenOf(categories, findIn(categories, id).parentId).filter(
+    childrenOf(categories, findIn(categories, id)?.parentId).filter(
       sibling => sibling.id !== id,
     ),
   );

@@ -1,37 +1,37 @@
 import Categories from '../../stores/Categories';
 import Organiser from '../../stores/Organiser';
 import {moveRefusal, nestingRefusal} from '../../utils/category_tree';
+import {quoted} from '../../utils/isolate';
 import {ask, attempt} from '../sheets/ask';
 import {pickCategory} from '../sheets/pick_category';
 import {present} from '../sheets/present';
 import {deleteCategory} from './delete_category';
 
-export const addCategory = parentId => present('name', {parentId});
+/** `onPlaced(id)` hears of the new category once it is in the tree. */
+export const addCategory = (parentId, onPlaced) =>
+  present('name', {parentId, onPlaced});
 
-const move = ({id, name, parentId}) =>
+const move = ({id, name, parentId}, onPlaced) =>
   pickCategory({
-    title: `Move “${name}” to`,
+    title: `Move ${quoted(name)} to`,
     selectedId: parentId,
     noneLabel: 'Top level',
     canCreate: false,
     refusalFor: targetId => moveRefusal(Categories.tree, id, targetId),
     onChoose: targetId =>
       targetId !== parentId &&
-      attempt('The category was not moved', Organiser.move(id, targetId)),
+      attempt(
+        'The category was not moved',
+        Organiser.move(id, targetId).then(() => onPlaced(id)),
+      ),
   });
 
-/** Offers what can be done with a category, and does it. */
-export async function showCategoryMenu(category) {
-  const tooDeep = nestingRefusal(Categories.tree, category.id);
-  const actions = {
-    'add-child': () => addCategory(category.id),
-    rename: () => present('name', {category}),
-    move: () => move(category),
-    delete: () => deleteCategory(category),
-  };
-  const answer = await ask({
-    title: Categories.fullName(category.id),
+function askForAction(id) {
+  const tooDeep = nestingRefusal(Categories.tree, id);
+  return ask({
+    title: Categories.fullName(id),
     choices: [
+      {id: 'show-items', icon: 'archive', label: 'Show items'},
       {
         id: 'add-child',
         icon: 'addCategory',
@@ -44,5 +44,20 @@ export async function showCategoryMenu(category) {
       {id: 'delete', icon: 'delete', label: 'Delete', kind: 'danger'},
     ].map(choice => ({...choice, testID: `menu-${choice.id}`})),
   });
-  await actions[answer]?.();
+}
+
+/** Offers what can be done with a category, and does it unless it has gone. */
+export async function showCategoryMenu(id, {onShowItems, onPlaced}) {
+  const answer = Categories.find(id) && (await askForAction(id));
+  const category = Categories.find(id);
+  const actions = {
+    'show-items': () => onShowItems(id),
+    'add-child': () => addCategory(id, onPlaced),
+    rename: () => present('name', {category}),
+    move: () => move(category, onPlaced),
+    delete: () => deleteCategory(category),
+  };
+  if (category) {
+    await actions[answer]?.();
+  }
 }

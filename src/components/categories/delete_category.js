@@ -1,57 +1,90 @@
 import Categories from '../../stores/Categories';
 import Organiser from '../../stores/Organiser';
-import {planDissolve, subtreeOf} from '../../utils/category_tree';
 import {countOf} from '../../utils/format';
+import {quoted} from '../../utils/isolate';
+import {explain} from '../../utils/problem';
 import {ask, attempt} from '../sheets/ask';
 import {confirmDelete} from '../sheets/confirm_delete';
 import {pickCategory} from '../sheets/pick_category';
+import {
+  contentsOf,
+  defaultWarning,
+  destinationOf,
+  renamesOf,
+  sentences,
+  subtreeDefaultWarning,
+} from './deletion_words';
 
-const FAILED = 'The category was not deleted';
-
-/** In words, or '' for an empty category. */
-function contentsOf({id, count}) {
-  const below = subtreeOf(Categories.tree, id).length - 1;
-  return [
-    count > 0 && countOf(count, 'item'),
-    below > 0 && countOf(below, 'sub-category', 'sub-categories'),
-  ]
-    .filter(Boolean)
-    .join(' and ');
+function reportSetting(problem) {
+  if (problem) {
+    ask({
+      title: 'The category was deleted',
+      message: `There is no default category now. ${explain(problem)}`,
+    });
+  }
 }
 
-function describeDissolving({id, parentId}) {
-  const destination = parentId
-    ? `Its contents move to ${Categories.fullName(parentId)}.`
-    : 'Its items are kept, and any sub-categories move to the top level.';
-  const renames = planDissolve(Categories.tree, id)
-    .filter(({oldName, name}) => name !== oldName)
-    .map(({oldName, name}) => `“${oldName}” becomes “${name}”.`);
-  return [destination, ...renames].join(' ');
+const carryOut = deletion =>
+  attempt('The category was not deleted', deletion.then(reportSetting));
+
+const dissolve = ({id}, itemsTo) => carryOut(Organiser.dissolve(id, itemsTo));
+
+const deleteEverything = ({id}) => carryOut(Organiser.deleteEverything(id));
+
+/** A home that is created in the picker can take a sub-category's name. */
+async function rehomeItems(category) {
+  const items = countOf(category.ownCount, 'item');
+  const announced = renamesOf(category);
+  let homeToConfirm;
+  await pickCategory({
+    title: `Move ${items} to`,
+    message: sentences(`${quoted(category.name)} is then deleted.`, announced),
+    refusalFor: id =>
+      id === category.id ? 'This category is being deleted' : null,
+    async onChoose(id) {
+      if (renamesOf(category).every(rename => announced.includes(rename))) {
+        await dissolve(category, id);
+      } else {
+        homeToConfirm = id;
+      }
+    },
+  });
+  if (homeToConfirm) {
+    await confirmDelete({
+      title: `Move ${items} to ${Categories.fullName(homeToConfirm)}?`,
+      message: sentences(
+        'A name is taken at the top level.',
+        renamesOf(category),
+      ),
+      label: 'Move and delete the category',
+      action: () => dissolve(category, homeToConfirm),
+    });
+  }
 }
 
-const dissolve = ({id}, itemsTo) =>
-  attempt(FAILED, Organiser.dissolve(id, itemsTo));
-
-const deleteEverything = ({id}) =>
-  attempt(FAILED, Organiser.deleteEverything(id));
-
-const askWhereItemsGo = category =>
-  pickCategory({
-    title: `Move ${countOf(category.ownCount, 'item')} to`,
-    message: `“${category.name}” has no parent to take the items that it holds itself.`,
-    refusalFor: targetId =>
-      targetId === category.id ? 'This category is being deleted' : null,
-    onChoose: targetId => dissolve(category, targetId),
+const confirmEverything = category =>
+  confirmDelete({
+    title: `Delete everything in ${quoted(category.name)}?`,
+    message: sentences(
+      `${contentsOf(category)} will be removed from this device.`,
+      subtreeDefaultWarning(category),
+      'This cannot be undone.',
+    ),
+    label: 'Delete everything',
+    // Cancel takes the place of the choice that led here.
+    cancelFirst: true,
+    action: () => deleteEverything(category),
   });
 
 /** Asks what becomes of a category's contents, and deletes it. */
 export async function deleteCategory(category) {
-  const title = `Delete “${category.name}”?`;
+  const title = `Delete ${quoted(category.name)}?`;
   const contents = contentsOf(category);
   if (!contents) {
     await confirmDelete({
       title,
-      message: 'It is empty.',
+      message: sentences('It is empty.', defaultWarning(category)),
+      cancelFirst: true,
       action: () => deleteEverything(category),
     });
     return;
@@ -60,13 +93,13 @@ export async function deleteCategory(category) {
   const strandsItems = !category.parentId && category.ownCount > 0;
   const answer = await ask({
     title,
-    message: `It holds ${contents}.`,
+    message: sentences(`It holds ${contents}.`, defaultWarning(category)),
     choices: [
       {
         id: 'dissolve',
         icon: 'move',
         label: 'Move contents to parent',
-        hint: describeDissolving(category),
+        hint: sentences(destinationOf(category), renamesOf(category)),
         testID: 'delete-keep-contents',
         action: strandsItems ? null : () => dissolve(category),
       },
@@ -79,14 +112,10 @@ export async function deleteCategory(category) {
       },
     ],
   });
-  if (answer === 'dissolve' && strandsItems) {
-    await askWhereItemsGo(category);
-  } else if (answer === 'everything') {
-    await confirmDelete({
-      title: `Delete everything in “${category.name}”?`,
-      message: `${contents} will be removed from this device. This cannot be undone.`,
-      label: 'Delete everything',
-      action: () => deleteEverything(category),
-    });
+  const remaining = Categories.find(category.id);
+  if (remaining && answer === 'dissolve' && strandsItems) {
+    await rehomeItems(remaining);
+  } else if (remaining && answer === 'everything') {
+    await confirmEverything(remaining);
   }
 }

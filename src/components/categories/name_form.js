@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {use, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Categories from '../../stores/Categories';
 import {explain} from '../../utils/problem';
@@ -7,6 +7,7 @@ import TextField from '../forms/text_field';
 import SheetButtons from '../sheets/sheet_buttons';
 import SheetHeading from '../sheets/sheet_heading';
 import {SheetScroll} from '../sheets/sheet_scroll';
+import {SheetContext} from '../sheets/use_sheet';
 
 function headingFor(category, parentId) {
   if (category) {
@@ -30,6 +31,15 @@ export default function NameForm({category, parentId, onSubmit, onCancel}) {
   const submit = () =>
     onSubmit(name).catch(problem => setError(explain(problem)));
 
+  // Android shows no keyboard for a field whose window is not up yet.
+  const input = useRef(null);
+  const {isShown} = use(SheetContext);
+  useEffect(() => {
+    if (isShown) {
+      input.current.focus();
+    }
+  }, [isShown]);
+
   function type(text) {
     setName(text);
     setError(null);
@@ -41,10 +51,10 @@ export default function NameForm({category, parentId, onSubmit, onCancel}) {
         <SheetHeading {...headingFor(category, parentId)} />
         <View style={styles.field}>
           <TextField
+            ref={input}
             label="Name"
             value={name}
             error={error}
-            autoFocus
             selectTextOnFocus={Boolean(category)}
             returnKeyType="done"
             submitBehavior="submit"

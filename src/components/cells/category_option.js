@@ -1,52 +1,41 @@
-import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Categories from '../../stores/Categories';
-import {nestingRefusal} from '../../utils/category_tree';
+import {isolate} from '../../utils/isolate';
 import {SIZES} from '../../utils/theme';
-import ErrorText from '../forms/error_text';
 import IconButton from '../header/icon_button';
 import MenuRow from './menu_row';
 
 /** A row of the category picker. `refusal` disables it, and says why. */
 export default function CategoryOption({
-  category: {id, name, depth},
+  category,
   selected,
   refusal,
   onChoose,
   onAddChild,
 }) {
-  const [nestingError, setNestingError] = useState(null);
-
-  function addChild() {
-    const reason = nestingRefusal(Categories.tree, id);
-    return reason ? setNestingError(reason) : onAddChild(id);
-  }
-
+  const {id, name, depth} = category;
   return (
-    <View style={{paddingLeft: depth * SIZES.indent}}>
-      <View style={styles.row}>
-        <MenuRow
-          icon="category"
-          label={name}
-          hint={refusal ?? (depth > 0 && Categories.fullName(id))}
-          hintLines={refusal ? undefined : 2}
-          selected={selected}
-          disabled={Boolean(refusal)}
-          testID="category-option"
-          style={styles.option}
-          onPress={() => onChoose(id)}
+    <View style={[styles.row, {paddingLeft: depth * SIZES.indent}]}>
+      <MenuRow
+        icon="category"
+        label={isolate(name)}
+        hint={refusal ?? (depth > 0 && Categories.fullName(id))}
+        hintLines={refusal ? undefined : 2}
+        selected={selected}
+        disabled={Boolean(refusal)}
+        testID="category-option"
+        style={styles.option}
+        onPress={() => onChoose(id)}
+      />
+      {onAddChild && (
+        <IconButton
+          icon="addCategory"
+          tone="muted"
+          label={`Add a sub-category to ${name}`}
+          testID="category-add-child"
+          onPress={() => onAddChild(category)}
         />
-        {onAddChild && (
-          <IconButton
-            icon="addCategory"
-            tone="muted"
-            label={`Add a sub-category to ${name}`}
-            testID="category-add-child"
-            onPress={addChild}
-          />
-        )}
-      </View>
-      <ErrorText message={nestingError} style={styles.error} />
+      )}
     </View>
   );
 }
@@ -54,5 +43,4 @@ export default function CategoryOption({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', paddingRight: 4},
   option: {flex: 1},
-  error: {paddingHorizontal: SIZES.gutter, paddingBottom: 8},
 });

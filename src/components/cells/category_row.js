@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import Categories from '../../stores/Categories';
 import {countOf, formatNumber} from '../../utils/format';
+import {isolate} from '../../utils/isolate';
 import {SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
@@ -24,7 +25,7 @@ export default function CategoryRow({category, onPress}) {
       onPress={onPress}>
       <Icon name="category" tone="accent" />
       <Label bold={depth === 0} style={styles.name}>
-        {name}
+        {isolate(name)}
       </Label>
       <Label tone="muted">{formatNumber(count)}</Label>
       <Icon name="more" tone="muted" />

@@ -32,7 +32,7 @@ export default observer(function CategoryField({
     });
 
   return (
-    <Field label={label} error={error} current={isFirstInvalid}>
+    <Field label={label} error={error} isCurrent={isFirstInvalid}>
       <Tappable
         aria-label={`${label}: ${words}`}
         testID={testID}

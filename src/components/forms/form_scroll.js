@@ -1,36 +1,62 @@
-import {createContext, use, useCallback, useRef} from 'react';
+import {createContext, use, useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SIZES} from '../../utils/theme';
 
 const FormContext = createContext(null);
 
-/** For a direct child of a form: `onLayout` finds it, and `keepInView` holds it there. */
-export function useKeepInView() {
-  const follow = use(FormContext);
-  const place = useRef({y: 0}).current;
-  return {
-    onLayout: ({nativeEvent}) => Object.assign(place, nativeEvent.layout),
-    keepInView: useCallback(() => follow?.(place), [follow, place]),
-  };
+/**
+ * The least scroll that shows a field whole. One taller than the view is left
+ * to the system, which follows its caret, unless its refusal needs showing.
+ */
+function offsetToShow({y, height, isRefused}, view) {
+  const showsTop = y - SIZES.gutter;
+  const showsEnd = y + height + SIZES.gutter - view.height;
+  if (showsEnd > showsTop) {
+    return isRefused ? showsEnd : view.offset;
+  }
+  return Math.min(Math.max(view.offset, showsEnd), showsTop);
 }
 
-/** A scrolling form that keeps its current field in view as the keyboard opens. */
+/** The `onLayout` of a form's direct child, which stays in view while current. */
+export function useKeepInView({isCurrent, isRefused}) {
+  const form = use(FormContext);
+  const [layout, setLayout] = useState(null);
+  const height = form?.height;
+  const show = form?.show;
+
+  useEffect(() => {
+    if (isCurrent && layout && height) {
+      show({...layout, isRefused}, height);
+    }
+  }, [isCurrent, isRefused, layout, height, show]);
+
+  return ({nativeEvent}) => setLayout(nativeEvent.layout);
+}
+
+/** A scrolling form. Its current field stays in view as it, or the keyboard, grows. */
 export default function FormScroll({children}) {
   const scroll = useRef(null);
-  const followed = useRef({y: 0});
+  const offset = useRef(0);
+  const [height, setHeight] = useState(0);
 
-  const follow = useCallback(place => {
-    followed.current = place;
-    scroll.current?.scrollTo({y: Math.max(0, place.y - SIZES.gutter)});
-  }, []);
+  const [show] = useState(() => (field, viewHeight) => {
+    const y = offsetToShow(field, {offset: offset.current, height: viewHeight});
+    if (y !== offset.current) {
+      scroll.current.scrollTo({y});
+    }
+  });
 
   return (
     <ScrollView
       ref={scroll}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onLayout={() => follow(followed.current)}>
-      <FormContext value={follow}>{children}</FormContext>
+      scrollEventThrottle={16}
+      onScroll={({nativeEvent}) => {
+        offset.current = nativeEvent.contentOffset.y;
+      }}
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
+      <FormContext value={{height, show}}>{children}</FormContext>
     </ScrollView>
   );
 }

@@ -12,6 +12,7 @@ export default function TextField({
   isFirstInvalid,
   fill,
   ref,
+  onBlur,
   ...props
 }) {
   const palette = usePalette();
@@ -28,7 +29,7 @@ export default function TextField({
   }
 
   return (
-    <Field label={label} error={error} current={isFirstInvalid || isFocused}>
+    <Field label={label} error={error} isCurrent={isFirstInvalid || isFocused}>
       <Input
         ref={input}
         aria-label={label}
@@ -38,7 +39,10 @@ export default function TextField({
           props.multiline && styles.multiline,
         ]}
         onFocus={onFocus}
-        onBlur={() => setFocused(false)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
         {...props}
       />
     </Field>
@@ -46,6 +50,5 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  // A long text scrolls inside, so the caret never sinks under the keyboard.
-  multiline: {height: 132, textAlignVertical: 'top'},
+  multiline: {minHeight: 110, textAlignVertical: 'top'},
 });

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ItemDraft, {draftSnapshot} from '../../stores/models/ItemDraft';
 import ItemPicture from '../cells/item_picture';
@@ -22,6 +22,14 @@ export default observer(function DetailForm({item}) {
     ItemDraft.create(draftSnapshot({type: item.type, item})),
   );
   useLeaveGuard(draft);
+  useEffect(() => draft.catchUp(item), [draft, item]);
+
+  function openShownAddress() {
+    const url = draft.checkUrl();
+    if (url) {
+      openLink(item, url);
+    }
+  }
 
   return (
     <Page
@@ -46,7 +54,7 @@ export default observer(function DetailForm({item}) {
       <FormScroll>
         <View style={styles.summary}>
           <ItemPicture item={item} />
-          <ItemFacts item={item} />
+          <ItemFacts item={item} draft={draft} />
         </View>
         {item.link && (
           <Button
@@ -54,7 +62,7 @@ export default observer(function DetailForm({item}) {
             icon="open"
             label="Open in browser"
             testID="open-link"
-            onPress={() => openLink(item)}
+            onPress={openShownAddress}
           />
         )}
         <ItemFields draft={draft} />

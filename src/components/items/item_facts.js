@@ -1,10 +1,14 @@
+import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {formatBytes, formatMoment, formatSize} from '../../utils/format';
+import {isolate} from '../../utils/isolate';
 import FactRow from '../cells/fact_row';
 
-export default function ItemFacts({
-  item: {image, link, createdAt, lastOpenedAt},
-}) {
+/** What cannot be edited. A link's facts are those of the address on show. */
+export default observer(function ItemFacts({item, draft}) {
+  const {image, link, createdAt} = item;
+  const shown = draft.link;
+  const lastOpenedAt = shown?.url === link?.url && item.lastOpenedAt;
   return (
     <View style={styles.facts}>
       {image && (
@@ -16,7 +20,7 @@ export default function ItemFacts({
       )}
       {link && (
         <>
-          <FactRow name="Domain" value={link.domain} />
+          <FactRow name="Domain" value={isolate(shown?.domain ?? '—')} />
           <FactRow
             name="Last opened"
             value={lastOpenedAt ? formatMoment(lastOpenedAt) : 'Never'}
@@ -26,6 +30,6 @@ export default function ItemFacts({
       <FactRow name="Saved" value={formatMoment(createdAt)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({facts: {flex: 1}});

@@ -36,6 +36,7 @@ export default observer(function ItemFields({draft}) {
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus={isNew}
+          onBlur={draft.tidyUrl}
           {...textField('url', title)}
         />
       )}
@@ -57,6 +58,8 @@ export default observer(function ItemFields({draft}) {
         placeholder="Optional"
         fill="note"
         multiline
+        // It grows instead, so the form is what scrolls to the caret.
+        scrollEnabled={false}
         {...textField('note')}
       />
     </>

@@ -1,14 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import Categories from '../../stores/Categories';
+import {countOf} from '../../utils/format';
+import {quoted} from '../../utils/isolate';
 import Button from '../controls/button';
 import ErrorText from '../forms/error_text';
 import {ask} from '../sheets/ask';
 
-const askAboutDuplicate = ({categoryId, title}) =>
-  ask({
-    title: `Already saved in ${Categories.fullName(categoryId)}`,
-    message: `“${title}” has the same address.`,
+const listed = names =>
+  [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+
+function askAboutDuplicates(duplicates) {
+  const [{title}, ...others] = duplicates;
+  const categoryIds = new Set(duplicates.map(({categoryId}) => categoryId));
+  const subject =
+    others.length > 0
+      ? `${quoted(title)} and ${countOf(others.length, 'other link')} lead`
+      : `${quoted(title)} leads`;
+  return ask({
+    title: `Already saved in ${listed([...categoryIds].map(Categories.fullName))}`,
+    message: `${subject} to the same page.`,
     choices: [
       {
         id: 'open',
@@ -19,21 +30,32 @@ const askAboutDuplicate = ({categoryId, title}) =>
       {id: 'save', label: 'Save anyway', testID: 'save-anyway'},
     ],
   });
+}
 
-/** Runs `save(options)` for a draft, and deals with whatever stops it. */
-export default observer(function SaveButton({draft, save, onSaved}) {
+function savingLabel(progress) {
+  const {done, total} = progress ?? {};
+  return total > 1
+    ? `Saving part ${Math.min(done + 1, total)} of ${total}…`
+    : 'Saving…';
+}
+
+/**
+ * Runs `save(options)` for a draft, and deals with whatever stops it.
+ * `progress` is `{done, total}` of a long page's parts.
+ */
+export default observer(function SaveButton({draft, progress, save, onSaved}) {
   const navigation = useNavigation();
 
   async function submit(options) {
     if (await save(options)) {
       onSaved();
-    } else if (draft.duplicate) {
-      const existing = draft.duplicate;
-      const answer = await askAboutDuplicate(existing);
+    } else if (draft.duplicates.length > 0) {
+      const {duplicates} = draft;
+      const answer = await askAboutDuplicates(duplicates);
       if (answer === 'save') {
         await submit({allowDuplicate: true});
       } else if (answer === 'open') {
-        navigation.push('Detail', {itemId: existing.id});
+        navigation.push('Detail', {itemId: duplicates[0].id});
       }
     }
   }
@@ -42,7 +64,7 @@ export default observer(function SaveButton({draft, save, onSaved}) {
     <>
       <ErrorText message={draft.failure} />
       <Button
-        label={draft.is_saving ? 'Saving…' : 'Save'}
+        label={draft.is_saving ? savingLabel(progress) : 'Save'}
         busy={draft.is_saving}
         testID="save"
         onPress={() => submit()}

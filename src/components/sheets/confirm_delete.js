@@ -1,4 +1,5 @@
 import Archive from '../../stores/Archive';
+import {quoted} from '../../utils/isolate';
 import {ask, attempt} from './ask';
 
 /** Asks `question`, and runs `action()` if the user confirms. */
@@ -13,7 +14,7 @@ export const confirmDelete = ({label = 'Delete', action, ...question}) =>
 export const confirmDeleteItem = ({id, type, title}) =>
   confirmDelete({
     title: `Delete this ${type}?`,
-    message: `“${title}” will be removed from this device. This cannot be undone.`,
+    message: `${quoted(title)} will be removed from this device. This cannot be undone.`,
     action: () =>
       attempt(`The ${type} was not deleted`, Archive.deleteItem(id)),
   });

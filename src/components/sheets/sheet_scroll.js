@@ -1,3 +1,4 @@
+import {useImperativeHandle} from 'react';
 import {StyleSheet} from 'react-native';
 import {useScrollHandlers} from 'react-native-actions-sheet';
 import {LegacyFlatList, LegacyScrollView} from 'react-native-gesture-handler';
@@ -6,10 +7,12 @@ import {LegacyFlatList, LegacyScrollView} from 'react-native-gesture-handler';
 // Gesture Handler 3 only the legacy ones read. Without it the sheet's drag
 // would take every swipe on Android.
 const scrollerOf = Scroller =>
-  function SheetScroller({style, ...props}) {
+  function SheetScroller({ref, style, ...props}) {
+    const handlers = useScrollHandlers();
+    useImperativeHandle(ref, () => handlers.ref.current);
     return (
       <Scroller
-        {...useScrollHandlers()}
+        {...handlers}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         style={[styles.scroller, style]}

@@ -1,26 +1,27 @@
-import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import CategoryList from '../../components/categories/category_list';
 import {
   addCategory,
   showCategoryMenu,
 } from '../../components/categories/category_menu';
-import CategoryRow from '../../components/cells/category_row';
 import Button from '../../components/controls/button';
 import FullNotice from '../../components/frame/full_notice';
 import Page from '../../components/frame/page';
 import IconButton from '../../components/header/icon_button';
+import Archive from '../../stores/Archive';
 import Categories from '../../stores/Categories';
 
-// Rows that move would drag the scroll position along with them.
-const FIXED_OFFSET = {disabled: true};
+export default observer(function CategoriesTab({navigation}) {
+  const [placed, setPlaced] = useState(null);
+  const onPlaced = id => setPlaced({id});
+  const addRoot = () => addCategory(null, onPlaced);
 
-const addRoot = () => addCategory(null);
-const idOf = category => category.id;
-const renderRow = ({item}) => (
-  <CategoryRow category={item} onPress={() => showCategoryMenu(item)} />
-);
+  async function onShowItems(id) {
+    await Archive.showCategory(id);
+    navigation.navigate('Archive');
+  }
 
-export default observer(function CategoriesTab() {
   return (
     <Page
       title="Categories"
@@ -33,11 +34,9 @@ export default observer(function CategoriesTab() {
         />
       }>
       {Categories.tree.length > 0 ? (
-        <FlashList
-          data={Categories.tree}
-          renderItem={renderRow}
-          keyExtractor={idOf}
-          maintainVisibleContentPosition={FIXED_OFFSET}
+        <CategoryList
+          placed={placed}
+          onPress={id => showCategoryMenu(id, {onShowItems, onPlaced})}
         />
       ) : (
         <FullNotice

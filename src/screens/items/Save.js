@@ -28,6 +28,7 @@ const SaveForm = observer(function SaveForm({draft, session, navigation}) {
       footer={
         <SaveButton
           draft={draft}
+          progress={session?.progress}
           save={session ? session.save : draft.save}
           onSaved={showArchive}
         />

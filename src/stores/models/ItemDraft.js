@@ -1,8 +1,8 @@
 import {flow, types} from 'mobx-state-tree';
 import Repository from '../../api/archive/Repository';
 import {formatMoment} from '../../utils/format';
-import {checkItem} from '../../utils/item_rules';
-import {parseLink} from '../../utils/links';
+import {checkItem, suggestTitle} from '../../utils/item_rules';
+import {describeLink, readLink} from '../../utils/links';
 import {explain} from '../../utils/problem';
 import Archive from '../Archive';
 import Categories from '../Categories';
@@ -10,31 +10,37 @@ import Settings from '../Settings';
 
 const FIELDS = ['url', 'title', 'category', 'note'];
 
+const fieldsOf = ({link, title, categoryId, note}) => ({
+  url: link?.url ?? '',
+  title,
+  category: categoryId,
+  note,
+});
+
+const newItem = type => ({
+  title: type === 'image' ? formatMoment(Date.now()) : '',
+  categoryId:
+    [
+      Settings.defaultCategoryId,
+      Archive.category_id,
+      Categories.newest_item_in,
+    ].find(Categories.find) ?? null,
+  note: '',
+});
+
+const hasSuggestedTitle = ({link, title}) =>
+  Boolean(link) && [suggestTitle(link), link.domain].includes(title);
+
 /** The starting snapshot of a draft: of `item`, or else of a new one. */
 export function draftSnapshot({type, item}) {
-  const startingCategory =
-    Categories.find(Settings.defaultCategoryId)?.id ?? Archive.category_id;
-  const values = {
-    url: item?.link?.url ?? '',
-    title: item?.title ?? (type === 'image' ? formatMoment(Date.now()) : ''),
-    category: item?.categoryId ?? startingCategory,
-    note: item?.note ?? '',
-  };
+  const fields = fieldsOf(item ?? newItem(type));
   return {
     item_id: item?.id,
     type,
-    ...values,
-    initial: values,
-    is_title_suggested: !item,
+    ...fields,
+    initial: fields,
+    is_title_suggested: !item || hasSuggestedTitle(item),
   };
-}
-
-function domainOf(url) {
-  try {
-    return parseLink(url).domain;
-  } catch {
-    return '';
-  }
 }
 
 /** What is typed into an item's form, until it is stored. */
@@ -54,27 +60,41 @@ const ItemDraft = types
     errors: {},
     /** Why the last save failed, when no field is at fault. */
     failure: null,
-    /** The saved link that stopped the last save. */
-    duplicate: null,
+    /** The saved links that stopped the last save. */
+    duplicates: [],
     is_saving: false,
     is_saved: false,
   }))
   .views(self => ({
+    isChanged: field => self[field] !== self.initial[field],
+
     get has_changes() {
-      return (
-        !self.is_saved &&
-        FIELDS.some(field => self[field] !== self.initial[field])
-      );
+      return !self.is_saved && FIELDS.some(self.isChanged);
     },
 
     get first_invalid_field() {
       return FIELDS.find(field => self.errors[field]);
     },
 
+    /** The address on show, if it is one. A stored one stands under any rules. */
+    get link() {
+      return self.url && !self.isChanged('url')
+        ? describeLink(self.url)
+        : readLink(self.url).link;
+    },
+
+    /** Of a stored item, only what changed: another form may have saved the rest. */
     get values() {
-      const {item_id: id, type, title, note, category: categoryId} = self;
-      const url = type === 'link' ? self.url : undefined;
-      return {id, type, title, note, categoryId, url};
+      const given = field =>
+        !self.item_id || self.isChanged(field) ? self[field] : undefined;
+      return {
+        id: self.item_id,
+        type: self.type,
+        url: self.type === 'link' ? given('url') : undefined,
+        title: given('title'),
+        categoryId: given('category'),
+        note: given('note'),
+      };
     },
   }))
   .actions(self => {
@@ -83,46 +103,90 @@ const ItemDraft = types
       self.errors = {...self.errors, [field]: undefined};
     }
 
+    function suggestFromUrl() {
+      const link = self.isChanged('url') && self.link;
+      set('title', link ? suggestTitle(link) : self.initial.title);
+      self.is_title_suggested = true;
+    }
+
+    function* findDuplicates() {
+      const {id, url} = self.values;
+      return url ? yield Repository.findDuplicates(url, {exceptId: id}) : [];
+    }
+
     return {
       change(field, value) {
         set(field, value);
         if (field === 'title') {
           self.is_title_suggested = false;
-        } else if (field === 'url' && self.is_title_suggested) {
-          set('title', domainOf(value));
+        } else if (
+          field === 'url' &&
+          (self.is_title_suggested || !self.title)
+        ) {
+          suggestFromUrl();
         }
       },
 
+      /** Leaves the address alone in its field, without the words pasted with it. */
+      tidyUrl() {
+        if (self.link?.words) {
+          self.url = self.link.url;
+        }
+      },
+
+      /** Shows what has been stored elsewhere since, in the fields not typed in. */
+      catchUp(item) {
+        const stored = fieldsOf(item);
+        if (!self.isChanged('title')) {
+          self.is_title_suggested = hasSuggestedTitle(item);
+        }
+        for (const field of FIELDS.filter(each => !self.isChanged(each))) {
+          self[field] = stored[field];
+        }
+        self.initial = stored;
+      },
+
+      /** The address on show, or null with its refusal in `errors`. */
+      checkUrl() {
+        self.errors = {...self.errors, url: checkItem(self.values).url};
+        return self.link?.url ?? null;
+      },
+
       /**
-       * Resolves to the stored item, or to null with `errors`, `failure` or
-       * `duplicate` set. Archive then shows the item, unless `keepView` is set.
+       * Resolves to what `write(values)` stored, an item or a page's parts, or to
+       * null with `errors`, `failure` or `duplicates` set. Archive then shows
+       * it, or with `keepView` stays where it is.
        */
-      save: flow(function* ({getImage, allowDuplicate, keepView} = {}) {
+      save: flow(function* ({
+        getImage,
+        write = async values =>
+          Repository.saveItem({...values, image: await getImage?.()}),
+        partCount,
+        allowDuplicate,
+        keepView,
+      } = {}) {
         if (self.is_saving || self.is_saved) {
           return null;
         }
         self.failure = null;
-        self.duplicate = null;
-        self.errors = checkItem(self.values);
+        self.duplicates = [];
+        self.errors = checkItem(self.values, {partCount});
         if (self.first_invalid_field) {
           return null;
         }
 
         self.is_saving = true;
         try {
-          if (self.url !== self.initial.url && !allowDuplicate) {
-            self.duplicate = yield Repository.findDuplicate(self.url, {
-              exceptId: self.item_id,
-            });
-            if (self.duplicate) {
-              return null;
-            }
+          self.duplicates = allowDuplicate ? [] : yield* findDuplicates();
+          if (self.duplicates.length > 0) {
+            return null;
           }
-          const image = getImage && (yield Promise.resolve(getImage()));
-          const item = yield Repository.saveItem({...self.values, image});
-          yield keepView ? Archive.refresh() : Archive.reveal(item);
+          const stored = yield write(self.values);
+          yield keepView
+            ? Archive.itemChanged(stored)
+            : Archive.reveal(...[stored].flat());
           self.is_saved = true;
-          return item;
+          return stored;
         } catch (error) {
           if (FIELDS.includes(error.field)) {
             self.errors = {[error.field]: error.message};
