@@ -104,11 +104,11 @@ test('a full quota keeps the edit, and Save works once there is room', async t =
   const {origin} = new URL(app.page.url());
   const cdp = await app.page.context().newCDPSession(app.page);
   const setQuota = quotaSize =>
-    cdp.send('Repository.overrideQuotaForOrigin', {origin, quotaSize});
+    cdp.send('Storage.overrideQuotaForOrigin', {origin, quotaSize});
   const note = '😀'.repeat(5000);
   await startSaving(app);
   await fillIn(app, {title: 'Chart', note, path: ['Inbox']});
-  const {usage} = await cdp.send('Repository.getUsageAndQuota', {origin});
+  const {usage} = await cdp.send('Storage.getUsageAndQuota', {origin});
 
   // No room for the image, then room for both files but not for the note.
   for (const room of [0, 10000]) {
@@ -134,7 +134,7 @@ test('a newer or damaged database is reported and left untouched', async t => {
   const app = await openWithImage(t);
   const files = await storedFiles(app);
   const faults = [
-    ['saved by a newer version', {at: VERSION_BYTE, bytes: [2]}],
+    ['saved by a newer version', {at: VERSION_BYTE, bytes: [200]}],
     ['database is damaged', {at: 0, bytes: [0, 0, 0, 0]}],
   ];
 

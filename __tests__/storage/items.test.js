@@ -71,6 +71,17 @@ test('Edit again replaces the files under new names and keeps the date', async (
   expect((await Repository.listItems()).items).toEqual([second]);
 });
 
+test('a new item takes the id that is asked for, but never another’s', async () => {
+  const first = await addImage(inbox, {newId: 'waiting'});
+  const second = await addImage(inbox, {newId: 'waiting'});
+  expect(first.id).toBe('waiting');
+  expect((await Repository.listItems()).items).toEqual([second, first]);
+
+  const page = {titles: ['1', '2'], categoryId: inbox, newId: 'page'};
+  const [top, bottom] = await Repository.saveParts(page, imageOf);
+  expect([top.id, bottom.title]).toEqual(['page', '2']);
+});
+
 test('an update without an image keeps the files', async () => {
   const {id, image} = await addImage(inbox);
   const updated = await addImage(inbox, {id, title: 'New', image: undefined});

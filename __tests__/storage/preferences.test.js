@@ -1,4 +1,4 @@
-import {device} from '../support/phone';
+import {device, reinstall} from '../support/phone';
 import Preferences from '../../src/api/Preferences';
 
 const DEFAULTS = {webpQuality: 80, defaultCategoryId: null, sort: 'new'};
@@ -33,3 +33,16 @@ test('a broken store reads as the defaults, and a failed write says so', async (
     'The setting could not be saved: No access',
   );
 });
+
+test.each(['ios', 'android'])(
+  'on %s a full disk is named, and the old value stays',
+  async os => {
+    reinstall(os);
+    await Preferences.store({sort: 'title'});
+    device.freeBytes = 0;
+    await expect(Preferences.store({sort: 'old'})).rejects.toThrow(
+      'The setting could not be saved: Not enough space',
+    );
+    expect(await Preferences.load()).toMatchObject({sort: 'title'});
+  },
+);

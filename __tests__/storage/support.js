@@ -86,7 +86,7 @@ export async function addMany(count, describe) {
     note: '',
     createdAt: index,
     updatedAt: index,
-    link: {url: `https://example.org/${index}`},
+    link: {url: `https://example.org/${index}`, domain: 'example.org'},
     ...describe(index),
   }));
   await Repository.addRows(() => ({categories: [], items}));

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {Problem} from '../utils/problem';
 import {HIGHEST_QUALITY, LOWEST_QUALITY} from '../utils/quality';
+import {toProblem} from './archive/Repository';
 
 const SETTINGS = {
   webpQuality: {
@@ -21,11 +22,14 @@ const SETTINGS = {
   },
 };
 
+export const isValidSetting = (key, value) =>
+  value === SETTINGS[key].fallback || SETTINGS[key].accepts(value);
+
 async function read(key) {
-  const {fallback, accepts} = SETTINGS[key];
+  const {fallback} = SETTINGS[key];
   try {
     const value = JSON.parse(await AsyncStorage.getItem(key));
-    return accepts(value) ? value : fallback;
+    return isValidSetting(key, value) ? value : fallback;
   } catch {
     return fallback;
   }
@@ -49,8 +53,12 @@ export default {
     try {
       await AsyncStorage.setMany(Object.fromEntries(entries));
     } catch (cause) {
-      const message = `The setting could not be saved: ${cause.message}`;
-      throw new Problem('storage', message, {cause});
+      // On iOS the error does not say why, so the disk has to be asked.
+      const {kind, message} = await toProblem(cause);
+      const reason = kind === 'no-space' ? message : cause.message;
+      throw new Problem(kind, `The setting could not be saved: ${reason}`, {
+        cause,
+      });
     }
   },
 };

@@ -7,21 +7,34 @@ import Settings from './Settings';
 /** Opens the archive, and holds the reason when it cannot be opened. */
 const Launch = types
   .model('Launch', {is_open: false})
-  .volatile(() => ({problem: null}))
+  .volatile(() => ({
+    problem: null,
+    /** The share of a long migration that is done, or null. */
+    progress: null,
+  }))
   .actions(self => ({
     open: flow(function* () {
       self.problem = null;
       try {
-        yield Promise.all([Repository.open(), Settings.load()]);
+        yield Promise.all([
+          Repository.open({onProgress: self.showProgress}),
+          Settings.load(),
+        ]);
         yield Promise.all([Categories.load(), Archive.show()]);
         self.is_open = true;
       } catch (error) {
         self.problem = error;
       }
+      self.progress = null;
     }),
 
-    // A stray file harms nothing, and the next launch tries again.
-    sweep: () => Repository.sweep().catch(() => {}),
+    showProgress(share) {
+      self.progress = share;
+    },
+
+    // Neither loses anything by failing, and the next launch tries again.
+    sweep: () => Repository.sweep().then(self.rebuildIfNeeded, () => {}),
+    rebuildIfNeeded: () => Repository.rebuildIfNeeded().catch(() => {}),
   }));
 
 export default Launch.create();

@@ -1,13 +1,14 @@
 // The archive: its rows and its files. Every call is async, returns plain
 // objects and fails with a Problem. See docs/storage.md.
 import Files from './Files';
+import {addRows, inventory, withAllRows} from './all_rows';
 import {open, takeTurn, transact, transactToDelete} from './connection';
 import * as categories from './categories';
 import {toProblem} from './failures';
 import {explainReadFailure, locateImage, removeFiles} from './image_files';
 import {countItems, findItems, listItems} from './item_pages';
 import * as items from './items';
-import {addRows, saveItem, saveParts} from './saving';
+import {saveItem, saveParts} from './saving';
 import {assertIntact, rebuildIfNeeded} from './schema';
 
 const inTurn =
@@ -50,12 +51,7 @@ async function sweep() {
   await removeFiles(strays);
 }
 
-/** Runs `task` on every row, and no row or file changes until it is done. */
-const withAllRows = async (sql, task) =>
-  task({
-    categories: await categories.listCategories(sql),
-    items: await items.allItems(sql),
-  });
+export {toProblem};
 
 export default {
   open,
@@ -93,6 +89,7 @@ export default {
     ),
 
   withAllRows: inTurn(withAllRows),
+  inventory: inTurn(inventory),
   addRows: inTurn(addRows),
 
   locateImage,

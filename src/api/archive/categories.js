@@ -49,18 +49,26 @@ function lastPlaceUnder(categories, parentId) {
   };
 }
 
-// `ownCount` belongs to the triggers.
-const put = (sql, {id, name, parentId, depth, sortOrder, createdAt}, now) =>
-  upsert(sql, 'Category', 'id', {
-    id,
-    name,
-    nameKey: nameKey(name),
-    parentId,
-    depth,
-    sortOrder,
-    createdAt,
-    updatedAt: now,
-  });
+/** Inserts or updates categories. `ownCount` belongs to the triggers. */
+export const putCategories = (sql, categories) =>
+  upsert(
+    sql,
+    'Category',
+    'id',
+    categories.map(category => ({
+      id: category.id,
+      name: category.name,
+      nameKey: nameKey(category.name),
+      parentId: category.parentId,
+      depth: category.depth,
+      sortOrder: category.sortOrder,
+      createdAt: category.createdAt,
+      updatedAt: category.updatedAt,
+    })),
+  );
+
+const put = (sql, category, now) =>
+  putCategories(sql, [{...category, updatedAt: now}]);
 
 /** Stores a category in a new place, and its descendants at their new depth. */
 async function relocate(sql, category, changes) {
@@ -71,32 +79,15 @@ async function relocate(sql, category, changes) {
   await put(sql, {...category, ...changes}, Date.now());
 }
 
-/** Adds categories as they are given, parents first, each after its siblings. */
-export async function addCategories(sql, given) {
-  const categories = await listCategories(sql);
-  for (const {id, name, parentId, createdAt, updatedAt} of given) {
-    const place = lastPlaceUnder(categories, parentId);
-    refuse(nestingRefusal(categories, parentId));
-    const category = {id, name, ...place, createdAt, updatedAt, ownCount: 0};
-    await put(sql, category, updatedAt);
-    categories.push(category);
-  }
-  return categories.slice(categories.length - given.length);
-}
-
 export async function createCategory(sql, {name, parentId = null}) {
-  refuse(nameRefusal(await listCategories(sql), {name, parentId}));
+  const categories = await listCategories(sql);
+  const place = lastPlaceUnder(categories, parentId);
+  refuse(nestingRefusal(categories, parentId));
+  refuse(nameRefusal(categories, {name, parentId}));
   const now = Date.now();
-  const [category] = await addCategories(sql, [
-    {
-      id: uuid.v4(),
-      name: name.trim(),
-      parentId,
-      createdAt: now,
-      updatedAt: now,
-    },
-  ]);
-  return category;
+  const category = {id: uuid.v4(), name: name.trim(), ...place, createdAt: now};
+  await put(sql, category, now);
+  return {...category, updatedAt: now, ownCount: 0};
 }
 
 export async function renameCategory(sql, id, name) {

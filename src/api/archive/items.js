@@ -1,4 +1,4 @@
-import {parseLink} from '../../utils/links';
+import {linkKey, parseLink} from '../../utils/links';
 import {searchTextOf} from '../../utils/search';
 import {sortKey} from '../../utils/text';
 import Database from './Database';
@@ -24,17 +24,22 @@ const fieldsOf = item => ({
   lastOpenedAt: item.lastOpenedAt ?? null,
 });
 
-export function toItem(row) {
-  const {filePath, thumbPath, width, height, format, quality} = row;
-  const sizes = {bytes: row.bytes, thumbBytes: row.thumbBytes};
-  return {
-    ...fieldsOf(row),
-    image: filePath
-      ? {filePath, thumbPath, width, height, ...sizes, format, quality}
-      : null,
-    link: row.url ? {url: row.url, domain: row.domain} : null,
-  };
-}
+const imageFieldsOf = image => ({
+  filePath: image.filePath,
+  thumbPath: image.thumbPath,
+  width: image.width,
+  height: image.height,
+  bytes: image.bytes,
+  thumbBytes: image.thumbBytes,
+  format: image.format,
+  quality: image.quality,
+});
+
+export const toItem = row => ({
+  ...fieldsOf(row),
+  image: row.filePath ? imageFieldsOf(row) : null,
+  link: row.url ? {url: row.url, domain: row.domain} : null,
+});
 
 async function selectItems(sql, clauses, params) {
   const rows = await sql(`${SELECT_ITEMS} ${clauses}`, params);
@@ -45,9 +50,6 @@ export async function getItem(sql, id) {
   const [item = null] = await selectItems(sql, 'WHERE id = ?', [id]);
   return item;
 }
-
-/** Every item, in the order in which they were saved. */
-export const allItems = sql => selectItems(sql, 'ORDER BY serial');
 
 /** The saved links that a typed address would duplicate, newest first. */
 export const findDuplicates = (sql, url, {exceptId = null} = {}) =>
@@ -63,25 +65,41 @@ export async function newestCategoryId(sql) {
   return newest?.categoryId ?? null;
 }
 
-/**
- * Inserts or updates an item's rows. `link` comes from parseLink, and `asset`
- * has ImageAsset's columns. An image without `asset` keeps the one it has.
- */
-export async function putItem(sql, item) {
-  const {id: itemId, link, asset} = item;
-  await upsert(sql, 'Item', 'id', {
-    ...fieldsOf(item),
-    titleKey: sortKey(item.title),
-    searchText: searchTextOf(item),
-  });
-  if (link) {
-    const {url, domain, key: urlKey} = link;
-    await upsert(sql, 'LinkData', 'itemId', {itemId, url, urlKey, domain});
-  }
-  if (asset) {
-    await upsert(sql, 'ImageAsset', 'itemId', {itemId, ...asset});
-  }
+/** Inserts or updates items as they are read, and derives their keys. */
+export async function putItems(sql, items) {
+  const links = items.filter(({link}) => link);
+  const images = items.filter(({image}) => image);
+  await upsert(
+    sql,
+    'Item',
+    'id',
+    items.map(item => ({
+      ...fieldsOf(item),
+      titleKey: sortKey(item.title),
+      searchText: searchTextOf(item),
+    })),
+  );
+  await upsert(
+    sql,
+    'LinkData',
+    'itemId',
+    links.map(({id, link: {url, domain}}) => ({
+      itemId: id,
+      url,
+      domain,
+      urlKey: linkKey(url),
+    })),
+  );
+  await upsert(
+    sql,
+    'ImageAsset',
+    'itemId',
+    images.map(({id, image}) => ({itemId: id, ...imageFieldsOf(image)})),
+  );
 }
+
+export const putItem = (sql, {asset, ...item}) =>
+  putItems(sql, [{...item, image: asset}]);
 
 export async function deleteItem(sql, id) {
   await sql('DELETE FROM Item WHERE id = ?', [id]);

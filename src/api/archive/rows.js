@@ -1,15 +1,19 @@
 // Table and column names come from our code. Only values come from users.
 
-/** Inserts a row, or updates the one that has the same `key` column. */
-export function upsert(sql, table, key, row) {
-  const columns = Object.keys(row);
+/** Inserts rows of one shape, or updates those that have the same `key` column. */
+export async function upsert(sql, table, key, rows) {
+  if (rows.length === 0) {
+    return;
+  }
+  const columns = Object.keys(rows[0]);
+  const places = `(${columns.map(() => '?')})`;
   const updates = columns
     .filter(column => column !== key)
     .map(column => `${column} = excluded.${column}`);
-  return sql(
-    `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})
+  await sql(
+    `INSERT INTO ${table} (${columns}) VALUES ${rows.map(() => places)}
     ON CONFLICT (${key}) DO UPDATE SET ${updates}`,
-    Object.values(row),
+    rows.flatMap(row => columns.map(column => row[column])),
   );
 }
 

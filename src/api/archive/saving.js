@@ -1,13 +1,13 @@
 // Each way of storing items is one turn, so a sweep never sees it half done.
 import uuid from 'react-native-uuid';
 import {checkItem} from '../../utils/item_rules';
-import {describeLink, parseLink} from '../../utils/links';
+import {parseLink} from '../../utils/links';
 import {Problem} from '../../utils/problem';
-import {addCategories, assertCategory, listCategories} from './categories';
+import {assertCategory} from './categories';
 import {transact} from './connection';
 import {toProblem} from './failures';
 import {describeImage, removeFiles, writeFiles} from './image_files';
-import {getItem, pathsOf, putItem} from './items';
+import {getItem, pathsOf, putItems} from './items';
 
 const invalid = (message, field) => new Problem('invalid', message, {field});
 
@@ -22,25 +22,38 @@ async function assertSavable(sql, values) {
 }
 
 /**
- * Runs `task`, which writes files and then, in one transaction, their rows. It
- * names each image with `newAsset` before writing it, and if it fails they all
- * go. Wherever this stops, every row has its files.
+ * Runs `task`, which writes images with the function that it is given and then,
+ * in one transaction, their rows. If it fails they all go, so wherever this
+ * stops, every row has its files.
  */
 async function withNewFiles(task) {
-  const assets = [];
-  function newAsset(image) {
-    assets.push(describeImage(image));
-    return assets[assets.length - 1];
+  const written = [];
+  async function writeImage(encoded) {
+    const image = describeImage(encoded);
+    written.push(image);
+    await writeFiles(image, encoded);
+    return image;
   }
   try {
-    return await task(newAsset);
+    return await task(writeImage);
   } catch (error) {
     // Removing the files frees space, which would hide a full disk.
     const problem = await toProblem(error);
-    await removeFiles(assets.flatMap(pathsOf));
+    await removeFiles(written.flatMap(pathsOf));
     throw problem;
   }
 }
+
+/** Stores items in one transaction, and gives them as they will be read. */
+const commit = items =>
+  transact(async sql => {
+    await putItems(sql, items);
+    const stored = [];
+    for (const {id} of items) {
+      stored.push(await getItem(sql, id));
+    }
+    return stored;
+  });
 
 /**
  * What every new item starts as. Only a page's parts share a date, since equal
@@ -56,6 +69,10 @@ async function blankItem(sql) {
   return {note: '', createdAt, updatedAt: createdAt, lastOpenedAt: null};
 }
 
+/** The id that was asked for, unless taking it would overwrite an item. */
+const freeId = async (sql, wanted) =>
+  wanted && !(await getItem(sql, wanted)) ? wanted : uuid.v4();
+
 /** The fields that are given and differ from what is stored. */
 function changesTo(stored, {title, note, categoryId, url}) {
   const old = {...stored, url: stored?.link?.url};
@@ -66,17 +83,19 @@ function changesTo(stored, {title, note, categoryId, url}) {
   );
 }
 
-function linkAfter(stored, typed) {
-  const kept = stored?.link && describeLink(stored.link.url);
-  const link = typed === undefined ? kept : parseLink(typed);
-  return link?.url === kept?.url ? {link} : {link, lastOpenedAt: null};
+function withAddress(item, typed) {
+  const link = parseLink(typed);
+  return link.url === item.link?.url
+    ? item
+    : {...item, link, lastOpenedAt: null};
 }
 
 /**
- * Adds an item or, given an `id`, changes one. What is left out keeps its value
- * and is not checked again, since it may have been stored under older rules.
+ * Adds an item, under `newId` if that is given, or changes the one with `id`.
+ * What is left out keeps its value and is not checked again, since it may have
+ * been stored under older rules.
  */
-export async function saveItem(sql, {id, image, ...input}) {
+export async function saveItem(sql, {id, newId, image, ...input}) {
   const stored = id && (await getItem(sql, id));
   if (id && !stored) {
     throw invalid('This item no longer exists');
@@ -87,33 +106,26 @@ export async function saveItem(sql, {id, image, ...input}) {
   if (type === 'image' && !image && !stored) {
     throw invalid('There is no image to save');
   }
-  const record = {
-    ...(stored
-      ? {...stored, updatedAt: Date.now()}
-      : {...(await blankItem(sql)), id: uuid.v4(), type}),
+  const start = stored
+    ? {...stored, updatedAt: Date.now()}
+    : {...(await blankItem(sql)), id: await freeId(sql, newId), type};
+  const item = {
+    ...(type === 'link' && url ? withAddress(start, url) : start),
     ...changes,
-    ...(type === 'link' && linkAfter(stored, url)),
   };
 
-  const item = await withNewFiles(async newAsset => {
-    const asset = image && newAsset(image);
-    if (asset) {
-      await writeFiles(asset, image);
-    }
-    return transact(async () => {
-      await putItem(sql, {...record, asset});
-      return getItem(sql, record.id);
-    });
-  });
+  const [saved] = await withNewFiles(async writeImage =>
+    commit([{...item, image: image && (await writeImage(image))}]),
+  );
   await removeFiles(image ? pathsOf(stored?.image) : []);
-  return item;
+  return saved;
 }
 
 /**
- * Adds an image for each title, all or none. `encodePart(index)` is asked for
- * one at a time, and must not wait for another turn.
+ * Adds an image for each title, all or none, the first under `newId`.
+ * `encodePart(index)` is asked for one at a time, and must not wait for a turn.
  */
-export async function saveParts(sql, {titles, ...input}, encodePart) {
+export async function saveParts(sql, {titles, newId, ...input}, encodePart) {
   const parts = titles.map(title => ({
     type: 'image',
     ...changesTo(null, {...input, title}),
@@ -121,63 +133,15 @@ export async function saveParts(sql, {titles, ...input}, encodePart) {
   for (const part of parts) {
     await assertSavable(sql, part);
   }
-  return withNewFiles(async newAsset => {
-    // A function of its own, so that no variable outlives the part's bytes.
-    async function writePart(index) {
-      const image = await encodePart(index);
-      const asset = newAsset(image);
-      await writeFiles(asset, image);
-      return {...parts[index], id: uuid.v4(), asset};
-    }
-    const records = [];
-    for (const index of parts.keys()) {
-      records.push(await writePart(index));
-    }
-    return transact(async () => {
-      const blank = await blankItem(sql);
-      const items = [];
-      for (const record of records) {
-        await putItem(sql, {...blank, ...record});
-        items.push(await getItem(sql, record.id));
-      }
-      return items;
-    });
-  });
-}
+  const blank = await blankItem(sql);
+  const firstId = await freeId(sql, newId);
 
-/**
- * Adds categories and items with the ids and dates that they are given, all or
- * none. `plan` is shown what the archive holds, and answers with what to add
- * and with `placeFiles(item, {filePath, thumbPath})`, which brings in an image.
- */
-export async function addRows(sql, plan) {
-  const ids = await sql('SELECT id FROM Item');
-  const {categories, items, placeFiles, onProgress} = await plan({
-    categories: await listCategories(sql),
-    itemIds: new Set(ids.map(({id}) => id)),
-  });
-  await withNewFiles(async newAsset => {
-    const records = [];
-    for (const item of items) {
-      const {image, link} = item;
-      const asset =
-        image &&
-        newAsset({
-          ...image,
-          bytes: {length: image.bytes},
-          thumbBytes: {length: image.thumbBytes},
-        });
-      if (asset) {
-        await placeFiles(item, asset);
-      }
-      records.push({...item, asset, link: link && describeLink(link.url)});
+  return withNewFiles(async writeImage => {
+    const items = [];
+    for (const [index, part] of parts.entries()) {
+      const image = await Promise.resolve(encodePart(index)).then(writeImage);
+      items.push({...blank, ...part, id: index ? uuid.v4() : firstId, image});
     }
-    await transact(async () => {
-      await addCategories(sql, categories);
-      for (const [index, record] of records.entries()) {
-        await putItem(sql, record);
-        onProgress?.((index + 1) / records.length);
-      }
-    });
+    return commit(items);
   });
 }

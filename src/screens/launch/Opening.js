@@ -1,7 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import Button from '../../components/controls/button';
+import ProgressBar from '../../components/controls/progress_bar';
 import FullNotice from '../../components/frame/full_notice';
 import Launch from '../../stores/Launch';
 import {explain} from '../../utils/problem';
@@ -13,21 +14,37 @@ const TITLES = {
   newer: 'This app needs an update',
 };
 
-/** Continues the launch screen, or says why the archive did not open. */
+const UPDATING = 'Updating your archive';
+
+const Migration = ({progress}) => (
+  <FullNotice
+    icon="archive"
+    title={UPDATING}
+    message="This happens once, and nothing is lost if it is interrupted.">
+    <View style={styles.bar}>
+      <ProgressBar share={progress} label={UPDATING} />
+    </View>
+  </FullNotice>
+);
+
+const Failure = ({problem}) => (
+  <FullNotice
+    icon="warning"
+    title={TITLES[problem.kind] ?? 'The archive could not be opened'}
+    message={explain(problem)}>
+    <Button label="Try again" onPress={() => Launch.open()} />
+  </FullNotice>
+);
+
+/** Continues the launch screen, or says why the archive is not open yet. */
 export default observer(function Opening() {
-  const {problem} = Launch;
+  const {problem, progress} = Launch;
   return (
-    problem && (
-      <SafeAreaView style={styles.fill}>
-        <FullNotice
-          icon="warning"
-          title={TITLES[problem.kind] ?? 'The archive could not be opened'}
-          message={explain(problem)}>
-          <Button label="Try again" onPress={() => Launch.open()} />
-        </FullNotice>
-      </SafeAreaView>
-    )
+    <SafeAreaView style={styles.fill}>
+      {problem && <Failure problem={problem} />}
+      {progress !== null && <Migration progress={progress} />}
+    </SafeAreaView>
   );
 });
 
-const styles = StyleSheet.create({fill: {flex: 1}});
+const styles = StyleSheet.create({fill: {flex: 1}, bar: {width: 220}});
