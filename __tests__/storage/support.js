@@ -2,6 +2,7 @@ import {Buffer} from 'node:buffer';
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import {join} from 'node:path';
+import {gunzipSync} from 'node:zlib';
 import {device, query, quit} from '../support/phone';
 import Repository from '../../src/api/archive/Repository';
 
@@ -18,6 +19,27 @@ export const namedFiles = () =>
   query('SELECT filePath, thumbPath FROM ImageAsset')
     .flatMap(Object.values)
     .sort();
+
+/** Ends the app as a kill would, and gives the contents of all its files. */
+function filesOnDisk() {
+  quit();
+  return fs
+    .readdirSync(device.appFolder, {recursive: true})
+    .map(name => join(device.appFolder, name))
+    .filter(path => fs.statSync(path).isFile())
+    .map(path => fs.readFileSync(path));
+}
+
+export const textOnDisk = () => Buffer.concat(filesOnDisk()).toString('latin1');
+export const bytesOnDisk = () => Buffer.concat(filesOnDisk()).length;
+
+/** Puts an archive that an earlier release wrote where the app will find it. */
+export function installFixture(version) {
+  const fixture = name => join(__dirname, version, name);
+  fs.cpSync(fixture('images'), archivePath('images'), {recursive: true});
+  const database = gunzipSync(fs.readFileSync(fixture('archive.sqlite.gz')));
+  fs.writeFileSync(archivePath('archive.sqlite'), database);
+}
 
 const contentsOf = bytes => ({
   base64: bytes.toString('base64'),

@@ -76,9 +76,6 @@ export default {
   getItem: inTurn(items.getItem),
   newestCategoryId: inTurn(items.newestCategoryId),
   findDuplicates: inTurn(items.findDuplicates),
-  findDuplicate: inTurn(
-    async (...args) => (await items.findDuplicates(...args))[0] ?? null,
-  ),
   saveItem: inTurn(saveItem),
   saveParts: inTurn(saveParts),
   markOpened: inTurn(items.markOpened),

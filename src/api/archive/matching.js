@@ -1,8 +1,6 @@
 // A search as SQL over Item. utils/search.js says what a search means.
 import {termsOf} from '../../utils/search';
 
-export {isFoundBy} from '../../utils/search';
-
 // GLOB leaps to each place where its first character stands, and tries the rest
 // there. Starting from "g" and not "e" reads English notes three times as fast.
 const COMMONEST_FIRST = ' etaoinsrhldcumfpgwyb';

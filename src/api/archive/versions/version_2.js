@@ -78,9 +78,6 @@ async function rekeyItems(sql, onProgress) {
   const [{total}] = await sql('SELECT count(*) AS total FROM Item');
   let lastSerial = 0;
   for (let done = 0; done < total; done += ITEMS_AT_ONCE) {
-    if (done > 0) {
-      onProgress(done / total);
-    }
     const items = await sql(
       `SELECT serial, id, title, note, url, domain
       FROM Item LEFT JOIN LinkData ON itemId = id
@@ -104,6 +101,9 @@ async function rekeyItems(sql, onProgress) {
       items.filter(({url}) => url).map(({id, url}) => [id, linkKey(url)]),
     );
     lastSerial = items[items.length - 1].serial;
+    if (total > ITEMS_AT_ONCE) {
+      onProgress((done + items.length) / total);
+    }
   }
 }
 

@@ -1,0 +1,244 @@
+// From version 1, with all that the first release would store.
+import fs from 'node:fs';
+import {device, query, quit, reinstall} from '../support/phone';
+import Database from '../../src/api/archive/Database';
+import Repository from '../../src/api/archive/Repository';
+import {dieAfterWrites} from '../support/fakes/quick_sqlite';
+import {attempt} from '../support/interruptions';
+import {
+  archivePath,
+  installFixture,
+  relaunch,
+  textOnDisk,
+  titlesOf,
+} from './support';
+import {categories} from './version_1/contents.json';
+
+const ROOT = categories[0].id;
+const CLASHING = [
+  'My notes',
+  'My\u00a0notes',
+  'My notes (2)',
+  'my  NOTES',
+  '\u200b',
+  '\u200b\u200b',
+  'x'.repeat(59),
+  `${'x'.repeat(59)}\u00ad`,
+];
+const REFUSED = [
+  ['https://hello/', 'hello'],
+  ['https://1.0.0.5/', '1.0.0.5'],
+  ['https://https//l.test', 'https'],
+  ['https://c.test/z%20great%20read', 'c.test'],
+  [`https://long.test/${'a'.repeat(20000)}`, 'long.test'],
+];
+const DUPLICATES = [
+  ['https://shop.test/x', 'shop.test'],
+  ['http://www.shop.test/x?utm_source=mail', 'shop.test'],
+];
+
+function addOldLink(id, [url, domain], {title = id, note = ''} = {}) {
+  query("INSERT INTO Item VALUES (NULL, ?, 'link', ?, '', ?, 1, 1, 5, ?, '')", [
+    id,
+    title,
+    ROOT,
+    note,
+  ]);
+  query('INSERT INTO LinkData VALUES (?, ?, ?, ?)', [id, url, url, domain]);
+}
+
+/** Leaves an archive as the first release would, after `change` to the fixture. */
+async function installVersion1(change) {
+  reinstall();
+  installFixture('version_1');
+  await Database.close();
+  await Database.open();
+  query('PRAGMA journal_mode = PERSIST');
+  query('PRAGMA foreign_keys = ON');
+  change();
+  quit();
+}
+
+function addOddities() {
+  CLASHING.forEach((name, index) =>
+    query('INSERT INTO Category VALUES (?, ?, ?, NULL, 0, ?, 0, 1, 1)', [
+      `c${index}`,
+      name,
+      name,
+      10 + index,
+    ]),
+  );
+  query(
+    "INSERT INTO Category VALUES ('child', 'My notes', 'x', 'c1', 1, 0, 0, 1, 1)",
+  );
+  [...REFUSED, ...DUPLICATES].forEach((link, index) =>
+    addOldLink(`l${index}`, link),
+  );
+  addOldLink('unseen', DUPLICATES[0], {title: '\u200b'});
+}
+
+const addPlenty = count => () => {
+  query('BEGIN');
+  for (let index = 0; index < count; index++) {
+    addOldLink(`p${index}`, [`https://www.p.test/${index}`, 'p.test'], {
+      title: `Café ${index}`,
+    });
+  }
+  query('COMMIT');
+};
+
+describe('an archive that the new rules would not allow', () => {
+  beforeEach(async () => {
+    await installVersion1(addOddities);
+    await relaunch();
+  });
+
+  test('keeps every category, and numbers the names that now clash', async () => {
+    const all = await Repository.listCategories();
+    const nameOf = id => all.find(category => category.id === id).name;
+    expect(CLASHING.map((_, index) => nameOf(`c${index}`))).toEqual([
+      'My notes',
+      'My\u00a0notes (3)',
+      'My notes (2)',
+      'my  NOTES (4)',
+      '\u200b',
+      '\u200b\u200b (2)',
+      'x'.repeat(59),
+      `${'x'.repeat(56)} (2)`,
+    ]);
+    expect(nameOf('child')).toBe('My notes');
+    await Repository.moveCategory('c4', ROOT);
+    await Repository.renameCategory('c1', 'Other notes');
+  });
+
+  test('keeps every link as it was, to be found and edited', async () => {
+    for (const [index, [url, domain]] of REFUSED.entries()) {
+      const id = `l${index}`;
+      expect(await titlesOf({search: url})).toEqual([id]);
+      expect(
+        await Repository.saveItem({id, url, note: 'Edited'}),
+      ).toMatchObject({
+        note: 'Edited',
+        link: {url, domain},
+        lastOpenedAt: 5,
+      });
+    }
+    await Repository.saveItem({id: 'unseen', categoryId: 'c4'});
+    await Repository.saveItem({id: 'l2', url: 'l.test'});
+    expect(await titlesOf({search: 'https://l.test'})).toEqual(['l2']);
+  });
+
+  test('keeps its duplicates, and knows them as such', async () => {
+    expect(await Repository.findDuplicates('shop.test/x/')).toHaveLength(3);
+  });
+});
+
+test('what the first release deleted can no longer be read, and takes no room', async () => {
+  await installVersion1(() => {
+    const note = 'secret '.repeat(700);
+    for (let index = 0; index < 100; index++) {
+      addOldLink(`s${index}`, DUPLICATES[0], {note});
+    }
+    query("DELETE FROM Item WHERE note LIKE 'secret%'");
+  });
+  for (const file of ['archive.sqlite', 'archive.sqlite-journal']) {
+    expect(fs.readFileSync(archivePath(file), 'latin1')).toContain('secret');
+  }
+  await Repository.open();
+  expect(textOnDisk()).not.toContain('secret');
+  expect(fs.statSync(archivePath('archive.sqlite')).size).toBeLessThan(200e3);
+});
+
+test('a large archive reports its progress, and every item gets its keys', async () => {
+  await installVersion1(addPlenty(997));
+  const onProgress = jest.fn();
+  await Repository.open({onProgress});
+  expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
+  expect(await titlesOf({search: 'cafe', sort: 'title', limit: 1000})).toEqual(
+    Array.from({length: 997}, (_, index) => `Café ${index}`),
+  );
+  expect(await Repository.findDuplicates('p.test/996')).toHaveLength(1);
+
+  onProgress.mockClear();
+  await Repository.open({onProgress});
+  await installVersion1(addPlenty(10));
+  await Repository.open({onProgress});
+  expect(onProgress).not.toHaveBeenCalled();
+});
+
+describe('a migration that is stopped', () => {
+  const DATABASE = () => archivePath('archive.sqlite');
+  const allRows = () =>
+    ['Category', 'Item', 'ImageAsset', 'LinkData'].map(table =>
+      query(`SELECT * FROM ${table}`),
+    );
+
+  let original, migrated;
+  function restore() {
+    reinstall();
+    installFixture('version_1');
+    fs.writeFileSync(DATABASE(), original);
+  }
+
+  beforeEach(async () => {
+    await installVersion1(() => [addOddities(), addPlenty(260)()]);
+    original = fs.readFileSync(DATABASE());
+    await relaunch();
+    migrated = allRows();
+    restore();
+  });
+
+  /** Gives the version that was left, and checks that the next launch mends it. */
+  async function versionLeft() {
+    quit();
+    device.freeBytes = Infinity;
+    await Database.close();
+    await Database.open();
+    const [{user_version: version}] = query('PRAGMA user_version');
+    quit();
+    expect(fs.readFileSync(DATABASE()).equals(original)).toBe(version === 1);
+    await relaunch();
+    expect(JSON.stringify(allRows()) === JSON.stringify(migrated)).toBe(true);
+    expect(
+      query('SELECT * FROM pragma_integrity_check, pragma_auto_vacuum'),
+    ).toEqual([{integrity_check: 'ok', auto_vacuum: 1}]);
+    restore();
+    return version;
+  }
+
+  test.each([
+    ['a failure', at => index => index === at],
+    ['a kill', at => index => index >= at],
+  ])(
+    'by %s at any step leaves version 1 untouched, or is whole',
+    async (_, stopAt) => {
+      const {steps} = await attempt(Repository.open);
+      restore();
+      for (const at of steps.keys()) {
+        await attempt(Repository.open, stopAt(at));
+        expect(await versionLeft()).toBe(at <= steps.indexOf('COMMIT') ? 1 : 2);
+      }
+    },
+  );
+
+  test('by a kill in the middle of writing is undone by the journal', async () => {
+    const versions = new Set();
+    for (let writes = 0; writes < 330; writes += 7) {
+      device.beforeStep = step =>
+        step === 'BEGIN IMMEDIATE' && dieAfterWrites(writes);
+      await Repository.open().catch(() => {});
+      versions.add(await versionLeft());
+    }
+    expect([...versions]).toEqual([1, 2]);
+  });
+
+  test('by a full disk says so, and opens if only the rebuild found no room', async () => {
+    const outcomes = new Set();
+    for (let room = 0; room < 1e6; room += 40e3) {
+      device.freeBytes = room;
+      const problem = await Repository.open().catch(error => error);
+      outcomes.add(`${problem?.kind ?? 'open'} ${await versionLeft()}`);
+    }
+    expect([...outcomes]).toEqual(['no-space 1', 'open 2']);
+  });
+});
