@@ -1,6 +1,6 @@
 import Haptics from '../../src/api/Haptics';
-import {flatten} from '../../src/canvas/flatten';
-import {countDifferences, isRed, pixelsOf} from '../support/pixels';
+import {flattened} from '../support/photos';
+import {countDifferences, isRed} from '../support/pixels';
 import {line, openCanvas} from './replay';
 
 jest.mock('../../src/api/Haptics', () => ({tap: jest.fn()}));
@@ -28,7 +28,7 @@ describe('the pen', () => {
 
   test('makes a round dot of a tap', () => {
     const canvas = openCanvas();
-    canvas.press('chooseWidth', 16);
+    canvas.pickUp('pen', {size: 16});
     canvas.swipe([[100, 100]]);
     const {at} = canvas.look();
     expect([at(106, 100), at(100, 93)].every(isRed)).toBe(true);
@@ -81,13 +81,13 @@ describe('the pen', () => {
     canvas.zoomBy({x: 200, y: 200}, 3);
     canvas.swipe(wave(120));
     canvas.press('chooseTool', 'crop');
-    canvas.press('chooseRatio', '1:1');
-    canvas.press('leaveCrop');
+    canvas.press(canvas.markup.cropping.chooseRatio, '1:1');
+    canvas.press('finishTool');
     canvas.resize({width: 700, height: 300});
     canvas.swipe(line([250, 40], [450, 250]));
     canvas.resize({width: 400, height: 400});
     const {strokes, frame} = canvas.markup;
-    const saved = pixelsOf(flatten(canvas.photo, strokes, frame));
+    const saved = flattened(canvas.source, strokes, frame);
     expect(isRed(saved.at(200, 193))).toBe(true);
     expect(countDifferences(canvas.look(), saved, 3)).toBe(0);
   });
@@ -177,7 +177,7 @@ describe('the eraser', () => {
   test('leaves ink that a crop hides', () => {
     const canvas = openWith(line([100, 10], [300, 10]));
     canvas.press('chooseTool', 'crop');
-    canvas.press('chooseRatio', '16:9');
+    canvas.press(canvas.markup.cropping.chooseRatio, '16:9');
     canvas.press('chooseTool', 'eraser');
     canvas.swipe(line([200, 0], [200, 400]));
     expect(canvas.markup.strokes).toHaveLength(1);
@@ -185,8 +185,7 @@ describe('the eraser', () => {
 
   test('is undone in the same stacking order, with a light tap for each', () => {
     const canvas = openWith(upright(200));
-    canvas.press('chooseTool', 'pen');
-    canvas.press('chooseColor', '#000000');
+    canvas.pickUp('pen', {color: '#000000'});
     canvas.swipe(line([50, 200], [350, 200]));
     canvas.press('chooseTool', 'eraser');
     Haptics.tap.mockClear();

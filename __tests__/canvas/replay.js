@@ -1,17 +1,48 @@
-import * as frames from '../../src/canvas/advance';
-import {paintScene} from '../../src/canvas/paint_scene';
-import {makePhoto} from '../../src/canvas/photo';
+// The real canvas component with no screen: its touches, frames and threads are
+// the test's to drive, under a phone's rules for worklets.
+import {act, fireEvent, render} from '@testing-library/react-native';
+import {observer} from 'mobx-react-lite';
+import {applySnapshot, getSnapshot} from 'mobx-state-tree';
+import {Dimensions} from 'react-native';
+import {useManualGesture} from 'react-native-gesture-handler';
 import {rectOf} from '../../src/canvas/rect';
-import * as scenes from '../../src/canvas/scene';
-import * as fingers from '../../src/canvas/touch/fingers';
+import {zoomBy} from '../../src/canvas/touch/fingers';
+import PhotoCanvas from '../../src/components/canvas/photo_canvas';
+import useWheel from '../../src/components/canvas/use_wheel';
 import Markup from '../../src/stores/models/Markup';
+import Pens from '../../src/stores/Pens';
+import {jsThreadQueue} from '../editor/thread_fakes';
+import {photoOf} from '../support/photos';
 import {makeImage, pixelsOf} from '../support/pixels';
-import {toUi} from '../support/ui_runtime';
+import {native, toUi} from '../support/ui_runtime';
 
+jest.mock(
+  'react-native-worklets',
+  () => require('../editor/thread_fakes').worklets,
+);
+jest.mock(
+  'react-native-reanimated',
+  () => require('../editor/thread_fakes').reanimated,
+);
+jest.mock(
+  'react-native-gesture-handler',
+  () => require('../editor/thread_fakes').gestureHandler,
+);
 jest.mock('../../src/api/Haptics', () => ({tap: jest.fn()}));
+jest.mock('../../src/components/canvas/use_wheel', () => jest.fn());
+jest.mock('../../src/components/controls/icon', () => () => null);
 
-const ui = toUi({...scenes, ...frames, ...fingers, paintScene});
 const FRAME_MS = 16;
+const FIRST_PENS = getSnapshot(Pens);
+
+/** Stands still unless a test moves it, so a frame is never out of time. */
+export const clock = {now: 1000};
+const frameRequests = new Set();
+
+Date.now = () => clock.now;
+global.requestAnimationFrame = callback =>
+  frameRequests.add(callback) && callback;
+global.cancelAnimationFrame = callback => frameRequests.delete(callback);
 
 export const line = ([x0, y0], [x1, y1], steps = 8) =>
   Array.from({length: steps + 1}, (_, step) => [
@@ -19,61 +50,127 @@ export const line = ([x0, y0], [x1, y1], steps = 8) =>
     y0 + ((y1 - y0) * step) / steps,
   ]);
 
+const Canvas = observer(({markup, setup = markup.setup, ...props}) => (
+  <PhotoCanvas {...{markup, setup, ...props}} label="Canvas" testID="canvas" />
+));
+
 /**
- * An Editor, or with `isViewer` a Viewer, that has no screen: a scene and a
- * store wired as the app wires them, under a clock that the test moves.
+ * An Editor, or with `isViewer` or a `setup` of its own a Viewer. With a null
+ * `screen` it is not laid out yet. Other options are props of the canvas.
  */
 export function openCanvas({
   width = 400,
   height = 400,
   screen = {width: 400, height: 400},
   density = 1,
-  isViewer = false,
   source = makeImage(width, height),
+  photo = photoOf(source),
+  isViewer = false,
+  setup = isViewer ? {frame: rectOf(photo), tool: null} : undefined,
+  keepsPens = false,
+  ...props
 } = {}) {
-  const photo = makePhoto(source);
-  const markup = Markup.create({bounds: rectOf(photo)});
-  const scene = ui.createScene(photo, 0);
-  let now = 1000;
+  if (!keepsPens) {
+    act(() => applySnapshot(Pens, FIRST_PENS));
+  }
+  if (Dimensions.get('window').scale !== density) {
+    const window = {...Dimensions.get('window'), scale: density};
+    act(() => Dimensions.set({window}));
+  }
+  jsThreadQueue.length = 0;
+  const markup = setup ? undefined : Markup.create({bounds: rectOf(photo)});
+  const actions = [];
+  const held = new Set();
+  let picture, touches, changeScene;
 
-  function sync() {
-    const setup = isViewer ? {frame: markup.bounds, tool: null} : markup.setup;
-    ui.configure(scene, {...setup, screen: rectOf(screen), density});
+  global.SkiaViewApi = {
+    setJsiProperty: native((id, name, value) => (picture = value)),
+  };
+
+  function onAction(action) {
+    actions.push(action);
+    markup?.accept(action);
+  }
+
+  const element = () => (
+    <Canvas {...{photo, setup, markup, onAction, ...props}} />
+  );
+
+  function runStore() {
+    while (!canvas.isStoreBusy && jsThreadQueue.length > 0) {
+      act(() => {
+        jsThreadQueue.shift()();
+      });
+    }
   }
 
   const touch =
-    handle =>
+    (name, track) =>
     (...points) => {
-      const touches = points.flatMap((at, id) =>
+      const changedTouches = points.flatMap((at, id) =>
         at ? [{id, x: at[0], y: at[1]}] : [],
       );
-      handle(scene, touches, now);
-      if (!canvas.isStoreBusy && scene.outbox.length > 0) {
-        canvas.catchUp();
-      }
+      changedTouches.forEach(({id}) => track?.(id));
+      touches[name]({changedTouches, numberOfTouches: held.size});
+      runStore();
     };
 
   const canvas = {
-    scene,
     markup,
     photo,
+    source,
+    actions,
+    /** The React tree, to query. */
+    tree: render(element()),
+    scene: null,
+    /** While set, what the UI thread sends waits for `catchUp`. */
     isStoreBusy: false,
     // Each takes the fingers that change. A finger's id is its position.
-    down: touch(ui.touchDown),
-    move: touch(ui.touchMove),
-    up: touch(ui.touchUp),
-    cancel: touch(ui.touchCancel),
-    zoomBy: (focus, factor) => ui.zoomBy(scene, focus, factor, now),
+    down: touch('onTouchesDown', id => held.add(id)),
+    move: touch('onTouchesMove'),
+    up: touch('onTouchesUp', id => held.delete(id)),
+    cancel: touch('onTouchesCancel', id => held.delete(id)),
+
+    /** Takes hold of the stage that has just mounted. */
+    attach() {
+      touches = toUi(useManualGesture.mock.lastCall[0]);
+      changeScene = useWheel.mock.lastCall[1];
+      const keep = native(scene => (canvas.scene = scene));
+      changeScene(scene => {
+        'worklet';
+        keep(scene);
+      });
+      if (screen) {
+        canvas.resize(screen);
+      }
+    },
+
+    zoomBy(focus, factor) {
+      changeScene((scene, now) => {
+        'worklet';
+        zoomBy(scene, focus, factor, now);
+      });
+      runStore();
+    },
 
     catchUp() {
-      scene.outbox.splice(0).forEach(markup.accept);
-      sync();
+      canvas.isStoreBusy = false;
+      runStore();
+    },
+
+    /** Runs the frame that is due, if one is. Returns whether it asks for more. */
+    frame() {
+      const due = [...frameRequests];
+      frameRequests.clear();
+      due.forEach(callback => callback());
+      runStore();
+      return frameRequests.size > 0;
     },
 
     wait(ms) {
-      for (const end = now + ms; now < end;) {
-        now = Math.min(now + FRAME_MS, end);
-        ui.advance(scene, now);
+      for (const end = clock.now + ms; clock.now < end;) {
+        clock.now = Math.min(clock.now + FRAME_MS, end);
+        canvas.frame();
       }
     },
 
@@ -81,48 +178,60 @@ export function openCanvas({
       const at = step => paths.map(path => path.at(step));
       canvas.down(...at(0));
       for (let step = 1; step < paths[0].length; step++) {
-        now += FRAME_MS;
+        clock.now += FRAME_MS;
         canvas.move(...at(step));
       }
       canvas.up(...at(-1));
     },
 
-    /** Calls an action of the store. */
+    /** Calls a function, or an action of the store by name, as a tap would. */
     press(action, ...args) {
-      markup[action](...args);
-      sync();
+      jsThreadQueue.push(() => (markup?.[action] ?? action)(...args));
+      runStore();
     },
 
-    resize(size) {
-      screen = size;
-      sync();
+    /** Takes up the pen or the highlighter, with any {color, size}. */
+    pickUp(tool, {color = Pens[tool].color, size = Pens[tool].size} = {}) {
+      canvas.press(() => {
+        markup.chooseTool(tool);
+        Pens[tool].chooseColor(color);
+        Pens[tool].chooseSize(size);
+      });
     },
 
-    /** Paints a frame, in device pixels. */
+    /** Renders a Viewer again, with another `photo` or `setup`. */
+    show(next) {
+      ({photo = photo, setup = setup} = next);
+      canvas.tree.rerender(element());
+      runStore();
+    },
+
+    resize(layout) {
+      screen = layout;
+      fireEvent(canvas.tree.getByLabelText('Canvas'), 'layout', {
+        nativeEvent: {layout},
+      });
+      runStore();
+    },
+
+    /** What the view shows after the next frame, in device pixels. */
     look() {
-      ui.advance(scene, now);
+      canvas.frame();
       const image = makeImage(
         screen.width * density,
         screen.height * density,
         'gray',
         target => {
           target.scale(density, density);
-          ui.paintScene(target, scene);
+          target.drawPicture(picture);
         },
       );
       return pixelsOf(image);
     },
 
-    close: () => ui.releaseScene(scene),
+    close: () => canvas.tree.unmount(),
   };
 
-  markup.followHistory(({added, removed}) =>
-    ui.changeInk(
-      scene,
-      added,
-      removed.map(({id}) => id),
-    ),
-  );
-  sync();
+  canvas.attach();
   return canvas;
 }

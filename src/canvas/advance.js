@@ -1,44 +1,56 @@
 'worklet';
 
 import {sharpenPhoto} from './close_up';
-import {addStrokes, removeStrokes} from './ink/board';
-import {sharpenInk} from './ink/layers';
+import {keepStrokes, markStrokes} from './ink/board';
+import {aimLayers, repaintLayers} from './ink/layers';
+import {leastWidthAt} from './ink/paint';
+import {savedScale} from './output_size';
+import {rectOf} from './rect';
 import {visiblePart} from './scene';
-import {moveView} from './touch/fingers';
-import {hasEnded, viewDuring} from './touch/glide';
+import {followMotion, isAtRest} from './touch/motion';
 import {magnify} from './viewport';
 
-// Fingers that stay this still get a sharp picture before they lift.
-const REST_MS = 200;
+// How long a frame may spend repainting ink. Less while something moves, so
+// that it still keeps up with the finger.
+const BUDGET_MS = 8;
+const MOVING_BUDGET_MS = 4;
 
-/** Follows a change that the store made: an undo or a redo. */
-export function changeInk(scene, added, removedIds) {
-  removeStrokes(scene.board, removedIds);
-  addStrokes(scene.board, added);
+/** Follows a change that the store made to the strokes. */
+export function changeInk(scene, added, removedOrders) {
+  markStrokes(scene.board, removedOrders, {isKept: false});
+  keepStrokes(scene.board, added);
   scene.needsPaint = true;
 }
 
 function sharpen(scene) {
-  const view = magnify(scene.view, scene.density);
+  const {board, photo, limits, screen, density, closeUp} = scene;
+  const view = magnify(scene.view, density);
   const visible = visiblePart(scene);
   if (visible.w > 0 && visible.h > 0) {
     sharpenPhoto(scene, view.scale, visible);
-    sharpenInk(scene.board, view, visible);
+    scene.needsPaint ||= closeUp.length + scene.closeUp.length > 0;
+    board.leastWidth = leastWidthAt(savedScale(limits.frame));
+    aimLayers(board, {
+      view,
+      visible,
+      backdrops: [limits.frame, rectOf(photo)],
+      shortSide: Math.min(screen.w, screen.h) * density,
+    });
   }
   scene.isSharp = true;
-  scene.needsPaint = true;
 }
 
 /** Moves time on. Returns whether it should be called again next frame. */
 export function advance(scene, now) {
-  const {glide, gesture} = scene;
-  if (glide) {
-    moveView(scene, viewDuring(glide, scene.limits, now), now);
-    scene.glide = hasEnded(glide, now) ? null : glide;
-  }
-  const isHeld = Boolean(gesture?.grip) && now - scene.movedAt < REST_MS;
-  if (!scene.isSharp && !scene.glide && !isHeld) {
+  const isMoving = followMotion(scene, now);
+  if (!scene.isSharp && isAtRest(scene, now)) {
     sharpen(scene);
   }
-  return !scene.isSharp;
+  const budget = scene.gesture || scene.glide ? MOVING_BUDGET_MS : BUDGET_MS;
+  const isPainted = repaintLayers(
+    scene.board,
+    () => Date.now() - now < budget,
+    () => (scene.needsPaint = true),
+  );
+  return isMoving || !scene.isSharp || !isPainted;
 }

@@ -2,8 +2,9 @@
 
 import {applyView, clipTo} from './drawing';
 import {drawInk} from './ink/layers';
-import {drawSlices} from './photo';
+import {drawPhoto} from './photo_tiles';
 import {visiblePart} from './scene';
+import {drawSurround} from './surround';
 import {TOOLS} from './tools/tools';
 
 /** Draws one frame on a canvas in screen px: photo, ink, then the tool. */
@@ -11,19 +12,17 @@ export function paintScene(canvas, scene) {
   const {view, tool} = scene;
   const action = scene.gesture?.action;
   const visible = visiblePart(scene);
+  const scale = view.scale * scene.density;
 
-  canvas.save();
-  applyView(canvas, view);
-  clipTo(canvas, scene.limits.frame);
-  drawSlices(canvas, scene.photo.slices, visible);
-  drawSlices(canvas, scene.closeUp, visible);
-  drawInk(canvas, scene.board, view.scale * scene.density, visible);
-  canvas.restore();
-
-  if (tool) {
+  if (visible.w > 0 && visible.h > 0) {
     canvas.save();
-    TOOLS[action?.tool ?? tool.name].draw?.(canvas, scene, action?.state);
+    applyView(canvas, view);
+    clipTo(canvas, scene.limits.frame);
+    drawPhoto(canvas, scene, scale, visible);
+    drawInk(canvas, scene.board, scale, visible);
     canvas.restore();
   }
+  TOOLS[action?.tool ?? tool?.name]?.draw?.(canvas, scene, action?.state);
+  drawSurround(canvas, scene);
   scene.needsPaint = false;
 }

@@ -1,131 +1,192 @@
 'worklet';
 
+import {Skia} from '@shopify/react-native-skia';
 import {MAX_STEPS} from '../history';
-import {between, inflate} from '../rect';
-import {piecesOf} from './curve';
-import {addToGrid, createGrid, piecesIn, removeFromGrid} from './grid';
+import {between, inflate, overlaps, union} from '../rect';
+import {boundsAround, piecesOf} from './curve';
 import {isHit} from './hit';
-import {makeInkPaint, releasePiece} from './paint';
-import {invalidate, stamp} from './tiles';
+import {makeBrush, releaseBrush, releasePiece} from './paint';
+import {invalidate, releaseSheet, stamp} from './tiles';
 
-// The UI thread's copy of the ink. It is kept in tiers, so that undo repaints
-// only recent strokes, and a moving finger only the piece that it is drawing.
-
-const SETTLED = 0;
-const RECENT = 1;
-const WET = 2;
+// The UI thread's copy of the ink. New pieces are wet: each frame draws them
+// afresh, so they show at once. They dry into the layers when those have no
+// other work. Nothing here paints, so every change takes a moment only.
 
 export const createBoard = (bounds, nextOrder) => ({
-  piecesById: new Map(),
-  grids: [SETTLED, RECENT, WET].map(() => createGrid(bounds)),
-  wetPiece: null,
-  /** Cached pixels by name, each with a set of tiles per tier: see layers.js. */
-  layers: new Map(),
-  paint: makeInkPaint(),
+  paint: makeBrush(Skia).paint,
+  /** By the order of their strokes. One that is undone or erased stays, hidden. */
+  shapes: [],
+  wet: [],
+  /** The end of the stroke under the finger, which every move replaces. */
+  tip: null,
+  /** Cached pixels: see layers.js. */
+  layers: [],
+  brush: makeBrush(Skia),
+  leastWidth: 0,
   nextOrder,
+  /** Strokes below this are cached apart, so that undo repaints none of them. */
   firstRecent: Math.max(0, nextOrder - MAX_STEPS),
 });
 
-const tierOf = (board, stroke) =>
-  stroke.order < board.firstRecent ? SETTLED : RECENT;
+// The store says what is kept. A swipe of the eraser hides ink until it ends.
+const isShown = shape => shape.isKept && !shape.isRubbed;
 
-function place(board, piece, tier, repaint) {
-  addToGrid(board.grids[tier], piece);
-  board.layers.forEach(layer => repaint(layer.tiers[tier], piece, board.paint));
+function forEachSheet(board, visit) {
+  board.layers.forEach(({sheets}) => sheets.forEach(visit));
 }
 
-function lift(board, piece, tier) {
-  removeFromGrid(board.grids[tier], piece);
-  board.layers.forEach(layer => invalidate(layer.tiers[tier], piece));
+function forSheetsOf(board, {tool, order}, visit) {
+  const isRecent = order >= board.firstRecent;
+  forEachSheet(board, sheet => {
+    if (sheet.tool === tool && sheet.isRecent === isRecent) {
+      visit(sheet);
+    }
+  });
 }
 
-/** Moves strokes that undo can no longer reach down a tier, in batches. */
+/** The dry pieces of one tool, among the recent strokes or the older ones. */
+export function piecesIn(board, {tool, isRecent}, rect) {
+  const {shapes, firstRecent} = board;
+  const found = [];
+  const end = isRecent ? shapes.length : firstRecent;
+  for (let order = isRecent ? firstRecent : 0; order < end; order++) {
+    const shape = shapes[order];
+    if (shape?.bounds && shape.stroke.tool === tool) {
+      if (overlaps(shape.bounds, rect)) {
+        found.push(
+          ...shape.pieces.filter(
+            piece => piece.isDry && overlaps(piece.bounds, rect),
+          ),
+        );
+      }
+    }
+  }
+  return found;
+}
+
+function setDry(board, {stroke, pieces}, isDry) {
+  const changed = pieces.filter(piece => piece.isDry !== isDry);
+  forSheetsOf(board, stroke, sheet =>
+    changed.forEach(piece => invalidate(sheet, piece)),
+  );
+  pieces.forEach(piece => {
+    piece.isDry = isDry;
+    releasePiece(piece);
+  });
+  board.wet = board.wet.filter(piece => piece.stroke !== stroke);
+}
+
+function show(board, shape) {
+  const orderOf = ({stroke}) => stroke.order;
+  // Wet ink is drawn over dry ink, so what lies above a wet piece is wet too.
+  if (board.wet.some(piece => orderOf(piece) < orderOf(shape))) {
+    board.wet = [...board.wet, ...shape.pieces].sort(
+      (a, b) => orderOf(a) - orderOf(b),
+    );
+  } else {
+    setDry(board, shape, true);
+  }
+}
+
+/** Sets `isKept` or `isRubbed` of some strokes that are on the board. */
+export function markStrokes(board, orders, flags) {
+  for (const order of orders) {
+    const shape = board.shapes[order];
+    const wasShown = isShown(shape);
+    Object.assign(shape, flags);
+    if (isShown(shape) && !wasShown) {
+      show(board, shape);
+    } else if (wasShown && !isShown(shape)) {
+      setDry(board, shape, false);
+    }
+  }
+}
+
+/** Puts the store's strokes in their places in the stack. */
+export function keepStrokes(board, strokes) {
+  for (const stroke of strokes.filter(({order}) => !board.shapes[order])) {
+    const pieces = piecesOf(stroke);
+    board.shapes[stroke.order] = {stroke, pieces, bounds: boundsAround(pieces)};
+  }
+  markStrokes(
+    board,
+    strokes.map(({order}) => order),
+    {isKept: true},
+  );
+}
+
+/** Moves strokes that undo can no longer reach to the older sheets, in batches. */
 function settle(board) {
   if (board.nextOrder - board.firstRecent <= 2 * MAX_STEPS) {
     return;
   }
   const settleBelow = board.nextOrder - MAX_STEPS;
-  for (; board.firstRecent < settleBelow; board.firstRecent++) {
-    for (const piece of board.piecesById.get(String(board.firstRecent)) ?? []) {
-      lift(board, piece, RECENT);
-      place(board, piece, SETTLED, stamp);
+  const pieces = board.shapes
+    .slice(board.firstRecent, settleBelow)
+    .flatMap(shape => shape.pieces.filter(piece => piece.isDry));
+  board.firstRecent = settleBelow;
+  forEachSheet(board, sheet => {
+    const moved = pieces.filter(({stroke}) => stroke.tool === sheet.tool);
+    if (sheet.isRecent) {
+      moved.forEach(piece => invalidate(sheet, piece));
+    } else {
+      stamp(sheet, moved);
     }
-  }
+  });
 }
 
 /** A new stroke above all the others. It shows as its pieces are laid. */
-export function startStroke(board, {color, width}) {
+export function startStroke(board, fields) {
   const order = board.nextOrder++;
+  const stroke = {id: String(order), order, ...fields};
+  board.shapes[order] = {stroke, pieces: [], bounds: null, isKept: true};
   settle(board);
-  const stroke = {
-    id: String(order),
-    order,
-    tool: 'pen',
-    color,
-    width,
-    points: [],
-  };
-  board.piecesById.set(stroke.id, []);
   return stroke;
 }
 
-/** Shows the unfinished piece. It differs from the last one only in `tip`. */
-export function setWetPiece(board, piece, tip) {
-  if (board.wetPiece) {
-    removeFromGrid(board.grids[WET], board.wetPiece);
-    releasePiece(board.wetPiece);
+export function setTip(board, piece) {
+  if (board.tip) {
+    releasePiece(board.tip);
   }
-  board.wetPiece = piece;
-  addToGrid(board.grids[WET], piece);
-  board.layers.forEach(layer => invalidate(layer.tiers[WET], tip));
-}
-
-export function dropWetPiece(board) {
-  if (board.wetPiece) {
-    lift(board, board.wetPiece, WET);
-    releasePiece(board.wetPiece);
-    board.wetPiece = null;
-  }
+  board.tip = piece;
 }
 
 export function layPiece(board, piece) {
-  dropWetPiece(board);
-  board.piecesById.get(piece.stroke.id).push(piece);
-  place(board, piece, RECENT, stamp);
+  const shape = board.shapes[piece.stroke.order];
+  shape.pieces.push(piece);
+  shape.bounds = union(shape.bounds ?? piece.bounds, piece.bounds);
+  board.wet.push(piece);
 }
 
-/** Puts finished strokes in their places in the stack. */
-export function addStrokes(board, strokes) {
-  for (const stroke of strokes.filter(({id}) => !board.piecesById.has(id))) {
-    const pieces = piecesOf(stroke);
-    board.piecesById.set(stroke.id, pieces);
-    pieces.forEach(piece =>
-      place(board, piece, tierOf(board, stroke), invalidate),
-    );
-  }
+/** Takes back all that has been laid of a new stroke. */
+export function wipeStroke(board, {order}) {
+  const shape = board.shapes[order];
+  setTip(board, null);
+  setDry(board, shape, false);
+  Object.assign(shape, {pieces: [], bounds: null});
 }
 
-export function removeStrokes(board, ids) {
-  for (const id of ids) {
-    for (const piece of board.piecesById.get(id) ?? []) {
-      lift(board, piece, tierOf(board, piece.stroke));
-      releasePiece(piece);
-    }
-    board.piecesById.delete(id);
-  }
+/** Hands the oldest wet piece to the layers. */
+export function dryPiece(board) {
+  const piece = board.wet.shift();
+  piece.isDry = true;
+  forSheetsOf(board, piece.stroke, sheet => stamp(sheet, [piece]));
 }
 
 /** The strokes that a swipe of {from, to, reach, frame} touches. */
-export function strokesHitBy(board, swipe) {
-  const swept = inflate(between(swipe.from, swipe.to), swipe.reach);
-  const hit = board.grids
-    .flatMap(grid => piecesIn(grid, swept))
-    .filter(piece => isHit(piece, swipe));
-  return Array.from(new Set(hit.map(piece => piece.stroke)));
+export function strokesHitBy({shapes, leastWidth}, swipe) {
+  const near = inflate(between(swipe.from, swipe.to), swipe.reach + leastWidth);
+  const isTouched = piece =>
+    overlaps(piece.bounds, near) && isHit(piece, swipe, leastWidth);
+  return shapes
+    .filter(shape => shape.bounds && overlaps(shape.bounds, near))
+    .filter(shape => isShown(shape) && shape.pieces.some(isTouched))
+    .map(({stroke}) => stroke);
 }
 
 export function releaseBoard(board) {
-  dropWetPiece(board);
-  board.piecesById.forEach(pieces => pieces.forEach(releasePiece));
-  board.paint.dispose();
+  setTip(board, null);
+  forEachSheet(board, releaseSheet);
+  board.shapes.forEach(({pieces}) => pieces.forEach(releasePiece));
+  releaseBrush(board.brush);
 }

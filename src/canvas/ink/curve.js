@@ -2,59 +2,108 @@
 
 import {fromEdges, inflate, union} from '../rect';
 
-// A stroke has one span per point: a quadratic curve that the point steers,
-// between the middles of the two segments that meet there. So a span is final
-// once the next point is known, and the ends lie on the first and last points.
+// The one path builder. A stroke's curve passes through all its points, in a
+// cubic span from each to the next. It is smooth at a point unless it turns
+// sharply there, so a span is final once the point after it is known.
 //
 // Spans are grouped in pieces, which are drawn, cached and hit one at a time.
 // That is why no work depends on how long a stroke is.
 
 export const SPANS_PER_PIECE = 24;
 
-export const pointCount = stroke => stroke.points.length / 2;
+// A quick loop of five samples turns by 72° at each; a tick or a box, by 90°.
+const CORNER_COSINE = Math.cos((80 * Math.PI) / 180);
 
-/** The [x0, y0, controlX, controlY, x1, y1] of a stroke's span. */
-export function spanAt({points}, index) {
-  const at = index * 2;
-  const before = Math.max(at - 2, 0);
-  const after = Math.min(at + 2, points.length - 2);
-  const x = points[at];
-  const y = points[at + 1];
-  return [
-    (points[before] + x) / 2,
-    (points[before + 1] + y) / 2,
-    x,
-    y,
-    (points[after] + x) / 2,
-    (points[after + 1] + y) / 2,
-  ];
+/** A dot has one span, of no length. */
+export const spanCount = ({points}) => Math.max(points.length / 2 - 1, 1);
+
+/** The unit direction and the length of the chord that leaves a point. */
+function chordAt(points, index) {
+  const dx = points[2 * index + 2] - points[2 * index];
+  const dy = points[2 * index + 3] - points[2 * index + 1];
+  const length = Math.sqrt(dx * dx + dy * dy);
+  return length > 0 ? {x: dx / length, y: dy / length, length} : null;
 }
 
-export function pieceFrom(stroke, first) {
-  const end = Math.min(first + SPANS_PER_PIECE, pointCount(stroke));
-  let [left, top] = spanAt(stroke, first);
-  let [right, bottom] = [left, top];
-  for (let index = first; index < end; index++) {
-    const span = spanAt(stroke, index);
-    left = Math.min(left, span[2], span[4]);
-    right = Math.max(right, span[2], span[4]);
-    top = Math.min(top, span[3], span[5]);
-    bottom = Math.max(bottom, span[3], span[5]);
+/** The handle of a span where it meets another, or null at a corner or an end. */
+function handleOf(own, other) {
+  const cosine = other ? own.x * other.x + own.y * other.y : -1;
+  if (cosine < CORNER_COSINE) {
+    return null;
   }
-  const bounds = inflate(fromEdges(left, top, right, bottom), stroke.width / 2);
-  return {stroke, first, end, bounds, path: null};
+  // Beside a short span, a long one bends less, so a twitch cannot bow it.
+  const chord = Math.min(own.length, Math.sqrt(own.length * other.length));
+  // Evenly spaced points of a circle then give that circle.
+  const halfTurn = Math.sqrt((1 + cosine) / 2);
+  const reach = chord / (3 * halfTurn * (1 + halfTurn));
+  return {x: (own.x + other.x) * reach, y: (own.y + other.y) * reach};
+}
+
+/** The handle that makes a span an even arc, given the one at its other end. */
+function mirror(handle, chord) {
+  const along = handle ? 2 * (handle.x * chord.x + handle.y * chord.y) : 0;
+  return {
+    x: along * chord.x - (handle?.x ?? 0),
+    y: along * chord.y - (handle?.y ?? 0),
+  };
+}
+
+/** Adds the two control points and the end of a span to `curve`. */
+function addSpan(curve, points, index) {
+  const x = points[2 * index];
+  const y = points[2 * index + 1];
+  const chord = chordAt(points, index);
+  if (!chord) {
+    curve.push(x, y, x, y, x, y);
+    return;
+  }
+  const leaving = handleOf(chord, chordAt(points, index - 1));
+  const arriving = handleOf(chord, chordAt(points, index + 1));
+  const out = leaving ?? mirror(arriving, chord);
+  const back = arriving ?? mirror(leaving, chord);
+  const endX = points[2 * index + 2];
+  const endY = points[2 * index + 3];
+  curve.push(x + out.x, y + out.y, endX - back.x, endY - back.y, endX, endY);
+}
+
+/** The rect around the x, y pairs of a list, from one offset up to another. */
+export function hullOf(pairs, from, to) {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (let at = from; at < to; at += 2) {
+    left = Math.min(left, pairs[at]);
+    right = Math.max(right, pairs[at]);
+    top = Math.min(top, pairs[at + 1]);
+    bottom = Math.max(bottom, pairs[at + 1]);
+  }
+  return fromEdges(left, top, right, bottom);
+}
+
+/** Spans `first` up to `end`. `curve` is a start, then six numbers a span. */
+export function pieceOf(stroke, first, end) {
+  const curve = stroke.points.slice(2 * first, 2 * first + 2);
+  for (let index = first; index < end; index++) {
+    addSpan(curve, stroke.points, index);
+  }
+  const bounds = inflate(hullOf(curve, 0, curve.length), stroke.width / 2);
+  return {stroke, curve, bounds, path: null, isDry: false};
 }
 
 export function piecesOf(stroke) {
+  const count = spanCount(stroke);
   const pieces = [];
-  for (let first = 0; first < pointCount(stroke); first += SPANS_PER_PIECE) {
-    pieces.push(pieceFrom(stroke, first));
+  for (let first = 0; first < count; first += SPANS_PER_PIECE) {
+    pieces.push(
+      pieceOf(stroke, first, Math.min(first + SPANS_PER_PIECE, count)),
+    );
   }
   return pieces;
 }
 
+export const boundsAround = pieces =>
+  pieces.map(({bounds}) => bounds).reduce(union);
+
 /** A rect that holds all of a stroke's ink. */
-export const boundsOf = stroke =>
-  piecesOf(stroke)
-    .map(({bounds}) => bounds)
-    .reduce(union);
+export const boundsOf = stroke => boundsAround(piecesOf(stroke));

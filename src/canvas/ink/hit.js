@@ -1,17 +1,26 @@
 'worklet';
 
-import {between, clamp, distance, inflate, overlaps} from '../rect';
-import {spanAt} from './curve';
+import {
+  between,
+  clamp,
+  distance,
+  inflate,
+  intersection,
+  overlaps,
+} from '../rect';
+import {hullOf} from './curve';
 
-// Straight steps per span: within 0.1% of the span's length of its curve.
-const STEPS = 16;
+// Straight steps per span: within 0.2% of the span's length of its curve.
+const STEPS = 12;
 
-function pointOn(span, t) {
+/** A point of the span whose eight numbers start at `at`. */
+function pointOn(curve, at, t) {
   const u = 1 - t;
-  return {
-    x: u * u * span[0] + 2 * u * t * span[2] + t * t * span[4],
-    y: u * u * span[1] + 2 * u * t * span[3] + t * t * span[5],
-  };
+  const blend = from =>
+    u * u * u * curve[from] +
+    3 * u * t * (u * curve[from + 2] + t * curve[from + 4]) +
+    t * t * t * curve[from + 6];
+  return {x: blend(at), y: blend(at + 1)};
 }
 
 function gapToSegment(point, a, b) {
@@ -43,26 +52,25 @@ function gapBetweenSegments(a, b, c, d) {
 
 /**
  * Whether a swipe from one point to another comes within `reach` of the edge
- * of a piece's ink. Ink outside `frame` is hidden, and so is never hit.
+ * of a piece's ink. Ink outside `frame` or its own clip is hidden, and never hit.
  */
-export function isHit({stroke, first, end}, {from, to, reach, frame}) {
-  const radius = stroke.width / 2;
-  for (let index = first; index < end; index++) {
-    const span = spanAt(stroke, index);
-    const control = {x: span[2], y: span[3]};
-    let a = pointOn(span, 0);
-    const extent = Math.max(
-      distance(control, a),
-      distance(control, pointOn(span, 1)),
-    );
-    if (gapToSegment(control, from, to) > extent + radius + reach) {
+export function isHit({stroke, curve}, {from, to, reach, frame}, leastWidth) {
+  const radius = Math.max(stroke.width, leastWidth) / 2;
+  const swept = inflate(between(from, to), radius + reach);
+  const shown = intersection(frame, stroke.clip ?? frame);
+  if (shown.w <= 0 || shown.h <= 0) {
+    return false;
+  }
+  for (let at = 0; at < curve.length - 2; at += 6) {
+    if (!overlaps(hullOf(curve, at, at + 8), swept)) {
       continue;
     }
+    let a = pointOn(curve, at, 0);
     for (let step = 1; step <= STEPS; step++) {
-      const b = pointOn(span, step / STEPS);
+      const b = pointOn(curve, at, step / STEPS);
       if (
         gapBetweenSegments(a, b, from, to) <= radius + reach &&
-        overlaps(inflate(between(a, b), radius), frame)
+        overlaps(inflate(between(a, b), radius), shown)
       ) {
         return true;
       }

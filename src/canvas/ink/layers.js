@@ -1,76 +1,156 @@
 'worklet';
 
+import {PENS} from '../../utils/pen';
 import {clipOut} from '../drawing';
-import {contains, inflate, intersection, roundOut} from '../rect';
-import {magnify, rectToImage, rectToScreen, sameView} from '../viewport';
-import {createTiles, drawTiles, releaseTiles} from './tiles';
+import {contains, inflate, roundOut} from '../rect';
+import {rectToImage, rectToScreen, sameView} from '../viewport';
+import {dryPiece, piecesIn} from './board';
+import {drawPiece, layInk} from './paint';
+import {createSheet, drawSheet, hasInk, releaseSheet, repaint} from './tiles';
 
-// The ink is cached twice, in device pixels. The overview holds the whole
-// frame, so ink never vanishes during a pinch or a pan. The close-up holds
-// what is on screen at the last view that came to rest, and is exactly sharp.
+// A layer is the dry ink over a part of the image, in device pixels at one
+// view. One matches the screen at rest, and is exactly sharp. Softer ones hold
+// the whole frame and the whole image, so ink never vanishes in a pinch or as a
+// crop widens. A layer shows once it is complete, and the ones that it replaces
+// stay until then.
 
-const OVERVIEW_MAX_SIDE_PX = 4096;
-// Shrunk further than this, the close-up would shimmer.
-const CLOSE_UP_LEAST_SCALE = 0.5;
+const MAX_SIDE_PX = 4096;
 
-function dropLayer(board, name) {
-  board.layers.get(name)?.tiers.forEach(releaseTiles);
-  board.layers.delete(name);
+function createLayer(board, view, rect) {
+  const {leastWidth} = board;
+  const region = roundOut(rectToScreen(view, rect));
+  // Older ink comes first, so ink that settles is there before it leaves here.
+  const sheets = Object.keys(PENS).flatMap(tool =>
+    [false, true].map(isRecent => ({
+      tool,
+      isRecent,
+      ...createSheet({view, region, leastWidth}, near =>
+        piecesIn(board, {tool, isRecent}, near),
+      ),
+    })),
+  );
+  const shown = rectToImage(view, region);
+  return {view, shown, leastWidth, sheets, isReady: false, isWanted: true};
 }
 
-function setLayer(board, name, view, shown) {
-  const region = roundOut(rectToScreen(view, shown));
-  dropLayer(board, name);
-  board.layers.set(name, {
-    view,
-    shown: rectToImage(view, region),
-    tiers: board.grids.map(grid => createTiles(grid, view, region)),
-  });
+const covers = ({view, shown}, rect) =>
+  contains(inflate(shown, 0.5 / view.scale), rect);
+
+function dropLayers(board, isUseless) {
+  board.layers
+    .filter(isUseless)
+    .forEach(({sheets}) => sheets.forEach(releaseSheet));
+  board.layers = board.layers.filter(layer => !isUseless(layer));
 }
 
-export function releaseLayers(board) {
-  dropLayer(board, 'overview');
-  dropLayer(board, 'close-up');
+/**
+ * Asks for a layer that matches `view` within `visible`, and for one over each
+ * of `backdrops` that is about sharp enough to span the screen's `shortSide`.
+ */
+export function aimLayers(board, {view, visible, backdrops, shortSide}) {
+  const wanted = [];
+  function want(rect, isGood, newView) {
+    const layer =
+      [...wanted, ...board.layers].find(
+        found =>
+          found.leastWidth === board.leastWidth &&
+          covers(found, rect) &&
+          isGood(found.view),
+      ) ?? createLayer(board, newView, rect);
+    wanted.push(layer);
+  }
+
+  want(visible, found => sameView(found, view), view);
+  for (const rect of backdrops) {
+    const scale = Math.min(
+      shortSide / Math.min(rect.w, rect.h),
+      MAX_SIDE_PX / Math.max(rect.w, rect.h),
+    );
+    want(rect, found => found.scale >= scale / 2, {scale, x: 0, y: 0});
+  }
+  board.layers = Array.from(new Set([...wanted, ...board.layers]));
+  board.layers.forEach(layer => (layer.isWanted = wanted.includes(layer)));
+  dropLayers(board, layer => !layer.isWanted && !layer.isReady);
 }
 
-export function resetLayers(board, frame, homeView) {
-  const side = Math.max(frame.w, frame.h) * homeView.scale;
-  releaseLayers(board);
-  setLayer(
-    board,
-    'overview',
-    magnify(homeView, Math.min(1, OVERVIEW_MAX_SIDE_PX / side)),
-    frame,
+function repaintAll(board, layers, hasTime, onChange) {
+  return layers.every(layer =>
+    layer.sheets.every(sheet => repaint(sheet, board.brush, hasTime, onChange)),
   );
 }
 
-/** Sees that some layer matches `view` pixel for pixel within `visible`. */
-export function sharpenInk(board, view, visible) {
-  const closeUp = board.layers.get('close-up');
-  if (sameView(board.layers.get('overview').view, view)) {
-    dropLayer(board, 'close-up');
-  } else if (!closeUp || !sameView(closeUp.view, view)) {
-    setLayer(board, 'close-up', view, visible);
+/**
+ * Paints what is due for as long as `hasTime()`, and calls `onChange` when the
+ * ink would then look different. Returns whether all is done.
+ */
+export function repaintLayers(board, hasTime, onChange) {
+  const onShow = board.layers.filter(layer => layer.isReady);
+  if (!repaintAll(board, onShow, hasTime, onChange)) {
+    return false;
   }
+  // The sharp layer is the last, so that those that it replaces can go at once.
+  for (const layer of board.layers.filter(({isReady}) => !isReady).reverse()) {
+    if (!repaintAll(board, [layer], hasTime, () => {})) {
+      return false;
+    }
+    layer.isReady = true;
+    if (layer.sheets.some(hasInk)) {
+      onChange();
+    }
+  }
+  dropLayers(board, layer => !layer.isWanted);
+  while (board.wet.length > 0 && hasTime()) {
+    dryPiece(board);
+    repaintAll(board, board.layers, () => true, onChange);
+  }
+  return board.wet.length === 0;
 }
 
-function drawLayer(canvas, board, layer, visible) {
-  layer.tiers.forEach(tiles => drawTiles(canvas, tiles, visible, board.paint));
+/** The layers that best show `visible` at `scale`, each filling in around the last. */
+function layersFor(board, scale, visible) {
+  // A shrunk layer shimmers, which is worse than the blur of an enlarged one.
+  const misfit = ({view}) =>
+    Math.max((view.scale / scale) ** 2, scale / view.scale);
+  const layers = board.layers
+    .filter(layer => layer.isReady)
+    .sort((a, b) => misfit(a) - misfit(b));
+  const last = layers.findIndex(layer => covers(layer, visible));
+  return last < 0 ? layers : layers.slice(0, last + 1);
+}
+
+function drawDryInk(canvas, layers, tool, visible) {
+  canvas.save();
+  layers.forEach(({sheets}, index) => {
+    if (index > 0) {
+      clipOut(canvas, layers[index - 1].shown);
+    }
+    sheets
+      .filter(sheet => sheet.tool === tool)
+      .forEach(sheet => drawSheet(canvas, sheet, visible));
+  });
+  canvas.restore();
 }
 
 /** Draws the ink within `visible` on a canvas in image coordinates. */
 export function drawInk(canvas, board, scale, visible) {
-  const overview = board.layers.get('overview');
-  const closeUp = board.layers.get('close-up');
-  if (!closeUp || scale < closeUp.view.scale * CLOSE_UP_LEAST_SCALE) {
-    drawLayer(canvas, board, overview, visible);
-    return;
-  }
-  drawLayer(canvas, board, closeUp, intersection(visible, closeUp.shown));
-  if (!contains(inflate(closeUp.shown, 0.5 / scale), visible)) {
-    canvas.save();
-    clipOut(canvas, closeUp.shown);
-    drawLayer(canvas, board, overview, visible);
-    canvas.restore();
+  const {brush, leastWidth, wet, tip} = board;
+  const layers = layersFor(board, scale, visible);
+  for (const tool of Object.keys(PENS)) {
+    const pieces = [...wet, tip].filter(piece => piece?.stroke.tool === tool);
+    const isDue =
+      pieces.length > 0 ||
+      layers.some(({sheets}) =>
+        sheets.some(sheet => sheet.tool === tool && hasInk(sheet)),
+      );
+    if (isDue) {
+      layInk(canvas, tool, brush, visible, () => {
+        drawDryInk(canvas, layers, tool, visible);
+        pieces.forEach(piece => drawPiece(canvas, piece, brush, leastWidth));
+      });
+    }
   }
 }
+
+export function resetLayers() {}
+
+export function releaseLayers() {}

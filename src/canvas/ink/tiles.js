@@ -11,105 +11,139 @@ import {
   union,
 } from '../rect';
 import {rectToImage, rectToScreen} from '../viewport';
-import {piecesIn} from './grid';
 import {drawPiece} from './paint';
 
-// The pieces of one grid as pixels, at one view. A change repaints only the
-// pixels that it touches, and only those tiles go to the GPU again.
+// A sheet is some of the ink as pixels, at one view, in tiles. A change repaints
+// only the pixels that it touches, and only those tiles go to the GPU again.
+// A repaint may take many frames: the tile shows its last snapshot meanwhile.
 
 const TILE_SIDE_PX = 512;
-// Anti-aliasing and hairlines spill this far past a piece's bounds.
+// Anti-aliasing spills this far past a piece's bounds.
 const FRINGE_PX = 2;
 
-export const createTiles = (grid, view, region) => ({
-  grid,
+/** `piecesIn(rect)` gives the sheet's pieces near a part of the image. */
+export const createSheet = ({view, region, leastWidth}, piecesIn) => ({
   view,
-  all: tilesOver(region, TILE_SIDE_PX, TILE_SIDE_PX).map(rect => ({
+  leastWidth,
+  piecesIn,
+  spill: FRINGE_PX + (leastWidth * view.scale) / 2,
+  tiles: tilesOver(region, TILE_SIDE_PX, TILE_SIDE_PX).map(rect => ({
     rect,
     dirty: rect,
+    /** The pieces that are being drawn within an `area`, and which is `next`. */
+    job: null,
     surface: null,
     image: null,
   })),
 });
 
-function forEachTileUnder(tiles, piece, visit) {
-  const covered = roundOut(
-    inflate(rectToScreen(tiles.view, piece.bounds), FRINGE_PX),
-  );
-  for (const tile of tiles.all) {
+const coveredBy = ({view, spill}, {bounds}) =>
+  roundOut(inflate(rectToScreen(view, bounds), spill));
+
+/** Has the pixels under a piece repainted. A job under way ends first. */
+export function invalidate(sheet, piece) {
+  const covered = coveredBy(sheet, piece);
+  for (const tile of sheet.tiles) {
     if (overlaps(tile.rect, covered)) {
-      visit(tile, intersection(tile.rect, covered));
+      const area = intersection(tile.rect, covered);
+      tile.dirty = union(tile.dirty ?? area, area);
     }
   }
 }
 
-function dropSnapshot(tile) {
-  tile.image?.dispose();
-  tile.image = null;
+/** Has pieces added above all the others, which then need no repainting. */
+export function stamp(sheet, pieces) {
+  for (const tile of sheet.tiles) {
+    const over = pieces.filter(piece =>
+      overlaps(tile.rect, coveredBy(sheet, piece)),
+    );
+    if (over.length > 0 && (tile.job || tile.dirty)) {
+      tile.dirty = tile.rect;
+    } else if (over.length > 0) {
+      tile.job = {area: tile.rect, pieces: over, next: 0, clears: false};
+    }
+  }
 }
 
 function releaseTile(tile) {
-  dropSnapshot(tile);
+  tile.image?.dispose();
   tile.surface?.dispose();
-  tile.surface = null;
+  tile.image = tile.surface = null;
 }
 
-/** Draws pieces over the tile, or in place of what it has in `replaced`. */
-function paintTile(tile, view, pieces, paint, replaced) {
-  dropSnapshot(tile);
-  const isNew = !tile.surface;
-  tile.surface = tile.surface ?? makeSurface(tile.rect);
-  const canvas = tile.surface.getCanvas();
-  if (isNew) {
-    canvas.clear(Skia.Color('transparent'));
+function startRepaint({view, spill, piecesIn}, tile) {
+  const piecesOver = rect => piecesIn(rectToImage(view, inflate(rect, spill)));
+  const area = tile.dirty;
+  const pieces = piecesOver(area);
+  tile.dirty = null;
+  if (pieces.length > 0 || (tile.surface && piecesOver(tile.rect).length > 0)) {
+    tile.job = {area, pieces, next: 0, clears: true};
+  } else {
+    releaseTile(tile);
   }
+}
+
+/** Draws at least one piece of a tile's job, and shows the tile once it is done. */
+function carryOn({view, leastWidth}, tile, brush, hasTime) {
+  const {job, rect} = tile;
+  if (!tile.surface) {
+    tile.surface = makeSurface(rect);
+    tile.surface.getCanvas().clear(Skia.Color('transparent'));
+  }
+  const canvas = tile.surface.getCanvas();
   canvas.save();
-  canvas.translate(-tile.rect.x, -tile.rect.y);
-  if (replaced) {
-    clipTo(canvas, replaced);
+  canvas.translate(-rect.x, -rect.y);
+  clipTo(canvas, job.area);
+  if (job.clears && job.next === 0) {
     canvas.clear(Skia.Color('transparent'));
   }
   applyView(canvas, view);
-  pieces.forEach(piece => drawPiece(canvas, piece, paint));
-  canvas.restore();
-}
-
-/** Adds a piece that lies above all the others, repainting none of them. */
-export function stamp(tiles, piece, paint) {
-  forEachTileUnder(tiles, piece, tile =>
-    paintTile(tile, tiles.view, [piece], paint),
-  );
-}
-
-/** Has the pixels under a piece repainted when they are next shown. */
-export function invalidate(tiles, piece) {
-  forEachTileUnder(tiles, piece, (tile, covered) => {
-    tile.dirty = union(tile.dirty ?? covered, covered);
-  });
-}
-
-function refresh({grid, view}, tile, paint) {
-  if (tile.dirty) {
-    const piecesOver = rect =>
-      piecesIn(grid, rectToImage(view, inflate(rect, FRINGE_PX)));
-    const pieces = piecesOver(tile.dirty);
-    if (pieces.length > 0 || piecesOver(tile.rect).length > 0) {
-      paintTile(tile, view, pieces, paint, tile.dirty);
-    } else {
-      releaseTile(tile);
+  do {
+    const piece = job.pieces[job.next++];
+    // It may have been erased since the job began.
+    if (piece?.isDry) {
+      drawPiece(canvas, piece, brush, leastWidth);
     }
-    tile.dirty = null;
+  } while (job.next < job.pieces.length && hasTime());
+  canvas.restore();
+  if (job.next >= job.pieces.length) {
+    const snapshot = tile.surface.makeImageSnapshot();
+    tile.image?.dispose();
+    tile.image = snapshot;
+    tile.job = null;
   }
-  tile.image = tile.image ?? tile.surface?.makeImageSnapshot();
 }
+
+/**
+ * Paints what is due for as long as `hasTime()`, and calls `onChange` for each
+ * tile that then looks different. Returns whether all is done.
+ */
+export function repaint(sheet, brush, hasTime, onChange) {
+  for (const tile of sheet.tiles) {
+    while (tile.job || tile.dirty) {
+      if (!hasTime()) {
+        return false;
+      }
+      const {image} = tile;
+      if (tile.job) {
+        carryOn(sheet, tile, brush, hasTime);
+      } else {
+        startRepaint(sheet, tile);
+      }
+      if (tile.image !== image) {
+        onChange();
+      }
+    }
+  }
+  return true;
+}
+
+export const hasInk = ({tiles}) => tiles.some(({image}) => image);
 
 /** Draws the tiles within `visible` on a canvas in image coordinates. */
-export function drawTiles(canvas, tiles, visible, paint) {
-  const {view} = tiles;
+export function drawSheet(canvas, {view, tiles}, visible) {
   const wanted = rectToScreen(view, visible);
-  const onShow = tiles.all.filter(({rect}) => overlaps(rect, wanted));
-  onShow.forEach(tile => refresh(tiles, tile, paint));
-  const inked = onShow.filter(({image}) => image);
+  const inked = tiles.filter(tile => tile.image && overlaps(tile.rect, wanted));
   if (inked.length === 0) {
     return;
   }
@@ -128,4 +162,4 @@ export function drawTiles(canvas, tiles, visible, paint) {
   canvas.restore();
 }
 
-export const releaseTiles = tiles => tiles.all.forEach(releaseTile);
+export const releaseSheet = ({tiles}) => tiles.forEach(releaseTile);

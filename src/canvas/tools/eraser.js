@@ -1,12 +1,12 @@
 'worklet';
 
-import {addStrokes, removeStrokes, strokesHitBy} from '../ink/board';
+import {markStrokes, strokesHitBy} from '../ink/board';
 import {toImage} from '../viewport';
 import {outline} from './outline';
 
 const ERASER_REACH_PX = 12;
 
-const idsOf = strokes => strokes.map(({id}) => id);
+const ordersOf = strokes => strokes.map(({order}) => order);
 
 function move({board, view, limits}, swipe, finger) {
   const hit = strokesHitBy(board, {
@@ -15,7 +15,7 @@ function move({board, view, limits}, swipe, finger) {
     reach: ERASER_REACH_PX / view.scale,
     frame: limits.frame,
   });
-  removeStrokes(board, idsOf(hit));
+  markStrokes(board, ordersOf(hit), {isRubbed: true});
   swipe.erased.push(...hit);
   swipe.tip = finger;
 }
@@ -28,16 +28,19 @@ function down(scene, finger) {
 
 function up(scene, swipe, finger) {
   move(scene, swipe, finger);
-  if (swipe.erased.length > 0) {
-    scene.outbox.push({erasedIds: idsOf(swipe.erased)});
+  const {erased} = swipe;
+  markStrokes(scene.board, ordersOf(erased), {isKept: false, isRubbed: false});
+  if (erased.length > 0) {
+    scene.outbox.push({erasedIds: erased.map(({id}) => id)});
   }
 }
 
 function cancel(scene, swipe) {
-  addStrokes(scene.board, swipe.erased);
+  markStrokes(scene.board, ordersOf(swipe.erased), {isRubbed: false});
 }
 
-function draw(canvas, {board: {paint}}, swipe) {
+function draw(canvas, {board}, swipe) {
+  const {paint} = board.brush;
   if (swipe) {
     outline(paint, 'white', 1.5, () =>
       canvas.drawCircle(swipe.tip.x, swipe.tip.y, ERASER_REACH_PX, paint),

@@ -1,66 +1,107 @@
 'worklet';
 
-import {
-  dropWetPiece,
-  layPiece,
-  removeStrokes,
-  setWetPiece,
-  startStroke,
-} from '../ink/board';
-import {pieceFrom, pointCount, SPANS_PER_PIECE} from '../ink/curve';
-import {distance, overlaps} from '../rect';
-import {toImage} from '../viewport';
+import {layPiece, setTip, startStroke, wipeStroke} from '../ink/board';
+import {pieceOf, spanCount, SPANS_PER_PIECE} from '../ink/curve';
+import {addSample, createTrace} from '../ink/steady';
+import {isNearlyStraight, straightLine} from '../ink/straighten';
+import {distance, inflate, intersection, overlaps, roundOut} from '../rect';
+import {rectToImage, toImage} from '../viewport';
 
-// Closer samples add a finger's tremor and no shape.
-const LEAST_STEP_PX = 0.75;
+// The pen and the highlighter, which differ only in how their ink is laid down.
 
-function layNextPiece(scene, mark) {
-  const piece = pieceFrom(mark.stroke, mark.laid);
-  layPiece(scene.board, piece);
-  mark.laid = piece.end;
-  mark.shows = mark.shows || overlaps(piece.bounds, scene.limits.frame);
+// A finger that stays this near for this long straightens its stroke.
+const HOLD_SLOP_PX = 5;
+const HOLD_MS = 500;
+
+function lay({board}, mark, end) {
+  const piece = pieceOf(mark.stroke, mark.laid, end);
+  layPiece(board, piece);
+  mark.laid = end;
+  mark.shows = mark.shows || overlaps(piece.bounds, mark.stroke.clip);
 }
 
-function extend(scene, mark, finger) {
-  const {x, y} = toImage(scene.view, finger);
-  mark.stroke.points.push(x, y);
-  mark.tip = finger;
-  if (pointCount(mark.stroke) > mark.laid + SPANS_PER_PIECE) {
-    layNextPiece(scene, mark);
+function follow(scene, mark, finger) {
+  const {stroke, trace} = mark;
+  const point = toImage(scene.view, finger);
+  mark.finger = finger;
+  if (mark.isStraight) {
+    stroke.points = straightLine(mark.start, point);
+  } else {
+    addSample(trace, point);
+    // A span bends toward the point after its end, so that must have settled too.
+    while (mark.laid + SPANS_PER_PIECE + 1 < trace.settled) {
+      lay(scene, mark, mark.laid + SPANS_PER_PIECE);
+    }
   }
-  const {stroke, laid} = mark;
-  // A new point reshapes the span before its own, and no other.
-  const tip = pieceFrom(stroke, Math.max(laid, pointCount(stroke) - 2));
-  setWetPiece(scene.board, pieceFrom(stroke, laid), tip);
+  setTip(scene.board, pieceOf(stroke, mark.laid, spanCount(stroke)));
 }
 
-function down(scene, finger) {
-  const {color, width} = scene.tool;
+function down(scene, finger, now) {
+  const {view, tool, screen, limits} = scene;
+  const trace = createTrace(1 / view.scale);
+  const inSight = rectToImage(view, inflate(screen, tool.width / 2));
   const stroke = startStroke(scene.board, {
-    color,
-    width: width / scene.view.scale,
+    tool: tool.name,
+    color: tool.color,
+    width: tool.width / view.scale,
+    points: trace.points,
+    // What is drawn past the crop or off the canvas is not seen, and so not kept.
+    clip: intersection(limits.frame, roundOut(inSight)),
   });
-  const mark = {stroke, laid: 0, tip: finger, shows: false};
-  extend(scene, mark, finger);
+  const mark = {
+    stroke,
+    trace,
+    start: toImage(view, finger),
+    finger,
+    laid: 0,
+    shows: false,
+    isStraight: false,
+    rest: {finger, since: now, pointCount: 1},
+  };
+  follow(scene, mark, finger);
   return mark;
 }
 
-function move(scene, mark, finger) {
-  if (distance(mark.tip, finger) >= LEAST_STEP_PX) {
-    extend(scene, mark, finger);
+function move(scene, mark, finger, now) {
+  follow(scene, mark, finger);
+  if (distance(mark.rest.finger, finger) > HOLD_SLOP_PX) {
+    mark.rest = {finger, since: now, pointCount: mark.trace.along.length};
   }
+}
+
+function hold(scene, mark, now) {
+  const {stroke, trace, rest} = mark;
+  if (mark.isStraight || rest.isOver) {
+    return false;
+  }
+  if (now - rest.since < HOLD_MS) {
+    return true;
+  }
+  rest.isOver = true;
+  // How the finger trembled as it rested is no part of the shape.
+  if (isNearlyStraight(trace.points.slice(0, 2 * rest.pointCount), trace.px)) {
+    wipeStroke(scene.board, stroke);
+    Object.assign(mark, {isStraight: true, laid: 0, shows: false});
+    follow(scene, mark, mark.finger);
+    scene.outbox.push({straightened: true});
+    scene.needsPaint = true;
+  }
+  return false;
 }
 
 function cancel(scene, mark) {
-  dropWetPiece(scene.board);
-  removeStrokes(scene.board, [mark.stroke.id]);
+  wipeStroke(scene.board, mark.stroke);
 }
 
 function up(scene, mark, finger) {
-  if (distance(mark.tip, finger) > 0) {
-    extend(scene, mark, finger);
+  if (distance(mark.finger, finger) > 0) {
+    follow(scene, mark, finger);
   }
-  layNextPiece(scene, mark);
+  const count = spanCount(mark.stroke);
+  setTip(scene.board, null);
+  while (mark.laid < count) {
+    lay(scene, mark, Math.min(mark.laid + SPANS_PER_PIECE, count));
+  }
   if (mark.shows) {
     scene.outbox.push({stroke: mark.stroke});
   } else {
@@ -68,4 +109,4 @@ function up(scene, mark, finger) {
   }
 }
 
-export const pen = {down, move, up, cancel};
+export const pen = {down, move, hold, up, cancel};

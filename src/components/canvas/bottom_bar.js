@@ -3,10 +3,10 @@ import {SIZES} from '../../utils/theme';
 import useBottomBarStyle from '../frame/use_bottom_bar_style';
 
 /** The controls under a canvas, in thumb reach and clear of the home bar. */
-export default function BottomBar({children}) {
+export default function BottomBar({style, children}) {
   return (
     <View style={[useBottomBarStyle(), styles.bar]}>
-      <View style={styles.column}>{children}</View>
+      <View style={[styles.column, style]}>{children}</View>
     </View>
   );
 }

@@ -2,71 +2,91 @@
 
 import {Skia} from '@shopify/react-native-skia';
 import {scheduleOnRN} from 'react-native-worklets';
-import {paintScene} from '../../canvas/paint_scene';
 import {advance} from '../../canvas/advance';
+import {paintScene} from '../../canvas/paint_scene';
+import {isPhotoSharp, takeTileRequest} from '../../canvas/photo_tiles';
 import {releaseScene} from '../../canvas/scene';
+import {interrupt} from '../../canvas/touch/fingers';
 
-// A stage runs a scene on the UI thread. It paints at most once a frame, into
-// the shared value `picture`, and hands finished actions to the JS thread.
+// A stage runs a scene on the UI thread. It paints at most once a frame, hands
+// the picture straight to a Skia view, and tells the JS thread what happened.
 
-export function recordPicture(recorder, paint) {
-  paint(recorder.beginRecording());
-  return recorder.finishRecordingAsPicture();
-}
-
-export const createStage = (scene, picture, onAction, onShown) => ({
+/** `onEvent(name, detail)` belongs to the JS thread. */
+export const createStage = (scene, showPicture, onEvent) => ({
   scene,
-  picture,
-  onAction,
-  onShown,
+  showPicture,
+  onEvent,
   recorder: Skia.PictureRecorder(),
-  painted: null,
+  picture: null,
   frameRequest: null,
+  isShown: false,
+  hasFailed: false,
 });
 
+const tell = (stage, name, detail) => scheduleOnRN(stage.onEvent, name, detail);
+
+const emptyOutbox = stage =>
+  stage.scene.outbox.splice(0).forEach(action => tell(stage, 'action', action));
+
 function present(stage) {
-  const previous = stage.painted;
-  stage.painted = recordPicture(stage.recorder, canvas =>
-    paintScene(canvas, stage.scene),
-  );
-  stage.picture.value = stage.painted;
-  if (previous) {
-    previous.dispose();
-  } else {
-    scheduleOnRN(stage.onShown);
+  const {scene, recorder, picture: previous} = stage;
+  paintScene(recorder.beginRecording(), scene);
+  stage.picture = recorder.finishRecordingAsPicture();
+  stage.showPicture(stage.picture);
+  previous?.dispose();
+
+  const tile = takeTileRequest(scene);
+  if (tile) {
+    tell(stage, 'tileWanted', tile);
+  }
+  if (!stage.isShown && isPhotoSharp(scene)) {
+    stage.isShown = true;
+    tell(stage, 'shown');
+  }
+}
+
+/** Returns whether another frame is due. */
+function runFrame(stage) {
+  try {
+    const wantsAnother = advance(stage.scene, Date.now());
+    if (stage.scene.needsPaint) {
+      present(stage);
+    }
+    emptyOutbox(stage);
+    return wantsAnother;
+  } catch (error) {
+    // Uncaught, it would end the app. What a finger is doing is kept too.
+    stage.hasFailed = true;
+    interrupt(stage.scene);
+    emptyOutbox(stage);
+    tell(stage, 'failure', {message: error.message});
+    return false;
   }
 }
 
 function requestFrame(stage) {
   function onFrame() {
-    const wantsAnother = advance(stage.scene, Date.now());
-    stage.frameRequest = wantsAnother ? requestAnimationFrame(onFrame) : null;
-    if (stage.scene.needsPaint) {
-      present(stage);
-    }
+    stage.frameRequest = runFrame(stage)
+      ? requestAnimationFrame(onFrame)
+      : null;
   }
   stage.frameRequest = stage.frameRequest ?? requestAnimationFrame(onFrame);
 }
 
 /** Calls `change(scene, now)`, then sees to whatever that has made due. */
 export function perform(stage, change) {
-  if (!stage) {
-    return;
-  }
-  const {scene} = stage;
-  change(scene, Date.now());
-  scene.outbox
-    .splice(0)
-    .forEach(action => scheduleOnRN(stage.onAction, action));
-  if (scene.view && (scene.needsPaint || scene.glide)) {
-    requestFrame(stage);
+  if (stage) {
+    change(stage.scene, Date.now());
+    emptyOutbox(stage);
+    if (stage.scene.view && !stage.hasFailed) {
+      requestFrame(stage);
+    }
   }
 }
 
-export function closeStage(stage, blank) {
+export function closeStage(stage) {
   cancelAnimationFrame(stage.frameRequest);
-  stage.picture.value = blank;
-  stage.painted?.dispose();
+  stage.picture?.dispose();
   stage.recorder.dispose();
   releaseScene(stage.scene);
 }

@@ -1,23 +1,36 @@
-import {Skia} from '@shopify/react-native-skia';
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
-import {closeStage, createStage, perform, recordPicture} from './stage';
+import {closeStage, createStage, perform} from './stage';
 
-const BLANK = recordPicture(Skia.PictureRecorder(), () => {});
+// Skia numbers its own views from 1,000.
+let nextViewId = 1000000;
 
 /**
- * Keeps a stage on the UI thread for as long as the component is mounted.
- * `makeScene` is a worklet, and only its first value counts. `changeScene`
- * runs a worklet on that scene, from the JS thread.
+ * Keeps a stage on the UI thread for as long as the component is mounted, which
+ * paints the Skia view with `viewId`. `makeScene` is a worklet, and only its
+ * first value counts. `listeners` hear the stage's events, by name.
+ * `changeScene(change, otherwise)` runs a worklet on the scene, or the other
+ * if the stage has closed.
  */
-export default function useStage(makeScene, onAction, onShown) {
-  const picture = useSharedValue(BLANK);
+export default function useStage(makeScene, listeners) {
   // Only the UI thread reads this, so the stage is never copied.
   const stage = useSharedValue(null);
+  const latest = useRef();
+  latest.current = listeners;
 
-  const [open] = useState(() => () => {
-    'worklet';
-    return createStage(makeScene(), picture, onAction, onShown);
+  const [viewId] = useState(() => nextViewId++);
+  const [open] = useState(() => {
+    const {SkiaViewApi} = globalThis;
+    const onEvent = (name, detail) => latest.current[name]?.(detail);
+    // A <Picture> in a <Canvas> would record each frame a second time.
+    function showPicture(picture) {
+      'worklet';
+      SkiaViewApi.setJsiProperty(viewId, 'picture', picture);
+    }
+    return () => {
+      'worklet';
+      return createStage(makeScene(), showPicture, onEvent);
+    };
   });
 
   useEffect(() => {
@@ -25,21 +38,25 @@ export default function useStage(makeScene, onAction, onShown) {
     return () =>
       stage.modify(current => {
         'worklet';
-        closeStage(current, BLANK);
+        closeStage(current);
         return null;
       });
   }, [stage, open]);
 
   const changeScene = useCallback(
-    change => {
+    (change, otherwise = null) => {
       stage.modify(current => {
         'worklet';
-        perform(current, change);
+        if (current) {
+          perform(current, change);
+        } else {
+          otherwise?.();
+        }
         return current;
       });
     },
     [stage],
   );
 
-  return {stage, picture, changeScene};
+  return {stage, viewId, changeScene};
 }

@@ -1,6 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {SIZES} from '../../utils/theme';
 import Tappable from '../controls/tappable';
+
+/** Choices that share a row's width evenly. */
+export const OptionRow = ({label, children}) => (
+  <View role="radiogroup" aria-label={label} style={styles.row}>
+    {children}
+  </View>
+);
 
 /** One of a row of choices. `chosenStyle` marks the one that is taken. */
 export default function Option({
@@ -15,6 +21,7 @@ export default function Option({
       role="radio"
       aria-label={label}
       aria-checked={isChosen}
+      canRepeat
       style={styles.option}
       {...props}>
       <View style={[styles.ring, isChosen && chosenStyle]}>{children}</View>
@@ -22,11 +29,12 @@ export default function Option({
   );
 }
 
-const RING = 40;
+const RING = 38;
 
 const styles = StyleSheet.create({
+  row: {flex: 1, flexDirection: 'row'},
   // Eight of these must still fit across the narrowest phone.
-  option: {width: SIZES.target, minWidth: 0, flexShrink: 1},
+  option: {flex: 1, minWidth: 0},
   ring: {
     width: RING,
     height: RING,

@@ -1,52 +1,72 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
-import {PEN_COLORS, PEN_WIDTHS} from '../../utils/pen';
+import Pens from '../../stores/Pens';
+import {PEN_COLORS, PEN_WIDTHS, PENS} from '../../utils/pen';
 import usePalette from '../controls/use_palette';
-import Option from './option';
+import Option, {OptionRow} from './option';
 
 const SWATCH_PX = 28;
+const SAMPLE_PX = 26;
 
-/** A dot of ink, with a rim so that white and black show on either bar. */
-function Dot({color, size}) {
-  const dot = {
-    width: size,
-    height: size,
-    backgroundColor: color,
-    borderColor: usePalette().muted,
-  };
-  return <View style={[styles.dot, dot]} />;
-}
-
-export const ColorOptions = observer(function ColorOptions({markup}) {
-  const ring = {borderColor: usePalette().text};
-  return Object.entries(PEN_COLORS).map(([name, color]) => (
-    <Option
-      key={name}
-      label={`Colour ${name}`}
-      testID={`color-${name}`}
-      isChosen={markup.color === color}
-      chosenStyle={ring}
-      onPress={() => markup.chooseColor(color)}>
-      <Dot color={color} size={SWATCH_PX} />
-    </Option>
-  ));
+export const ColorOptions = observer(function ColorOptions() {
+  const {text, muted} = usePalette();
+  const pen = Pens[Pens.last_used];
+  return (
+    <OptionRow label="Colour">
+      {Object.entries(PEN_COLORS).map(([name, color]) => (
+        <Option
+          key={name}
+          label={`Colour ${name}`}
+          testID={`color-${name}`}
+          isChosen={pen.color === color}
+          chosenStyle={{borderColor: text}}
+          onPress={() => pen.chooseColor(color)}>
+          <View
+            style={[
+              styles.swatch,
+              {backgroundColor: color, borderColor: muted},
+            ]}
+          />
+        </Option>
+      ))}
+    </OptionRow>
+  );
 });
 
-export const WidthOptions = observer(function WidthOptions({markup}) {
-  const ring = {borderColor: usePalette().text};
-  return PEN_WIDTHS.map(width => (
-    <Option
-      key={width}
-      label={`Width ${width}`}
-      testID={`width-${width}`}
-      isChosen={markup.width === width}
-      chosenStyle={ring}
-      onPress={() => markup.chooseWidth(width)}>
-      <Dot color={markup.color} size={width + 3} />
-    </Option>
-  ));
+/** Each is a short stroke, in the text's colour, since ink may match the bar. */
+export const WidthOptions = observer(function WidthOptions() {
+  const {text} = usePalette();
+  const pen = Pens[Pens.last_used];
+  return (
+    <OptionRow label="Width">
+      {PEN_WIDTHS.map(size => (
+        <Option
+          key={size}
+          label={`Width ${size * PENS[Pens.last_used].breadth}`}
+          testID={`width-${size}`}
+          isChosen={pen.size === size}
+          chosenStyle={{borderColor: text}}
+          onPress={() => pen.chooseSize(size)}>
+          <View
+            style={[styles.sample, {height: size, backgroundColor: text}]}
+          />
+        </Option>
+      ))}
+    </OptionRow>
+  );
 });
 
 const styles = StyleSheet.create({
-  dot: {borderRadius: SWATCH_PX, borderWidth: StyleSheet.hairlineWidth},
+  // The rim lets white and black show on either bar.
+  swatch: {
+    width: SWATCH_PX,
+    height: SWATCH_PX,
+    borderRadius: SWATCH_PX / 2,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  sample: {
+    width: SAMPLE_PX,
+    borderRadius: SAMPLE_PX / 2,
+    transform: [{rotate: '-45deg'}],
+  },
 });

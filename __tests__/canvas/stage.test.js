@@ -1,0 +1,129 @@
+// The canvas's components. Everything bound for the UI thread passes through
+// `toUi`, which throws on any function that it reaches and that is no worklet.
+import {Skia} from '@shopify/react-native-skia';
+import {fireEvent, render} from '@testing-library/react-native';
+import {isRed} from '../support/pixels';
+import {toUi} from '../support/ui_runtime';
+import {line, openCanvas} from './replay';
+
+// After the replay, which puts the thread fakes in place.
+const {useTapGesture} = require('react-native-gesture-handler');
+const {jsThreadQueue} = require('../editor/thread_fakes');
+const HistoryButton =
+  require('../../src/components/editor/history_button').default;
+
+const upright = x => line([x, 10], [x, 390], 60);
+const startsOf = ({markup}) => markup.strokes.map(({points}) => points[0]);
+
+function tapperOf(onPress) {
+  render(
+    <HistoryButton name="undo" isEnabled={() => true} onPress={onPress} />,
+  );
+  const tap = toUi(useTapGesture.mock.lastCall[0]);
+  return () => [tap.onBegin(), tap.onActivate(), tap.onFinalize()];
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a missing directive is found, however deep', () => {
+  const plain = () => 1;
+  function inner() {
+    'worklet';
+    return plain();
+  }
+  function outer() {
+    'worklet';
+    return inner();
+  }
+  expect(() => toUi(outer)).toThrow('inner > plain is not a worklet');
+});
+
+test('the canvas has its test id once it shows, and then asks for no frames', () => {
+  const canvas = openCanvas();
+  expect(canvas.tree.queryByTestId('canvas')).toBeNull();
+  expect(canvas.frame()).toBe(false);
+  expect(canvas.tree.getByTestId('canvas')).toBeTruthy();
+});
+
+test('a stroke calls the JS thread once, as it lifts', () => {
+  const canvas = openCanvas();
+  canvas.frame();
+  canvas.isStoreBusy = true;
+  canvas.down([100, 10]);
+  upright(100).forEach(point => [canvas.move(point), canvas.wait(16)]);
+  expect(jsThreadQueue).toHaveLength(0);
+  canvas.up([100, 390]);
+  expect(jsThreadQueue).toHaveLength(1);
+});
+
+test('while the JS thread is busy, undo still takes the stroke just before it', () => {
+  const canvas = openCanvas();
+  const tapUndo = tapperOf(canvas.markup.undo);
+  canvas.isStoreBusy = true;
+  canvas.swipe(upright(100));
+  canvas.swipe(upright(200));
+  tapUndo();
+  canvas.swipe(upright(300));
+  canvas.catchUp();
+  expect(startsOf(canvas)).toEqual([100, 300]);
+});
+
+test('a touch that comes before the layout does nothing', () => {
+  const canvas = openCanvas({screen: null});
+  canvas.swipe(upright(100));
+  expect(canvas.actions).toEqual([]);
+});
+
+test('closing frees every surface, snapshot, path and picture', () => {
+  const alive = new Set();
+  function track(owner, method, onMade = () => {}) {
+    const make = owner[method].bind(owner);
+    jest.spyOn(owner, method).mockImplementation((...args) => {
+      const made = make(...args);
+      alive.add(made.ref);
+      onMade(made);
+      return made;
+    });
+  }
+  const canvas = openCanvas();
+  track(Skia.Surface, 'Make', made => track(made, 'makeImageSnapshot'));
+  track(Skia.PathBuilder, 'Make', made => track(made, 'detach'));
+  for (const tool of ['pen', 'highlighter']) {
+    canvas.pickUp(tool);
+    canvas.swipe(upright(100));
+    canvas.swipe(upright(200));
+    canvas.zoomBy({x: 200, y: 200}, 1.5);
+    canvas.wait(50);
+    canvas.press('undo');
+  }
+  canvas.down([50, 50]);
+  upright(50).forEach(point => [canvas.move(point), canvas.wait(16)]);
+  canvas.wait(600);
+  expect(alive.size).toBeGreaterThan(50);
+  canvas.close();
+  expect([...alive].filter(ref => !ref.isDeleted())).toHaveLength(0);
+});
+
+test('running out of memory in a frame gives a message, and keeps the edit', () => {
+  const canvas = openCanvas();
+  canvas.swipe(upright(100));
+  canvas.frame();
+  const make = jest.spyOn(Skia.Surface, 'Make').mockReturnValue(null);
+  canvas.pickUp('highlighter');
+  canvas.down([200, 10]);
+  upright(200).forEach(point => canvas.move(point));
+  expect(canvas.frame()).toBe(false);
+  expect(canvas.tree.getByText(/not enough memory/)).toBeTruthy();
+  expect(startsOf(canvas)).toEqual([100, 200]);
+
+  make.mockRestore();
+  fireEvent.press(canvas.tree.getByTestId('canvas-retry'));
+  canvas.attach();
+  canvas.cancel([200, 390]);
+  canvas.pickUp('pen');
+  canvas.swipe(upright(300));
+  const {at} = canvas.look();
+  expect([100, 300].every(x => isRed(at(x, 200)))).toBe(true);
+  expect(at(200, 200)[2]).toBeLessThan(170);
+  expect(canvas.markup.strokes.map(({id}) => id)).toEqual(['0', '1', '2']);
+});

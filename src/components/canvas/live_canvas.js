@@ -1,0 +1,119 @@
+import {SkiaPictureView} from '@shopify/react-native-skia';
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {changeInk} from '../../canvas/advance';
+import {receiveTile} from '../../canvas/photo_tiles';
+import {rectOf} from '../../canvas/rect';
+import {configure, createScene} from '../../canvas/scene';
+import useStage from './use_stage';
+import useTouches from './use_touches';
+import useWheel from './use_wheel';
+
+function useInk(markup, changeScene) {
+  useEffect(() => {
+    function follow({added, removed}) {
+      const removedOrders = removed.map(({order}) => order);
+      changeScene(scene => {
+        'worklet';
+        changeInk(scene, added, removedOrders);
+      });
+    }
+    follow({added: markup?.strokes ?? [], removed: []});
+    return markup?.followHistory(follow);
+  }, [markup, changeScene]);
+}
+
+const deliverTile = (changeScene, tile, image) =>
+  changeScene(
+    scene => {
+      'worklet';
+      receiveTile(scene, tile, image);
+    },
+    () => {
+      'worklet';
+      image?.dispose();
+    },
+  );
+
+/** Joins a stage to its view, its touches and its store. See photo_canvas.js. */
+export default function LiveCanvas({
+  photo,
+  cutTile,
+  setup,
+  markup,
+  onAction = markup?.accept,
+  onShown,
+  onFailure,
+  label,
+  testID,
+  children,
+}) {
+  const viewRef = useRef(null);
+  const [screen, setScreen] = useState(null);
+  const [isShown, setIsShown] = useState(false);
+  const {scale: density} = useWindowDimensions();
+
+  const [nextOrder] = useState(() => markup?.next_order ?? 0);
+  const {stage, viewId, changeScene} = useStage(
+    () => {
+      'worklet';
+      return createScene(photo, nextOrder);
+    },
+    {
+      action: onAction,
+      failure: onFailure,
+      shown() {
+        setIsShown(true);
+        onShown?.();
+      },
+      tileWanted: tile =>
+        cutTile(tile).then(
+          image => deliverTile(changeScene, tile, image),
+          onFailure,
+        ),
+    },
+  );
+  useInk(markup, changeScene);
+  useWheel(viewRef, changeScene);
+
+  useEffect(() => {
+    if (screen) {
+      changeScene(scene => {
+        'worklet';
+        configure(scene, {...setup, photo, screen, density});
+      });
+    }
+  }, [changeScene, setup, photo, screen, density]);
+
+  function onLayout({nativeEvent: {layout}}) {
+    if (layout.width > 0 && layout.height > 0) {
+      setScreen(rectOf(layout));
+    }
+  }
+
+  return (
+    <GestureDetector gesture={useTouches(stage)}>
+      <View collapsable={false} style={styles.fill}>
+        <View
+          ref={viewRef}
+          accessible
+          role="img"
+          aria-label={label}
+          testID={isShown ? testID : undefined}
+          style={styles.fill}
+          onLayout={onLayout}>
+          {/* iOS would default to P3, and the saved file is sRGB. */}
+          <SkiaPictureView
+            nativeID={String(viewId)}
+            colorSpace="srgb"
+            style={styles.fill}
+          />
+        </View>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1, overflow: 'hidden'}});
