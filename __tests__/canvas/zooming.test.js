@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {scrollMark} from '../../src/canvas/surround';
 import {rectToScreen, toImage, toScreen} from '../../src/canvas/viewport';
 import {line, openCanvas} from './replay';
 
@@ -83,6 +84,24 @@ describe('the Viewer', () => {
     expect(canvas.scene.view).toEqual({scale: 1, x: 0, y: 0});
   });
 
+  test('tells of a tap only once no second can follow, and of no other touch', () => {
+    const canvas = openCanvas({isViewer: true});
+    canvas.swipe(line([100, 150], [103, 152], 2));
+    canvas.wait(250);
+    expect(canvas.actions).toEqual([]);
+    canvas.wait(100);
+    expect(canvas.actions).toEqual([{tap: true}]);
+    expect(canvas.scene.view).toEqual({scale: 1, x: 0, y: 0});
+
+    doubleTap(canvas, [100, 150]);
+    canvas.swipe(line([300, 300], [250, 250], 4));
+    canvas.wait(50);
+    // This one only stops the fling.
+    canvas.swipe([[200, 200]]);
+    canvas.wait(1000);
+    expect(canvas.actions).toHaveLength(1);
+  });
+
   test('flings as far as the edge', () => {
     const canvas = openZoomed({isViewer: true});
     canvas.swipe(line([100, 200], [300, 200], 4));
@@ -122,6 +141,59 @@ describe('the Editor', () => {
     expect(canvas.scene.view.scale).toBe(1);
   });
 
+  test('flings with two fingers that lift one after the other', () => {
+    const canvas = openZoomed();
+    canvas.down([100, 150], [100, 250]);
+    for (const x of [120, 140, 160, 180]) {
+      canvas.wait(16);
+      canvas.move([x, 150], [x, 252]);
+    }
+    canvas.up([180, 150]);
+    canvas.wait(16);
+    canvas.up(null, [180, 252]);
+    const {x} = canvas.scene.view;
+    canvas.wait(1000);
+    expect(canvas.scene.view.x).toBeGreaterThan(x + 200);
+  });
+
+  test('does not fling from a pinch around a still finger', () => {
+    const canvas = openCanvas();
+    canvas.swipe(
+      line([200, 200], [200, 200], 4),
+      line([240, 200], [360, 200], 4),
+    );
+    const {view} = canvas.scene;
+    canvas.wait(1000);
+    expect(canvas.scene.view).toEqual(view);
+  });
+
+  test.each([
+    ['the tool', canvas => canvas.press('chooseTool', 'crop')],
+    ['the screen', canvas => canvas.resize({width: 300, height: 400})],
+  ])('ends a stroke where it is when %s changes under it', (_, change) => {
+    const canvas = openCanvas();
+    canvas.down([100, 100]);
+    canvas.move([200, 100]);
+    change(canvas);
+    const {view} = canvas.scene;
+    canvas.move([200, 300]);
+    canvas.up([200, 300]);
+    expect(canvas.markup.strokes.map(({points}) => points.slice(-2))).toEqual([
+      [200, 100],
+    ]);
+    expect(canvas.scene.view).toEqual(view);
+  });
+
+  test('lets go of a pinch when the screen changes under it', () => {
+    const canvas = openCanvas();
+    canvas.down([180, 200], [220, 200]);
+    canvas.move([150, 200], [250, 200]);
+    canvas.resize({width: 300, height: 400});
+    const {view} = canvas.scene;
+    canvas.move([149, 200], [251, 200]);
+    expect(canvas.scene.view).toEqual(view);
+  });
+
   test('has sharp ink once the fingers rest, before they lift', () => {
     const canvas = openCanvas();
     canvas.swipe(line([200, 100], [200, 300]));
@@ -143,5 +215,41 @@ describe('the Editor', () => {
     canvas.down([0, 150], [0, 250]);
     canvas.move([300, 150], [300, 250]);
     expect(canvas.look().at(100, 200)).toEqual([255, 59, 48]);
+  });
+});
+
+describe('a long page', () => {
+  const openLong = options =>
+    openCanvas({photo: {width: 800, height: 8000, overview: null}, ...options});
+
+  test('opens at its top, as wide as the screen, and pinches out whole', () => {
+    const canvas = openLong();
+    expect(canvas.scene.view).toEqual({scale: 0.5, x: 0, y: 0});
+    canvas.swipe(...spread(190, 15));
+    canvas.wait(1000);
+    expect(canvas.scene.view).toEqual({scale: 0.05, x: 180, y: 0});
+    expect(scrollMark(canvas.scene)).toBeNull();
+  });
+
+  test('has a mark that shows the place', () => {
+    const canvas = openLong({isViewer: true});
+    const isMarked = y => canvas.look().at(395, y)[0] > 170;
+    expect([isMarked(20), isMarked(380)]).toEqual([true, false]);
+    canvas.swipe(line([200, 390], [200, -4000]));
+    expect([isMarked(20), isMarked(380)]).toEqual([false, true]);
+  });
+
+  test('stays as wide as the screen when two fingers wobble as they scroll', () => {
+    const canvas = openLong();
+    canvas.swipe(line([150, 380], [158, 100]), line([250, 380], [250, 100]));
+    canvas.wait(1000);
+    expect(canvas.scene.view).toMatchObject({scale: 0.5, x: 0});
+  });
+
+  test('double-taps from the whole page back to 1×, at the tap', () => {
+    const canvas = openLong({isViewer: true});
+    canvas.zoomBy({x: 200, y: 0}, 0.01);
+    doubleTap(canvas, [200, 300]);
+    expect(canvas.scene.view).toEqual({scale: 0.5, x: 0, y: -2700});
   });
 });
