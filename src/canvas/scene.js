@@ -2,20 +2,12 @@
 
 import {releaseCloseUp} from './close_up';
 import {createBoard, releaseBoard} from './ink/board';
-import {releaseLayers, resetLayers} from './ink/layers';
 import {createPhotoTiles, releasePhotoTiles} from './photo_tiles';
 import {inflate, intersection, rectOf, sameRect} from './rect';
 import {TOOLS} from './tools/tools';
 import {announceRest, interrupt} from './touch/fingers';
 import {moveView} from './touch/glide';
-import {
-  carryOver,
-  homeView,
-  limitsFor,
-  magnify,
-  rectToImage,
-  toImage,
-} from './viewport';
+import {carryOver, homeView, limitsFor, rectToImage, toImage} from './viewport';
 
 // A scene is all that the Editor or the Viewer shows. It lives on the UI
 // thread, where touches change it in place, and it knows nothing of React.
@@ -85,11 +77,10 @@ function layOut(scene, {screen, density, frame, tool}) {
   scene.place = ownView && scene.view ? place : null;
   Object.assign(scene, {screen, density, limits, glide: null, left: null});
   moveView(scene, view, 0);
-  resetLayers(scene.board, frame, magnify(homeView(limits), density));
 }
 
 /** Shows `photo` from its top if it is another page, and else in place. */
-function takePages(scene, {photo = scene.photo, pages = null}) {
+function takePages(scene, {photo, pages = null}) {
   if (pages?.id !== scene.pages?.id) {
     interrupt(scene);
     scene.view = null;
@@ -124,14 +115,8 @@ export function configure(scene, setup) {
   scene.needsPaint = true;
 }
 
-export function showPhoto(scene, photo) {
-  scene.photo = photo;
-  scene.needsPaint = true;
-}
-
 export function releaseScene(scene) {
   releaseCloseUp(scene);
   releasePhotoTiles(scene);
-  releaseLayers(scene.board);
   releaseBoard(scene.board);
 }

@@ -45,7 +45,7 @@ export function drawSurround(canvas, scene) {
   if (page) {
     drawPage(canvas, page);
   } else if (mark) {
-    const {paint} = scene.board;
+    const {paint} = scene.board.brush;
     outline(paint, '#FFFFFFB3', MARK_WIDTH_PX, () =>
       canvas.drawLine(mark.x, mark.top, mark.x, mark.bottom, paint),
     );

@@ -101,7 +101,8 @@ function drawHandle(canvas, paint, box, handle) {
   }
 }
 
-function draw(canvas, {board: {paint}, limits, view}) {
+function draw(canvas, {board, limits, view}) {
+  const {paint} = board.brush;
   const box = rectToScreen(view, limits.subject);
   const shown = shownBox(limits, view);
   canvas.save();

@@ -190,5 +190,3 @@ export function zoomBy(scene, focus, factor, now) {
     announceRest(scene);
   }
 }
-
-export {moveView};

@@ -94,9 +94,11 @@ function viewAfter({from, to, drift}, limits, elapsed) {
 export const restingView = ({glide, limits, view}) =>
   glide ? viewAfter(glide, limits, glide.ms) : view;
 
-export const hasEnded = (glide, now) => now - glide.startedAt >= glide.ms;
-
-export function viewDuring(glide, limits, now) {
+/** Moves the view to where its glide has come by `now`. */
+export function glideOn(scene, now) {
+  const {glide, limits} = scene;
   glide.startedAt = glide.startedAt ?? now;
-  return viewAfter(glide, limits, now - glide.startedAt);
+  const elapsed = now - glide.startedAt;
+  moveView(scene, viewAfter(glide, limits, elapsed), now);
+  scene.glide = elapsed < glide.ms ? glide : null;
 }

@@ -1,7 +1,7 @@
 'worklet';
 
 import {TOOLS} from '../tools/tools';
-import {hasEnded, moveView, viewDuring} from './glide';
+import {glideOn} from './glide';
 import {reportLoneTap} from './taps';
 
 // Fingers that stay this still get a sharp picture before they lift.
@@ -11,8 +11,7 @@ const REST_MS = 200;
 export function followMotion(scene, now) {
   const {glide, gesture} = scene;
   if (glide) {
-    moveView(scene, viewDuring(glide, scene.limits, now), now);
-    scene.glide = hasEnded(glide, now) ? null : glide;
+    glideOn(scene, now);
   }
   scene.isSliding = scene.isSliding && Boolean(glide || gesture);
   reportLoneTap(scene, now);

@@ -23,8 +23,6 @@ export function takeTap(scene, {focus, startedAt, earlierTap, stopped}, now) {
     return toggleZoom(scene, focus);
   }
   scene.lastTap = {...focus, at: now, onlyStopped: stopped};
-  // The frames that follow wait for a second tap.
-  scene.needsPaint = true;
   return null;
 }
 

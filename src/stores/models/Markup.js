@@ -62,15 +62,6 @@ const Markup = types
       const {frame = self.frame, options} = self.in_hand;
       return {frame, tool: {name: self.tool, ...options}};
     },
-    get color() {
-      return Pens[Pens.last_used].color;
-    },
-    get width() {
-      return Pens[Pens.last_used].size;
-    },
-    get ratio() {
-      return self.cropping.ratio;
-    },
   }))
   .actions(self => {
     const inkListeners = new Set();
@@ -155,9 +146,6 @@ const Markup = types
       },
 
       leaveCrop: () => self.finishTool(),
-      chooseRatio: ratio => self.cropping.chooseRatio(ratio),
-      chooseColor: color => Pens[Pens.last_used].chooseColor(color),
-      chooseWidth: width => Pens[Pens.last_used].chooseSize(width),
     };
   });
 
