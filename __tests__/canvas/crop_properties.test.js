@@ -159,7 +159,9 @@ test('any passage, from one line to three screens, takes scrolling and two inexa
         const rowOnScreen = row => editor.onScreen(0, row)[1];
 
         /** Drags an edge to a row, first waiting at the screen's edge for it to show. */
-        function dragEdge(down, row, [across, along, drift]) {
+        function dragEdge(down, row, [across, miss, drift]) {
+          // On a small box, a thumb further in than this means to move it.
+          const along = -down * Math.min(miss, editor.boxOnScreen().h / 6);
           const [x, at] = handleOf(editor, {across: 0, down});
           const fingerFor = edge => [x + across + drift, edge + along];
           editor.down([x + across, at + along]);

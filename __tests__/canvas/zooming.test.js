@@ -208,7 +208,7 @@ describe('the Editor', () => {
 
   test('keeps showing ink that a pan brings in from off screen', () => {
     const canvas = openCanvas();
-    canvas.press('chooseWidth', 16);
+    canvas.pickUp('pen', {size: 16});
     canvas.swipe(line([100, 100], [100, 300]));
     canvas.swipe(...spread(20, 80));
     canvas.wait(1000);
@@ -220,7 +220,15 @@ describe('the Editor', () => {
 
 describe('a long page', () => {
   const openLong = options =>
-    openCanvas({photo: {width: 800, height: 8000, overview: null}, ...options});
+    openCanvas({
+      photo: {
+        width: 800,
+        height: 8000,
+        overview: null,
+        slices: [{scale: 1, rect: {}}],
+      },
+      ...options,
+    });
 
   test('opens at its top, as wide as the screen, and pinches out whole', () => {
     const canvas = openLong();
