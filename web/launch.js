@@ -1,6 +1,6 @@
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
-import Background from '../src/api/pixels/Background';
+import {currentThread} from '../src/api/pixels/thread';
 import './canvas_touches';
 import './long_press';
 
@@ -8,8 +8,8 @@ import './long_press';
 export const loadRuntime = () =>
   Promise.all([
     LoadSkiaWeb({locateFile: () => canvasKitUrl}),
-    // Now, so that the running app requests nothing. Saving can do without it.
-    Background.start().catch(() => {}),
+    // Now, so that the running app requests nothing. Its first job reports a failure.
+    currentThread().ready.catch(() => {}),
     ...[...document.fonts].map(font => font.load()),
   ]);
 

@@ -1,11 +1,6 @@
-import {Skia} from '@shopify/react-native-skia';
+import {importImage, storedBytes, storedPixels} from './support';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import Decoder from '../../src/api/pixels/Decoder.web';
-import {encode} from '../../src/canvas/encode';
-import {flatten} from '../../src/canvas/flatten';
-import {makePhoto, releasePhoto} from '../../src/canvas/photo';
-import {rectOf} from '../../src/canvas/rect';
 import {decode} from '../support/pixels';
 
 const SAMPLES = join(__dirname, '../../../shared/samples');
@@ -13,18 +8,19 @@ const withSamples = existsSync(SAMPLES) ? test : test.skip;
 const imagesIn = folder =>
   readdirSync(join(SAMPLES, folder)).filter(name => name.includes('.'));
 
-function save(folder, name, frameOf = rectOf) {
-  const photo = makePhoto(
-    Decoder.decode(new Uint8Array(readFileSync(join(SAMPLES, folder, name)))),
-  );
-  const flat = flatten(photo, [], frameOf(photo));
-  const {bytes, thumbBytes} = encode(Skia, flat, 80);
-  flat.dispose();
-  releasePhoto(photo);
+async function save(folder, name, cropOf) {
+  const session = await importImage(readFileSync(join(SAMPLES, folder, name)));
+  if (cropOf) {
+    session.markup.chooseTool('crop');
+    const {revision} = session.markup.cropping;
+    session.markup.accept({box: cropOf(session.photo), revision});
+  }
+  const item = await session.save();
+  session.close();
   return {
-    bytes: Buffer.from(bytes),
-    image: decode(bytes),
-    thumbnail: decode(thumbBytes),
+    bytes: storedBytes(item.image.filePath),
+    image: storedPixels(item),
+    thumbnail: decode(new Uint8Array(storedBytes(item.image.thumbPath))),
   };
 }
 
@@ -41,36 +37,39 @@ const furthest = (a, b) =>
     ...a.flat().map((value, index) => Math.abs(value - b.flat()[index])),
   );
 
-withSamples('every encoding is saved in its colours, with no metadata', () => {
-  const expected = [
-    [200, 60, 60],
-    [60, 160, 80],
-    [230, 200, 60],
-    [60, 90, 200],
-  ];
-  const special = ['photo.heic', 'transparent.png', 'cmyk.jpg'];
-  for (const name of imagesIn('formats').filter(
-    each => !special.includes(each),
-  )) {
-    const {image, bytes} = save('formats', name);
-    expect([name, image.width, image.height]).toEqual([name, 600, 400]);
-    expect([name, furthest(quartersOf(image), expected) <= 8]).toEqual([
-      name,
-      true,
+withSamples(
+  'every encoding is saved in its colours, with no metadata',
+  async () => {
+    const expected = [
+      [200, 60, 60],
+      [60, 160, 80],
+      [230, 200, 60],
+      [60, 90, 200],
+    ];
+    const special = ['photo.heic', 'transparent.png', 'cmyk.jpg'];
+    for (const name of imagesIn('formats').filter(
+      each => !special.includes(each),
+    )) {
+      const {image, bytes} = await save('formats', name);
+      expect([name, image.width, image.height]).toEqual([name, 600, 400]);
+      expect([name, furthest(quartersOf(image), expected) <= 8]).toEqual([
+        name,
+        true,
+      ]);
+      expect(bytes.toString('latin1')).not.toMatch(/EXIF|XMP |GPS/);
+    }
+    expect(
+      furthest(quartersOf((await save('formats', 'cmyk.jpg')).image), expected),
+    ).toBeLessThan(60);
+    expect((await save('formats', 'transparent.png')).image.at(5, 5)).toEqual([
+      255, 255, 255,
     ]);
-    expect(bytes.toString('latin1')).not.toMatch(/EXIF|XMP |GPS/);
-  }
-  expect(
-    furthest(quartersOf(save('formats', 'cmyk.jpg').image), expected),
-  ).toBeLessThan(60);
-  expect(save('formats', 'transparent.png').image.at(5, 5)).toEqual([
-    255, 255, 255,
-  ]);
-});
+  },
+);
 
-withSamples('every EXIF orientation is saved upright', () => {
-  const [upright, ...turned] = imagesIn('orientation').map(name =>
-    save('orientation', name),
+withSamples('every EXIF orientation is saved upright', async () => {
+  const [upright, ...turned] = await Promise.all(
+    imagesIn('orientation').map(name => save('orientation', name)),
   );
   for (const {image, thumbnail} of turned) {
     expect([image.width, image.height]).toEqual([1800, 1200]);
@@ -82,7 +81,7 @@ withSamples('every EXIF orientation is saved upright', () => {
 
 withSamples(
   'every kind of PNG crops and saves, and no thumbnail is enlarged',
-  () => {
+  async () => {
     const leftHalf = ({width, height}) => ({
       x: 0,
       y: 0,
@@ -90,7 +89,7 @@ withSamples(
       h: height,
     });
     for (const name of imagesIn('pngsuite')) {
-      const {image, thumbnail} = save('pngsuite', name, leftHalf);
+      const {image, thumbnail} = await save('pngsuite', name, leftHalf);
       expect(image.width).toBe(Math.ceil(image.height / 2));
       expect([thumbnail.width, thumbnail.height]).toEqual([
         image.width,

@@ -1,23 +1,47 @@
-import {piecesOf} from './ink/curve';
-import {drawPiece, makeInkPaint, releasePiece} from './ink/paint';
-import {savedSize} from './output_size';
-import {render} from './photo';
-import {overlaps, rectOf} from './rect';
-import {pin} from './viewport';
+'worklet';
+
+import {
+  FilterMode,
+  MipmapMode,
+} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
+import {drawStrokes} from './ink/paint';
+import {previewSize, savedScale, savedSize, thumbnailSize} from './output_size';
+import {drawQuickly, fitTo, render, sizeOf} from './raster';
 
 /** The image to save: `frame` of the source, with the strokes on it. */
-export function flatten(photo, strokes, frame) {
+export function flatten(Skia, source, strokes, frame) {
   const size = savedSize(frame);
-  const view = pin(frame, {x: 0, y: 0}, size.scale);
-  return render(photo.source, view, rectOf(size), canvas => {
-    const paint = makeInkPaint();
-    strokes
-      .flatMap(piecesOf)
-      .filter(piece => overlaps(piece.bounds, frame))
-      .forEach(piece => {
-        drawPiece(canvas, piece, paint);
-        releasePiece(piece);
-      });
-    paint.dispose();
+  const {scale} = size;
+  // Down to half size, plain filtering skips no pixel and needs no extra memory.
+  const mipmaps = scale < 0.5 ? MipmapMode.Linear : MipmapMode.None;
+  return render(Skia, size, canvas => {
+    canvas.translate(-frame.x * scale, -frame.y * scale);
+    canvas.scale(scale, scale);
+    canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, mipmaps);
+    drawStrokes(Skia, canvas, strokes, frame, scale);
+  });
+}
+
+/** The same, small and soon. */
+export function makePreview(Skia, source, strokes, frame) {
+  const size = previewSize(frame);
+  return render(Skia, size, canvas => {
+    fitTo(canvas, {...size, area: frame});
+    drawQuickly(canvas, source, size.scale);
+    drawStrokes(Skia, canvas, strokes, frame, savedScale(frame));
+  });
+}
+
+export function makeThumbnail(Skia, flattened) {
+  const size = thumbnailSize(sizeOf(flattened));
+  return render(Skia, size, canvas => {
+    canvas.scale(size.scale, size.scale);
+    canvas.drawImageOptions(
+      flattened,
+      0,
+      0,
+      FilterMode.Linear,
+      MipmapMode.Linear,
+    );
   });
 }

@@ -1,8 +1,7 @@
 'worklet';
 
 import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
-import {applyView, clipTo} from './drawing';
-import {drawSlices} from './photo';
+import {clipTo} from './drawing';
 import {centreOf, distance, inflate, overlaps} from './rect';
 import {levelFor, tilesOf} from './tile_grid';
 
@@ -67,25 +66,20 @@ function nearestOf(tiles, visible) {
   );
 }
 
-function drawScaled(canvas, {image, region, scale}, mipmaps) {
+function drawPiece(canvas, {image, area, width, height, rect}, mipmaps) {
   canvas.save();
-  applyView(canvas, {x: 0, y: 0, scale: 1 / scale});
-  canvas.drawImageOptions(
-    image,
-    region.x,
-    region.y,
-    FilterMode.Linear,
-    mipmaps,
-  );
+  if (rect) {
+    clipTo(canvas, rect);
+  }
+  canvas.translate(area.x, area.y);
+  canvas.scale(area.w / width, area.h / height);
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, mipmaps);
   canvas.restore();
 }
 
-function drawTile(canvas, tile) {
-  canvas.save();
-  clipTo(canvas, tile.rect);
-  drawScaled(canvas, tile, MipmapMode.None);
-  canvas.restore();
-}
+/** Draws the photo as it is with no tiles, on a canvas in image coordinates. */
+export const drawOverview = (canvas, {overview}) =>
+  overview && drawPiece(canvas, overview, MipmapMode.Linear);
 
 /**
  * Draws the photo within `visible` on a canvas in image coordinates, at
@@ -93,11 +87,6 @@ function drawTile(canvas, tile) {
  */
 export function drawPhoto(canvas, scene, scale, visible) {
   const {photo, photoTiles} = scene;
-  if (photo.slices) {
-    drawSlices(canvas, [...photo.slices, ...scene.closeUp], visible);
-    photoTiles.isSharp = true;
-    return;
-  }
   if (photoTiles.sourceId !== photo.sourceId) {
     releasePhotoTiles(scene);
     photoTiles.sourceId = photo.sourceId;
@@ -115,13 +104,13 @@ export function drawPhoto(canvas, scene, scale, visible) {
 
   const isCovered = wanted.length > 0 && photoTiles.isSharp;
   if (!isCovered) {
-    drawScaled(canvas, photo.overview, MipmapMode.Linear);
+    drawOverview(canvas, photo);
   }
   // While some are lacking, those of other levels are better than the overview.
   const tiles = photoTiles.isSharp
     ? wanted.filter(isInView).map(({key}) => held.get(key))
     : [...held.values()].filter(isInView);
-  tiles.forEach(tile => drawTile(canvas, tile));
+  tiles.forEach(tile => drawPiece(canvas, tile, MipmapMode.None));
 }
 
 /** Whether the last paint had all the detail that the screen can show. */

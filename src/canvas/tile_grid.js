@@ -1,9 +1,9 @@
 'worklet';
 
-import {fromEdges, inflate, intersection} from './rect';
+import {fromEdges, inflate, intersection, rectOf} from './rect';
 
-// A photo is shown at full size, a half, a quarter and so on. Each such level
-// is cut into tiles, and the one that fits in a tile's pixels is its overview.
+// A photo is shown at full size, a half, a quarter and so on. A piece of such a
+// level is {area, width, height, scale}: that area of the photo, in that many px.
 
 // The most that goes to the GPU in one frame.
 const TILE_SIDE_PX = 1024;
@@ -13,10 +13,13 @@ const MAX_TEXTURE_SIDE_PX = 4096;
 /** The least level that has a pixel for each one on the screen. */
 export const levelFor = scale => Math.min(1, 2 ** Math.ceil(Math.log2(scale)));
 
-const wholeAt = ({width, height}, scale) =>
-  fromEdges(0, 0, Math.ceil(width * scale), Math.ceil(height * scale));
+// Rounded as Skia's mipmaps are, so that cutting from one is a plain copy.
+const sizeAt = ({width, height}, scale) => ({
+  width: Math.max(1, Math.floor(width * scale)),
+  height: Math.max(1, Math.floor(height * scale)),
+});
 
-/** The {region, scale} of the overview. A region is in its level's pixels. */
+/** The whole photo, at the largest level that has no more px than a tile. */
 export function overviewOf(size) {
   const {width, height} = size;
   const most = Math.min(
@@ -25,7 +28,7 @@ export function overviewOf(size) {
     MAX_TEXTURE_SIDE_PX / Math.max(width, height),
   );
   const scale = 2 ** Math.floor(Math.log2(most));
-  return {region: wholeAt(size, scale), scale};
+  return {area: rectOf(size), ...sizeAt(size, scale), scale};
 }
 
 function evenEdges(length) {
@@ -36,21 +39,30 @@ function evenEdges(length) {
 }
 
 /**
- * A level's tiles, each {key, sourceId, rect, region, scale}. It shows `rect`
- * of the photo. Its region is a pixel larger, so that filtering leaves no seam.
+ * A level in pieces, each with a `key` and the `rect` that it shows. Its area
+ * is a pixel larger all round, so that filtering leaves no seam.
  */
 export function tilesOf(photo, scale) {
-  const {sourceId} = photo;
-  const whole = wholeAt(photo, scale);
-  const [xs, ys] = [evenEdges(whole.w), evenEdges(whole.h)];
+  const level = sizeAt(photo, scale);
+  const toPhoto = ({x, y, w, h}) =>
+    fromEdges(
+      (x * photo.width) / level.width,
+      (y * photo.height) / level.height,
+      ((x + w) * photo.width) / level.width,
+      ((y + h) * photo.height) / level.height,
+    );
+  const [xs, ys] = [evenEdges(level.width), evenEdges(level.height)];
   return ys.slice(1).flatMap((bottom, row) =>
     xs.slice(1).map((right, column) => {
-      const edges = [xs[column], ys[row], right, bottom];
+      const shown = fromEdges(xs[column], ys[row], right, bottom);
+      const held = intersection(inflate(shown, 1), rectOf(level));
       return {
-        key: [sourceId, scale, row, column].join(),
-        sourceId,
-        rect: fromEdges(...edges.map(edge => edge / scale)),
-        region: intersection(inflate(fromEdges(...edges), 1), whole),
+        key: [photo.sourceId, scale, row, column].join(),
+        sourceId: photo.sourceId,
+        rect: toPhoto(shown),
+        area: toPhoto(held),
+        width: held.w,
+        height: held.h,
         scale,
       };
     }),

@@ -1,29 +1,46 @@
-import {transfer, wrap} from 'comlink';
+import {AlphaType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ImageFactory';
+import {ColorType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ColorType';
+import {JsiSkApi} from '@shopify/react-native-skia/lib/module/skia/web';
+import {wrap} from 'comlink';
 
-let starting;
+// A worker has a heap of its own, so an image comes back as its pixels.
+function toImage({pixels, width, height}) {
+  // Not the package's root, which needs Skia loaded before this file is.
+  const {Data, Image} = JsiSkApi(globalThis.CanvasKit);
+  return Image.MakeImage(
+    {
+      width,
+      height,
+      alphaType: AlphaType.Opaque,
+      colorType: ColorType.RGBA_8888,
+    },
+    Data.fromBytes(pixels),
+    pixels.length / height,
+  );
+}
 
-const startWorker = () =>
-  new Promise((resolve, reject) => {
-    const worker = new Worker(
-      new URL('./Background.worker.js', import.meta.url),
-      {type: 'module'},
-    );
-    const remote = wrap(worker);
-    worker.onerror = reject;
-    remote.load().then(() => resolve({remote}), reject);
-  });
+export function startThread() {
+  const worker = new Worker(
+    new URL('./Background.worker.js', import.meta.url),
+    {type: 'module'},
+  );
+  const remote = wrap(worker);
+  let abort;
+  worker.onerror = () => abort(new Error('its worker stopped'));
+  const orAbort = call =>
+    new Promise((resolve, reject) => {
+      abort = reject;
+      call.then(resolve, reject);
+    });
+  const ready = orAbort(remote.load());
 
-export default {
-  start: () => (starting ??= startWorker()),
-
-  // A worker has a heap of its own, so the image travels as its pixels.
-  async encode(image, quality) {
-    const {remote} = await this.start();
-    const pixels = image.readPixels();
-    return remote.encode(
-      transfer(pixels, [pixels.buffer]),
-      image.getImageInfo(),
-      quality,
-    );
-  },
-};
+  return {
+    ready,
+    async run(...job) {
+      await ready;
+      const result = await orAbort(remote.run(...job));
+      return result?.pixels ? toImage(result) : result;
+    },
+    stop: async () => worker.terminate(),
+  };
+}

@@ -1,28 +1,36 @@
+/* global FileReaderSync */
 import {JsiSkApi} from '@shopify/react-native-skia/lib/module/skia/web';
 import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
-import {expose} from 'comlink';
-import {encode} from '../../canvas/encode';
+import {expose, transfer} from 'comlink';
+import {consume, sizeOf} from '../../canvas/raster';
+import {JOBS} from './jobs';
 
-const BYTES_PER_PIXEL = 4;
+const host = {
+  Skia: null,
+  sources: new Map(),
 
-let Skia;
+  decode(blob) {
+    const {Data, Image} = host.Skia;
+    const bytes = new FileReaderSync().readAsArrayBuffer(blob);
+    return Image.MakeImageFromEncoded(Data.fromBytes(bytes));
+  },
+
+  encode: (image, format, quality) => image.encodeToBytes(format, quality),
+};
+
+function toPixels(image) {
+  const pixels = image.readPixels();
+  return transfer({pixels, ...sizeOf(image)}, [pixels.buffer]);
+}
 
 expose({
   async load() {
-    Skia = JsiSkApi(await loadCanvasKit({locateFile: () => canvasKitUrl}));
+    host.Skia = JsiSkApi(await loadCanvasKit({locateFile: () => canvasKitUrl}));
   },
 
-  encode(pixels, info, quality) {
-    const image = Skia.Image.MakeImage(
-      info,
-      Skia.Data.fromBytes(pixels),
-      info.width * BYTES_PER_PIXEL,
-    );
-    try {
-      return encode(Skia, image, quality);
-    } finally {
-      image.dispose();
-    }
+  run(name, id, input) {
+    const result = JOBS[name](host, id, input);
+    return result?.readPixels ? consume(result, toPixels) : result;
   },
 });

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
 import FullNotice from '../frame/full_notice';
-import Toolbar from './toolbar';
+import MarkupCanvas from './markup_canvas';
 
 export default observer(function EditorBody({session}) {
   const navigation = useNavigation();
@@ -17,10 +16,22 @@ export default observer(function EditorBody({session}) {
     return (
       <FullNotice
         icon="missingImage"
-        title="This file cannot be opened"
-        message={failure}>
+        title={
+          failure.isPassing
+            ? 'The image did not open'
+            : 'This file cannot be opened'
+        }
+        message={failure.message}>
+        {failure.isPassing && (
+          <Button
+            label="Try again"
+            testID="editor-retry"
+            onPress={() => session.open()}
+          />
+        )}
         <Button
           label="Close"
+          kind={failure.isPassing ? 'plain' : undefined}
           testID="editor-close"
           onPress={() => navigation.goBack()}
         />
@@ -39,22 +50,15 @@ export default observer(function EditorBody({session}) {
     );
   }
   return (
-    <>
-      <View style={[styles.canvas, {backgroundColor: palette.surround}]}>
-        <PhotoCanvas
-          photo={photo}
-          markup={markup}
-          setup={markup.setup}
-          label="Image being edited"
-          testID="editor-canvas"
-        />
-      </View>
-      <Toolbar markup={markup} />
-    </>
+    <MarkupCanvas
+      photo={photo}
+      cutTile={session.cutTile}
+      markup={markup}
+      hasSavedMarks={Boolean(session.stored_path)}
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  canvas: {flex: 1},
   progress: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12},
 });

@@ -1,19 +1,14 @@
 import {flow, types} from 'mobx-state-tree';
-import Encoder from '../../api/pixels/Encoder';
-import Intake from '../../api/intake/Intake';
-import Originals from '../../api/intake/Originals';
-import Photos from '../../api/pixels/Photos';
 import Repository from '../../api/archive/Repository';
-import {flatten} from '../../canvas/flatten';
-import {savedSize} from '../../canvas/output_size';
+import Intake from '../../api/intake/Intake';
+import Pixels from '../../api/pixels/Pixels';
 import {rectOf} from '../../canvas/rect';
-import {explain} from '../../utils/problem';
-import Settings from '../Settings';
+import {partTitle} from '../../utils/item_rules';
+import {failureOf} from '../../utils/open_failure';
+import {Problem} from '../../utils/problem';
 import ItemDraft from './ItemDraft';
 import Markup from './Markup';
-
-// Shrunk below this, small text in the saved image is hard to read.
-const MUCH_REDUCED = 0.5;
+import Output from './Output';
 
 /** One image on its way from a file to the archive. */
 const EditSession = types
@@ -24,8 +19,19 @@ const EditSession = types
     stored_path: types.maybe(types.string),
     draft: ItemDraft,
     markup: types.maybe(Markup),
+    output: types.optional(Output, {}),
   })
-  .volatile(() => ({photo: null, failure: null, is_closed: false}))
+  .volatile(() => ({
+    /** The image's pixels in the background, and its `photo` for the canvas. */
+    source: null,
+    photo: null,
+    cutTile: Pixels.cutTile,
+    /** Why it did not open: {message, isPassing}. */
+    failure: null,
+    /** While parts are being saved: {done, total}. */
+    progress: null,
+    is_closed: false,
+  }))
   .views(self => ({
     get has_changes() {
       const {draft, markup} = self;
@@ -33,91 +39,100 @@ const EditSession = types
         !draft.is_saved && (draft.has_changes || Boolean(markup?.has_changes))
       );
     },
-    get output() {
-      const {width, height, scale} = savedSize(self.markup.frame);
-      return {width, height, is_much_reduced: scale < MUCH_REDUCED};
+    /** Every encode dulls the ink, so an unchanged image keeps its file. */
+    get is_stored_as_it_is() {
+      return Boolean(self.stored_path) && !self.markup.has_changes;
+    },
+    get part_count() {
+      return self.output.part_count;
     },
   }))
   .actions(self => {
-    const isOpen = () => !self.is_closed;
-    let job = null;
+    const locate = () =>
+      self.original
+        ? Intake.prepare(self.original)
+        : Repository.locateImage(self.stored_path);
 
-    const isUpToDate = ({strokes, crop, quality}) =>
-      strokes === self.markup.strokes &&
-      crop === self.markup.crop &&
-      quality === Settings.webpQuality;
+    const interrupted = () =>
+      new Problem('cancelled', 'The edit changed while it was being saved.');
 
-    function startEncoding() {
-      const {strokes, crop, frame} = self.markup;
-      const started = {strokes, crop, quality: Settings.webpQuality};
-      started.result = Encoder.encode(
-        () => flatten(self.photo, strokes, frame),
-        started.quality,
-        () => isOpen() && job === started,
-      );
-      // Save reports the failure, and then the next try starts afresh.
-      started.result.catch(() => {
-        job = job === started ? null : job;
-      });
-      return started;
-    }
-
-    /** The encoded image to come, or nothing if the stored one will do. */
-    function encodeLatest() {
-      self.markup.leaveCrop();
-      if (self.stored_path && !self.markup.has_changes) {
-        return undefined;
-      }
-      if (!job || !isUpToDate(job)) {
-        job = startEncoding();
-      }
-      return job.result;
-    }
-
-    async function finishEncoding() {
-      const result = encodeLatest();
-      const image = await result;
-      if (!isOpen()) {
-        throw new Error('the edit was closed');
+    /** The encoding of the edit as it stands once its first image is ready. */
+    async function settledEncoding() {
+      const encoding = self.output.prepare();
+      await encoding?.imageAt(0);
+      if (self.is_closed) {
+        throw interrupted();
       }
       // A last stroke can still arrive from the canvas while this waits.
-      return result === encodeLatest() ? image : finishEncoding();
+      return encoding === self.output.prepare() ? encoding : settledEncoding();
+    }
+
+    async function writeParts({title, ...values}) {
+      const total = self.part_count;
+      const titles = Array.from({length: total}, (_, index) =>
+        partTitle(title, index, total),
+      );
+      self.setProgress({done: 0, total});
+      try {
+        const encoding = await settledEncoding();
+        return await Repository.saveParts({...values, titles}, async done => {
+          self.setProgress({done, total});
+          const image = await encoding.imageAt(done);
+          if (!image || self.is_closed) {
+            throw interrupted();
+          }
+          return image;
+        });
+      } finally {
+        self.setProgress(null);
+      }
+    }
+
+    async function writeWhole(values) {
+      const image = await (await settledEncoding())?.imageAt(0);
+      return Repository.saveItem({...values, image});
     }
 
     return {
+      /** Also how to try again after a failure. */
       open: flow(function* () {
+        self.source?.close();
+        self.source = Pixels.open(locate);
+        self.failure = null;
         try {
-          const bytes = yield self.original
-            ? Intake.read(self.original)
-            : Repository.readImage(self.stored_path);
-          const photo = yield Photos.forEditing(bytes, isOpen);
-          if (!isOpen()) {
-            Photos.release(photo);
-            return;
+          const photo = yield self.source.ready;
+          if (photo) {
+            self.photo = photo;
+            self.markup = {bounds: rectOf(photo)};
           }
-          self.photo = photo;
-          self.markup = {bounds: rectOf(photo)};
-          Encoder.warmUp();
         } catch (error) {
-          self.failure = explain(error);
+          self.failure = failureOf(error);
         }
       }),
 
       /** Starts the slow part of saving, while the user fills in the form. */
       prepareToSave() {
-        encodeLatest();
+        self.output.prepare();
       },
 
-      save: options => self.draft.save({...options, getImage: finishEncoding}),
+      save(options) {
+        self.prepareToSave();
+        const partCount = self.part_count;
+        const write = partCount > 1 ? writeParts : writeWhole;
+        return self.draft.save({
+          ...options,
+          partCount,
+          write: values => write({...values, newId: self.original?.id}),
+        });
+      },
+
+      setProgress(progress) {
+        self.progress = progress;
+      },
 
       close() {
         self.is_closed = true;
-        if (self.photo) {
-          Photos.release(self.photo);
-        }
-        if (self.original) {
-          Originals.discard(self.original);
-        }
+        self.source?.close();
       },
     };
   });

@@ -1,0 +1,96 @@
+import {Skia} from '@shopify/react-native-skia';
+import fc from 'fast-check';
+import {cutIntoParts, findParts} from '../../src/canvas/cuts';
+import {partCountOf} from '../../src/canvas/output_size';
+import {isInLine, photoPage, textPage} from '../editor/pages';
+
+const PAGE = {x: 0, y: 0, w: 400, h: 15000};
+const between = (min, max) => fc.integer({min, max});
+
+const markOver = (top, bottom) => ({
+  tool: 'pen',
+  width: 8,
+  points: [200, top, 200, bottom],
+  clip: PAGE,
+});
+
+function cutsOf(image, strokes = [], frame = PAGE) {
+  const parts = findParts(Skia, image, strokes, frame);
+  image.dispose();
+  return parts.slice(1).map(({y}) => y);
+}
+
+test.each([
+  [1080, 15000, 4],
+  [1290, 30000, 8],
+  [1080, 5462, 2],
+  [1080, 5461, 1],
+  [2000, 6000, 1],
+  [15000, 1080, 1],
+])('%i×%i is saved as %i', (w, h, count) => {
+  expect(partCountOf({w, h})).toBe(count);
+});
+
+test('parts cover the page exactly, at full width and within the cap', () => {
+  const frames = fc.record({
+    x: between(0, 99),
+    y: between(0, 9999),
+    w: between(1, 1800),
+    h: fc.oneof(
+      between(5462, 60000),
+      between(2, 14).map(count => count * 3968),
+    ),
+  });
+  const marks = fc.array(fc.record({y: between(0, 7e4), h: between(1, 5000)}));
+  // One calm stretch in each `pitch` rows draws the cuts every which way.
+  fc.assert(
+    fc.property(frames, marks, between(20, 3000), (frame, marked, pitch) => {
+      const parts = cutIntoParts(frame, marked, (top, height) => {
+        expect(top).toBeGreaterThanOrEqual(frame.y);
+        expect(top + height).toBeLessThanOrEqual(frame.y + frame.h);
+        return Array.from({length: height}, (_, row) =>
+          (top + row) % pitch < 10 ? 0 : 1,
+        );
+      });
+      expect(parts).toHaveLength(partCountOf(frame));
+      let next = frame.y;
+      for (const {x, y, w, h} of parts) {
+        expect([x, y, w]).toEqual([frame.x, next, frame.w]);
+        expect(Number.isInteger(h) && h > 1000 && h <= 4096).toBe(true);
+        next += h;
+      }
+      expect(next).toBe(frame.y + frame.h);
+    }),
+    {numRuns: 40},
+  );
+});
+
+test.each([
+  ['light', 'white', 'black'],
+  ['dark', '#15181C', '#9AA0A6'],
+])('on a %s page, cuts fall well between lines', (_, ground, ink) => {
+  const cuts = cutsOf(textPage(400, 15000, ground, ink));
+  expect(cuts).toHaveLength(3);
+  expect(cuts.flatMap(y => [y - 4, y, y + 4]).filter(isInLine)).toEqual([]);
+});
+
+test('a cropped page is cut by its own rows', () => {
+  const frame = {x: 10, y: 1234, w: 200, h: 9000};
+  expect(cutsOf(textPage(400, 15000), [], frame).map(isInLine)).toEqual([
+    false,
+    false,
+  ]);
+});
+
+test('a cut goes round a mark, but through a mark sooner than a line', () => {
+  const [clear] = cutsOf(textPage(400, 15000), [markOver(3400, 4200)]);
+  expect([clear < 3396, isInLine(clear)]).toEqual([true, false]);
+  const [through] = cutsOf(textPage(400, 15000), [markOver(2000, 5000)]);
+  expect(isInLine(through)).toBe(false);
+});
+
+test('a page that is all photograph is cut evenly, or clear of a mark', () => {
+  expect(cutsOf(photoPage(400, 15000))).toEqual([3750, 7500, 11250]);
+  const [cut] = cutsOf(photoPage(400, 15000), [markOver(3600, 3800)]);
+  expect(cut).toBeGreaterThanOrEqual(3804);
+});

@@ -1,0 +1,35 @@
+import {Skia} from '@shopify/react-native-skia';
+import {makeImage} from '../support/pixels';
+
+export const LINE_PX = 30;
+export const LINE_PITCH_PX = 46;
+
+export function fill(canvas, color, x, y, width, height) {
+  const paint = Skia.Paint();
+  paint.setColor(Skia.Color(color));
+  canvas.drawRect({x, y, width, height}, paint);
+  paint.dispose();
+}
+
+/** Whether a cut above row `y` of a `textPage` goes through a line. */
+export const isInLine = y =>
+  y % LINE_PITCH_PX > 0 && y % LINE_PITCH_PX < LINE_PX;
+
+/** Lines of slanted "letters", beside a border that runs the page's length. */
+export const textPage = (width, height, ground = 'white', ink = 'black') =>
+  makeImage(width, height, ground, canvas => {
+    fill(canvas, ink, 0, 0, 4, height);
+    for (let y = 0; y < height; y++) {
+      if (y % LINE_PITCH_PX < LINE_PX) {
+        fill(canvas, ink, 20 + ((y * 7) % 40), y, 30, 1);
+      }
+    }
+  });
+
+/** No row is like the one above it. */
+export const photoPage = (width, height) =>
+  makeImage(width, height, 'gray', canvas => {
+    for (let y = 0; y < height; y += 2) {
+      fill(canvas, '#304050', 0, y, width, 1);
+    }
+  });

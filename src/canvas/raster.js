@@ -1,0 +1,70 @@
+'worklet';
+
+// Drawing from a source image into memory. This runs in a Web Worker too, where
+// the package's root cannot be imported. So the enums come from a file of their
+// own, and Skia as an argument.
+import {
+  FilterMode,
+  MipmapMode,
+} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
+
+// How each EXIF orientation is put right: a turn in degrees, then a mirroring.
+const TURNS = {3: 180, 4: 180, 5: 90, 6: 90, 7: 270, 8: 270};
+const MIRRORED = [2, 4, 5, 7];
+
+export const sizeOf = image => ({width: image.width(), height: image.height()});
+
+/** Gives what `use(image)` gives, and disposes of the image whatever happens. */
+export function consume(image, use) {
+  try {
+    return use(image);
+  } finally {
+    image.dispose();
+  }
+}
+
+/** The image that `paint(canvas)` makes on white. */
+export function render(Skia, {width, height}, paint) {
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) {
+    throw new Error('there is not enough memory');
+  }
+  return consume(surface, () => {
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color('white'));
+    paint(canvas);
+    return surface.makeImageSnapshot();
+  });
+}
+
+/** Makes `area` of an image fill a canvas of this size. */
+export function fitTo(canvas, {area, width, height}) {
+  canvas.scale(width / area.w, height / area.h);
+  canvas.translate(-area.x, -area.y);
+}
+
+/** Shrinks with one mipmap, which is several times quicker than a blend of two. */
+export function drawQuickly(canvas, source, scale) {
+  const mipmaps = scale < 1 ? MipmapMode.Nearest : MipmapMode.None;
+  canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, mipmaps);
+}
+
+/** A tile or an overview: `piece.area` of the source, at the piece's size. */
+export const cutPiece = (Skia, source, piece) =>
+  render(Skia, piece, canvas => {
+    fitTo(canvas, piece);
+    drawQuickly(canvas, source, piece.scale);
+  });
+
+export function turnUpright(Skia, image, orientation) {
+  const {width, height} = sizeOf(image);
+  const turn = TURNS[orientation] ?? 0;
+  const size = turn % 180 ? {width: height, height: width} : {width, height};
+  return render(Skia, size, canvas => {
+    canvas.translate(size.width / 2, size.height / 2);
+    canvas.scale(MIRRORED.includes(orientation) ? -1 : 1, 1);
+    canvas.rotate(turn, 0, 0);
+    canvas.translate(-width / 2, -height / 2);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None);
+  });
+}
