@@ -1,18 +1,38 @@
-// Import this first. The phone's import services then run on a temporary folder.
+// Import this first. The phone's import services then run on the fakes.
 import fs from 'node:fs';
-import {device} from '../support/fakes/device';
+import {device} from '../support/phone';
 
-jest.mock('react-native-fs', () => require('../support/fakes/fs'));
+jest.mock('react-native-image-picker', () =>
+  require('../support/fakes/image_picker'),
+);
+jest.mock('react-native-share-menu', () =>
+  require('../support/fakes/share_menu'),
+);
+jest.mock('@bam.tech/react-native-image-resizer', () => ({
+  createResizedImage: jest.fn(),
+}));
 
-export const RNFS = require('react-native-fs').default;
+// Jest would always choose the iOS file.
+jest.mock('../../src/api/intake/ShareInbox', () => {
+  const {device: phone} = require('../support/fakes/device');
+  const inbox = () =>
+    jest.requireActual(`../../src/api/intake/ShareInbox.${phone.os}.js`)
+      .default;
+  return {locate: () => inbox().locate(), fill: () => inbox().fill()};
+});
+
 export {device};
 
-beforeEach(() => device.wipe());
+export const filesIn = folder =>
+  fs
+    .readdirSync(folder, {recursive: true})
+    .map(name => `${folder}/${name}`)
+    .filter(path => fs.statSync(path).isFile());
 
-/** Writes a file as a library would, and gives its address. */
-export function leaveFile(name, bytes, folder = RNFS.TemporaryDirectoryPath) {
-  fs.writeFileSync(`${folder}/${name}`, bytes);
-  return `file://${encodeURI(`${folder}/${name}`)}`;
-}
-
-export const cachedFiles = () => fs.readdirSync(RNFS.CachesDirectoryPath);
+/** Whether `text` is in any file of the app's, or among its settings. */
+export const isOnDevice = text =>
+  [device.appFolder, device.group]
+    .filter(fs.existsSync)
+    .flatMap(filesIn)
+    .some(path => fs.readFileSync(path).includes(text)) ||
+  [...device.settings.values()].some(value => value.includes(text));

@@ -1,24 +1,59 @@
-import {when} from 'mobx';
-import {flow, types} from 'mobx-state-tree';
-import Originals from '../api/intake/Originals';
-import Picker from '../api/intake/Picker';
-import ShareIn from '../api/intake/ShareIn';
+import {reaction} from 'mobx';
+import {types} from 'mobx-state-tree';
+import Intake from '../api/intake/Intake';
+import {importFailed} from '../utils/import_problems';
+import Categories from './Categories';
 import EditSession from './models/EditSession';
+import ImageQueue from './models/ImageQueue';
 import {draftSnapshot} from './models/ItemDraft';
+
+const FIELDS = ['title', 'note', 'category'];
+
+const typedIn = draft =>
+  Object.fromEntries(
+    FIELDS.filter(field => draft[field] !== draft.initial[field]).map(field => [
+      field,
+      draft[field],
+    ]),
+  );
+
+function retype(draft, typed) {
+  Object.entries(typed)
+    .filter(([field, value]) => field !== 'category' || Categories.find(value))
+    .forEach(([field, value]) => draft.change(field, value));
+}
 
 /** The one edit that is open, and the images that wait for their turn. */
 export default types
-  .model('Editor')
+  .model('Editor', {queue: types.optional(ImageQueue, {})})
   .volatile(() => ({
     session: null,
-    /** Why the last image did not arrive, until the user has been told. */
-    problem: null,
+    /** The queue's first image, while the session is of that. */
+    original: null,
+    /** Why images did not arrive, until the user has been told. */
+    problems: [],
+  }))
+  .views(self => ({
+    get has_next() {
+      return !self.session && self.queue.in_line.length > 0;
+    },
+
+    /** Where the open image stands among several, and those behind it. */
+    get turn() {
+      const {in_line, done_count} = self.queue;
+      const total = done_count + in_line.length;
+      return self.original && total > 1
+        ? {number: done_count + 1, total, rest: in_line.slice(1)}
+        : null;
+    },
   }))
   .actions(self => {
-    const waiting = [];
-    let isPicking = false;
+    let isRestored = false;
+    let isDiscarded = false;
+    let stopKeepingTyped = () => {};
 
     function start(source, item) {
+      isDiscarded = false;
       self.session = EditSession.create({
         ...source,
         draft: draftSnapshot({type: 'image', item}),
@@ -26,43 +61,43 @@ export default types
       self.session.open();
     }
 
-    function startNext() {
-      if (!self.session && waiting.length > 0) {
-        start({original: waiting.shift()});
-      }
-    }
+    const report = problem => self.receive({problems: [problem]});
 
     return {
-      importImage: flow(function* () {
-        if (isPicking) {
-          return;
+      /** Finds what a kill left, and takes in shares. Returns how to stop. */
+      listen() {
+        if (!isRestored) {
+          isRestored = true;
+          self.queue.restore().catch(cause => report(importFailed(cause)));
         }
-        isPicking = true;
-        try {
-          const original = yield Picker.pickImage();
-          if (original) {
-            self.receive(original);
-          }
-        } catch (error) {
-          self.setProblem(error);
-        } finally {
-          isPicking = false;
-        }
-      }),
-
-      receive(original) {
-        waiting.push(original);
-        startNext();
+        return Intake.listen(self.receive);
       },
 
-      /** Takes in the images that other apps share. Returns how to stop. */
-      listenForShares() {
-        Originals.sweep();
-        return ShareIn.subscribe({
-          onOriginal: self.receive,
-          onProblem: self.setProblem,
-          whenFree: () => when(() => !self.session),
-        });
+      importImage: () => Intake.pick().then(self.receive, report),
+
+      receive({originals = [], problems}) {
+        self.queue.add(originals);
+        self.problems = [...self.problems, ...problems];
+      },
+
+      takeProblems() {
+        const {problems} = self;
+        self.problems = [];
+        return problems;
+      },
+
+      openNext() {
+        if (self.has_next) {
+          const [original] = self.queue.in_line;
+          self.original = original;
+          start({original});
+          const {draft} = self.session;
+          retype(draft, original.typed);
+          stopKeepingTyped = reaction(
+            () => typedIn(draft),
+            typed => Intake.keepTyped(original, typed),
+          );
+        }
       },
 
       editAgain(item) {
@@ -71,14 +106,22 @@ export default types
         }
       },
 
-      endSession() {
-        self.session.close();
-        self.session = null;
-        startNext();
+      /** The user has given up the open edit, which is about to close. */
+      discard() {
+        isDiscarded = true;
       },
 
-      setProblem(problem) {
-        self.problem = problem;
+      /** An image that was neither saved nor discarded is offered again. */
+      close() {
+        const {session, original, queue} = self;
+        stopKeepingTyped();
+        session.close();
+        self.session = self.original = null;
+        if (original && (isDiscarded || session.draft.is_saved)) {
+          queue.remove([original]);
+        } else if (original) {
+          queue.interrupt({...original, typed: typedIn(session.draft)});
+        }
       },
     };
   })

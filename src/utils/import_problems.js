@@ -1,28 +1,33 @@
 import {Problem} from './problem';
 
-const SIGNATURE_BYTES = 256;
-const DAMAGED = 'This image is damaged or incomplete.';
+const unreadable = (message, cause) =>
+  new Problem('unreadable', message, {cause});
 
-/** What a file is when it has no readable header, by how it starts. */
-const MESSAGES_BY_FIRST_BYTES = [
-  [/^$/, 'This file is empty.'],
-  [
-    /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF[^]{4}WEBP|[^]{4}ftyp(hei|mif1|avi))/,
-    DAMAGED,
-  ],
-  [/<!doctype html|<html/i, 'This file is a web page, not an image.'],
-  [/^/, 'This file is not a JPEG, PNG, WEBP, GIF, HEIC or AVIF image.'],
-];
-
-export function notAnImage(bytes) {
-  const start = String.fromCharCode(...bytes.slice(0, SIGNATURE_BYTES));
-  const [, message] = MESSAGES_BY_FIRST_BYTES.find(([pattern]) =>
-    pattern.test(start),
+/** What a file of no known format is, by how it starts. */
+export function notAnImage(start) {
+  if (start === '') {
+    return unreadable('This file is empty.');
+  }
+  return unreadable(
+    /<!doctype html|<html/i.test(start)
+      ? 'This file is a web page, not an image.'
+      : 'This file is not a JPEG, PNG, WEBP, GIF, BMP, HEIC or AVIF image.',
   );
-  return new Problem('unreadable', message);
 }
 
-export const damagedImage = () => new Problem('unreadable', DAMAGED);
+export const damagedImage = () =>
+  unreadable('This image is damaged or incomplete.');
+
+export const cutShortImage = () =>
+  unreadable(
+    'This image is incomplete: the file was cut short. Download or share it again.',
+  );
+
+export const cannotDecode = (type, host, cause) =>
+  unreadable(
+    `This ${host} cannot decode this ${type.toUpperCase()} image. Try a copy in another format.`,
+    cause,
+  );
 
 export const tooLarge = (amount, limit, unit) =>
   new Problem(
@@ -30,17 +35,10 @@ export const tooLarge = (amount, limit, unit) =>
     `This image is too large: ${Math.ceil(amount)} ${unit}. The limit is ${limit} ${unit}.`,
   );
 
-export const cannotDecode = (type, host, cause) =>
+export const importFailed = cause =>
   new Problem(
-    'unreadable',
-    `This ${host} cannot decode this ${type.toUpperCase()} image. Try a copy in another format.`,
-    {cause},
-  );
-
-export const copyFailed = cause =>
-  new Problem(
-    'unreadable',
-    'The image could not be read. It may no longer be on this device, or storage may be full.',
+    'import-failed',
+    'The image could not be read. It may not be on this device, or storage may be full.',
     {cause},
   );
 

@@ -15,6 +15,10 @@ export const device = {
       freeBytes: Infinity,
       excludedFromBackup: [],
       settings: new Map(),
+      /** The photo picker, once it has been opened. */
+      picker: null,
+      /** On Android, the share that the app has not read yet. */
+      intent: null,
       /** Awaited before each native call. It may throw, or hold the call up. */
       beforeStep() {},
     });

@@ -1,19 +1,26 @@
 import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
-import {copyFailed, photoAccessDenied} from '../../utils/import_problems';
-import Originals from './Originals';
+import {photoAccessDenied} from '../../utils/import_problems';
+import {pathAt} from './Disk';
+
+const NO_LIMIT = 0;
+
+// A copy that failed is handed over like any other, but has no size.
+const fileOf = ({uri, fileSize, errorMessage}) =>
+  fileSize ? pathAt(uri) : new Error(errorMessage);
 
 export default {
-  /** The chosen image as an original, or null when the user cancels. */
-  async pickImage() {
-    const {didCancel, errorCode, assets} = await launchImageLibrary({
+  /** The chosen files, with an Error in place of each that did not load. */
+  async choose() {
+    const answer = await launchImageLibrary({
       mediaType: 'photo',
+      selectionLimit: NO_LIMIT,
       // iOS turns RAW into JPEG for us. Android would only re-encode HEIC, lossily.
       assetRepresentationMode: Platform.OS === 'ios' ? 'compatible' : 'current',
     });
-    if (errorCode) {
-      throw errorCode === 'permission' ? photoAccessDenied() : copyFailed();
+    if (answer.errorCode === 'permission') {
+      throw photoAccessDenied();
     }
-    return didCancel ? null : Originals.hold(assets[0].uri);
+    return answer.didCancel ? [] : (answer.assets ?? [answer]).map(fileOf);
   },
 };

@@ -1,51 +1,33 @@
 import {AppState} from 'react-native';
 import RNFS from 'react-native-fs';
-import {copyFailed} from '../../utils/import_problems';
 import {createQueue} from '../../utils/queue';
-import Originals from './Originals';
 import ShareInbox from './ShareInbox';
 
-async function listWaiting() {
+// One collection at a time, or two would list the same file.
+const enqueue = createQueue();
+
+async function collect() {
+  const failures = await ShareInbox.fill();
   const folder = await ShareInbox.locate();
   const files = (await RNFS.exists(folder)) ? await RNFS.readDir(folder) : [];
-  return files.map(({path}) => path).sort();
+  return [...files.map(({path}) => path).sort(), ...failures];
 }
 
 export default {
   /**
-   * Delivers each shared image once, in order. Until `whenFree()` resolves, it
-   * stays in the inbox, where it outlasts the app. Returns how to stop.
+   * Gives `take` the shared files in order, and an Error for each that failed.
+   * What it does not move away is given again next time. Returns how to stop.
    */
-  subscribe({onOriginal, onProblem, whenFree}) {
-    const report = cause => onProblem(copyFailed(cause));
-    // Two queues, since filling cannot wait for an edit to end.
-    const enqueueFilling = createQueue();
-    const enqueueDelivery = createQueue();
-    let isListening = true;
-
-    async function deliverWaiting() {
-      for (const path of await listWaiting()) {
-        await whenFree();
-        if (isListening) {
-          await Originals.moveIn(path).then(onOriginal, report);
-        }
-      }
-    }
-
-    const collect = () =>
-      enqueueFilling(() => ShareInbox.fill(report))
-        .then(() => enqueueDelivery(deliverWaiting))
-        .catch(report);
+  subscribe(take) {
+    const deliver = () =>
+      enqueue(async () => take(await collect().catch(error => [error])));
 
     // Sharing happens in another app, so a share always precedes a return.
     const subscription = AppState.addEventListener(
       'change',
-      state => state === 'active' && collect(),
+      state => state === 'active' && deliver(),
     );
-    collect();
-    return () => {
-      isListening = false;
-      subscription.remove();
-    };
+    deliver();
+    return () => subscription.remove();
   },
 };

@@ -1,13 +1,11 @@
-import Originals from './Originals';
-
 /** A browser has no share sheet: dropping or pasting files stands for it. */
 export default {
-  subscribe({onOriginal}) {
+  subscribe(take) {
     const receive = event => {
       const {files} = event.dataTransfer ?? event.clipboardData;
       if (files.length > 0) {
         event.preventDefault();
-        [...files].forEach(file => onOriginal(Originals.hold(file)));
+        take([...files]);
       }
     };
     const allowDrop = event => {

@@ -1,7 +1,7 @@
 import RNFS from 'react-native-fs';
 import ShareMenu from 'react-native-share-menu';
 import uuid from 'react-native-uuid';
-import Originals from './Originals';
+import Disk from './Disk';
 
 const locate = async () => `${RNFS.DocumentDirectoryPath}/SharedImages`;
 
@@ -16,21 +16,29 @@ async function add(address) {
   lastArrival = Math.max(Date.now(), lastArrival + 1);
   const folder = await locate();
   await RNFS.mkdir(folder);
-  const copy = await Originals.copyOf(address);
-  await Originals.moveOut(copy, `${folder}/${lastArrival}-${uuid.v4()}`);
+  const copy = `${RNFS.CachesDirectoryPath}/${uuid.v4()}.shared`;
+  try {
+    await RNFS.copyFile(address, copy);
+    await RNFS.moveFile(copy, `${folder}/${lastArrival}-${uuid.v4()}`);
+  } catch (error) {
+    await Disk.release(copy);
+    throw error;
+  }
 }
 
-/** The folder where shared images wait. Its names sort by time. */
+/** The folder where shared images land. Its names sort by time. */
 export default {
   locate,
 
-  /** Copies in the intent's images, whose permission is short-lived. */
-  async fill(onFailure) {
+  /** Copies in the intent's images, whose permission is short-lived. Gives the failures. */
+  async fill() {
     const share = await new Promise(resolve =>
       ShareMenu.getInitialShare(resolve),
     );
+    const failures = [];
     for (const address of [share?.data ?? []].flat()) {
-      await add(address).catch(onFailure);
+      await add(address).catch(error => failures.push(error));
     }
+    return failures;
   },
 };

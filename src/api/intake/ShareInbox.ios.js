@@ -1,10 +1,10 @@
 import RNFS from 'react-native-fs';
 import {appGroup} from '../../../app.json';
 
-/** The folder where shared images wait. Its names sort by time. */
+/** The folder where shared images land. Its names sort by time. */
 export default {
   locate: async () => `${await RNFS.pathForGroup(appGroup)}/SharedImages`,
 
   /** The share extension has done this already. */
-  async fill() {},
+  fill: async () => [],
 };

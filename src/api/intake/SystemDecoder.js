@@ -1,5 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
-import Originals from './Originals';
+import {pathAt} from './Disk';
 
 export default {
   host: 'phone',
@@ -7,11 +7,11 @@ export default {
   // Skia's surfaces have no colour space here, so Display P3 would turn dull.
   convertsProfiles: true,
 
-  /** A new original: upright, sRGB, and no longer than `longestSide`. */
-  async redraw({uri}, {longestSide, lossless}) {
+  /** A temporary file: upright, sRGB, and no longer than `longestSide`. */
+  async redraw(file, {longestSide, lossless}) {
     // A square fits the image whichever way its orientation turns it.
     const result = await ImageResizer.createResizedImage(
-      uri,
+      `file://${encodeURI(file)}`,
       longestSide,
       longestSide,
       lossless ? 'PNG' : 'JPEG',
@@ -21,6 +21,6 @@ export default {
       false, // keep metadata
       {mode: 'contain', onlyScaleDown: true},
     );
-    return Originals.hold(result.uri);
+    return pathAt(result.uri);
   },
 };

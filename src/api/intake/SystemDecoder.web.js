@@ -1,4 +1,4 @@
-import Originals from './Originals';
+import {wrap} from 'comlink';
 
 export default {
   host: 'browser',
@@ -6,20 +6,15 @@ export default {
   // Skia's surfaces are sRGB here, so it converts colours as it draws.
   convertsProfiles: false,
 
-  async redraw(original, {longestSide, lossless}) {
-    const bitmap = await createImageBitmap(Originals.fileOf(original));
-    const {width, height} = bitmap;
-    const scale = Math.min(1, longestSide / Math.max(width, height));
-    const canvas = new OffscreenCanvas(
-      Math.round(width * scale),
-      Math.round(height * scale),
+  /** In a worker of its own, whose memory is given back as it ends. */
+  redraw(file, options) {
+    const worker = new Worker(
+      new URL('./SystemDecoder.worker.js', import.meta.url),
+      {type: 'module'},
     );
-    // Keeps the canvas off the GPU, whose textures are too small for these.
-    const context = canvas.getContext('2d', {willReadFrequently: true});
-    context.imageSmoothingQuality = 'medium';
-    context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
-    bitmap.close();
-    const type = lossless ? 'image/png' : 'image/jpeg';
-    return Originals.hold(await canvas.convertToBlob({type, quality: 1}));
+    return new Promise((resolve, reject) => {
+      worker.onerror = reject;
+      wrap(worker)(file, options).then(resolve, reject);
+    }).finally(() => worker.terminate());
   },
 };

@@ -16,6 +16,7 @@ export default function Button({
   icon,
   kind = 'primary',
   busy = false,
+  inBar = false,
   style,
   ...props
 }) {
@@ -28,7 +29,7 @@ export default function Button({
       {...props}>
       {busy && <ActivityIndicator color={palette[tone]} />}
       {icon && !busy && <Icon name={icon} size={18} tone={tone} />}
-      <Label bold tone={tone} style={styles.label}>
+      <Label bold inBar={inBar} tone={tone} style={styles.label}>
         {label}
       </Label>
     </Tappable>

@@ -1,11 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
 import Button from '../controls/button';
 import HeaderBar from '../header/header_bar';
 import IconButton from '../header/icon_button';
 import HistoryButton from './history_button';
+import QueueButton from './queue_button';
 
-export default function EditorHeader({session, markup}) {
+export default observer(function EditorHeader({session}) {
+  const {markup} = session;
   const navigation = useNavigation();
 
   function showSaveSheet() {
@@ -17,12 +20,15 @@ export default function EditorHeader({session, markup}) {
   return (
     <HeaderBar
       left={
-        <IconButton
-          icon="close"
-          label="Cancel"
-          testID="editor-cancel"
-          onPress={() => navigation.goBack()}
-        />
+        <>
+          <IconButton
+            icon="close"
+            label="Cancel"
+            testID="editor-cancel"
+            onPress={() => navigation.goBack()}
+          />
+          <QueueButton />
+        </>
       }
       right={
         markup && (
@@ -41,6 +47,7 @@ export default function EditorHeader({session, markup}) {
             />
             <Button
               label="Save"
+              inBar
               testID="editor-save"
               style={styles.save}
               onPress={showSaveSheet}
@@ -50,8 +57,13 @@ export default function EditorHeader({session, markup}) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
-  save: {marginHorizontal: 8, marginVertical: 3},
+  save: {
+    minWidth: 68,
+    paddingHorizontal: 12,
+    marginHorizontal: 4,
+    marginVertical: 3,
+  },
 });

@@ -1,14 +1,20 @@
-import {useNavigation} from '@react-navigation/native';
+import {usePreventRemoveContext} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import Editor from '../../stores/Editor';
 import Settings from '../../stores/Settings';
 import {explain} from '../../utils/problem';
 import {ask, attempt} from '../sheets/ask';
+import {currentSheet} from '../sheets/present';
 
-async function tellOf(problem) {
+async function tellOf(problems) {
+  const [problem] = problems;
   if (problem.kind !== 'photo-access') {
-    await ask({title: 'The image was not imported', message: explain(problem)});
+    const title =
+      problems.length > 1
+        ? `${problems.length} images were not imported`
+        : 'One image was not imported';
+    await ask({title, message: explain(problem)});
     return;
   }
   const choices = [
@@ -19,34 +25,44 @@ async function tellOf(problem) {
   }
 }
 
-/** Shows the Editor for as long as there is a session, and the other way round. */
-export default observer(function EditorLauncher() {
-  const navigation = useNavigation();
-  const {session, problem} = Editor;
+/** Gives each waiting image its turn, and keeps the Editor's route and session in step. */
+export default observer(function EditorLauncher({routes, navigation}) {
+  const {session, has_next, problems} = Editor;
+  const {preventedRoutes} = usePreventRemoveContext();
+  const isShown = routes.some(({name}) => name === 'Editor');
+  // A screen with unsaved changes prevents its own removal.
+  const isFormOpen = routes.some(
+    ({name, key}) => name === 'Save' || preventedRoutes[key]?.preventRemove,
+  );
+  const isFree = !isFormOpen && !currentSheet() && problems.length === 0;
+  const wasShown = useRef(false);
 
-  useEffect(() => Editor.listenForShares(), []);
+  useEffect(() => Editor.listen(), []);
 
   useEffect(() => {
-    if (!session) {
-      return undefined;
+    if (problems.length > 0) {
+      tellOf(Editor.takeProblems());
     }
-    navigation.navigate('Editor');
-    return navigation.addListener('state', () => {
-      const isShown = navigation
-        .getState()
-        .routes.some(({name}) => name === 'Editor');
-      if (!isShown && Editor.session === session) {
-        Editor.endSession();
-      }
-    });
+  }, [problems]);
+
+  useEffect(() => {
+    if (has_next && isFree) {
+      Editor.openNext();
+    }
+  }, [has_next, isFree]);
+
+  useEffect(() => {
+    if (session) {
+      navigation.navigate('Editor');
+    }
   }, [navigation, session]);
 
   useEffect(() => {
-    if (problem) {
-      Editor.setProblem(null);
-      tellOf(problem);
+    if (wasShown.current && !isShown) {
+      Editor.close();
     }
-  }, [problem]);
+    wasShown.current = isShown;
+  }, [isShown]);
 
   return null;
 });

@@ -21,16 +21,20 @@ export default function HeaderBar({title, left, right}) {
         },
       ]}>
       <View style={styles.bar}>
-        <View style={styles.side}>{left}</View>
-        <Label
-          size="title"
-          role="heading"
-          numberOfLines={1}
-          inBar
-          style={styles.title}>
-          {title}
-        </Label>
-        <View style={[styles.side, styles.end]}>{right}</View>
+        <View style={[styles.side, styles.half]}>{left}</View>
+        {title ? (
+          <Label
+            size="title"
+            role="heading"
+            numberOfLines={1}
+            inBar
+            style={styles.title}>
+            {title}
+          </Label>
+        ) : null}
+        <View style={[styles.side, styles.end, title && styles.half]}>
+          {right}
+        </View>
       </View>
     </View>
   );
@@ -45,13 +49,13 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingHorizontal: 4,
   },
-  // Equal sides centre the title. A long one leaves room for the buttons.
   side: {
-    flex: 1,
     minWidth: SIZES.target,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  // Equal sides centre the title. A long one leaves room for the buttons.
+  half: {flex: 1},
   end: {minWidth: 2 * SIZES.target, justifyContent: 'flex-end'},
   title: {flexShrink: 1},
 });

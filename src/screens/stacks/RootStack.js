@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect} from 'react';
+import {raiseShield} from '../../components/controls/tap_shield';
 import usePalette from '../../components/controls/use_palette';
 import EditorLauncher from '../../components/editor/editor_launcher';
 import ErrorBoundary from '../../components/frame/error_boundary';
@@ -24,6 +25,13 @@ const guardScreen = ({children, navigation}) => (
   <ErrorBoundary onLeave={() => navigation.goBack()}>{children}</ErrorBoundary>
 );
 
+const withLauncher = ({children, state, navigation}) => (
+  <>
+    {children}
+    <EditorLauncher routes={state.routes} navigation={navigation} />
+  </>
+);
+
 export default function RootStack() {
   const theme = navigationTheme(usePalette());
   useEffect(() => {
@@ -32,8 +40,13 @@ export default function RootStack() {
   }, []);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{enabled: false}}
+      onStateChange={raiseShield}>
+      <Stack.Navigator
+        layout={withLauncher}
+        screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Group screenLayout={guardScreen}>
           <Stack.Screen name="Editor" component={Editor} options={CANVAS} />
@@ -42,7 +55,6 @@ export default function RootStack() {
           <Stack.Screen name="Detail" component={Detail} />
         </Stack.Group>
       </Stack.Navigator>
-      <EditorLauncher />
     </NavigationContainer>
   );
 }
