@@ -11,10 +11,7 @@ const FIELDS = ['title', 'note', 'category'];
 
 const typedIn = draft =>
   Object.fromEntries(
-    FIELDS.filter(field => draft[field] !== draft.initial[field]).map(field => [
-      field,
-      draft[field],
-    ]),
+    FIELDS.filter(draft.isChanged).map(field => [field, draft[field]]),
   );
 
 function retype(draft, typed) {
@@ -28,8 +25,6 @@ export default types
   .model('Editor', {queue: types.optional(ImageQueue, {})})
   .volatile(() => ({
     session: null,
-    /** The queue's first image, while the session is of that. */
-    original: null,
     /** Why images did not arrive, until the user has been told. */
     problems: [],
   }))
@@ -42,7 +37,7 @@ export default types
     get turn() {
       const {in_line, done_count} = self.queue;
       const total = done_count + in_line.length;
-      return self.original && total > 1
+      return self.session?.original && total > 1
         ? {number: done_count + 1, total, rest: in_line.slice(1)}
         : null;
     },
@@ -89,7 +84,6 @@ export default types
       openNext() {
         if (self.has_next) {
           const [original] = self.queue.in_line;
-          self.original = original;
           start({original});
           const {draft} = self.session;
           retype(draft, original.typed);
@@ -113,10 +107,11 @@ export default types
 
       /** An image that was neither saved nor discarded is offered again. */
       close() {
-        const {session, original, queue} = self;
+        const {session, queue} = self;
+        const {original} = session;
         stopKeepingTyped();
         session.close();
-        self.session = self.original = null;
+        self.session = null;
         if (original && (isDiscarded || session.draft.is_saved)) {
           queue.remove([original]);
         } else if (original) {

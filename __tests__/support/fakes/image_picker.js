@@ -4,6 +4,8 @@ import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import {device} from './device';
 
+const CLOSING_MS = 500;
+
 /** A photo that has no file, as when it is only in a cloud. */
 export const UNLOADABLE = Symbol('unloadable');
 /** A photo whose copy fails, which the library hands over like any other. */
@@ -30,7 +32,13 @@ function assetOf(photo) {
 }
 
 export const launchImageLibrary = ({selectionLimit = 1}) =>
-  new Promise(answer => {
+  new Promise(resolve => {
+    // iOS answers as the picker starts to close.
+    const answer = response => {
+      device.picker.closesAt =
+        Date.now() + (device.os === 'ios' ? CLOSING_MS : 0);
+      resolve(response);
+    };
     device.picker = {
       answer,
       choose: (...photos) =>

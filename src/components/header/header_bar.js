@@ -27,6 +27,7 @@ export default function HeaderBar({title, left, right}) {
             size="title"
             role="heading"
             numberOfLines={1}
+            ellipsizeMode="middle"
             inBar
             style={styles.title}>
             {title}

@@ -1,22 +1,18 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useEffect} from 'react';
 import {raiseShield} from '../../components/controls/tap_shield';
 import usePalette from '../../components/controls/use_palette';
 import EditorLauncher from '../../components/editor/editor_launcher';
 import ErrorBoundary from '../../components/frame/error_boundary';
-import Launch from '../../stores/Launch';
 import {navigationTheme} from '../../utils/theme';
 import Editor from '../editor/Editor';
 import Detail from '../items/Detail';
 import Save from '../items/Save';
+import useUpkeep from '../launch/use_upkeep';
 import Viewer from '../viewer/Viewer';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
-
-// Long enough for the first rows to get their thumbnails.
-const SWEEP_DELAY_MS = 1000;
 
 // A swipe on these screens draws or pans. iOS would take it for Back.
 const CANVAS = {gestureEnabled: false, fullScreenGestureEnabled: false};
@@ -34,10 +30,7 @@ const withLauncher = ({children, state, navigation}) => (
 
 export default function RootStack() {
   const theme = navigationTheme(usePalette());
-  useEffect(() => {
-    const timer = setTimeout(Launch.sweep, SWEEP_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useUpkeep();
 
   return (
     <NavigationContainer
