@@ -26,6 +26,25 @@ async function expectTree(app, names) {
   );
 }
 
+/** Where an element is once it has stopped moving, and can take a tap. */
+async function restingBox(element) {
+  await element.tap({trial: true});
+  return element.boundingBox();
+}
+
+/** Waits until an element's middle can be seen, without scrolling to it. */
+async function expectInView(app, element) {
+  await app.page.waitForFunction(
+    node => {
+      const {x, y, width, height} = node.getBoundingClientRect();
+      return node.contains(
+        document.elementFromPoint(x + width / 2, y + height / 2),
+      );
+    },
+    await element.elementHandle(),
+  );
+}
+
 test('check 2: categories nest three deep, and a fourth level is refused', async t => {
   const app = await openApp(t);
   await app.tap('tab-categories');
@@ -47,6 +66,7 @@ test('check 2: categories nest three deep, and a fourth level is refused', async
   await startLink(app);
   await app.tap('field-category');
   await app.byId('category-add-child').nth(2).tap();
+  await expectInView(app, app.page.getByRole('alert'));
   assert.match(
     await app.page.getByRole('alert').innerText(),
     /at most 3 levels/,
@@ -121,10 +141,62 @@ test('deleting says what is renamed, asks where items go, and counts what goes',
 
   await addChild(app, 'Ideas (2)', 'Old');
   await fromMenu(app, 'Ideas (2)', 'delete');
+  const first = await restingBox(app.byId('delete-everything'));
   await answer(app, 'delete-everything');
   await app.byText('1 item and 1 sub-category will be removed').waitFor();
+  const final = await restingBox(app.byId('confirm-delete'));
+  assert.ok(final.y >= first.y + first.height, 'it is where the first was');
   await answer(app, 'confirm-delete');
   await app.byText('Create your first category').waitFor();
   await app.tap('tab-archive');
   await app.byText('Nothing saved yet').waitFor();
+});
+
+test('a new category is scrolled to, shows its items, and is where the picker opens', async t => {
+  const app = await openApp(t, {viewport: {width: 320, height: 400}});
+  await app.tap('tab-categories');
+  for (const name of 'ABCDEFG') {
+    await addRoot(app, name);
+    await expectInView(app, named(app, 'category-row', name));
+  }
+  await fromMenu(app, 'G', 'show-items');
+  await expectRows(app, 'crumb', [/All/, /G/]);
+
+  await startLink(app);
+  await app.tap('field-category');
+  await expectInView(app, named(app, 'category-option', 'G'));
+  await app.tap('category-new');
+  await app.byId('category-name').and(app.page.locator(':focus')).waitFor();
+});
+
+test('a right-to-left name keeps its place in a path, and beside its icon', async t => {
+  const app = await openApp(t);
+  await app.tap('tab-categories');
+  await addRoot(app, 'Work');
+  await addChild(app, 'Work', 'מאמרים');
+  const row = app.byId('category-row').filter({hasText: 'מאמרים'});
+  const leftsOf = (element, words) =>
+    element.evaluate(
+      ({firstChild: text}, sought) =>
+        sought.map(word => {
+          const range = document.createRange();
+          range.setStart(text, text.data.indexOf(word));
+          range.setEnd(text, text.data.indexOf(word) + word.length);
+          return range.getBoundingClientRect().left;
+        }),
+      words,
+    );
+  const [nameLeft] = await leftsOf(row.getByText('מאמרים'), ['מאמרים']);
+  assert.ok(nameLeft < 100, `the name is at ${nameLeft}`);
+
+  await row.tap();
+  await answer(app, 'menu-add-child');
+  await createNamed(app, '2024');
+  await named(app, 'category-row', '2024').tap();
+  const heading = app.page.getByRole('heading', {name: /2024/});
+  const lefts = await leftsOf(heading, ['Work', 'מאמרים', '2024']);
+  assert.deepEqual(
+    lefts,
+    lefts.toSorted((a, b) => a - b),
+  );
 });

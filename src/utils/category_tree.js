@@ -57,12 +57,14 @@ function clashRefusal(categories, {id, name, parentId}) {
     : null;
 }
 
+/** What no release would have stored. The first took an invisible name. */
+export const storedNameRefusal = name =>
+  name.trim() ? lengthRefusal('A name', name, MAX_NAME_LENGTH) : 'Enter a name';
+
 /** Why a category cannot have this name here. A new one has no `id`. */
 export const nameRefusal = (categories, category) =>
-  isBlank(category.name)
-    ? 'Enter a name'
-    : (lengthRefusal('A name', category.name.trim(), MAX_NAME_LENGTH) ??
-      clashRefusal(categories, category));
+  storedNameRefusal(isBlank(category.name) ? '' : category.name.trim()) ??
+  clashRefusal(categories, category);
 
 /** Why `parentId` cannot take a new sub-category. */
 export const nestingRefusal = (categories, parentId) =>

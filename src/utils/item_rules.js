@@ -29,6 +29,14 @@ function titleRefusal(title, partCount) {
   );
 }
 
+const noteRefusal = note => lengthRefusal('A note', note, MAX_NOTE_LENGTH);
+
+/** What no release would have stored. The first took an invisible title. */
+export const storedTextRefusal = ({title, note}) =>
+  title.trim()
+    ? (lengthRefusal('A title', title, MAX_TITLE_LENGTH) ?? noteRefusal(note))
+    : 'Enter a title';
+
 const BLANK_ITEM = {url: '', title: '', note: '', categoryId: null};
 
 /**
@@ -47,7 +55,7 @@ export function checkItem(values, {partCount = 1} = {}) {
   const refusals = {
     url: values.type === 'link' && check('url', url => readLink(url).refusal),
     title: check('title', title => titleRefusal(title, partCount)),
-    note: check('note', note => lengthRefusal('A note', note, MAX_NOTE_LENGTH)),
+    note: check('note', noteRefusal),
     category: check('categoryId', id => !id && 'Choose a category'),
   };
   return Object.fromEntries(

@@ -7,7 +7,7 @@ import {withoutInvisibles} from './text';
 
 const MAX_URL_LENGTH = 8000;
 // Room for the longest address and words around it. Longer text is not read.
-const MAX_PASTE_LENGTH = 2 * MAX_URL_LENGTH;
+export const MAX_PASTE_LENGTH = 2 * MAX_URL_LENGTH;
 const TOO_LONG = 'A web address can have at most 8,000 characters';
 
 // In "example.org:8080/a", what follows the colon is a port.

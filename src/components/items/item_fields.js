@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useRef} from 'react';
+import {MAX_PASTE_LENGTH} from '../../utils/links';
 import CategoryField from '../forms/category_field';
 import TextField from '../forms/text_field';
 
@@ -36,6 +37,8 @@ export default observer(function ItemFields({draft}) {
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus={isNew}
+          // Laying out a whole pasted document would freeze the screen.
+          maxLength={Math.max(MAX_PASTE_LENGTH + 1, draft.initial.url.length)}
           onBlur={draft.tidyUrl}
           {...textField('url', title)}
         />

@@ -2,7 +2,7 @@ import {flow, types} from 'mobx-state-tree';
 import Repository from '../../api/archive/Repository';
 import {formatMoment} from '../../utils/format';
 import {checkItem, suggestTitle} from '../../utils/item_rules';
-import {describeLink, readLink} from '../../utils/links';
+import {describeLink, MAX_PASTE_LENGTH, readLink} from '../../utils/links';
 import {explain} from '../../utils/problem';
 import Archive from '../Archive';
 import Categories from '../Categories';
@@ -103,10 +103,16 @@ const ItemDraft = types
       self.errors = {...self.errors, [field]: undefined};
     }
 
-    function suggestFromUrl() {
-      const link = self.isChanged('url') && self.link;
-      set('title', link ? suggestTitle(link) : self.initial.title);
-      self.is_title_suggested = true;
+    function followUrl() {
+      if (self.is_title_suggested || !self.title) {
+        const link = self.isChanged('url') && self.link;
+        set('title', link ? suggestTitle(link) : self.initial.title);
+        self.is_title_suggested = true;
+      }
+      // The field has kept only the start of such text, which must be said.
+      if (self.url.length > MAX_PASTE_LENGTH) {
+        self.checkUrl();
+      }
     }
 
     function* findDuplicates() {
@@ -119,11 +125,8 @@ const ItemDraft = types
         set(field, value);
         if (field === 'title') {
           self.is_title_suggested = false;
-        } else if (
-          field === 'url' &&
-          (self.is_title_suggested || !self.title)
-        ) {
-          suggestFromUrl();
+        } else if (field === 'url') {
+          followUrl();
         }
       },
 
@@ -158,9 +161,7 @@ const ItemDraft = types
        * it, or with `keepView` stays where it is.
        */
       save: flow(function* ({
-        getImage,
-        write = async values =>
-          Repository.saveItem({...values, image: await getImage?.()}),
+        write = Repository.saveItem,
         partCount,
         allowDuplicate,
         keepView,

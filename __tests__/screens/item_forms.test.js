@@ -1,0 +1,112 @@
+import {
+  find,
+  findText,
+  PATIENCE,
+  press,
+  sheetsClosed,
+  showApp,
+  type,
+} from './form_support';
+import {render, screen, waitFor} from '@testing-library/react-native';
+import {NavigationContainer} from '@react-navigation/native';
+import {Linking} from 'react-native';
+import Repository from '../../src/api/archive/Repository';
+import SaveButton from '../../src/components/items/save_button';
+import {addLink, addPath} from '../storage/support';
+
+const detailsOf = ({id}) => ({name: 'Detail', params: {itemId: id}});
+
+test('the duplicate warning names every category that holds the link', async () => {
+  const [work, shops] = await addPath('Work', 'Shops');
+  const [home] = await addPath('Home');
+  for (const categoryId of [work, shops, shops, home]) {
+    await addLink(categoryId, {url: 'www.shop.test/x'});
+  }
+  await showApp({name: 'Save', params: {type: 'link'}});
+  await type('field-url', 'shop.test/x');
+  await press('save');
+  expect(
+    await findText('Already saved in Home, Work > Shops and Work'),
+  ).toBeTruthy();
+  expect(screen.getByText(/^“Link” and 3 other links/)).toBeTruthy();
+});
+
+test('“Open in browser” opens the address shown, or says why it cannot', async () => {
+  const [inbox] = await addPath('Inbox');
+  await showApp(detailsOf(await addLink(inbox)));
+  await type('field-url', 'hello');
+  await press('open-link');
+  await findText(/not a web address/);
+
+  await type('field-url', 'example.net/new');
+  await press('open-link');
+  expect(Linking.openURL.mock.calls).toEqual([['https://example.net/new']]);
+});
+
+test('a changed address has never been opened', async () => {
+  const [inbox] = await addPath('Inbox');
+  const item = await addLink(inbox);
+  await Repository.markOpened(item.id);
+  await showApp(detailsOf(item));
+  await find('field-url');
+  expect(screen.queryByText('Never')).toBeNull();
+
+  await type('field-url', 'example.net/new');
+  expect(screen.getByText('Never')).toBeTruthy();
+  expect(screen.getByText('example.net')).toBeTruthy();
+  await press('save');
+  await waitFor(
+    () => expect(screen.queryByTestId('save')).toBeNull(),
+    PATIENCE,
+  );
+  expect((await Repository.getItem(item.id)).lastOpenedAt).toBeNull();
+});
+
+test('a form under another for the same item shows, and keeps, what that one saved', async () => {
+  const [inbox] = await addPath('Inbox');
+  const a = await addLink(inbox, {title: 'A', url: 'a.test'});
+  await addLink(inbox, {title: 'B', url: 'b.test'});
+  const titleBecomes = title => screen.findByDisplayValue(title, {}, PATIENCE);
+  async function openExisting(url, title) {
+    await type('field-url', url);
+    await press('save');
+    await press('open-existing');
+    await sheetsClosed();
+    await titleBecomes(title);
+  }
+
+  await showApp(detailsOf(a));
+  await openExisting('b.test', 'B');
+  await openExisting('a.test', 'A');
+  await type('field-note', 'Keep me');
+  await press('save');
+  await titleBecomes('B');
+  await press('back');
+  await press('discard');
+  await titleBecomes('A');
+  expect((await find('field-note')).props.value).toBe('Keep me');
+
+  await type('field-url', 'c.test');
+  await press('save');
+  await waitFor(
+    () => expect(screen.queryByTestId('save')).toBeNull(),
+    PATIENCE,
+  );
+  expect(await Repository.getItem(a.id)).toMatchObject({
+    note: 'Keep me',
+    link: {domain: 'c.test'},
+  });
+});
+
+test.each([
+  [null, 'Saving…'],
+  [{done: 1, total: 4}, 'Saving part 2 of 4…'],
+  [{done: 4, total: 4}, 'Saving part 4 of 4…'],
+])('with the progress %j, Save reads %j', (progress, label) => {
+  render(
+    <NavigationContainer>
+      <SaveButton draft={{is_saving: true}} progress={progress} />
+    </NavigationContainer>,
+  );
+  expect(screen.getByTestId('save')).toHaveTextContent(label);
+});
