@@ -49,6 +49,18 @@ test('settings keep to their range, take effect and survive a restart', async t 
   await named(app, 'default-category', 'None').waitFor();
 });
 
+test('fast taps on the quality stepper all count', async t => {
+  const app = await openApp(t);
+  await app.tap('tab-settings');
+  await app.tap('quality-down');
+  const {x, y, width, height} = await app.byId('quality-down').boundingBox();
+  for (let tap = 0; tap < 4; tap++) {
+    await app.fingers.down([x + width / 2, y + height / 2]);
+    await app.fingers.up();
+  }
+  await expectRows(app, 'quality', [/^55$/]);
+});
+
 test('on a small phone, every control has a name and fits a thumb', async t => {
   const app = await openApp(t, {viewport: {width: 320, height: 568}});
   await addLink(app, {url: 'example.org', path: ['W'.repeat(60), 'AI']});

@@ -1,4 +1,6 @@
+import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
+import Settings from '../../stores/Settings';
 import {HIGHEST_QUALITY, LOWEST_QUALITY} from '../../utils/quality';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
@@ -8,8 +10,17 @@ import IconButton from '../header/icon_button';
 
 const STEP = 5;
 
-export default function QualityStepper({value, onChange}) {
+export default observer(function QualityStepper({onChange}) {
   const palette = usePalette();
+  const value = Settings.webpQuality;
+  // From the store, since a second tap may come before the next render.
+  const stepBy = step =>
+    onChange(
+      Math.min(
+        HIGHEST_QUALITY,
+        Math.max(LOWEST_QUALITY, Settings.webpQuality + step),
+      ),
+    );
   return (
     <Field label="WEBP quality">
       <View style={[boxStyle(palette, {}), styles.box]}>
@@ -18,7 +29,8 @@ export default function QualityStepper({value, onChange}) {
           label="Lower the quality"
           disabled={value <= LOWEST_QUALITY}
           testID="quality-down"
-          onPress={() => onChange(Math.max(LOWEST_QUALITY, value - STEP))}
+          canRepeat
+          onPress={() => stepBy(-STEP)}
         />
         <Label size="title" aria-live="polite" testID="quality">
           {value}
@@ -28,7 +40,8 @@ export default function QualityStepper({value, onChange}) {
           label="Raise the quality"
           disabled={value >= HIGHEST_QUALITY}
           testID="quality-up"
-          onPress={() => onChange(Math.min(HIGHEST_QUALITY, value + STEP))}
+          canRepeat
+          onPress={() => stepBy(STEP)}
         />
       </View>
       <Label size="small" tone="muted">
@@ -37,7 +50,7 @@ export default function QualityStepper({value, onChange}) {
       </Label>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {
