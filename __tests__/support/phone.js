@@ -8,6 +8,10 @@ jest.mock('react-native-quick-sqlite', () => require('./fakes/quick_sqlite'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('./fakes/async_storage'),
 );
+jest.mock('react-native-zip-archive', () => require('./fakes/zip_archive'));
+jest.mock('@react-native-documents/picker', () =>
+  require('./fakes/document_picker'),
+);
 
 export {device};
 export {query} from './fakes/quick_sqlite';

@@ -19,8 +19,9 @@ export default function PrivacyStatement() {
         the images that you choose, and links open in your browser.
       </Label>
       <Label>
-        Nothing is backed up either: uninstalling the app or losing the phone
-        loses the archive.
+        The archive leaves the app only in a backup that you make. Without one,
+        uninstalling the app or losing the phone loses it. To move to a new
+        phone, back up here and restore the file there.
       </Label>
     </View>
   );

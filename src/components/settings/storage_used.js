@@ -1,7 +1,8 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useCallback} from 'react';
+import {useEffect} from 'react';
 import {View} from 'react-native';
+import Archive from '../../stores/Archive';
 import Settings from '../../stores/Settings';
 import {formatBytes, formatNumber} from '../../utils/format';
 import FactRow from '../cells/fact_row';
@@ -13,11 +14,13 @@ import {attempt} from '../sheets/ask';
 export default observer(function StorageUsed() {
   const palette = usePalette();
   const {usage} = Settings;
-  useFocusEffect(
-    useCallback(() => {
+  const isFocused = useIsFocused();
+  const {revision} = Archive;
+  useEffect(() => {
+    if (isFocused) {
       attempt('Storage could not be measured', Settings.measureUsage());
-    }, []),
-  );
+    }
+  }, [isFocused, revision]);
 
   return (
     <Field label="Storage used">

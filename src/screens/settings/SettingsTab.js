@@ -2,6 +2,7 @@ import {observer} from 'mobx-react-lite';
 import CategoryField from '../../components/forms/category_field';
 import FormScroll from '../../components/forms/form_scroll';
 import Page from '../../components/frame/page';
+import BackupRows from '../../components/settings/backup_rows';
 import PrivacyStatement from '../../components/settings/privacy_statement';
 import QualityStepper from '../../components/settings/quality_stepper';
 import StorageUsed from '../../components/settings/storage_used';
@@ -15,10 +16,7 @@ export default observer(function SettingsTab() {
   return (
     <Page title="Settings">
       <FormScroll>
-        <QualityStepper
-          value={Settings.webpQuality}
-          onChange={webpQuality => change({webpQuality})}
-        />
+        <QualityStepper onChange={webpQuality => change({webpQuality})} />
         <CategoryField
           label="Default category"
           noneLabel="None"
@@ -27,6 +25,7 @@ export default observer(function SettingsTab() {
           onChange={defaultCategoryId => change({defaultCategoryId})}
         />
         <StorageUsed />
+        <BackupRows />
         <PrivacyStatement />
       </FormScroll>
     </Page>

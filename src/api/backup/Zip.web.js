@@ -1,0 +1,88 @@
+import {
+  BlobReader,
+  BlobWriter,
+  configure,
+  ERR_INVALID_UNCOMPRESSED_SIZE,
+  Uint8ArrayReader,
+  Uint8ArrayWriter,
+  ZipReader,
+  ZipWriter,
+} from '@zip.js/zip.js/lib/zip-core-native.js';
+import {openImageFolder} from './Disk';
+import {MANIFEST_NAME} from './format';
+import {largerThanDeclared, unlistable, unreadableEntry} from './refusals';
+
+// Each file is several round trips to the browser's storage process.
+const FILES_AT_ONCE = 8;
+
+configure({useWebWorkers: false, maxWorkers: FILES_AT_ONCE});
+
+/** A failure waits for the rest of its batch, so no write outlives the clean-up. */
+async function forEachFile(files, progress, work) {
+  for (let first = 0; first < files.length; first += FILES_AT_ONCE) {
+    progress.reach(first / files.length);
+    const batch = files.slice(first, first + FILES_AT_ONCE).map(work);
+    await Promise.allSettled(batch);
+    await Promise.all(batch);
+  }
+}
+
+/** The browser keeps a large Blob on disk, so memory stays flat. */
+async function pack({manifest, files}, progress) {
+  const writer = new ZipWriter(new BlobWriter('application/zip'), {
+    level: 0,
+    dataDescriptor: false,
+  });
+  await writer.add(MANIFEST_NAME, new BlobReader(new Blob(manifest)));
+  await forEachFile(files, progress, async ({name, source}) => {
+    const bytes = new Uint8Array(await source.arrayBuffer());
+    await writer.add(name, new Uint8ArrayReader(bytes));
+  });
+  return writer.close();
+}
+
+const bytesOf = ({source}) =>
+  source.getData(new Uint8ArrayWriter(), {checkCrc32: true}).catch(cause => {
+    throw cause.message === ERR_INVALID_UNCOMPRESSED_SIZE
+      ? largerThanDeclared(cause)
+      : unreadableEntry(cause);
+  });
+
+async function readText(entry) {
+  const bytes = await bytesOf(entry);
+  try {
+    return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
+  } catch (cause) {
+    throw unreadableEntry(cause);
+  }
+}
+
+async function extract(files, progress) {
+  const folder = await openImageFolder();
+  await forEachFile(files, progress, async ({entry, path}) => {
+    const bytes = await bytesOf(entry);
+    const name = path.split('/').pop();
+    const handle = await folder.getFileHandle(name, {create: true});
+    await new Blob([bytes]).stream().pipeTo(await handle.createWritable());
+  });
+}
+
+async function open(file) {
+  // Paths are judged by the rules that the phones share.
+  const reader = new ZipReader(new BlobReader(file), {
+    filenameValidation: 'tolerant',
+  });
+  const listed = await reader.getEntries().catch(async cause => {
+    throw unlistable(await file.slice(0, 4).text(), cause);
+  });
+  const entries = listed.map(entry => ({
+    name: entry.filename,
+    size: entry.uncompressedSize,
+    compressedSize: entry.compressedSize,
+    isEncrypted: entry.encrypted,
+    source: entry,
+  }));
+  return {entries, readText, extract};
+}
+
+export default {pack, open};

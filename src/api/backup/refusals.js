@@ -1,0 +1,60 @@
+import {formatBytes} from '../../utils/format';
+import {quoted} from '../../utils/isolate';
+import {Problem} from '../../utils/problem';
+
+const LONGEST_SHOWN_PATH = 80;
+
+const refusal = (message, cause) => new Problem('refused', message, {cause});
+
+export const notABackup = cause =>
+  refusal(
+    'This file is not a backup from this app. Choose the zip file that Back up made.',
+    cause,
+  );
+
+/** For a file with no list of contents, which a zip keeps at its end. */
+export const unlistable = (firstBytes, cause) =>
+  firstBytes.startsWith('PK\x03\x04')
+    ? refusal(
+        'This file is incomplete: its end is missing or damaged. Copy or download it again.',
+        cause,
+      )
+    : notABackup(cause);
+
+export const severalBackups = () =>
+  refusal('This file holds more than one backup. Zip each one on its own.');
+
+export const locked = () =>
+  refusal('This zip has a password. Unpack it, and zip it again without one.');
+
+export const fromNewerVersion = () =>
+  refusal(
+    'This backup was made by a newer version of the app. Update the app to restore it.',
+  );
+
+export const outsideFolder = path =>
+  refusal(
+    `This file names a path outside its own folder: ${quoted(
+      path.slice(0, LONGEST_SHOWN_PATH),
+    )}.`,
+  );
+
+export const largerThanDeclared = cause =>
+  refusal('This file unpacks to more than it declares.', cause);
+
+export const damaged = (fault, cause) =>
+  refusal(`This backup is damaged: ${fault}.`, cause);
+
+export const unreadableEntry = cause =>
+  damaged('a file in it cannot be unpacked', cause);
+
+export const tooMuchText = limit =>
+  refusal(
+    `A backup can hold at most ${formatBytes(limit)} of titles, notes and links.`,
+  );
+
+export const noRoom = missingBytes =>
+  new Problem(
+    'no-space',
+    `Not enough space. Free ${formatBytes(missingBytes)} on this device and try again.`,
+  );

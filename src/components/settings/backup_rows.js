@@ -1,0 +1,59 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {useCallback} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Backup from '../../stores/Backup';
+import MenuRow from '../cells/menu_row';
+import Label from '../controls/label';
+import usePalette from '../controls/use_palette';
+import {boxStyle} from '../forms/box_style';
+import Field from '../forms/field';
+import {backUp, restoreBackup} from './backup_actions';
+import {describeCounts} from './backup_words';
+
+/** Each row says what it does, and afterwards what it did. */
+export default observer(function BackupRows() {
+  const palette = usePalette();
+  const {saved, added} = Backup;
+  // A tick that stayed would vouch for items saved since.
+  useFocusEffect(useCallback(() => () => Backup.forgetResults(), []));
+
+  return (
+    <Field label="Backup">
+      <View aria-live="polite" style={[boxStyle(palette, {}), styles.box]}>
+        <MenuRow
+          icon={saved ? 'check' : 'backUp'}
+          label="Back up"
+          hint={
+            saved
+              ? `Backed up ${describeCounts(saved)}`
+              : 'Save everything as one zip file'
+          }
+          testID="back-up"
+          onPress={backUp}
+        />
+        <MenuRow
+          icon={added ? 'check' : 'restore'}
+          label="Restore"
+          hint={
+            added
+              ? `Added ${describeCounts(added)}`
+              : 'Add the items from a backup file'
+          }
+          testID="restore"
+          style={[styles.second, {borderColor: palette.divider}]}
+          onPress={restoreBackup}
+        />
+      </View>
+      <Label size="small" tone="muted">
+        The file is not encrypted, and goes wherever you put it. Anyone who has
+        it can see your images, links and notes.
+      </Label>
+    </Field>
+  );
+});
+
+const styles = StyleSheet.create({
+  box: {paddingHorizontal: 0, paddingVertical: 0},
+  second: {borderTopWidth: StyleSheet.hairlineWidth},
+});
