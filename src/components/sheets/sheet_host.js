@@ -3,6 +3,7 @@ import {Component, useEffect, useMemo, useRef, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {explain} from '../../utils/problem';
 import TapShield, {Cover, raiseShield} from '../controls/tap_shield';
+import BackupSheet from '../settings/backup_sheet';
 import {ask} from './ask';
 import CategoryPickerSheet from './category_picker_sheet';
 import ChoiceSheet from './choice_sheet';
@@ -11,6 +12,7 @@ import {currentSheet} from './present';
 import {SheetContext} from './use_sheet';
 
 const SHEETS = {
+  backup: BackupSheet,
   choice: ChoiceSheet,
   'category-picker': CategoryPickerSheet,
   name: NameSheet,
