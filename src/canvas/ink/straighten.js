@@ -9,26 +9,29 @@ const MOST_BOW = 0.08;
 const MOST_DETOUR = 0.08;
 const SNAP_SLOPE = Math.tan((5 * Math.PI) / 180);
 
-/** Whether x, y pairs were meant as a line. `px` is a screen px in their units. */
-export function isNearlyStraight(points, px) {
-  const pointAt = at => ({x: points[at], y: points[at + 1]});
-  const start = pointAt(0);
-  const end = pointAt(points.length - 2);
+const pointAt = (points, at) => ({x: points[at], y: points[at + 1]});
+
+/** A quick first test of a trace, whose own length includes its tremor. */
+export function mayBeLine({points, along, px}) {
+  const span = distance(pointAt(points, 0), pointAt(points, points.length - 2));
+  return span >= LEAST_LENGTH_PX * px && along[along.length - 1] < 2 * span;
+}
+
+/** Whether x, y pairs were meant as a line. */
+export function isNearlyStraight(points) {
+  const start = pointAt(points, 0);
+  const end = pointAt(points, points.length - 2);
   const span = distance(start, end);
   let length = 0;
   let bow = 0;
   for (let at = 2; at < points.length; at += 2) {
-    const {x, y} = pointAt(at);
+    const {x, y} = pointAt(points, at);
     const cross =
       (end.x - start.x) * (y - start.y) - (end.y - start.y) * (x - start.x);
-    length += distance(pointAt(at - 2), {x, y});
+    length += distance(pointAt(points, at - 2), {x, y});
     bow = Math.max(bow, Math.abs(cross) / span);
   }
-  return (
-    span >= LEAST_LENGTH_PX * px &&
-    bow <= MOST_BOW * span &&
-    length <= (1 + MOST_DETOUR) * span
-  );
+  return bow <= MOST_BOW * span && length <= (1 + MOST_DETOUR) * span;
 }
 
 /** The points of a line, made level or upright if it nearly is. */

@@ -3,7 +3,7 @@
 import {layPiece, setTip, startStroke, wipeStroke} from '../ink/board';
 import {pieceOf, spanCount, SPANS_PER_PIECE} from '../ink/curve';
 import {addSample, createTrace} from '../ink/steady';
-import {isNearlyStraight, straightLine} from '../ink/straighten';
+import {isNearlyStraight, mayBeLine, straightLine} from '../ink/straighten';
 import {distance, inflate, intersection, overlaps, roundOut} from '../rect';
 import {rectToImage, toImage} from '../viewport';
 
@@ -36,7 +36,7 @@ function follow(scene, mark, finger) {
   setTip(scene.board, pieceOf(stroke, mark.laid, spanCount(stroke)));
 }
 
-function down(scene, finger, now) {
+function down(scene, finger) {
   const {view, tool, screen, limits} = scene;
   const trace = createTrace(1 / view.scale);
   const inSight = rectToImage(view, inflate(screen, tool.width / 2));
@@ -56,7 +56,7 @@ function down(scene, finger, now) {
     laid: 0,
     shows: false,
     isStraight: false,
-    rest: {finger, since: now, pointCount: 1},
+    rest: {finger, isTimed: false},
   };
   follow(scene, mark, finger);
   return mark;
@@ -64,22 +64,21 @@ function down(scene, finger, now) {
 
 function move(scene, mark, finger, now) {
   follow(scene, mark, finger);
-  if (distance(mark.rest.finger, finger) > HOLD_SLOP_PX) {
-    mark.rest = {finger, since: now, pointCount: mark.trace.along.length};
+  const {trace, rest, isStraight} = mark;
+  if (!isStraight && distance(rest.finger, finger) > HOLD_SLOP_PX) {
+    const drawn = trace.points.length;
+    mark.rest = {finger, isTimed: mayBeLine(trace), since: now, drawn};
   }
 }
 
 function hold(scene, mark, now) {
   const {stroke, trace, rest} = mark;
-  if (mark.isStraight || rest.isOver) {
-    return false;
+  if (!rest.isTimed || now - rest.since < HOLD_MS) {
+    return rest.isTimed;
   }
-  if (now - rest.since < HOLD_MS) {
-    return true;
-  }
-  rest.isOver = true;
+  rest.isTimed = false;
   // How the finger trembled as it rested is no part of the shape.
-  if (isNearlyStraight(trace.points.slice(0, 2 * rest.pointCount), trace.px)) {
+  if (isNearlyStraight(trace.points.slice(0, rest.drawn))) {
     wipeStroke(scene.board, stroke);
     Object.assign(mark, {isStraight: true, laid: 0, shows: false});
     follow(scene, mark, mark.finger);
