@@ -1,6 +1,5 @@
 'worklet';
 
-import {sharpenPhoto} from './close_up';
 import {keepStrokes, markStrokes} from './ink/board';
 import {aimLayers, repaintLayers} from './ink/layers';
 import {leastWidthAt} from './ink/paint';
@@ -23,12 +22,10 @@ export function changeInk(scene, added, removedOrders) {
 }
 
 function sharpen(scene) {
-  const {board, photo, limits, screen, density, closeUp} = scene;
+  const {board, photo, limits, screen, density} = scene;
   const view = magnify(scene.view, density);
   const visible = visiblePart(scene);
   if (visible.w > 0 && visible.h > 0) {
-    sharpenPhoto(scene, view.scale, visible);
-    scene.needsPaint ||= closeUp.length + scene.closeUp.length > 0;
     board.leastWidth = leastWidthAt(savedScale(limits.frame));
     aimLayers(board, {
       view,

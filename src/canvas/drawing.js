@@ -1,16 +1,8 @@
 'worklet';
 
-import {ClipOp, Skia} from '@shopify/react-native-skia';
+// This runs in a Web Worker too, where the package's root cannot be imported.
+import {ClipOp} from '@shopify/react-native-skia/lib/module/skia/types/Canvas';
 import {toSkiaRect} from './rect';
-
-/** A surface in ordinary memory, whose snapshots any thread may draw. */
-export function makeSurface({w, h}) {
-  const surface = Skia.Surface.Make(w, h);
-  if (!surface) {
-    throw new Error('there is not enough memory for this image');
-  }
-  return surface;
-}
 
 /** Makes the canvas take image coordinates, placed as `view` says. */
 export function applyView(canvas, view) {

@@ -150,7 +150,3 @@ export function drawInk(canvas, board, scale, visible) {
     }
   }
 }
-
-export function resetLayers() {}
-
-export function releaseLayers() {}

@@ -1,18 +1,16 @@
 'worklet';
 
-// This runs in the background too: see drawing.js.
-import {ClipOp} from '@shopify/react-native-skia/lib/module/skia/types/Canvas';
+// This runs in a Web Worker too, where the package's root cannot be imported.
+// So the enums come from a file of their own, and Skia as an argument.
 import {
   PaintStyle,
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia/lib/module/skia/types/Paint/Paint';
 import {PENS} from '../../utils/pen';
-import {contains, inflate, overlaps, toSkiaRect} from '../rect';
+import {clipTo} from '../drawing';
+import {contains, inflate, overlaps} from '../rect';
 import {boundsAround, piecesOf} from './curve';
-
-const clipTo = (canvas, rect) =>
-  canvas.clipRect(toSkiaRect(rect), ClipOp.Intersect, false);
 
 // In px of the saved image. Thinner ink would fade away in the file.
 const LEAST_WIDTH_PX = 2;

@@ -1,7 +1,7 @@
 'worklet';
 
 import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
-import {applyView, clipTo, makeSurface} from '../drawing';
+import {applyView, clipTo} from '../drawing';
 import {
   inflate,
   intersection,
@@ -65,6 +65,16 @@ export function stamp(sheet, pieces) {
   }
 }
 
+/** In ordinary memory, since a GPU surface belongs to the thread that made it. */
+function makeSurface({w, h}) {
+  const surface = Skia.Surface.Make(w, h);
+  if (!surface) {
+    throw new Error('there is not enough memory');
+  }
+  surface.getCanvas().clear(Skia.Color('transparent'));
+  return surface;
+}
+
 function releaseTile(tile) {
   tile.image?.dispose();
   tile.surface?.dispose();
@@ -86,10 +96,7 @@ function startRepaint({view, spill, piecesIn}, tile) {
 /** Draws at least one piece of a tile's job, and shows the tile once it is done. */
 function carryOn({view, leastWidth}, tile, brush, hasTime) {
   const {job, rect} = tile;
-  if (!tile.surface) {
-    tile.surface = makeSurface(rect);
-    tile.surface.getCanvas().clear(Skia.Color('transparent'));
-  }
+  tile.surface = tile.surface ?? makeSurface(rect);
   const canvas = tile.surface.getCanvas();
   canvas.save();
   canvas.translate(-rect.x, -rect.y);
