@@ -16,7 +16,7 @@ const GLIDE_MS = 300;
 /** An Editor on a phone's screen, with a photo of `size` that has no pixels. */
 export function openEditor(size) {
   const canvas = openCanvas({
-    photo: {...size, overview: null, slices: [{scale: 1, rect: {}}]},
+    photo: {...size, overview: null},
     screen: SCREEN,
   });
   const {scene, markup} = canvas;

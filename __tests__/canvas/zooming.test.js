@@ -225,7 +225,6 @@ describe('a long page', () => {
         width: 800,
         height: 8000,
         overview: null,
-        slices: [{scale: 1, rect: {}}],
       },
       ...options,
     });

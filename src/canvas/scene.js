@@ -1,6 +1,5 @@
 'worklet';
 
-import {releaseCloseUp} from './close_up';
 import {createBoard, releaseBoard} from './ink/board';
 import {createPhotoTiles, releasePhotoTiles} from './photo_tiles';
 import {inflate, intersection, rectOf, sameRect} from './rect';
@@ -116,7 +115,6 @@ export function configure(scene, setup) {
 }
 
 export function releaseScene(scene) {
-  releaseCloseUp(scene);
   releasePhotoTiles(scene);
   releaseBoard(scene.board);
 }

@@ -1,8 +1,8 @@
 'worklet';
 
 import {applyView, clipTo} from './drawing';
-import {drawSlices} from './photo';
-import {clamp, intersection} from './rect';
+import {drawOverview} from './photo_tiles';
+import {clamp} from './rect';
 import {outline} from './tools/outline';
 import {pageInSight} from './touch/pages';
 import {isTall, rectToImage} from './viewport';
@@ -30,11 +30,7 @@ function drawPage(canvas, {photo, limits, view}) {
   canvas.save();
   applyView(canvas, view);
   clipTo(canvas, limits.frame);
-  drawSlices(
-    canvas,
-    photo.slices,
-    intersection(limits.frame, rectToImage(view, limits.area)),
-  );
+  drawOverview(canvas, photo);
   canvas.restore();
 }
 

@@ -1,50 +1,37 @@
+import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
-import BackArrow from '../../components/header/back_arrow';
-import HeaderBar from '../../components/header/header_bar';
-import IconButton from '../../components/header/icon_button';
+import {useEffect, useState} from 'react';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {PaletteContext} from '../../components/controls/use_palette';
 import {useItem} from '../../components/items/use_item';
-import {confirmDeleteItem} from '../../components/sheets/confirm_delete';
-import ViewerBody from '../../components/viewer/viewer_body';
+import ViewerBars from '../../components/viewer/viewer_bars';
+import ViewerPicture from '../../components/viewer/viewer_picture';
+import Viewing from '../../stores/models/Viewing';
+import {VIEWER_PALETTE} from '../../utils/theme';
 
-export default observer(function Viewer({route, navigation}) {
-  const {itemId} = route.params;
-  const item = useItem(itemId);
-  const deleteItem = () => confirmDeleteItem(item);
+export default observer(function Viewer({route}) {
+  const [viewing] = useState(() =>
+    Viewing.create({item_id: route.params.itemId}),
+  );
+  const item = useItem(viewing.item_id);
+  useEffect(() => {
+    if (item) {
+      viewing.show(item);
+    }
+  }, [viewing, item]);
+  useEffect(() => viewing.close, [viewing]);
 
   return (
-    <View style={styles.screen}>
-      <HeaderBar
-        title={item?.title}
-        left={<BackArrow />}
-        right={
-          item && (
-            <>
-              <IconButton
-                icon="details"
-                label="Details"
-                testID="details"
-                onPress={() => navigation.navigate('Detail', {itemId})}
-              />
-              <IconButton
-                icon="delete"
-                label="Delete"
-                testID="viewer-delete"
-                onPress={deleteItem}
-              />
-            </>
-          )
-        }
-      />
-      {item && (
-        <ViewerBody
-          key={item.image.filePath}
-          item={item}
-          onDelete={deleteItem}
-        />
-      )}
-    </View>
+    <PaletteContext value={VIEWER_PALETTE}>
+      {useIsFocused() && <StatusBar barStyle="light-content" />}
+      <View style={styles.screen}>
+        {viewing.item && <ViewerPicture viewing={viewing} />}
+        <ViewerBars viewing={viewing} />
+      </View>
+    </PaletteContext>
   );
 });
 
-const styles = StyleSheet.create({screen: {flex: 1}});
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: VIEWER_PALETTE.background},
+});

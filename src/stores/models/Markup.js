@@ -144,8 +144,6 @@ const Markup = types
           self.chooseTool(Pens.last_used);
         }
       },
-
-      leaveCrop: () => self.finishTool(),
     };
   });
 

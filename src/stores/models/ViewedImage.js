@@ -1,52 +1,64 @@
 import {flow, types} from 'mobx-state-tree';
-import Photos from '../../api/pixels/Photos';
-import {explain} from '../../utils/problem';
+import Repository from '../../api/archive/Repository';
+import Pixels from '../../api/pixels/Pixels';
+import {failureOf} from '../../utils/open_failure';
 
-/** A stored image while the Viewer shows it: first its thumbnail, then itself. */
+/** A stored image in the Viewer: its thumbnail, and once asked for, itself. */
 const ViewedImage = types
   .model('ViewedImage', {image: types.frozen()})
-  .volatile(() => ({photo: null, failure: null}))
+  .volatile(({image: {width, height}}) => ({
+    blank: {width, height, overview: null},
+    thumbnail: null,
+    full: null,
+    /** {message, isPassing}, if the full image did not open. */
+    failure: null,
+  }))
+  .views(self => ({
+    get photo() {
+      return self.failure ? self.blank : (self.full ?? self.thumbnail);
+    },
+  }))
   .actions(self => {
-    const loaded = [];
-    let isClosed = false;
-    let isLoadingInFull = false;
-    const isOpen = () => !isClosed;
-
-    function show(photo) {
-      if (isClosed) {
-        Photos.release(photo);
-      } else {
-        loaded.push(photo);
-        self.photo = photo;
-      }
-    }
+    const {filePath, thumbPath} = self.image;
+    let thumbnailSource = null;
+    let source = null;
 
     return {
-      open: flow(function* () {
-        try {
-          show(yield Photos.previewOf(self.image, isOpen));
-        } catch {
-          // The image is worth showing even without its thumbnail.
-          yield self.loadInFull();
-        }
+      openThumbnail: flow(function* () {
+        thumbnailSource = Pixels.openThumbnail(
+          () => Repository.locateImage(thumbPath),
+          self.image,
+        );
+        // The image is worth showing even without its thumbnail.
+        self.thumbnail = yield thumbnailSource.ready.catch(() => self.blank);
       }),
 
-      /** Decoding takes a while, so this waits until the thumbnail is on show. */
-      loadInFull: flow(function* () {
-        if (isLoadingInFull) {
+      /** Also how to try again. */
+      openInFull: flow(function* () {
+        if (source) {
           return;
         }
-        isLoadingInFull = true;
+        source = Pixels.open(() => Repository.locateImage(filePath));
+        self.failure = null;
         try {
-          show(yield Photos.forViewing(self.image, isOpen));
+          self.full = (yield source.ready) ?? self.full;
         } catch (error) {
-          self.failure = explain(error);
+          self.failure = failureOf(error);
+          self.stopOpening();
         }
       }),
 
+      /** So that swiping on does not wait for images that were only passed. */
+      stopOpening() {
+        if (!self.full) {
+          source?.close();
+          source = null;
+        }
+      },
+
       close() {
-        isClosed = true;
-        loaded.forEach(Photos.release);
+        thumbnailSource.close();
+        source?.close();
       },
     };
   });

@@ -1,0 +1,109 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react-lite';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Editor from '../../stores/Editor';
+import BottomBar from '../canvas/bottom_bar';
+import Button from '../controls/button';
+import BackArrow from '../header/back_arrow';
+import HeaderBar from '../header/header_bar';
+import IconButton from '../header/icon_button';
+import {confirmDeleteItem} from '../sheets/confirm_delete';
+import Caption from './caption';
+
+const FADE = {duration: 150};
+
+const TURNS = {
+  previous: {icon: 'back', label: 'Previous image'},
+  next: {icon: 'forward', label: 'Next image'},
+};
+
+/** What a swipe does, for those who cannot swipe. */
+const TurnButton = observer(function TurnButton({viewing, side}) {
+  const item = viewing.beside[side];
+  function turn() {
+    viewing.turn(side);
+    AccessibilityInfo.announceForAccessibility(viewing.item.title);
+  }
+  return (
+    <IconButton
+      {...TURNS[side]}
+      testID={`viewer-${side}`}
+      disabled={!item}
+      canRepeat
+      onPress={turn}
+    />
+  );
+});
+
+function ItemButtons({item}) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon="details"
+        label="Details"
+        testID="details"
+        onPress={() => navigation.navigate('Detail', {itemId: item.id})}
+      />
+      <IconButton
+        icon="delete"
+        label="Delete"
+        testID="viewer-delete"
+        onPress={() => confirmDeleteItem(item)}
+      />
+    </>
+  );
+}
+
+/** The bars lie over the picture, so that it stays put as they come and go. */
+export default observer(function ViewerBars({viewing}) {
+  const {item, viewed} = viewing;
+  const isShown = viewing.has_bars || Boolean(viewed?.failure);
+  const opacity = useDerivedValue(
+    () => withTiming(isShown ? 1 : 0, FADE),
+    [isShown],
+  );
+  const fading = useAnimatedStyle(() => ({
+    opacity: opacity.value,
+    display: opacity.value > 0 ? 'flex' : 'none',
+  }));
+
+  return (
+    <Animated.View style={[styles.bars, fading]}>
+      <HeaderBar
+        title={item?.title}
+        left={<BackArrow />}
+        right={item && <ItemButtons item={item} />}
+      />
+      {item && (
+        <BottomBar>
+          <Caption viewing={viewing} />
+          <View style={styles.actions}>
+            <TurnButton viewing={viewing} side="previous" />
+            <Button
+              label="Edit again"
+              icon="pen"
+              kind="plain"
+              testID="edit-again"
+              disabled={Boolean(viewed.failure)}
+              style={styles.edit}
+              onPress={() => Editor.editAgain(item)}
+            />
+            <TurnButton viewing={viewing} side="next" />
+          </View>
+        </BottomBar>
+      )}
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bars: {flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none'},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  edit: {flex: 1},
+});

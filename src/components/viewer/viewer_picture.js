@@ -1,0 +1,75 @@
+import {observer} from 'mobx-react-lite';
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import PhotoCanvas from '../canvas/photo_canvas';
+import Button from '../controls/button';
+import Notice from '../controls/notice';
+import {confirmDeleteItem} from '../sheets/confirm_delete';
+
+/** Deleting is offered only when the file itself is missing or damaged. */
+function Failure({viewed, item}) {
+  const {message, isPassing} = viewed.failure;
+  return isPassing ? (
+    <Notice icon="warning" title="This image did not open" message={message}>
+      <Button
+        label="Try again"
+        testID="viewer-retry"
+        onPress={viewed.openInFull}
+      />
+    </Notice>
+  ) : (
+    <Notice
+      icon="missingImage"
+      title={message}
+      message="Its title and note are still here, under Details.">
+      <Button
+        label="Delete record"
+        kind="danger"
+        testID="delete-record"
+        onPress={() => confirmDeleteItem(item)}
+      />
+    </Notice>
+  );
+}
+
+/** Fills the screen but for a notch and the home bar, whether bars show or not. */
+export default observer(function ViewerPicture({viewing}) {
+  const insets = useSafeAreaInsets();
+  const {item, viewed, setup} = viewing;
+  // After the canvas's own effects, which make it let go of those images.
+  useEffect(() => viewing.releasePassed(), [viewing, setup]);
+
+  return (
+    <View style={[styles.picture, insets]}>
+      {viewed.photo && (
+        <PhotoCanvas
+          photo={viewed.photo}
+          setup={setup}
+          label={item.title}
+          testID="viewer-canvas"
+          cutTile={viewing.cutTile}
+          onAction={viewing.accept}
+        />
+      )}
+      {viewed.failure && (
+        <View style={styles.over}>
+          <View>
+            <Failure viewed={viewed} item={item} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  picture: {position: 'absolute'},
+  // A swipe above or below the notice still reaches the canvas.
+  over: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+});
