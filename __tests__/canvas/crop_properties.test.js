@@ -163,7 +163,12 @@ test('any passage, from one line to three screens, takes scrolling and two inexa
           // On a small box, a thumb further in than this means to move it.
           const along = -down * Math.min(miss, editor.boxOnScreen().h / 6);
           const [x, at] = handleOf(editor, {across: 0, down});
-          const fingerFor = edge => [x + across + drift, edge + along];
+          const shown = shownBox(editor.scene.limits, editor.scene.view);
+          const standOff = at - shown.y - (down > 0 ? shown.h : 0);
+          const fingerFor = edge => [
+            x + across + drift,
+            edge + standOff + along,
+          ];
           editor.down([x + across, at + along]);
           editor.move(fingerFor(at - 12 * down));
           for (

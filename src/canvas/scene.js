@@ -2,7 +2,7 @@
 
 import {createBoard, releaseBoard} from './ink/board';
 import {createPhotoTiles, releasePhotoTiles} from './photo_tiles';
-import {inflate, intersection, rectOf, sameRect} from './rect';
+import {inflate, intersection, sameRect} from './rect';
 import {TOOLS} from './tools/tools';
 import {announceRest, interrupt} from './touch/fingers';
 import {moveView} from './touch/glide';
@@ -15,8 +15,7 @@ import {carryOver, homeView, limitsFor, rectToImage, toImage} from './viewport';
 export const createScene = (photo, nextOrder) => ({
   photo,
   photoTiles: createPhotoTiles(),
-  closeUp: [],
-  board: createBoard(rectOf(photo), nextOrder),
+  board: createBoard(nextOrder),
   screen: null,
   density: 1,
   limits: null,

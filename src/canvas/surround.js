@@ -9,6 +9,8 @@ import {isTall, rectToImage} from './viewport';
 
 // What a scene shows around its own image.
 
+// Shows on a white page and on a black one.
+const MARK_COLOR = '#B4B8C0';
 const MARK_WIDTH_PX = 3;
 const MARK_INSET_PX = 5;
 const MARK_LEAST_PX = 32;
@@ -42,7 +44,7 @@ export function drawSurround(canvas, scene) {
     drawPage(canvas, page);
   } else if (mark) {
     const {paint} = scene.board.brush;
-    outline(paint, '#FFFFFFB3', MARK_WIDTH_PX, () =>
+    outline(paint, MARK_COLOR, MARK_WIDTH_PX, () =>
       canvas.drawLine(mark.x, mark.top, mark.x, mark.bottom, paint),
     );
   }

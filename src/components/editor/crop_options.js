@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {RATIOS} from '../../canvas/crop_box';
+import {SIZES} from '../../utils/theme';
 import Button from '../controls/button';
 import Pill from '../controls/pill';
 import IconButton from '../header/icon_button';
@@ -39,6 +40,7 @@ export function ApplyCrop({markup}) {
       label="Apply"
       icon="check"
       kind="plain"
+      inBar
       testID="crop-apply"
       style={styles.apply}
       onPress={markup.finishTool}
@@ -47,7 +49,13 @@ export function ApplyCrop({markup}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flex: 1, flexDirection: 'row', justifyContent: 'space-between'},
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingLeft: SIZES.gutter,
+    paddingRight: 4,
+  },
   ratios: {flexDirection: 'row', flexShrink: 1, gap: 8},
-  apply: {flexShrink: 1, paddingHorizontal: 12},
+  apply: {flexShrink: 1, marginRight: SIZES.gutter, paddingHorizontal: 12},
 });

@@ -89,6 +89,7 @@ export default observer(function ViewerBars({viewing}) {
               label="Edit again"
               icon="pen"
               kind="plain"
+              inBar
               testID="edit-again"
               disabled={Boolean(viewed.failure)}
               style={styles.edit}
