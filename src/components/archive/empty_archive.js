@@ -4,6 +4,7 @@ import Archive from '../../stores/Archive';
 import Categories from '../../stores/Categories';
 import Button from '../controls/button';
 import FullNotice from '../frame/full_notice';
+import {restoreBackup} from '../settings/backup_actions';
 import {ADD_BUTTON_ROOM} from './add_button';
 import {useAddChoices} from './use_add_choices';
 
@@ -13,7 +14,7 @@ function whyNoMatches({query: {categoryId, type, search}, hidden_count}) {
     return `There are no ${type}s in ${place}.`;
   }
   return hidden_count > 0
-    ? `No ${type ?? 'item'} in ${place} has these words, but others do.`
+    ? `No ${type ?? 'item'} in ${place} has these words, but other items do.`
     : 'No title, note or domain has these words. Try fewer, or shorter ones.';
 }
 
@@ -39,6 +40,13 @@ export default observer(function EmptyArchive() {
         title="Nothing saved yet"
         message="Mark up a screenshot or keep a link. It all stays on this device.">
         {addButtons}
+        <Button
+          kind="plain"
+          icon="restore"
+          label="Restore a backup"
+          testID="empty-restore"
+          onPress={() => restoreBackup()}
+        />
       </FullNotice>
     );
   }

@@ -7,12 +7,14 @@ import HiddenMatches from '../../components/archive/hidden_matches';
 import ItemList from '../../components/archive/item_list';
 import SortButton from '../../components/archive/sort_button';
 import usePalette from '../../components/controls/use_palette';
+import ResumeOffer from '../../components/editor/resume_offer';
 import Page from '../../components/frame/page';
 
 export default function ArchiveTab() {
   const {divider} = usePalette();
   return (
     <Page title="Archive" right={<SortButton />}>
+      <ResumeOffer />
       <View style={[styles.filters, {borderColor: divider}]}>
         <FilterBar />
         <Breadcrumb />
