@@ -1,6 +1,7 @@
 import {flow, types} from 'mobx-state-tree';
 import Repository from '../api/archive/Repository';
 import Archive from './Archive';
+import Backup from './Backup';
 import Categories from './Categories';
 import Settings from './Settings';
 
@@ -33,7 +34,11 @@ const Launch = types
     },
 
     // Neither loses anything by failing, and the next launch tries again.
-    sweep: () => Repository.sweep().then(self.rebuildIfNeeded, () => {}),
+    sweep: () =>
+      Promise.all([
+        Backup.sweep(),
+        Repository.sweep().then(self.rebuildIfNeeded, () => {}),
+      ]),
     rebuildIfNeeded: () => Repository.rebuildIfNeeded().catch(() => {}),
   }));
 

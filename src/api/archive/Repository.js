@@ -90,6 +90,5 @@ export default {
   addRows: inTurn(addRows),
 
   locateImage,
-  readImage: path => Files.read(path).catch(explainReadFailure),
   openImageUri: path => Files.openImageUri(path).catch(explainReadFailure),
 };

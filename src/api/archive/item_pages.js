@@ -55,28 +55,26 @@ async function readPage(sql, query, {match, index}) {
 export const listItems = (sql, query = {}) =>
   readPage(sql, query, {match: conditionOf(query.search)});
 
-/** All matches, by category and type, in one pass through an index so ordered. */
-function groupMatches(sql, match) {
+/**
+ * One pass through an index in order of category. It answers in a single row,
+ * since handing over a row for each category would take a third as long again.
+ */
+async function scanMatches(sql, match, type) {
   const [where, params] = allOf([match]);
-  return sql(
-    `SELECT categoryId, type, count(*) AS count
-      ${match ? ', group_concat(serial) AS serials' : ''}
-    FROM Item INDEXED BY ${match ? 'Item_searchText' : 'Item_categoryId'}
-    WHERE ${where} GROUP BY categoryId, type`,
-    params,
+  const [{byCategory, everywhere, serials}] = await sql(
+    `SELECT
+      json_group_object(categoryId, ofType) FILTER (WHERE ofType) AS byCategory,
+      total(ofAnyType) AS everywhere,
+      iif(total(ofAnyType) <= ?, group_concat(serials), NULL) AS serials
+    FROM (
+      SELECT categoryId, sum(type = ifnull(?, type)) AS ofType,
+        count(*) AS ofAnyType, group_concat(${match ? 'serial' : 'NULL'}) AS serials
+      FROM Item INDEXED BY ${match ? 'Item_searchText' : 'Item_categoryId'}
+      WHERE ${where} GROUP BY categoryId
+    )`,
+    [FEW_MATCHES, type ?? null, ...params],
   );
-}
-
-function countsOf(groups, onlyType) {
-  const counts = {byCategory: {}, everywhere: 0};
-  for (const {categoryId, type, count} of groups) {
-    counts.everywhere += count;
-    if (type === (onlyType ?? type)) {
-      counts.byCategory[categoryId] =
-        (counts.byCategory[categoryId] ?? 0) + count;
-    }
-  }
-  return counts;
+  return {counts: {byCategory: JSON.parse(byCategory), everywhere}, serials};
 }
 
 /**
@@ -84,19 +82,17 @@ function countsOf(groups, onlyType) {
  * and `everywhere` those of any type in the whole archive.
  */
 export const countItems = async (sql, {type, search}) =>
-  countsOf(await groupMatches(sql, conditionOf(search)), type);
+  (await scanMatches(sql, conditionOf(search), type)).counts;
 
 /** A page with its `counts`, for the cost of reading the text once. */
 export async function findItems(sql, query) {
   const match = conditionOf(query.search);
-  const groups = await groupMatches(sql, match);
-  const counts = countsOf(groups, query.type);
-  const source =
-    match && counts.everywhere <= FEW_MATCHES
-      ? {
-          match: [`serial IN (${groups.map(({serials}) => serials)})`, []],
-          index: 'NOT INDEXED',
-        }
-      : {match};
+  const {counts, serials} = await scanMatches(sql, match, query.type);
+  if (counts.everywhere === 0) {
+    return {items: [], next: null, counts};
+  }
+  const source = serials
+    ? {match: [`serial IN (${serials})`, []], index: 'NOT INDEXED'}
+    : {match};
   return {...(await readPage(sql, query, source)), counts};
 }

@@ -98,9 +98,6 @@ export async function putItems(sql, items) {
   );
 }
 
-export const putItem = (sql, {asset, ...item}) =>
-  putItems(sql, [{...item, image: asset}]);
-
 export async function deleteItem(sql, id) {
   await sql('DELETE FROM Item WHERE id = ?', [id]);
 }
