@@ -1,4 +1,3 @@
-import {fromByteArray, toByteArray} from 'base64-js';
 import RNFS from 'react-native-fs';
 import {ARCHIVE_FOLDER, IMAGE_FOLDER} from './layout';
 
@@ -15,21 +14,13 @@ export default {
     await RNFS.mkdir(locate(IMAGE_FOLDER));
   },
 
-  write: (path, contents) =>
-    RNFS.writeFile(
-      locate(path),
-      contents.base64 ?? fromByteArray(contents),
-      'base64',
-    ),
+  /** Takes what the pixel service encoded, which here is base64. */
+  write: (path, {base64}) => RNFS.writeFile(locate(path), base64, 'base64'),
 
   /** A file for the pixel service to read, and its size. */
   async locate(path) {
     const file = locate(path);
     return {file, size: (await RNFS.stat(file)).size};
-  },
-
-  async read(path) {
-    return toByteArray(await RNFS.readFile(locate(path), 'base64'));
   },
 
   remove: path => RNFS.unlink(locate(path)),

@@ -31,11 +31,6 @@ export default {
     await new Blob([bytes]).stream().pipeTo(await handle.createWritable());
   },
 
-  async read(path) {
-    const file = await getFile(path);
-    return new Uint8Array(await file.arrayBuffer());
-  },
-
   async locate(path) {
     const file = await getFile(path);
     return {file, size: file.size};

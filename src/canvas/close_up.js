@@ -1,5 +1,0 @@
-'worklet';
-
-export const sharpenPhoto = () => {};
-
-export const releaseCloseUp = () => {};

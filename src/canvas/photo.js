@@ -1,3 +1,0 @@
-'worklet';
-
-export const drawSlices = () => {};
