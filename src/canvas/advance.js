@@ -11,7 +11,7 @@ import {magnify} from './viewport';
 
 // How long a frame may spend repainting ink. Less while something moves, so
 // that it still keeps up with the finger.
-const BUDGET_MS = 8;
+const BUDGET_MS = 12;
 const MOVING_BUDGET_MS = 4;
 
 /** Follows a change that the store made to the strokes. */
@@ -44,10 +44,10 @@ export function advance(scene, now) {
     sharpen(scene);
   }
   const budget = scene.gesture || scene.glide ? MOVING_BUDGET_MS : BUDGET_MS;
-  const isPainted = repaintLayers(
-    scene.board,
-    () => Date.now() - now < budget,
-    () => (scene.needsPaint = true),
-  );
+  const isPainted = repaintLayers(scene.board, {
+    isMoving: !scene.isSharp,
+    hasTime: () => Date.now() - now < budget,
+    onChange: () => (scene.needsPaint = true),
+  });
   return isMoving || !scene.isSharp || !isPainted;
 }

@@ -81,16 +81,18 @@ function repaintAll(board, layers, hasTime, onChange) {
 
 /**
  * Paints what is due for as long as `hasTime()`, and calls `onChange` when the
- * ink would then look different. Returns whether all is done.
+ * ink would then look different. Returns whether all is done. A new layer waits
+ * while the view `isMoving`, since it may never be needed.
  */
-export function repaintLayers(board, hasTime, onChange) {
+export function repaintLayers(board, {isMoving, hasTime, onChange}) {
   const onShow = board.layers.filter(layer => layer.isReady);
   if (!repaintAll(board, onShow, hasTime, onChange)) {
     return false;
   }
   // The sharp layer is the last, so that those that it replaces can go at once.
   for (const layer of board.layers.filter(({isReady}) => !isReady).reverse()) {
-    if (!repaintAll(board, [layer], hasTime, () => {})) {
+    const waits = isMoving && onShow.length > 0;
+    if (waits || !repaintAll(board, [layer], hasTime, () => {})) {
       return false;
     }
     layer.isReady = true;

@@ -7,7 +7,7 @@
 
 const SIGMA_PX = 3.5;
 const REACH_IN_SIGMAS = 2.5;
-const SLOW_STEP_PX = 1.75;
+const SLOW_STEP_PX = 2.5;
 const FAST_STEP_PX = 8;
 // A closer sample adds no shape, and only stands in as the tip.
 const LEAST_STEP_PX = 1;
