@@ -36,11 +36,12 @@ export const PALETTES = {
   },
 };
 
-/** Around a picture on black, in either mode. It shows through the bars. */
+/** Around a picture on black, in either mode. */
 export const VIEWER_PALETTE = {
   ...PALETTES.dark,
   background: '#000000',
-  bar: '#000000CC',
+  bar: '#101216',
+  input: '#262B33',
   divider: 'transparent',
   muted: '#D1D5DB',
 };
