@@ -1,13 +1,17 @@
 import {observer} from 'mobx-react-lite';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Categories from '../../stores/Categories';
+import {isolate} from '../../utils/isolate';
+import {SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
+import {isolate} from '../../utils/isolate';
+import {SIZES} from '../../utils/theme';
 import IconButton from '../header/icon_button';
 
-// An open note leaves this share of the screen to the picture and the buttons.
-const NOTE_MAX_SHARE = 0.5;
+// An open note takes no more of the screen's height, and scrolls.
+const NOTE_MAX_SHARE = 0.4;
 // More than two lines hold, so that a long note is not laid out in vain.
 const START_LENGTH = 400;
 
@@ -38,7 +42,9 @@ function WholeNote({note, onClose}) {
         indicatorStyle="white"
         style={[styles.text, {maxHeight}]}
         contentContainerStyle={styles.scrolled}>
-        <Label selectable>{note}</Label>
+        <Label selectable style={styles.note}>
+          {note}
+        </Label>
       </ScrollView>
       <IconButton
         icon="collapse"
@@ -51,12 +57,20 @@ function WholeNote({note, onClose}) {
   );
 }
 
-/** Where the item is filed, and why it was kept. */
+/** What the item is, where it is filed, and why it was kept. */
 export default observer(function Caption({viewing}) {
   const {item, is_note_open, toggleNote} = viewing;
   const {note} = item;
   return (
     <View>
+      <Label
+        bold
+        role="heading"
+        numberOfLines={is_note_open ? undefined : 2}
+        inBar
+        style={styles.title}>
+        {isolate(item.title)}
+      </Label>
       <View style={styles.path}>
         <Icon name="category" size={14} tone="muted" />
         <Label
@@ -89,7 +103,9 @@ const styles = StyleSheet.create({
   },
   start: {flexDirection: 'row'},
   whole: {flexDirection: 'row', alignItems: 'flex-start'},
+  note: {lineHeight: 21},
+  title: {paddingTop: 4},
   scrolled: {paddingVertical: 10},
   text: {flex: 1},
-  chevron: {width: 44, alignItems: 'center'},
+  chevron: {width: SIZES.target, alignItems: 'center'},
 });

@@ -60,10 +60,8 @@ function ItemButtons({item}) {
   );
 }
 
-/** The bars lie over the picture, so that it stays put as they come and go. */
-export default observer(function ViewerBars({viewing}) {
-  const {item, viewed} = viewing;
-  const isShown = viewing.has_bars || Boolean(viewed?.failure);
+/** Lies over the picture, which therefore stays put as the bar comes and goes. */
+function Bar({isShown, style, children}) {
   const opacity = useDerivedValue(
     () => withTiming(isShown ? 1 : 0, FADE),
     [isShown],
@@ -72,39 +70,54 @@ export default observer(function ViewerBars({viewing}) {
     opacity: opacity.value,
     display: opacity.value > 0 ? 'flex' : 'none',
   }));
+  return (
+    <Animated.View style={[styles.bar, style, fading]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+export default observer(function ViewerBars({viewing}) {
+  const {item, viewed} = viewing;
+  const isShown = viewing.has_bars || Boolean(viewed?.failure);
 
   return (
-    <Animated.View style={[styles.bars, fading]}>
-      <HeaderBar
-        title={item?.title}
-        left={<BackArrow />}
-        right={item && <ItemButtons item={item} />}
-      />
+    <>
+      <Bar isShown={isShown} style={styles.top}>
+        <HeaderBar
+          left={<BackArrow />}
+          right={item && <ItemButtons item={item} />}
+        />
+      </Bar>
       {item && (
-        <BottomBar>
-          <Caption viewing={viewing} />
-          <View style={styles.actions}>
-            <TurnButton viewing={viewing} side="previous" />
-            <Button
-              label="Edit again"
-              icon="pen"
-              kind="plain"
-              inBar
-              testID="edit-again"
-              disabled={Boolean(viewed.failure)}
-              style={styles.edit}
-              onPress={() => Editor.editAgain(item)}
-            />
-            <TurnButton viewing={viewing} side="next" />
-          </View>
-        </BottomBar>
+        <Bar isShown={isShown} style={styles.bottom}>
+          <BottomBar>
+            <Caption viewing={viewing} />
+            <View style={styles.actions}>
+              <TurnButton viewing={viewing} side="previous" />
+              <Button
+                label="Edit again"
+                icon="pen"
+                kind="plain"
+                inBar
+                testID="edit-again"
+                disabled={Boolean(viewed.failure)}
+                style={styles.edit}
+                onPress={() => Editor.editAgain(item)}
+              />
+              <TurnButton viewing={viewing} side="next" />
+            </View>
+          </BottomBar>
+        </Bar>
       )}
-    </Animated.View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  bars: {flex: 1, justifyContent: 'space-between', pointerEvents: 'box-none'},
+  bar: {position: 'absolute', left: 0, right: 0},
+  top: {top: 0},
+  bottom: {bottom: 0},
   actions: {flexDirection: 'row', alignItems: 'center', gap: 8},
   edit: {flex: 1},
 });
