@@ -12,7 +12,7 @@ import {
   titlesOf,
 } from './support';
 
-describe.each(['version_1'])('%s', version => {
+describe.each(['version_1', 'version_2'])('%s', version => {
   const read = name => fs.readFileSync(join(__dirname, version, name));
   const contents = JSON.parse(read('contents.json'));
 

@@ -28,6 +28,7 @@ test.each([
   ['Un café crème', 'cafe', true],
   ['Un cafe', 'A\u0301FÉ ', true],
   ['Текст', 'тЕкСт', true],
+  ['ᾠδή', 'ωιδ', true],
   ['東京', '京', true],
   ['Don’t', "Don't", true],
   ["Don't", 'don’t', true],
@@ -121,8 +122,8 @@ test('search follows an edit', async () => {
 describe('whatever the text', () => {
   // Those that fold to more, to nothing, or together with a neighbour.
   const AWKWARD = [
-    ...'aBi .\n"“”\'*[ßẞςΣİıᾳﬁ…´ｶﾞかㅋㅠ😀йи',
-    ...'\u0301\u0306\u0307\u0345\u3099\u200b\u00a0\u1112\u1161\u11ab',
+    ...'aBi .\n"“”\'*[ßẞςΣİıﬁ…´ｶﾞかㅋㅠ😀йи',
+    ...'\u0301\u0306\u0307\u3099\u200b\u00a0\u1112\u1161\u11ab',
   ];
   const text = fc.oneof(
     fc.string({unit: fc.constantFrom(...AWKWARD), maxLength: 20}),

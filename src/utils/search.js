@@ -1,6 +1,6 @@
 // What a search means. The database asks the same of its stored searchText.
 import {linkKey, parseLink} from './links';
-import {fold, foldApart} from './text';
+import {fold, foldApart, SPECIAL_CHARACTER, spellingsOf} from './text';
 
 // Past these a search is as good as exact, and SQLite has limits of its own.
 const MAX_TERMS = 64;
@@ -8,12 +8,6 @@ const MAX_TERM_LENGTH = 5000;
 
 // A quote at the start of a word opens a phrase, which need not be closed yet.
 const TERM = /["“”„«»＂「]([^"“”„«»＂「」]+)["“”„«»＂」]?|\S+/g;
-
-/**
- * A text folded, and also with its letters left apart if that differs: ｶﾞ is
- * the letter ガ, but ｶ is a part of it all the same.
- */
-const spellingsOf = text => [...new Set([fold(text), foldApart(text)])];
 
 /** A line for each field. A term has no line break, so it cannot span two. */
 export const searchTextOf = ({title, note, link}) =>
@@ -67,8 +61,11 @@ export function isFoundBy(item, search) {
 
 // A letter with the marks that join it, or whatever else may fold to another
 // length. Between two of these, folding moves no offset.
-const UNEVEN =
-  /([^][\p{M}\uff9e\uff9f\u1160-\u11ff]+|[^ -~]| {2,}(?![\p{M}\uff9e\uff9f]))/u;
+const JOINED = /[^][\p{M}\uff9e\uff9f\u1160-\u11ff]+/u;
+const UNEVEN = new RegExp(
+  `(${JOINED.source}|${SPECIAL_CHARACTER.source}| {2,})`,
+  JOINED.flags,
+);
 
 /** `text` folded, and the pieces that lead from there back to its own offsets. */
 function foldInPieces(text) {

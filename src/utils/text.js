@@ -10,7 +10,7 @@ const INVISIBLE = /\p{Default_Ignorable_Code_Point}|\p{Cs}|(?!\s)\p{Cc}/gu;
 // and the optional vowels of Hebrew and Arabic, with Arabic's stretching stroke.
 const ACCENT =
   /(?=\p{M})[\u0300-\u036f\u0483-\u06ff\u1ab0-\u1aff\u1dc0-\u20ff\ufe20-\ufe2f]|\u0640/gu;
-const QUOTE = /[\p{Quotation_Mark}`´ʻʼ′″]/u;
+const QUOTE = /[\p{Quotation_Mark}`´ʻʼ′″]/gu;
 
 // Where Unicode's decomposition gives nothing, or takes a letter for an accent.
 const SPELLED = {
@@ -29,6 +29,13 @@ const SPELLED_LETTER = new RegExp(Object.keys(SPELLED).join('|'), 'g');
 
 // Decomposed, ㅋㅠ would join into the syllable 큐.
 const LONE_JAMO = /[\u3131-\u318e]/;
+
+/**
+ * A character that needs more than lower case. Leaving out the letters of the
+ * commonest scripts saves a call for each.
+ */
+export const SPECIAL_CHARACTER =
+  /[^ !#-_a-~α-ρσ-ωА-я\u05d0-\u05ea\u0627-\u063a\u0641-\u064aぁ-ゖァ-ヺ一-鿿가-힣]/gu;
 
 export const withoutInvisibles = text => text.replace(INVISIBLE, '');
 
@@ -60,16 +67,14 @@ export const nameKey = name =>
   foldSpelling(name).replace(/ /g, '').normalize('NFC');
 
 function foldCharacter(character) {
-  if (QUOTE.test(character)) {
-    return "'";
-  }
   const narrow = LONE_JAMO.test(character)
     ? character
-    : character.normalize('NFKD');
+    : character.replace(QUOTE, "'").normalize('NFKD');
   // Down, up and down again, so that ẞ, ß and SS meet.
   return foldSpelling(narrow.toLowerCase().toUpperCase())
     .replace(SPELLED_LETTER, letter => SPELLED[letter])
     .replace(ACCENT, '')
+    .replace(QUOTE, "'")
     .normalize('NFC');
 }
 
@@ -88,7 +93,7 @@ function recallFolded(character) {
  */
 export const foldApart = text =>
   text
-    .replace(/[^ !#-_a-~]/gu, recallFolded)
+    .replace(SPECIAL_CHARACTER, recallFolded)
     .toLowerCase()
     .replace(/ {2,}/g, ' ');
 
@@ -97,6 +102,17 @@ export const foldApart = text =>
  * characters, kinds of quote or amounts of space. It is one line.
  */
 export const fold = text => foldApart(text.normalize('NFC')).normalize('NFC');
+
+/**
+ * A text folded, and also with its letters left apart if that differs: ｶﾞ is
+ * the letter ガ, but ｶ is a part of it all the same.
+ */
+export function spellingsOf(text) {
+  const apart = foldApart(text);
+  const whole =
+    text === text.normalize('NFC') ? apart.normalize('NFC') : fold(text);
+  return whole === apart ? [whole] : [whole, apart];
+}
 
 /** Compares as A to Z expects: from the first letter or digit, 2 before 10. */
 export const sortKey = title =>
