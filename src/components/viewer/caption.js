@@ -6,8 +6,6 @@ import {SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
-import {isolate} from '../../utils/isolate';
-import {SIZES} from '../../utils/theme';
 import IconButton from '../header/icon_button';
 
 // An open note takes no more of the screen's height, and scrolls.
