@@ -49,7 +49,7 @@ test('a 1290×30000 page is saved in parts, and one-pixel lines are still sharp 
   await app.tap('editor-save');
   const inParts = app.byId('save-in-parts');
   assert.equal(await inParts.getAttribute('aria-checked'), 'true');
-  assert.match(await inParts.innerText(), /8 parts\s+1290 × about 3750 px/);
+  assert.match(await inParts.innerText(), /8 parts\s+≈ 1290 × 3750 px/);
   assert.match(await app.byId('save-as-one').innerText(), /176 × 4096 px/);
   await app.byId('preview-part').nth(7).waitFor();
 

@@ -2,7 +2,8 @@ import {Skia} from '@shopify/react-native-skia';
 import fc from 'fast-check';
 import {cutIntoParts, findParts} from '../../src/canvas/cuts';
 import {partCountOf} from '../../src/canvas/output_size';
-import {isInLine, photoPage, textPage} from '../editor/pages';
+import {fill, isInLine, photoPage, textPage} from '../editor/pages';
+import {makeImage} from '../support/pixels';
 
 const PAGE = {x: 0, y: 0, w: 400, h: 15000};
 const between = (min, max) => fc.integer({min, max});
@@ -48,9 +49,10 @@ test('parts cover the page exactly, at full width and within the cap', () => {
       const parts = cutIntoParts(frame, marked, (top, height) => {
         expect(top).toBeGreaterThanOrEqual(frame.y);
         expect(top + height).toBeLessThanOrEqual(frame.y + frame.h);
-        return Array.from({length: height}, (_, row) =>
-          (top + row) % pitch < 10 ? 0 : 1,
-        );
+        return Array.from({length: height}, (_, row) => ({
+          busy: (top + row) % pitch < 10 ? 0 : 1,
+          edges: 0,
+        }));
       });
       expect(parts).toHaveLength(partCountOf(frame));
       let next = frame.y;
@@ -72,6 +74,18 @@ test.each([
   const cuts = cutsOf(textPage(400, 15000, ground, ink));
   expect(cuts).toHaveLength(3);
   expect(cuts.flatMap(y => [y - 4, y, y + 4]).filter(isInLine)).toEqual([]);
+});
+
+test('a cut goes between lines sooner than through the bars of a chart', () => {
+  const page = makeImage(400, 15000, 'white', canvas => {
+    canvas.drawImage(textPage(400, 15000), 0, 0);
+    fill(canvas, 'white', 0, 3500, 400, 500);
+    [20, 80, 140, 200, 260].forEach(x =>
+      fill(canvas, 'blue', x, 3500, 40, 500),
+    );
+  });
+  const [cut] = cutsOf(page);
+  expect([cut > 3500 && cut < 4000, isInLine(cut)]).toEqual([false, false]);
 });
 
 test('a cropped page is cut by its own rows', () => {

@@ -1,4 +1,5 @@
 import {importImage, storedBytes, storedPixels} from './support';
+import {when} from 'mobx';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {decode} from '../support/pixels';
@@ -96,5 +97,24 @@ withSamples(
         image.height,
       ]);
     }
+  },
+);
+
+withSamples(
+  'the scrolling page is cut across plain rows, clear of text and charts',
+  async () => {
+    const page = readFileSync(
+      join(SAMPLES, 'screenshots/scrolling-1080x15000.png'),
+    );
+    const {output} = await importImage(page);
+    output.prepare();
+    await when(() => Boolean(output.preview));
+    const {at} = decode(new Uint8Array(page));
+    const coloursIn = y =>
+      new Set(Array.from({length: 1080}, (_, x) => String(at(x, y)))).size;
+    const cuts = output.preview.parts.slice(1).map(({y}) => y);
+    expect(cuts.flatMap(y => [y - 5, y, y + 5]).map(coloursIn)).toEqual(
+      Array(9).fill(1),
+    );
   },
 );

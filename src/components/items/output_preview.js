@@ -4,7 +4,7 @@ import {SIZES} from '../../utils/theme';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
 
-const HEIGHT_PX = 152;
+const HEIGHT_PX = 176;
 const PADDING_PX = 8;
 const GAP_PX = 6;
 

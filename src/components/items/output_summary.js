@@ -33,13 +33,13 @@ function Choice({label, size, hint, selected, ...props}) {
 
 const Choices = observer(function Choices({output, disabled}) {
   const {frame, size, parts_on_offer: count, wants_parts} = output;
-  const height = `about ${Math.round(frame.h / count)}`;
+  const height = Math.round(frame.h / count);
   return (
     <View role="radiogroup" testID="output-size" style={styles.choices}>
       <Choice
         testID="save-in-parts"
         label={`${count} parts`}
-        size={formatSize({width: frame.w, height})}
+        size={`≈ ${formatSize({width: frame.w, height})}`}
         hint="Each at full size"
         selected={wants_parts}
         disabled={disabled}
