@@ -59,6 +59,12 @@ describe('a row', () => {
     expect(screen.getByText(words)).toBeTruthy();
   });
 
+  test('repeats a part’s number where its title may be cut short', async () => {
+    const title = 'Sleep and memory in older adults (2/12)';
+    await showRow(await addImage(ai, {title}));
+    expect(screen.getByText(/^2\/12 · .* · AI$/)).toBeTruthy();
+  });
+
   test('marks a search’s words in its title, domain and note', async () => {
     const item = await addLink(ai, {title: 'Curry', note: 'kaffir lime'});
     await showRow(item, {search: 'lime example cur'});
@@ -80,7 +86,7 @@ describe('a row', () => {
     async (width, height, ratio) => {
       await showRow(await addImage(ai, {image: {...imageOf(), width, height}}));
       const size = StyleSheet.flatten(
-        screen.getByTestId('thumbnail').props.style,
+        screen.getByTestId('item-picture').props.style,
       );
       expect(size.width / size.height).toBeCloseTo(ratio);
       expect(Math.max(size.width / 80, size.height / 102)).toBeCloseTo(1);

@@ -11,6 +11,9 @@ import {openLink} from '../items/open_link';
 import {ADD_BUTTON_ROOM} from './add_button';
 import EmptyArchive from './empty_archive';
 
+// Every row drawn beyond the screen is measured again with each one recycled.
+const DRAW_DISTANCE = 250;
+
 const idOf = item => item.id;
 const typeOf = item => item.type;
 
@@ -94,6 +97,7 @@ export default observer(function ItemList() {
       renderItem={renderRow}
       keyExtractor={idOf}
       getItemType={typeOf}
+      drawDistance={DRAW_DISTANCE}
       initialScrollIndex={listing.opening_index}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -6,49 +6,57 @@ import {useStoredUri} from './use_stored_uri';
 
 // Taller than wide, as most screenshots are.
 const FRAME = {width: 80, height: 102};
+const LINK_SIDE = 56;
 // Past this, a thumbnail shows only one end of its image.
 const LONGEST_RATIO = 3;
 
-/** The size at which all of an image's thumbnail fits the frame. */
-function fittedSize({width, height}) {
+/** All of an image's thumbnail, as large as fits, in the middle of the frame. */
+function fitted({width, height}) {
   const ratio = Math.min(
     Math.max(width / height, 1 / LONGEST_RATIO),
     LONGEST_RATIO,
   );
   const fittedWidth = Math.min(FRAME.width, FRAME.height * ratio);
-  return {width: fittedWidth, height: fittedWidth / ratio};
+  return {
+    width: fittedWidth,
+    height: fittedWidth / ratio,
+    marginHorizontal: (FRAME.width - fittedWidth) / 2,
+  };
 }
 
 /** An image's whole thumbnail, or the mark of a link. */
 export default function ItemPicture({item: {image}}) {
   const {input, divider} = usePalette();
   const uri = useStoredUri(image?.thumbPath);
-  const colors = {backgroundColor: input, borderColor: divider};
   return (
-    <View style={styles.frame}>
-      {image ? (
+    <View
+      testID="item-picture"
+      style={[
+        image ? [styles.outline, fitted(image)] : styles.link,
+        {backgroundColor: input, borderColor: divider},
+      ]}>
+      {!image && <Icon name="link" size={26} tone="accent" />}
+      {uri && (
         <Image
-          source={uri ? {uri} : undefined}
+          // On iOS a reused Image shows its last picture until the next has loaded.
+          key={uri}
+          source={{uri}}
           resizeMode="contain"
           fadeDuration={0}
           testID="thumbnail"
-          style={[styles.thumbnail, colors, fittedSize(image)]}
+          style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <View style={[styles.link, colors]}>
-          <Icon name="link" size={26} tone="accent" />
-        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {...FRAME, alignItems: 'center', justifyContent: 'center'},
-  thumbnail: {borderWidth: 1, borderRadius: 4},
+  outline: {borderWidth: 1},
   link: {
-    width: 56,
-    height: 56,
+    width: LINK_SIDE,
+    height: LINK_SIDE,
+    marginHorizontal: (FRAME.width - LINK_SIDE) / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: SIZES.radius,

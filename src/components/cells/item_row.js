@@ -19,16 +19,24 @@ const REMARKS = {
   unmatched: 'No longer matches',
 };
 
+// A longer title may lose its end, which is all that tells a page's parts apart.
+const SURE_TO_FIT = 28;
+const PART_NUMBER = / \((\d+\/\d+)\)$/;
+
 /** When and where the item is filed, or why its row is out of place. */
 function filingOf({title, categoryId, createdAt, departure, displacement}) {
   if (departure === 'moved') {
     return `Moved to ${Categories.fullName(categoryId)}`;
   }
   const date = formatDate(createdAt);
-  const lead =
-    REMARKS[departure ?? displacement] ?? (title.startsWith(date) ? '' : date);
-  const category = isolate(Categories.find(categoryId)?.name ?? '');
-  return lead ? `${lead} · ${category}` : category;
+  const part = title.length > SURE_TO_FIT && title.match(PART_NUMBER)?.[1];
+  return [
+    part,
+    REMARKS[departure ?? displacement] ?? (!title.startsWith(date) && date),
+    isolate(Categories.find(categoryId)?.name ?? ''),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export default observer(function ItemRow({item, search, onOpen, onInspect}) {
