@@ -99,8 +99,51 @@ test('a saved item is in view in any order, and the list keeps its place', async
   await app.tap('tab-settings');
   await app.tap('tab-archive');
   assert.equal(await topOf(app, 'G'), top);
+  await named(app, 'item-row', 'G').getByText('Renamed · Inbox').waitFor();
+
+  await app.tap('tab-archive');
+  await app.page.waitForFunction(
+    list => list.scrollTop === 0,
+    await app.byId('item-list').elementHandle(),
+  );
 
   await app.page.reload();
   await app.page.getByLabel('Sort: Title A–Z').waitFor();
   assert.ok(await isInView(app, 'A'));
+});
+
+test('after a save, a search finds what other categories hold', async t => {
+  const app = await openApp(t);
+  const note = `${'Stir and wait. '.repeat(20)}Add kaffir\n\nlime last.`;
+  await addLink(app, {url: 'a.test', title: 'Curry', note, path: ['Food']});
+  await addLink(app, {url: 'b.test', title: 'Lime paint', path: ['Home']});
+
+  await app.tap('search');
+  assert.ok((await app.byId('search').boundingBox()).width > 350);
+  await app.byId('search').fill('LIME');
+  await expectRows(app, 'search-everywhere', [/^Filters hide 1 match /]);
+  await app.tap('search-everywhere');
+  await expectRows(app, 'item-row', [
+    /^Lime paint b.test .* · Home$/,
+    /^Curry a.test …Add kaffir lime last\. .* · Food$/,
+  ]);
+  await expectRows(app, 'match', [/^Lime$/, /^lime$/]);
+
+  await app.byId('search').fill('lime curry');
+  await expectRows(app, 'category-chip', [/Food 1/, /Home 0/]);
+  await named(app, 'category-chip', 'Home').tap();
+  await app.byText('No matches').waitFor();
+  await app.tap('clear-filters');
+  await expectRows(app, 'item-row', [/^Curry/]);
+  assert.equal(await app.byId('search').inputValue(), 'lime curry');
+
+  // The bar shrinks as the empty field loses the focus, and this tap still lands.
+  await app.byId('search').fill('');
+  await expectRows(app, 'category-chip', [/Food 1/, /Home 1/]);
+  await named(app, 'category-chip', 'Food').tap();
+  await expectRows(app, 'item-row', [/^Curry/]);
+
+  await app.tap('row-details');
+  await fileAs(app, {path: ['Home']});
+  await expectRows(app, 'item-row', [/^Curry .* Moved to Home$/]);
 });
