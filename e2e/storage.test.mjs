@@ -1,8 +1,17 @@
 import assert from 'node:assert/strict';
+import {readFileSync} from 'node:fs';
 import {test} from 'node:test';
+import {gunzipSync} from 'node:zlib';
 import {openApp} from './support/app.mjs';
 import {importImage, storedFiles} from './support/editor.mjs';
-import {addLink, fileAs, fillIn, named} from './support/filing.mjs';
+import {
+  addLink,
+  answer,
+  fileAs,
+  fillIn,
+  named,
+  openDetails,
+} from './support/filing.mjs';
 import {makeImage} from './support/images.mjs';
 
 // The browser's SQLite keeps its own 4,096-byte header before each file.
@@ -60,6 +69,31 @@ async function database({page}, patch) {
   return Buffer.from(bytes);
 }
 
+/** Every file of the app's, end to end. Call it after `quit`. */
+const allFiles = ({page}) =>
+  page.evaluate(async () => {
+    async function read(entry) {
+      if (entry.kind === 'file') {
+        const bytes = await (await entry.getFile()).arrayBuffer();
+        return new TextDecoder('latin1').decode(bytes);
+      }
+      return (await Array.fromAsync(entry.values(), read)).join('');
+    }
+    return read(await navigator.storage.getDirectory());
+  });
+
+/** Gives a function that leaves so many bytes free, beyond what is used now. */
+async function watchQuota({page}) {
+  const {origin} = new URL(page.url());
+  const cdp = await page.context().newCDPSession(page);
+  const {usage} = await cdp.send('Storage.getUsageAndQuota', {origin});
+  return room =>
+    cdp.send('Storage.overrideQuotaForOrigin', {
+      origin,
+      quotaSize: usage + room,
+    });
+}
+
 test('items survive a reload, and a stray file does not', async t => {
   const app = await openWithImage(t);
   await addLink(app, {url: 'example.org/page', path: ['Inbox']});
@@ -101,18 +135,14 @@ test('a second tab says that the app is open, and can take over later', async t 
 
 test('a full quota keeps the edit, and Save works once there is room', async t => {
   const app = await openApp(t);
-  const {origin} = new URL(app.page.url());
-  const cdp = await app.page.context().newCDPSession(app.page);
-  const setQuota = quotaSize =>
-    cdp.send('Storage.overrideQuotaForOrigin', {origin, quotaSize});
   const note = '😀'.repeat(5000);
   await startSaving(app);
   await fillIn(app, {title: 'Chart', note, path: ['Inbox']});
-  const {usage} = await cdp.send('Storage.getUsageAndQuota', {origin});
+  const leaveRoom = await watchQuota(app);
 
   // No room for the image, then room for both files but not for the note.
   for (const room of [0, 10000]) {
-    await setQuota(usage + room);
+    await leaveRoom(room);
     const message = app.byText('Not enough space');
     const [earlier] = await message.elementHandles();
     await app.tap('save');
@@ -122,7 +152,7 @@ test('a full quota keeps the edit, and Save works once there is room', async t =
     assert.equal((await storedFiles(app)).size, 0);
   }
 
-  await setQuota(undefined);
+  await leaveRoom(1e9);
   await fileAs(app, {});
   await app.page.reload();
   await named(app, 'item-row', 'Chart').waitFor();
@@ -147,4 +177,32 @@ test('a newer or damaged database is reported and left untouched', async t => {
     assert.ok(spoiled.equals(await database(app)));
     assert.deepEqual(await storedFiles(app), files);
   }
+});
+
+test('the first release’s archive opens, and an item deleted from a full disk is in no file', async t => {
+  const app = await openApp(t);
+  const fixture = '../__tests__/storage/version_1/archive.sqlite.gz';
+  const bytes = [
+    ...gunzipSync(readFileSync(new URL(fixture, import.meta.url))),
+  ];
+  let relaunch = await quit(app);
+  await database(app, {at: 0, bytes});
+  await relaunch();
+  await app.byId('search').fill('bucher example');
+  await named(app, 'item-row', 'Opened link').waitFor({state: 'hidden'});
+  await app.byId('item-row').getByText('Bücher', {exact: true}).waitFor();
+
+  // A new launch holds no room that the browser granted to the last one.
+  relaunch = await quit(app);
+  assert.match(await allFiles(app), /Read again/);
+  const leaveRoom = await watchQuota(app);
+  await leaveRoom(0);
+  await relaunch();
+  await openDetails(app, 'Opened link');
+  await app.tap('delete');
+  await answer(app, 'confirm-delete');
+  await named(app, 'item-row', 'Bücher').waitFor();
+  await named(app, 'item-row', 'Opened link').waitFor({state: 'hidden'});
+  await quit(app);
+  assert.doesNotMatch(await allFiles(app), /Read again|Opened link/i);
 });
