@@ -106,7 +106,9 @@ describe('paging', () => {
 
   test('holds only the pages asked for, as plain data', async () => {
     expect(Archive.rows).toHaveLength(PAGE_SIZE);
+    const listItems = jest.spyOn(Repository, 'listItems');
     await Promise.all([Archive.readNextPage(), Archive.readNextPage()]);
+    expect(listItems).toHaveBeenCalledTimes(1);
     expect(Archive.rows).toHaveLength(2 * PAGE_SIZE);
 
     await Archive.readNextPage();
@@ -277,6 +279,20 @@ describe('with items in several categories', () => {
         expect(promised).toEqual(shown);
       }
     }
+  });
+
+  test('screens that show an item hear of a change and of a delete', async () => {
+    const {revision} = Archive;
+    await change(curry, {title: 'Stew'});
+    await Archive.deleteItem(curry.id);
+    expect(Archive.revision).toBe(revision + 2);
+  });
+
+  test('the list goes to the image last seen once, and not on every return', () => {
+    Archive.noteSeen(Archive.rows[1].id);
+    Archive.noteSeen(Archive.rows[3].id);
+    expect(Archive.listing.takeSeenIndex()).toBe(3);
+    expect(Archive.listing.takeSeenIndex()).toBe(-1);
   });
 
   test('counts follow a change and a delete', async () => {
