@@ -12,7 +12,7 @@ import {invalidate, releaseSheet, stamp} from './tiles';
 // afresh, so they show at once. They dry into the layers when those have no
 // other work. Nothing here paints, so every change takes a moment only.
 
-export const createBoard = (first, nextOrder = first) => ({
+export const createBoard = nextOrder => ({
   /** By the order of their strokes. One that is undone or erased stays, hidden. */
   shapes: [],
   wet: [],

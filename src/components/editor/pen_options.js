@@ -35,10 +35,11 @@ export const ColorOptions = observer(function ColorOptions() {
 
 /** Each is a short stroke, in the text's colour, since ink may match the bar. */
 export const WidthOptions = observer(function WidthOptions() {
-  const {text} = usePalette();
+  const {text, divider} = usePalette();
   const pen = Pens[Pens.last_used];
   return (
     <OptionRow label="Width">
+      <View style={[styles.divider, {backgroundColor: divider}]} />
       {PEN_WIDTHS.map(size => (
         <Option
           key={size}
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: SWATCH_PX / 2,
     borderWidth: StyleSheet.hairlineWidth,
   },
+  divider: {position: 'absolute', top: 8, bottom: 8, left: -1, width: 1},
   sample: {
     width: SAMPLE_PX,
     borderRadius: SAMPLE_PX / 2,

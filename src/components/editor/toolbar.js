@@ -19,7 +19,7 @@ function EraserHint({hasSavedMarks}) {
       adjustsFontSizeToFit
       style={styles.hint}>
       {hasSavedMarks
-        ? 'Saved marks are part of the image. Swipe across a new stroke to remove it.'
+        ? 'Saved marks are part of the image, and cannot be erased'
         : 'Swipe across a stroke to remove it'}
     </Label>
   );
