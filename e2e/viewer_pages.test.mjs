@@ -104,7 +104,7 @@ test('a read that fails once offers to try again, and not to delete', async t =>
   const app = await openApp(t);
   await addImage(app, 'Green');
   await app.page.evaluate(() => {
-    const {prototype} = FileSystemFileHandle;
+    const {prototype} = window.FileSystemFileHandle;
     const {getFile} = prototype;
     prototype.getFile = function () {
       if (this.name.includes('thumb')) {

@@ -140,6 +140,14 @@ test('a long page keeps its place for a swipe straight back', () => {
   expect([y < -300, canvas.scene.view.y]).toEqual([true, y]);
 });
 
+test('a long page has its scroll mark once it has slid in', () => {
+  const canvas = openCanvas(showing(0));
+  canvas.swipe(line([300.1, 200], [99.3, 200], 7));
+  canvas.wait(1000);
+  expect(canvas.scene.isSliding).toBe(false);
+  expect(canvas.look().at(395, 20)).not.toEqual(COLORS.lime);
+});
+
 test('a page that the store turns to opens at 1×, and a sharper photo moves nothing', () => {
   const canvas = openCanvas(showing(1));
   canvas.zoomBy({x: 200, y: 200}, 2);

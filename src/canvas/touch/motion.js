@@ -9,11 +9,11 @@ const REST_MS = 200;
 
 /** Runs what goes on with no finger moving. Returns whether more is to come. */
 export function followMotion(scene, now) {
-  const {glide, gesture} = scene;
-  if (glide) {
+  const {gesture} = scene;
+  if (scene.glide) {
     glideOn(scene, now);
   }
-  scene.isSliding = scene.isSliding && Boolean(glide || gesture);
+  scene.isSliding = scene.isSliding && Boolean(scene.glide || gesture);
   reportLoneTap(scene, now);
   const action = gesture?.action;
   const isHolding =
