@@ -70,6 +70,7 @@ const Viewing = types
       self.item_id = beside[side].id;
       self.beside = {[OPPOSITE[side]]: item};
       self.is_note_open = false;
+      Archive.noteSeen(self.item_id);
       self.show(beside[side]);
     }
 
@@ -80,7 +81,6 @@ const Viewing = types
           return;
         }
         self.item = item;
-        Archive.noteSeen(item.id);
         openThumbnails();
         // Images are decoded in turn, and the neighbours' thumbnails go first.
         clearTimeout(openTimer);
