@@ -30,7 +30,7 @@ test('deleting a root says what “Move contents to parent” will do', async ()
   await startDeleting(work);
   expect(
     await findText(
-      'It has no parent, so its 1 sub-category will move to the top level, and you choose a place for its 1 item.',
+      'It has no parent, so “Ideas” will move to the top level, and you choose a place for the 1 item directly in it.',
     ),
   ).toBeTruthy();
 });
@@ -41,7 +41,7 @@ test('right-to-left names keep their places in what deleting says', async () => 
   await startDeleting(doomed);
   const hint = (await findText(/^Its contents/)).props.children;
   expect(hint.replace(/\u200e\u2068.*?\u2069/g, 'NAME')).toBe(
-    'Its contents move to NAME. “NAME” becomes “NAME”.',
+    'Its contents move to NAME. Its sub-category “NAME” becomes “NAME”.',
   );
 });
 

@@ -99,14 +99,19 @@ test('a form under another for the same item shows, and keeps, what that one sav
 });
 
 test.each([
-  [null, 'Saving…'],
-  [{done: 1, total: 4}, 'Saving part 2 of 4…'],
-  [{done: 4, total: 4}, 'Saving part 4 of 4…'],
-])('with the progress %j, Save reads %j', (progress, label) => {
+  [null, 'Saving…', undefined],
+  [{done: 1, total: 4}, 'Saving part 2 of 4…', 25],
+  [{done: 4, total: 4}, 'Saving part 4 of 4…', 100],
+])('with the progress %j, Save reads %j', (progress, label, percent) => {
   render(
     <NavigationContainer>
       <SaveButton draft={{is_saving: true}} progress={progress} />
     </NavigationContainer>,
   );
   expect(screen.getByTestId('save')).toHaveTextContent(label);
+  expect(
+    screen.queryByRole('progressbar', {name: 'Parts saved'})?.props[
+      'aria-valuenow'
+    ],
+  ).toBe(percent);
 });

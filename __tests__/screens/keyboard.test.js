@@ -19,6 +19,8 @@ const FIELD_HEIGHT = 100;
 const {scrollTo} = ScrollView.prototype;
 const {focus} = TextInput.prototype;
 
+const scrolledTo = () => scrollTo.mock.lastCall[0].y;
+
 const layOut = (element, layout) =>
   act(async () =>
     element.props.onLayout({nativeEvent: {layout}, persist() {}}),
@@ -91,7 +93,7 @@ describe.each(['ios', 'android'])('on %s', os => {
     await makeRoomForKeyboard();
     const {paddingBottom} = StyleSheet.flatten(page().props.style);
     expect(paddingBottom + PHONE.insets.bottom).toBe(KEYBOARD_HEIGHT);
-    expect(scrollTo).toHaveBeenLastCalledWith({y: 212});
+    expect(scrolledTo()).toBe(212);
     expect(form().props.keyboardShouldPersistTaps).toBe('handled');
   });
 
@@ -123,7 +125,7 @@ test('a growing note stays in view, until the system has to follow its caret', a
   await typeInNote(NEW_LINK);
   await makeRoomForKeyboard();
   await layOut(fieldNamed('Note'), {y: 400, height: 200});
-  expect(scrollTo).toHaveBeenLastCalledWith({y: 312});
+  expect(scrolledTo()).toBe(312);
 
   scrollTo.mockClear();
   await layOut(fieldNamed('Note'), {y: 400, height: 900});
@@ -136,7 +138,7 @@ test('the refusal under a long note is brought into view', async () => {
   await layOut(fieldNamed('Note'), {y: 400, height: 3000});
   fireEvent.changeText(await find('field-note'), 'n'.repeat(5001));
   await press('save');
-  expect(scrollTo).toHaveBeenLastCalledWith({y: 3412 - FORM_HEIGHT.whole});
+  expect(scrolledTo()).toBe(3412 - FORM_HEIGHT.whole);
 });
 
 test('Next goes from the address to the title, and then to the note', async () => {

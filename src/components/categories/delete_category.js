@@ -35,10 +35,12 @@ const deleteEverything = ({id}) => carryOut(Organiser.deleteEverything(id));
 async function rehomeItems(category) {
   const items = countOf(category.ownCount, 'item');
   const announced = renamesOf(category);
+  const outcome = () =>
+    sentences(`${quoted(category.name)} is then deleted.`, renamesOf(category));
   let homeToConfirm;
   await pickCategory({
     title: `Move ${items} to`,
-    message: sentences(`${quoted(category.name)} is then deleted.`, announced),
+    message: outcome(),
     refusalFor: id =>
       id === category.id ? 'This category is being deleted' : null,
     async onChoose(id) {
@@ -52,10 +54,7 @@ async function rehomeItems(category) {
   if (homeToConfirm) {
     await confirmDelete({
       title: `Move ${items} to ${Categories.fullName(homeToConfirm)}?`,
-      message: sentences(
-        'A name is taken at the top level.',
-        renamesOf(category),
-      ),
+      message: outcome(),
       label: 'Move and delete the category',
       action: () => dissolve(category, homeToConfirm),
     });
@@ -84,7 +83,6 @@ export async function deleteCategory(category) {
     await confirmDelete({
       title,
       message: sentences('It is empty.', defaultWarning(category)),
-      cancelFirst: true,
       action: () => deleteEverything(category),
     });
     return;

@@ -7,14 +7,12 @@ import {quoted} from '../../utils/isolate';
 
 export const sentences = (...parts) => parts.flat().filter(Boolean).join(' ');
 
-const subCategories = count => countOf(count, 'sub-category', 'sub-categories');
-
 /** Such as "3 items and 1 sub-category", or '' for an empty category. */
 export function contentsOf({id, count}) {
   const below = subtreeOf(Categories.tree, id).length - 1;
   return [
     count > 0 && countOf(count, 'item'),
-    below > 0 && subCategories(below),
+    below > 0 && countOf(below, 'sub-category', 'sub-categories'),
   ]
     .filter(Boolean)
     .join(' and ');
@@ -35,16 +33,22 @@ export function subtreeDefaultWarning(category) {
 export const renamesOf = ({id}) =>
   planDissolve(Categories.tree, id)
     .filter(({oldName, name}) => name !== oldName)
-    .map(({oldName, name}) => `${quoted(oldName)} becomes ${quoted(name)}.`);
+    .map(
+      ({oldName, name}) =>
+        `Its sub-category ${quoted(oldName)} becomes ${quoted(name)}.`,
+    );
 
 export function destinationOf({id, parentId, ownCount}) {
   if (parentId) {
     return `Its contents move to ${Categories.fullName(parentId)}.`;
   }
-  const children = Categories.childrenOf(id).length;
+  const children = Categories.childrenOf(id);
+  const promoted =
+    children.length === 1 ? quoted(children[0].name) : 'its sub-categories';
   const outcomes = [
-    children > 0 && `its ${subCategories(children)} will move to the top level`,
-    ownCount > 0 && `you choose a place for its ${countOf(ownCount, 'item')}`,
+    children.length > 0 && `${promoted} will move to the top level`,
+    ownCount > 0 &&
+      `you choose a place for the ${countOf(ownCount, 'item')} directly in it`,
   ];
   return `It has no parent, so ${outcomes.filter(Boolean).join(', and ')}.`;
 }

@@ -42,7 +42,8 @@ export default function FormScroll({children}) {
   const [show] = useState(() => (field, viewHeight) => {
     const y = offsetToShow(field, {offset: offset.current, height: viewHeight});
     if (y !== offset.current) {
-      scroll.current.scrollTo({y});
+      // The system's own scrolling to the caret would cut an animation short.
+      scroll.current.scrollTo({y, animated: false});
     }
   });
 

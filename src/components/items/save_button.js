@@ -4,6 +4,7 @@ import Categories from '../../stores/Categories';
 import {countOf} from '../../utils/format';
 import {quoted} from '../../utils/isolate';
 import Button from '../controls/button';
+import ProgressBar from '../controls/progress_bar';
 import ErrorText from '../forms/error_text';
 import {ask} from '../sheets/ask';
 
@@ -32,12 +33,8 @@ function askAboutDuplicates(duplicates) {
   });
 }
 
-function savingLabel(progress) {
-  const {done, total} = progress ?? {};
-  return total > 1
-    ? `Saving part ${Math.min(done + 1, total)} of ${total}…`
-    : 'Saving…';
-}
+const partUnderWay = ({done, total}) =>
+  `Saving part ${Math.min(done + 1, total)} of ${total}…`;
 
 /**
  * Runs `save(options)` for a draft, and deals with whatever stops it.
@@ -45,6 +42,8 @@ function savingLabel(progress) {
  */
 export default observer(function SaveButton({draft, progress, save, onSaved}) {
   const navigation = useNavigation();
+
+  const busyLabel = progress ? partUnderWay(progress) : 'Saving…';
 
   async function submit(options) {
     if (await save(options)) {
@@ -63,8 +62,14 @@ export default observer(function SaveButton({draft, progress, save, onSaved}) {
   return (
     <>
       <ErrorText message={draft.failure} />
+      {progress && (
+        <ProgressBar
+          share={progress.done / progress.total}
+          label="Parts saved"
+        />
+      )}
       <Button
-        label={draft.is_saving ? savingLabel(progress) : 'Save'}
+        label={draft.is_saving ? busyLabel : 'Save'}
         busy={draft.is_saving}
         testID="save"
         onPress={() => submit()}
