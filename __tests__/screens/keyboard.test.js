@@ -10,7 +10,12 @@ import {
 } from 'react-native';
 import {addCategory} from '../../src/components/categories/category_menu';
 import Field from '../../src/components/forms/field';
+import Editor from '../../src/stores/Editor';
+import ItemDraft, {draftSnapshot} from '../../src/stores/models/ItemDraft';
 import {addImage, addLink, addPath} from '../storage/support';
+
+jest.mock('../../src/stores/Editor', () => ({}));
+jest.mock('../../src/components/items/output_summary', () => 'Summary');
 
 const KEYBOARD_HEIGHT = 336;
 const FORM_HEIGHT = {whole: 650, withKeyboard: 300};
@@ -67,6 +72,10 @@ async function makeRoomForKeyboard() {
 }
 
 const NEW_LINK = {name: 'Save', params: {type: 'link'}};
+function newImage() {
+  Editor.session = {draft: ItemDraft.create(draftSnapshot({type: 'image'}))};
+  return {name: 'Save', params: {type: 'image'}};
+}
 const detailsOf = add => async () => {
   const {id} = await add((await addPath('Inbox'))[0]);
   return {name: 'Detail', params: {itemId: id}};
@@ -84,6 +93,7 @@ describe.each(['ios', 'android'])('on %s', os => {
 
   test.each([
     ['a new link', () => NEW_LINK],
+    ['a new image', newImage],
     ['a link’s details', detailsOf(addLink)],
     ['an image’s details', detailsOf(addImage)],
   ])('in %s, the field and Save stay above the keyboard', async (_, route) => {
@@ -133,8 +143,7 @@ test('a growing note stays in view, until the system has to follow its caret', a
 });
 
 test('the refusal under a long note is brought into view', async () => {
-  const {params} = await detailsOf(addLink)();
-  await typeInNote({name: 'Detail', params});
+  await typeInNote(await detailsOf(addLink)());
   await layOut(fieldNamed('Note'), {y: 400, height: 3000});
   fireEvent.changeText(await find('field-note'), 'n'.repeat(5001));
   await press('save');
