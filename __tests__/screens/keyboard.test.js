@@ -39,7 +39,7 @@ const fieldNamed = label =>
 
 const sheetRoom = () =>
   screen.UNSAFE_root.findAll(({props}) => props.style)
-    .map(({props}) => StyleSheet.flatten(props.style).maxHeight)
+    .map(({props}) => StyleSheet.flatten(props.style)?.maxHeight)
     .find(Number.isFinite);
 
 /** iOS tells of the keyboard before it rises, and Android only afterwards. */

@@ -110,6 +110,20 @@ test('refusals stand beside their fields, and nothing is cut or encoded', async 
   expect(draft.first_invalid_field).toBe('category');
 });
 
+test('a category that has gone is refused beside its field', async () => {
+  const draft = draftOf({type: 'image'}, {category: 'gone'});
+  await draft.save({write});
+  expect(draft.errors).toEqual({category: 'That category no longer exists'});
+  expect(draft.failure).toBeNull();
+});
+
+test('an overlong paste is refused at once, and a half-typed address is not', () => {
+  const draft = draftOf({type: 'link'}, {url: 'a'.repeat(20000)});
+  expect(draft.errors.url).toMatch('too long');
+  draft.change('url', 'exam');
+  expect(draft.errors.url).toBeUndefined();
+});
+
 test('saving twice makes one item', async () => {
   const draft = draftOf({type: 'image'}, {title: 'Chart', category: ai});
   const together = await Promise.all([
@@ -201,6 +215,14 @@ test('a form catches up with what another saved, and keeps what was typed', asyn
   older.catchUp(await draftFor(item, {title: 'Other', note: 'New'}).save());
   expect(older).toMatchObject({title: 'Typed', note: 'New'});
   expect(older.values).toEqual({id: item.id, type: 'link', title: 'Typed'});
+});
+
+test('a title that another form typed no longer follows the address', async () => {
+  const item = await addLink(ai, {title: 'example.org/page'});
+  const older = draftFor(item);
+  older.catchUp(await draftFor(item, {title: 'Mine'}).save());
+  older.change('url', 'example.net');
+  expect(older.title).toBe('Mine');
 });
 
 test('an address and a title that would now be refused stop no other edit', async () => {

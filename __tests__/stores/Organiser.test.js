@@ -1,5 +1,6 @@
 import {shownTitles} from '../support/stores';
 import Preferences from '../../src/api/Preferences';
+import Repository from '../../src/api/archive/Repository';
 import Archive from '../../src/stores/Archive';
 import Categories from '../../src/stores/Categories';
 import Organiser from '../../src/stores/Organiser';
@@ -39,6 +40,22 @@ test('deleting the default category clears the setting', async () => {
   await Organiser.deleteEverything(b);
   expect(Settings.defaultCategoryId).toBeNull();
   expect((await Preferences.load()).defaultCategoryId).toBeNull();
+});
+
+test('a deletion stands, and says so, when the default cannot be cleared', async () => {
+  await Settings.change({defaultCategoryId: c});
+  const failure = new Error('disk is full');
+  jest.spyOn(Preferences, 'store').mockRejectedValueOnce(failure);
+  expect(await Organiser.dissolve(c)).toBe(failure);
+  expect(Categories.find(c)).toBeUndefined();
+});
+
+test('a new category is in the tree, also if the first read of it fails', async () => {
+  jest
+    .spyOn(Repository, 'listCategories')
+    .mockRejectedValueOnce(new Error('I/O'));
+  const {id} = await Organiser.create('D', a);
+  expect(Categories.fullName(id)).toBe('A > D');
 });
 
 test('a path keeps its order, whatever the script of its names', async () => {

@@ -4,6 +4,9 @@ import Archive from './Archive';
 import Categories from './Categories';
 import Settings from './Settings';
 
+// The change is stored, so a failed read is Archive's to retry and report.
+const readTree = () => Categories.load().catch(Archive.refresh);
+
 /**
  * Gives why a deleted default could not be cleared, or null. The deletion
  * stands either way, and a default that no longer exists counts as none.
@@ -25,13 +28,13 @@ function* afterRemoval() {
 const Organiser = types.model('Organiser').actions(() => ({
   create: flow(function* (name, parentId) {
     const category = yield Repository.createCategory({name, parentId});
-    yield Categories.load();
+    yield readTree();
     return category;
   }),
 
   rename: flow(function* (id, name) {
     yield Repository.renameCategory(id, name);
-    yield Categories.load();
+    yield readTree();
   }),
 
   move: flow(function* (id, parentId) {

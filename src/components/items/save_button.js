@@ -40,7 +40,13 @@ const partUnderWay = ({done, total}) =>
  * Runs `save(options)` for a draft, and deals with whatever stops it.
  * `progress` is `{done, total}` of a long page's parts.
  */
-export default observer(function SaveButton({draft, progress, save, onSaved}) {
+export default observer(function SaveButton({
+  draft,
+  label = 'Save',
+  progress,
+  save,
+  onSaved,
+}) {
   const navigation = useNavigation();
 
   const busyLabel = progress ? partUnderWay(progress) : 'Saving…';
@@ -69,7 +75,7 @@ export default observer(function SaveButton({draft, progress, save, onSaved}) {
         />
       )}
       <Button
-        label={draft.is_saving ? busyLabel : 'Save'}
+        label={draft.is_saving ? busyLabel : label}
         busy={draft.is_saving}
         testID="save"
         onPress={() => submit()}

@@ -28,6 +28,12 @@ const SaveForm = observer(function SaveForm({draft, session, navigation}) {
       footer={
         <SaveButton
           draft={draft}
+          // The keyboard may hide the choice of parts.
+          label={
+            session?.part_count > 1
+              ? `Save ${session.part_count} parts`
+              : undefined
+          }
           progress={session?.progress}
           save={session ? session.save : draft.save}
           onSaved={showArchive}
