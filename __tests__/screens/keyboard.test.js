@@ -38,9 +38,11 @@ const fieldNamed = label =>
     .children[0];
 
 const sheetRoom = () =>
-  screen.UNSAFE_root.findAll(({props}) => props.style)
-    .map(({props}) => StyleSheet.flatten(props.style)?.maxHeight)
-    .find(Number.isFinite);
+  Math.min(
+    ...screen.UNSAFE_root.findAll(({props}) => props.style)
+      .map(({props}) => StyleSheet.flatten(props.style)?.maxHeight)
+      .filter(Number.isFinite),
+  );
 
 /** iOS tells of the keyboard before it rises, and Android only afterwards. */
 const raiseKeyboard = () =>

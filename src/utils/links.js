@@ -12,7 +12,7 @@ const TOO_LONG = 'A web address can have at most 8,000 characters';
 
 // In "example.org:8080/a", what follows the colon is a port.
 const SCHEME = /^([a-z][a-z\d+-]*):(?!\d{1,5}(?:[/?#]|$))/i;
-const EMAIL = /^[^/:?#]+@.+\./;
+const EMAIL = /^[^/:?#@]+@/;
 
 // The polyfill lets through empty labels and punctuation.
 const HOST = /^(?:\[.+\]|(?:[^\s.!"$&'()*+,;=`{}~]+(?:\.|$))+)$/;

@@ -15,14 +15,14 @@ const HAS_PAGE = /^[^.:]*[.:].*[/?#]/;
 // An address may carry another in its query, or after a slash or a sign.
 const NEXT_ADDRESS = /^([^?#]*?[^/=:?#])(?=https?:\/\/)/i;
 
-const TO_ADDRESS = /[(（["'‘“«<【「『《*]+$/;
+const TO_ADDRESS = /[(（["'‘“«<【「『《*]{1,4}$/;
 const FROM_ADDRESS = /^[)）\]"'’”»>】」』》*.,;!?，。、；！？]+/;
 const SEPARATOR = /[\s:：,，|·•–—-]/;
 
 /** Joiners and selectors shape emoji and some scripts, but never ASCII. */
 const mend = text =>
   text
-    .replace(/[^\s\u200c\u200d\ufe0f]+|\ufeff/g, withoutInvisibles)
+    .replace(/[^\ufe0f\u200c\s\u200d]+|\ufeff/g, withoutInvisibles)
     .replace(/(^|[\0-\x7f])(?:\u200c|\u200d|\ufe0f)+/g, '$1')
     .replace(/(https?)[:：][/／]{2}\s*/gi, '$1://')
     .replace(/(^|\s)(?:https?:\/\/)+(?=https?:\/\/)/gi, '$1')
