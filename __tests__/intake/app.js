@@ -1,5 +1,5 @@
-// The phone's whole app on the fakes, as a user meets it. Only the canvas and
-// the native modal of a sheet are stood in for. Import this first.
+// The phone's whole app on the fakes, as a user meets it. The canvas, the
+// list and a sheet's native modal are stood in for. Import this first.
 import {device, filesIn} from './support';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {applySnapshot} from 'mobx-state-tree';
@@ -37,7 +37,11 @@ jest.mock('../../src/components/canvas/photo_canvas', () => 'Canvas');
 jest.mock('../../src/components/editor/toolbar', () => 'Toolbar');
 jest.mock('../../src/components/editor/history_button', () => 'History');
 jest.mock('../../src/components/items/output_summary', () => 'Summary');
-jest.mock('../../src/components/archive/item_list', () => 'List');
+jest.mock('../../src/components/archive/item_list', () => {
+  const {useNavigation} = require('@react-navigation/native');
+  const {View} = require('react-native');
+  return () => <View testID="list" navigation={useNavigation()} />;
+});
 jest.mock('../../src/screens/settings/SettingsTab', () => () => null);
 
 jest.mock('../../src/components/sheets/sheet_scroll', () => ({

@@ -145,6 +145,31 @@ describe('on either system', () => {
     expect(openImage()).toBe(1);
   });
 
+  test('a share waits for Details only if something was changed there', async () => {
+    await tap('add', 'add-link');
+    await saveLink();
+    const {
+      items: [{id}],
+    } = await Repository.listItems({});
+    act(() => find('list').props.navigation.navigate('Detail', {itemId: id}));
+    await share(1);
+    expect(openImage()).toBe(1);
+    await tap('editor-cancel');
+    await type('field-note', 'Changed');
+    await share(2);
+    expect(openImage()).toBeNull();
+    await tap('back', 'discard');
+    expect(openImage()).toBe(2);
+  });
+
+  test('another screen’s attempt to close the stack leaves an edit open', async () => {
+    const {navigation} = find('list').props;
+    await share(1);
+    act(() => navigation.popTo('Tabs'));
+    await wait();
+    expect([openImage(), isSheetOpen()]).toEqual([1, false]);
+  });
+
   test('a double tap on Cancel or on the Save sheet’s Back counts once', async () => {
     await share(1, 2, 3);
     await tapTwice('editor-cancel');

@@ -88,11 +88,10 @@ export function keepTyped({id}, typed) {
   enqueue(async () => {
     const text = JSON.stringify(unwritten.get(id));
     unwritten.delete(id);
-    const older = await list(
-      entry => entry.id === id && entry.kind !== 'image',
-    );
-    await Disk.writeText(newName(id, 'json'), text);
-    await removeAll(older);
+    const name = newName(id, 'json');
+    await Disk.writeText(name, text);
+    const own = await list(entry => entry.id === id && entry.name !== name);
+    await removeAll(own.filter(({kind}) => kind !== 'image'));
     // The form still holds the text, and Save reports a disk that fails.
   }).catch(() => {});
 }

@@ -62,8 +62,8 @@ export default observer(function EditorHeader({session}) {
 const styles = StyleSheet.create({
   save: {
     minWidth: 68,
-    paddingHorizontal: 12,
-    marginHorizontal: 4,
+    paddingHorizontal: 10,
+    marginRight: 4,
     marginVertical: 3,
   },
 });

@@ -62,9 +62,8 @@ const styles = StyleSheet.create({
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     borderRadius: 16,
   },
-  place: {flexShrink: 1, textAlign: 'center'},
+  place: {flexShrink: 1, paddingHorizontal: 1, textAlign: 'center'},
 });
