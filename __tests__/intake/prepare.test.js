@@ -202,6 +202,7 @@ test.each([
 
 test.each([
   ['a JPEG', () => jpeg(4000, 3000, {scanBytes: 20e6})],
+  ['a motion photo', () => join(jpeg(4000, 3000, {scanBytes: 20e6}), VIDEO)],
   ['a PNG', () => png(4000, 3000, {chunks: 2500})],
   ['a file that is no image', () => Buffer.alloc(20e6, 'text')],
 ])('of %s of 20 MB, only the ends are read', async (_, make) => {

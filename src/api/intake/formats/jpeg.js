@@ -27,7 +27,10 @@ async function segmentAt(file, start) {
  * be the end marker, which some cameras leave out before a motion photo's video.
  */
 async function assertWhole(file, firstScan, isProgressive) {
-  if ((await file.tail()).endsWith(`\xff${END}`)) {
+  file.assertReaches(firstScan + 2);
+  // The file's last bytes nearly always tell, which spares searching the rest.
+  const tail = (await file.tail()).slice(firstScan - file.size);
+  if (isProgressive ? tail.endsWith(`\xff${END}`) : MARKER.test(tail)) {
     return;
   }
   let next = await markerAfter(file, firstScan);
