@@ -195,10 +195,10 @@ test('the first release’s archive opens, and an item deleted from a full disk 
   // A new launch holds no room that the browser granted to the last one.
   relaunch = await quit(app);
   assert.match(await allFiles(app), /Read again/);
-  const leaveRoom = await watchQuota(app);
-  await leaveRoom(0);
   await relaunch();
   await openDetails(app, 'Opened link');
+  const leaveRoom = await watchQuota(app);
+  await leaveRoom(0);
   await app.tap('delete');
   await answer(app, 'confirm-delete');
   await named(app, 'item-row', 'Bücher').waitFor();

@@ -153,7 +153,7 @@ test('a large archive reports its progress, and every item gets its keys', async
   await installVersion1(addPlenty(997));
   const onProgress = jest.fn();
   await Repository.open({onProgress});
-  expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
+  expect(onProgress.mock.calls.flat()).toEqual([0, 0.2, 0.4, 0.6, 0.8, 0.9]);
   expect(await titlesOf({search: 'cafe', sort: 'title', limit: 1000})).toEqual(
     Array.from({length: 997}, (_, index) => `Café ${index}`),
   );

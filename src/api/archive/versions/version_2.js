@@ -6,6 +6,8 @@ import {nameKey, sortKey} from '../../../utils/text';
 
 // Few enough that folding them holds up no frame for long.
 const ITEMS_AT_ONCE = 250;
+// The rest of the wait goes to the indexes, the commit and the rebuild.
+const ITEMS_SHARE = 0.8;
 
 // Building an index once is much quicker than keeping it up to date.
 const OLD_INDEXES = [
@@ -74,8 +76,7 @@ async function rekeyCategories(sql) {
   }
 }
 
-async function rekeyItems(sql, onProgress) {
-  const [{total}] = await sql('SELECT count(*) AS total FROM Item');
+async function rekeyItems(sql, total, onProgress) {
   let lastSerial = 0;
   for (let done = 0; done < total; done += ITEMS_AT_ONCE) {
     const items = await sql(
@@ -101,19 +102,22 @@ async function rekeyItems(sql, onProgress) {
       items.filter(({url}) => url).map(({id, url}) => [id, linkKey(url)]),
     );
     lastSerial = items[items.length - 1].serial;
-    if (total > ITEMS_AT_ONCE) {
-      onProgress((done + items.length) / total);
-    }
+    onProgress((ITEMS_SHARE * (done + items.length)) / total);
   }
 }
 
 export default async function rekey(sql, onProgress) {
+  const [{total}] = await sql('SELECT count(*) AS total FROM Item');
+  // For a small archive, the progress would only flash by.
+  const report = total > ITEMS_AT_ONCE ? onProgress : () => {};
+  report(0);
   for (const index of OLD_INDEXES) {
     await sql(`DROP INDEX ${index}`);
   }
   await rekeyCategories(sql);
-  await rekeyItems(sql, onProgress);
+  await rekeyItems(sql, total, report);
   for (const statement of [...INDEXES, ...UPKEEP]) {
     await sql(statement);
   }
+  report((ITEMS_SHARE + 1) / 2);
 }
