@@ -73,9 +73,11 @@ test('check 10: a pinch to 8× and a fast pan show no blank frame, and detail is
 async function stallFullImage({page}) {
   const release = await page.evaluateHandle(() => {
     const {promise, resolve} = Promise.withResolvers();
-    File.prototype.arrayBuffer = async function () {
+    const {prototype} = window.FileSystemFileHandle;
+    const {getFile} = prototype;
+    prototype.getFile = async function () {
       await (this.name.includes('thumb') ? null : promise);
-      return Blob.prototype.arrayBuffer.call(this);
+      return getFile.call(this);
     };
     return resolve;
   });
