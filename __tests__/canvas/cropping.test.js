@@ -178,7 +178,28 @@ describe('the box', () => {
   });
 });
 
+test('a drag that a turn of the screen ends is kept, on the screen and in the store', () => {
+  const editor = cropPhoto();
+  editor.down(MIDDLE);
+  editor.move([130, MIDDLE[1]]);
+  editor.resize({width: 680, height: 390});
+  expect(editor.box()).toEqual({...BY_HAND, x: 1601});
+  expect(editor.scene.limits.subject).toEqual(editor.box());
+});
+
 describe('a ratio', () => {
+  test('that the image already has is no step, and is still there on reopening', () => {
+    const editor = openEditor(PHOTO);
+    editor.openCrop();
+    editor.chooseRatio('4:3');
+    editor.press('finishTool');
+    editor.openCrop();
+    expect(editor.markup).toMatchObject({
+      can_undo: false,
+      cropping: {ratio: '4:3'},
+    });
+  });
+
   test('is centred on the part in view', () => {
     const editor = cropLongPageAt(3000);
     editor.zoomBy({x: 195, y: 200}, 3);

@@ -102,6 +102,15 @@ describe('the Viewer', () => {
     expect(canvas.actions).toHaveLength(1);
   });
 
+  test('takes a tap right after a fling that had nowhere to go', () => {
+    const canvas = openCanvas({isViewer: true});
+    canvas.swipe(line([200, 300], [200, 100], 4));
+    canvas.wait(50);
+    canvas.swipe([[200, 200]]);
+    canvas.wait(400);
+    expect(canvas.actions).toEqual([{tap: true}]);
+  });
+
   test('flings as far as the edge', () => {
     const canvas = openZoomed({isViewer: true});
     canvas.swipe(line([100, 200], [300, 200], 4));

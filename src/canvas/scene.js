@@ -27,7 +27,7 @@ export const createScene = (photo, nextOrder) => ({
   glide: null,
   lastTap: null,
   pages: null,
-  turns: 0,
+  /** The {id, view} of the page that a swipe last left. */
   left: null,
   isSliding: false,
   movedAt: 0,
@@ -55,21 +55,26 @@ function viewWithin(limits, {place, limits: before, view}, ownView) {
     : homeView(limits, toImage(view, before.area));
 }
 
+/** A tool's `revision` rises when the store sets what its finger also changes. */
+const isRevised = (scene, tool) => tool?.revision !== scene.tool?.revision;
+
 function layOut(scene, {screen, density, frame, tool}) {
   const {margin = 0, ownView} = TOOLS[tool?.name] ?? {};
-  const limits = {
-    ...limitsFor(frame, inflate(screen, -margin)),
-    subject: tool?.subject,
-  };
+  const area = inflate(screen, -margin);
   if (
     scene.view &&
     sameRect(scene.limits.frame, frame) &&
-    sameRect(scene.limits.area, limits.area) &&
+    sameRect(scene.limits.area, area) &&
     scene.density === density
   ) {
     return;
   }
   interrupt(scene);
+  // Between two revisions, the fingers have the later word.
+  const subject = isRevised(scene, tool)
+    ? tool?.subject
+    : scene.limits?.subject;
+  const limits = {...limitsFor(frame, area), subject};
   const view = viewWithin(limits, scene, ownView);
   const place = scene.place ?? {limits: scene.limits, view: scene.view};
   scene.place = ownView && scene.view ? place : null;
@@ -87,28 +92,30 @@ function takePages(scene, {photo, pages = null}) {
   scene.pages = pages;
 }
 
+function takeTool(scene, tool) {
+  const mustRevise = tool?.name === scene.tool?.name && isRevised(scene, tool);
+  if (mustRevise) {
+    interrupt(scene);
+  }
+  scene.tool = tool;
+  if (mustRevise) {
+    TOOLS[tool.name].revise(scene);
+  }
+}
+
 /**
  * Shows `frame` of `photo` on `screen`, with `tool` for one finger: null, or
  * {name} and that tool's options. The Viewer adds its `pages`.
  */
 export function configure(scene, setup) {
   // The fingers have turned a page that the store has yet to hear of.
-  const isStale = setup.pages?.turns < scene.turns;
+  const isStale = setup.pages?.turns < scene.pages?.turns;
   if (!isStale) {
     takePages(scene, setup);
   }
   layOut(scene, isStale ? {...setup, frame: scene.limits.frame} : setup);
 
-  const {tool} = setup;
-  const isAfresh = tool?.revision !== scene.tool?.revision;
-  const wasInHand = tool?.name === scene.tool?.name;
-  if (isAfresh) {
-    interrupt(scene);
-  }
-  scene.tool = tool;
-  if (isAfresh && wasInHand) {
-    TOOLS[tool.name].revise(scene);
-  }
+  takeTool(scene, setup.tool);
   announceRest(scene);
   scene.needsPaint = true;
 }

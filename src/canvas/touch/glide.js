@@ -35,7 +35,7 @@ export function moveView(scene, view, now) {
 
 /** Null if there is nowhere to go. Its clock starts with its first frame. */
 export const glideTo = (from, to) =>
-  sameView(from, to) ? null : {from, to, drift: STILL, ms: SETTLE_MS};
+  sameView(from, to) ? null : {from, to, drift: STILL};
 
 /** Back within the limits. */
 export const springBack = ({limits, view}, focus) =>
@@ -73,7 +73,7 @@ export function letGo({limits, view}, {focus, pinchFocus, trail}, now) {
   }
   // A cubic ease-out starts at three times its mean speed.
   const drift = {x: (x * FLING_MS) / 3, y: (y * FLING_MS) / 3};
-  return {from: view, to, drift, startedAt: now, ms: FLING_MS};
+  return {from: view, to, drift, startedAt: now};
 }
 
 const shareLeft = (elapsed, ms) => Math.max(0, 1 - elapsed / ms) ** 3;
@@ -92,13 +92,15 @@ function viewAfter({from, to, drift}, limits, elapsed) {
 
 /** The view at which the scene will come to rest, if no finger stops it. */
 export const restingView = ({glide, limits, view}) =>
-  glide ? viewAfter(glide, limits, glide.ms) : view;
+  glide ? viewAfter(glide, limits, Infinity) : view;
 
 /** Moves the view to where its glide has come by `now`. */
 export function glideOn(scene, now) {
   const {glide, limits} = scene;
   glide.startedAt = glide.startedAt ?? now;
-  const elapsed = now - glide.startedAt;
-  moveView(scene, viewAfter(glide, limits, elapsed), now);
-  scene.glide = elapsed < glide.ms ? glide : null;
+  const view = viewAfter(glide, limits, now - glide.startedAt);
+  const rest = restingView(scene);
+  // A fling that has met an edge ends early.
+  scene.glide = sameView(view, rest) ? null : glide;
+  moveView(scene, scene.glide ? view : rest, now);
 }

@@ -5,8 +5,8 @@ import {confine, homeView, limitsFor} from '../viewport';
 import {glideTo, isZoomedIn, moveView, speedOf} from './glide';
 import {TAP_SLOP_PX} from './taps';
 
-// A scene's `pages` are {id, previous, next}: the image on show, and the
-// {id, photo} on each side of it, if any. A sideways swipe slides between them.
+// A scene's `pages` are {id, previous, next, turns}: the image on show, the
+// {id, photo} on each side of it, and how many swipes have turned to another.
 
 const GAP_PX = 16;
 // A swipe turns the page if, after this long at its last speed, it would have
@@ -64,12 +64,15 @@ export function endSwipe(scene, {pan, trail}, now) {
   const carried = pan.x + speedOf(trail, now).x * CARRY_MS;
   const page = pageAt(scene, direction);
   if (page && carried * direction > scene.screen.w * TURN_SHARE) {
-    const {id} = scene.pages;
+    const {id, turns} = scene.pages;
     scene.left = {id, view: restOf(scene)};
-    scene.pages = {id: page.id, [sideOf(-direction)]: {id, photo: scene.photo}};
+    scene.pages = {
+      id: page.id,
+      turns: turns + 1,
+      [sideOf(-direction)]: {id, photo: scene.photo},
+    };
     scene.photo = page.photo;
     scene.limits = page.limits;
-    scene.turns++;
     moveView(scene, page.view, now);
     scene.outbox.push({turnedTo: page.id});
   }

@@ -1,10 +1,11 @@
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
 import Notice from '../controls/notice';
+import usePalette from '../controls/use_palette';
 import {confirmDeleteItem} from '../sheets/confirm_delete';
 
 /** Deleting is offered only when the file itself is missing or damaged. */
@@ -35,6 +36,7 @@ function Failure({viewed, item}) {
 
 /** Fills the screen but for a notch and the home bar, whether bars show or not. */
 export default observer(function ViewerPicture({viewing}) {
+  const {accent} = usePalette();
   const insets = useSafeAreaInsets();
   const {item, viewed, setup} = viewing;
   // After the canvas's own effects, which make it let go of those images.
@@ -52,10 +54,18 @@ export default observer(function ViewerPicture({viewing}) {
           onAction={viewing.accept}
         />
       )}
-      {viewed.failure && (
+      {!viewed.photo?.overview && (
         <View style={styles.over}>
           <View>
-            <Failure viewed={viewed} item={item} />
+            {viewed.failure ? (
+              <Failure viewed={viewed} item={item} />
+            ) : (
+              <ActivityIndicator
+                size="large"
+                color={accent}
+                aria-label="Opening image"
+              />
+            )}
           </View>
         </View>
       )}

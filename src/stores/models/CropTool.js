@@ -57,10 +57,8 @@ const CropTool = types
         place(frame, shape.ratio);
       },
 
-      putDown({crop}) {
-        if (crop) {
-          shapes.set(crop, {ratio: self.ratio, room});
-        }
+      putDown({frame}) {
+        shapes.set(frame, {ratio: self.ratio, room});
       },
 
       accept({box, revision, ...report}) {
