@@ -9,6 +9,7 @@ const INVISIBLE = /\p{Default_Ignorable_Code_Point}|\p{Cs}|(?!\s)\p{Cc}/gu;
 // Marks that leave the letter what it is: those of Latin, Greek and Cyrillic,
 // and the optional vowels of Hebrew and Arabic, with Arabic's stretching stroke.
 const ACCENT =
+  // eslint-disable-next-line no-misleading-character-class -- ranges of marks
   /(?=\p{M})[\u0300-\u036f\u0483-\u06ff\u1ab0-\u1aff\u1dc0-\u20ff\ufe20-\ufe2f]|\u0640/gu;
 const QUOTE = /[\p{Quotation_Mark}`´ʻʼ′″]/gu;
 
