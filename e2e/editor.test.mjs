@@ -201,7 +201,7 @@ test('a file that is no image gets a message, and nothing is stored', async t =>
       Buffer.from('<!doctype html><p>Hello'),
       'This file is a web page, not an image.',
     ],
-    [PAGE.buffer.subarray(0, 60), 'This image is damaged or incomplete.'],
+    [PAGE.buffer.subarray(0, 60), 'This image is incomplete'],
   ];
   for (const [buffer, message] of files) {
     await chooseImage(app, {...PAGE, buffer});

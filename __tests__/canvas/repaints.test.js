@@ -98,6 +98,15 @@ test('a stroke and a pinch that begin during a repaint answer in the next frame'
   expect(canvas.scene.board.wet).not.toEqual([]);
 });
 
+test('a repaint for a view that the fingers have left waits', () => {
+  const canvas = openBlotted(90);
+  canvas.zoomBy({x: 200, y: 200}, 2);
+  canvas.frame();
+  canvas.down([100, 100], [100, 200]);
+  canvas.move([150, 100], [150, 200]);
+  expect(piecesDrawnBy(canvas.frame)).toBe(0);
+});
+
 test('strokes that are undone and redone during a repaint keep their order', () => {
   const canvas = openBlotted(90);
   canvas.press('undo');

@@ -1,8 +1,9 @@
 // The canvas's components. Everything bound for the UI thread passes through
 // `toUi`, which throws on any function that it reaches and that is no worklet.
 import {Skia} from '@shopify/react-native-skia';
-import {fireEvent, render} from '@testing-library/react-native';
-import {isRed} from '../support/pixels';
+import {act, fireEvent, render} from '@testing-library/react-native';
+import {photoOf} from '../support/photos';
+import {isRed, makeImage} from '../support/pixels';
 import {toUi} from '../support/ui_runtime';
 import {line, openCanvas} from './replay';
 
@@ -117,13 +118,32 @@ test('running out of memory in a frame gives a message, and keeps the edit', () 
   expect(startsOf(canvas)).toEqual([100, 200]);
 
   make.mockRestore();
+  canvas.press('undo');
   fireEvent.press(canvas.tree.getByTestId('canvas-retry'));
   canvas.attach();
   canvas.cancel([200, 390]);
+  canvas.press('redo');
   canvas.pickUp('pen');
   canvas.swipe(upright(300));
   const {at} = canvas.look();
   expect([100, 300].every(x => isRed(at(x, 200)))).toBe(true);
   expect(at(200, 200)[2]).toBeLessThan(170);
   expect(canvas.markup.strokes.map(({id}) => id)).toEqual(['0', '1', '2']);
+});
+
+test('a failed tile keeps the stroke under the finger', async () => {
+  const photo = {
+    ...photoOf(makeImage(40, 40)),
+    sourceId: 1,
+    width: 400,
+    height: 400,
+  };
+  photo.overview = {...photo.overview, scale: 0.1};
+  const cutTile = () => Promise.reject(new Error('there is not enough memory'));
+  const canvas = openCanvas({photo, cutTile});
+  canvas.down([200, 200]);
+  await act(async () => canvas.frame());
+  canvas.catchUp();
+  expect(canvas.tree.getByText(/Your edit is kept/)).toBeTruthy();
+  expect(startsOf(canvas)).toEqual([200]);
 });

@@ -1,6 +1,6 @@
 'worklet';
 
-import {keepStrokes, markStrokes} from './ink/board';
+import {loadStrokes, markStrokes} from './ink/board';
 import {aimLayers, repaintLayers} from './ink/layers';
 import {leastWidthAt} from './ink/paint';
 import {savedScale} from './output_size';
@@ -14,10 +14,11 @@ import {magnify} from './viewport';
 const BUDGET_MS = 12;
 const MOVING_BUDGET_MS = 4;
 
-/** Follows a change that the store made to the strokes. */
-export function changeInk(scene, added, removedOrders) {
-  markStrokes(scene.board, removedOrders, {isKept: false});
-  keepStrokes(scene.board, added);
+/** Follows the store. `added` and `removed` list strokes by their order. */
+export function changeInk(scene, {unknown, added, removed}) {
+  loadStrokes(scene.board, unknown);
+  markStrokes(scene.board, removed, {isKept: false});
+  markStrokes(scene.board, added, {isKept: true});
   scene.needsPaint = true;
 }
 

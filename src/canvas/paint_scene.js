@@ -1,7 +1,7 @@
 'worklet';
 
 import {applyView, clipTo} from './drawing';
-import {drawInk} from './ink/layers';
+import {drawInk} from './ink/draw_ink';
 import {drawPhoto} from './photo_tiles';
 import {visiblePart} from './scene';
 import {drawSurround} from './surround';

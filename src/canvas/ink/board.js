@@ -6,7 +6,7 @@ import {between, inflate, overlaps, union} from '../rect';
 import {boundsAround, piecesOf} from './curve';
 import {isHit} from './hit';
 import {makeBrush, releaseBrush, releasePiece} from './paint';
-import {invalidate, releaseSheet, stamp} from './tiles';
+import {invalidate, releaseTier, stamp} from './tiles';
 
 // The UI thread's copy of the ink. New pieces are wet: each frame draws them
 // afresh, so they show at once. They dry into the layers when those have no
@@ -28,17 +28,19 @@ export const createBoard = nextOrder => ({
 });
 
 // The store says what is kept. A swipe of the eraser hides ink until it ends.
-const isShown = shape => shape.isKept && !shape.isRubbed;
+const isShown = shape => shape.isKept && !shape.isUnderEraser;
 
-function forEachSheet(board, visit) {
-  board.layers.forEach(({sheets}) => sheets.forEach(visit));
+const isNear = ({bounds}, rect) => bounds && overlaps(bounds, rect);
+
+function forEachTier(board, visit) {
+  board.layers.forEach(({tiers}) => tiers.forEach(visit));
 }
 
-function forSheetsOf(board, {tool, order}, visit) {
+function forTiersOf(board, {tool, order}, visit) {
   const isRecent = order >= board.firstRecent;
-  forEachSheet(board, sheet => {
-    if (sheet.tool === tool && sheet.isRecent === isRecent) {
-      visit(sheet);
+  forEachTier(board, tier => {
+    if (tier.tool === tool && tier.isRecent === isRecent) {
+      visit(tier);
     }
   });
 }
@@ -50,14 +52,10 @@ export function piecesIn(board, {tool, isRecent}, rect) {
   const end = isRecent ? shapes.length : firstRecent;
   for (let order = isRecent ? firstRecent : 0; order < end; order++) {
     const shape = shapes[order];
-    if (shape?.bounds && shape.stroke.tool === tool) {
-      if (overlaps(shape.bounds, rect)) {
-        found.push(
-          ...shape.pieces.filter(
-            piece => piece.isDry && overlaps(piece.bounds, rect),
-          ),
-        );
-      }
+    if (shape?.stroke.tool === tool && isNear(shape, rect)) {
+      found.push(
+        ...shape.pieces.filter(piece => piece.isDry && isNear(piece, rect)),
+      );
     }
   }
   return found;
@@ -65,8 +63,8 @@ export function piecesIn(board, {tool, isRecent}, rect) {
 
 function setDry(board, {stroke, pieces}, isDry) {
   const changed = pieces.filter(piece => piece.isDry !== isDry);
-  forSheetsOf(board, stroke, sheet =>
-    changed.forEach(piece => invalidate(sheet, piece)),
+  forTiersOf(board, stroke, tier =>
+    changed.forEach(piece => invalidate(tier, piece)),
   );
   pieces.forEach(piece => {
     piece.isDry = isDry;
@@ -87,7 +85,7 @@ function show(board, shape) {
   }
 }
 
-/** Sets `isKept` or `isRubbed` of some strokes that are on the board. */
+/** Sets `isKept` or `isUnderEraser` of some strokes that are on the board. */
 export function markStrokes(board, orders, flags) {
   for (const order of orders) {
     const shape = board.shapes[order];
@@ -101,20 +99,15 @@ export function markStrokes(board, orders, flags) {
   }
 }
 
-/** Puts the store's strokes in their places in the stack. */
-export function keepStrokes(board, strokes) {
-  for (const stroke of strokes.filter(({order}) => !board.shapes[order])) {
+/** Takes in strokes that were drawn on another board. They start hidden. */
+export function loadStrokes(board, strokes) {
+  for (const stroke of strokes) {
     const pieces = piecesOf(stroke);
     board.shapes[stroke.order] = {stroke, pieces, bounds: boundsAround(pieces)};
   }
-  markStrokes(
-    board,
-    strokes.map(({order}) => order),
-    {isKept: true},
-  );
 }
 
-/** Moves strokes that undo can no longer reach to the older sheets, in batches. */
+/** Moves strokes that undo can no longer reach to the older tiers, in batches. */
 function settle(board) {
   if (board.nextOrder - board.firstRecent <= 2 * MAX_STEPS) {
     return;
@@ -124,12 +117,12 @@ function settle(board) {
     .slice(board.firstRecent, settleBelow)
     .flatMap(shape => shape.pieces.filter(piece => piece.isDry));
   board.firstRecent = settleBelow;
-  forEachSheet(board, sheet => {
-    const moved = pieces.filter(({stroke}) => stroke.tool === sheet.tool);
-    if (sheet.isRecent) {
-      moved.forEach(piece => invalidate(sheet, piece));
+  forEachTier(board, tier => {
+    const moved = pieces.filter(({stroke}) => stroke.tool === tier.tool);
+    if (tier.isRecent) {
+      moved.forEach(piece => invalidate(tier, piece));
     } else {
-      stamp(sheet, moved);
+      stamp(tier, moved);
     }
   });
 }
@@ -169,23 +162,23 @@ export function wipeStroke(board, {order}) {
 export function dryPiece(board) {
   const piece = board.wet.shift();
   piece.isDry = true;
-  forSheetsOf(board, piece.stroke, sheet => stamp(sheet, [piece]));
+  forTiersOf(board, piece.stroke, tier => stamp(tier, [piece]));
 }
 
 /** The strokes that a swipe of {from, to, reach, frame} touches. */
 export function strokesHitBy({shapes, leastWidth}, swipe) {
   const near = inflate(between(swipe.from, swipe.to), swipe.reach + leastWidth);
   const isTouched = piece =>
-    overlaps(piece.bounds, near) && isHit(piece, swipe, leastWidth);
+    isNear(piece, near) && isHit(piece, swipe, leastWidth);
   return shapes
-    .filter(shape => shape.bounds && overlaps(shape.bounds, near))
-    .filter(shape => isShown(shape) && shape.pieces.some(isTouched))
+    .filter(shape => isShown(shape) && isNear(shape, near))
+    .filter(shape => shape.pieces.some(isTouched))
     .map(({stroke}) => stroke);
 }
 
 export function releaseBoard(board) {
   setTip(board, null);
-  forEachSheet(board, releaseSheet);
+  forEachTier(board, releaseTier);
   board.shapes.forEach(({pieces}) => pieces.forEach(releasePiece));
   releaseBrush(board.brush);
 }

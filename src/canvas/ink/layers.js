@@ -1,12 +1,10 @@
 'worklet';
 
 import {PENS} from '../../utils/pen';
-import {clipOut} from '../drawing';
 import {contains, inflate, roundOut} from '../rect';
 import {rectToImage, rectToScreen, sameView} from '../viewport';
 import {dryPiece, piecesIn} from './board';
-import {drawPiece, layInk} from './paint';
-import {createSheet, drawSheet, hasInk, releaseSheet, repaint} from './tiles';
+import {createTier, hasInk, releaseTier, repaint} from './tiles';
 
 // A layer is the dry ink over a part of the image, in device pixels at one
 // view. One matches the screen at rest, and is exactly sharp. Softer ones hold
@@ -20,26 +18,26 @@ function createLayer(board, view, rect) {
   const {leastWidth} = board;
   const region = roundOut(rectToScreen(view, rect));
   // Older ink comes first, so ink that settles is there before it leaves here.
-  const sheets = Object.keys(PENS).flatMap(tool =>
+  const tiers = Object.keys(PENS).flatMap(tool =>
     [false, true].map(isRecent => ({
       tool,
       isRecent,
-      ...createSheet({view, region, leastWidth}, near =>
+      ...createTier({view, region, leastWidth}, near =>
         piecesIn(board, {tool, isRecent}, near),
       ),
     })),
   );
   const shown = rectToImage(view, region);
-  return {view, shown, leastWidth, sheets, isReady: false, isWanted: true};
+  return {view, shown, leastWidth, tiers, isReady: false, isWanted: true};
 }
 
-const covers = ({view, shown}, rect) =>
+export const covers = ({view, shown}, rect) =>
   contains(inflate(shown, 0.5 / view.scale), rect);
 
 function dropLayers(board, isUseless) {
   board.layers
     .filter(isUseless)
-    .forEach(({sheets}) => sheets.forEach(releaseSheet));
+    .forEach(({tiers}) => tiers.forEach(releaseTier));
   board.layers = board.layers.filter(layer => !isUseless(layer));
 }
 
@@ -75,7 +73,7 @@ export function aimLayers(board, {view, visible, backdrops, shortSide}) {
 
 function repaintAll(board, layers, hasTime, onChange) {
   return layers.every(layer =>
-    layer.sheets.every(sheet => repaint(sheet, board.brush, hasTime, onChange)),
+    layer.tiers.every(tier => repaint(tier, board.brush, hasTime, onChange)),
   );
 }
 
@@ -96,7 +94,7 @@ export function repaintLayers(board, {isMoving, hasTime, onChange}) {
       return false;
     }
     layer.isReady = true;
-    if (layer.sheets.some(hasInk)) {
+    if (layer.tiers.some(hasInk)) {
       onChange();
     }
   }
@@ -106,49 +104,4 @@ export function repaintLayers(board, {isMoving, hasTime, onChange}) {
     repaintAll(board, board.layers, () => true, onChange);
   }
   return board.wet.length === 0;
-}
-
-/** The layers that best show `visible` at `scale`, each filling in around the last. */
-function layersFor(board, scale, visible) {
-  // A shrunk layer shimmers, which is worse than the blur of an enlarged one.
-  const misfit = ({view}) =>
-    Math.max((view.scale / scale) ** 2, scale / view.scale);
-  const layers = board.layers
-    .filter(layer => layer.isReady)
-    .sort((a, b) => misfit(a) - misfit(b));
-  const last = layers.findIndex(layer => covers(layer, visible));
-  return last < 0 ? layers : layers.slice(0, last + 1);
-}
-
-function drawDryInk(canvas, layers, tool, visible) {
-  canvas.save();
-  layers.forEach(({sheets}, index) => {
-    if (index > 0) {
-      clipOut(canvas, layers[index - 1].shown);
-    }
-    sheets
-      .filter(sheet => sheet.tool === tool)
-      .forEach(sheet => drawSheet(canvas, sheet, visible));
-  });
-  canvas.restore();
-}
-
-/** Draws the ink within `visible` on a canvas in image coordinates. */
-export function drawInk(canvas, board, scale, visible) {
-  const {brush, leastWidth, wet, tip} = board;
-  const layers = layersFor(board, scale, visible);
-  for (const tool of Object.keys(PENS)) {
-    const pieces = [...wet, tip].filter(piece => piece?.stroke.tool === tool);
-    const isDue =
-      pieces.length > 0 ||
-      layers.some(({sheets}) =>
-        sheets.some(sheet => sheet.tool === tool && hasInk(sheet)),
-      );
-    if (isDue) {
-      layInk(canvas, tool, brush, visible, () => {
-        drawDryInk(canvas, layers, tool, visible);
-        pieces.forEach(piece => drawPiece(canvas, piece, brush, leastWidth));
-      });
-    }
-  }
 }

@@ -13,16 +13,17 @@ import {
 import {rectToImage, rectToScreen} from '../viewport';
 import {drawPiece} from './paint';
 
-// A sheet is some of the ink as pixels, at one view, in tiles. A change repaints
-// only the pixels that it touches, and only those tiles go to the GPU again.
-// A repaint may take many frames: the tile shows its last snapshot meanwhile.
+// A tier is one tool's older or recent ink as pixels, at one view, in tiles. A
+// change repaints only the pixels that it touches, and only those tiles go to
+// the GPU again. A repaint may take many frames, and meanwhile the tile shows
+// its last snapshot.
 
 const TILE_SIDE_PX = 512;
 // Anti-aliasing spills this far past a piece's bounds.
 const FRINGE_PX = 2;
 
-/** `piecesIn(rect)` gives the sheet's pieces near a part of the image. */
-export const createSheet = ({view, region, leastWidth}, piecesIn) => ({
+/** `piecesIn(rect)` gives the tier's pieces near a part of the image. */
+export const createTier = ({view, region, leastWidth}, piecesIn) => ({
   view,
   leastWidth,
   piecesIn,
@@ -41,9 +42,9 @@ const coveredBy = ({view, spill}, {bounds}) =>
   roundOut(inflate(rectToScreen(view, bounds), spill));
 
 /** Has the pixels under a piece repainted. A job under way ends first. */
-export function invalidate(sheet, piece) {
-  const covered = coveredBy(sheet, piece);
-  for (const tile of sheet.tiles) {
+export function invalidate(tier, piece) {
+  const covered = coveredBy(tier, piece);
+  for (const tile of tier.tiles) {
     if (overlaps(tile.rect, covered)) {
       const area = intersection(tile.rect, covered);
       tile.dirty = union(tile.dirty ?? area, area);
@@ -52,10 +53,10 @@ export function invalidate(sheet, piece) {
 }
 
 /** Has pieces added above all the others, which then need no repainting. */
-export function stamp(sheet, pieces) {
-  for (const tile of sheet.tiles) {
+export function stamp(tier, pieces) {
+  for (const tile of tier.tiles) {
     const over = pieces.filter(piece =>
-      overlaps(tile.rect, coveredBy(sheet, piece)),
+      overlaps(tile.rect, coveredBy(tier, piece)),
     );
     if (over.length > 0 && (tile.job || tile.dirty)) {
       tile.dirty = tile.rect;
@@ -125,17 +126,17 @@ function carryOn({view, leastWidth}, tile, brush, hasTime) {
  * Paints what is due for as long as `hasTime()`, and calls `onChange` for each
  * tile that then looks different. Returns whether all is done.
  */
-export function repaint(sheet, brush, hasTime, onChange) {
-  for (const tile of sheet.tiles) {
+export function repaint(tier, brush, hasTime, onChange) {
+  for (const tile of tier.tiles) {
     while (tile.job || tile.dirty) {
       if (!hasTime()) {
         return false;
       }
       const {image} = tile;
       if (tile.job) {
-        carryOn(sheet, tile, brush, hasTime);
+        carryOn(tier, tile, brush, hasTime);
       } else {
-        startRepaint(sheet, tile);
+        startRepaint(tier, tile);
       }
       if (tile.image !== image) {
         onChange();
@@ -148,7 +149,7 @@ export function repaint(sheet, brush, hasTime, onChange) {
 export const hasInk = ({tiles}) => tiles.some(({image}) => image);
 
 /** Draws the tiles within `visible` on a canvas in image coordinates. */
-export function drawSheet(canvas, {view, tiles}, visible) {
+export function drawTier(canvas, {view, tiles}, visible) {
   const wanted = rectToScreen(view, visible);
   const inked = tiles.filter(tile => tile.image && overlaps(tile.rect, wanted));
   if (inked.length === 0) {
@@ -169,4 +170,4 @@ export function drawSheet(canvas, {view, tiles}, visible) {
   canvas.restore();
 }
 
-export const releaseSheet = ({tiles}) => tiles.forEach(releaseTile);
+export const releaseTier = ({tiles}) => tiles.forEach(releaseTile);

@@ -15,7 +15,7 @@ function move({board, view, limits}, swipe, finger) {
     reach: ERASER_REACH_PX / view.scale,
     frame: limits.frame,
   });
-  markStrokes(board, ordersOf(hit), {isRubbed: true});
+  markStrokes(board, ordersOf(hit), {isUnderEraser: true});
   swipe.erased.push(...hit);
   swipe.tip = finger;
 }
@@ -29,14 +29,17 @@ function down(scene, finger) {
 function up(scene, swipe, finger) {
   move(scene, swipe, finger);
   const {erased} = swipe;
-  markStrokes(scene.board, ordersOf(erased), {isKept: false, isRubbed: false});
+  markStrokes(scene.board, ordersOf(erased), {
+    isKept: false,
+    isUnderEraser: false,
+  });
   if (erased.length > 0) {
     scene.outbox.push({erasedIds: erased.map(({id}) => id)});
   }
 }
 
 function cancel(scene, swipe) {
-  markStrokes(scene.board, ordersOf(swipe.erased), {isRubbed: false});
+  markStrokes(scene.board, ordersOf(swipe.erased), {isUnderEraser: false});
 }
 
 function draw(canvas, {board}, swipe) {

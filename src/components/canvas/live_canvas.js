@@ -6,22 +6,35 @@ import {changeInk} from '../../canvas/advance';
 import {receiveTile} from '../../canvas/photo_tiles';
 import {rectOf} from '../../canvas/rect';
 import {configure, createScene} from '../../canvas/scene';
+import {interrupt} from '../../canvas/touch/fingers';
 import useStage from './use_stage';
 import useTouches from './use_touches';
 import useWheel from './use_wheel';
 
-function useInk(markup, changeScene) {
+const ordersOf = strokes => strokes.map(({order}) => order);
+
+/** Points cross to the UI thread only once, and never those that it drew itself. */
+function useInk(markup, firstOwn, changeScene) {
   useEffect(() => {
+    const sent = new Set();
     function follow({added, removed}) {
-      const removedOrders = removed.map(({order}) => order);
+      const unknown = added.filter(
+        stroke => stroke.order < firstOwn && !sent.has(stroke),
+      );
+      unknown.forEach(stroke => sent.add(stroke));
+      const change = {
+        unknown,
+        added: ordersOf(added),
+        removed: ordersOf(removed),
+      };
       changeScene(scene => {
         'worklet';
-        changeInk(scene, added, removedOrders);
+        changeInk(scene, change);
       });
     }
     follow({added: markup?.strokes ?? [], removed: []});
     return markup?.followHistory(follow);
-  }, [markup, changeScene]);
+  }, [markup, firstOwn, changeScene]);
 }
 
 const deliverTile = (changeScene, tile, image) =>
@@ -70,11 +83,14 @@ export default function LiveCanvas({
       tileWanted: tile =>
         cutTile(tile).then(
           image => deliverTile(changeScene, tile, image),
-          onFailure,
+          error => {
+            changeScene(interrupt);
+            onFailure(error);
+          },
         ),
     },
   );
-  useInk(markup, changeScene);
+  useInk(markup, nextOrder, changeScene);
   useWheel(viewRef, changeScene);
 
   useEffect(() => {

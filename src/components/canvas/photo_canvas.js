@@ -6,6 +6,8 @@ import usePalette from '../controls/use_palette';
 import FullNotice from '../frame/full_notice';
 import LiveCanvas from './live_canvas';
 
+const KEPT = '\nYour edit is kept, and you can still save it.';
+
 /**
  * A photo that fingers can zoom and pan. `setup` is the {frame, tool} to show,
  * and `markup` holds the ink, if there is any. `testID` is set once it shows.
@@ -28,8 +30,8 @@ export default function PhotoCanvas({children, ...props}) {
     <View style={[styles.fill, {backgroundColor: background}]}>
       <FullNotice
         icon="warning"
-        title={props.markup ? 'Your edit is kept' : 'The image cannot be shown'}
-        message={explain(failure)}>
+        title="The image cannot be shown"
+        message={explain(failure) + (props.markup ? KEPT : '')}>
         <Button
           label="Try again"
           testID="canvas-retry"
