@@ -15,6 +15,7 @@ test.each([
   ['Donau\u00addampfer', 'udam', ['u\u00addam']],
   ['ＵＳＢ ｶﾞｽ', 'ガ usb', ['ＵＳＢ', 'ｶﾞ']],
   ['I ❤\ufe0f 𝐦𝐚𝐩𝐬', '❤ ap', ['❤\ufe0f', '𝐚𝐩']],
+  ['bank.test', 'https://www.bank.test/login', ['bank.test']],
   ['plain', 'other', []],
   ['plain', ' \u200b', []],
 ])('in %j, the search %j marks %j', (text, search, passages) => {

@@ -43,7 +43,9 @@ export function termsOf(search) {
     .sort((a, b) => b.length - a.length)
     .slice(0, MAX_TERMS)
     .map(word => ({
-      spellings: spellingsOf(word).map(spelling => shortened(spelling).trim()),
+      spellings: spellingsOf(word)
+        .map(spelling => shortened(spelling).trim())
+        .filter(Boolean),
       addressKey: addressKeyOf(word),
     }));
 }
@@ -113,7 +115,10 @@ function merged(ranges) {
 
 /** Where a search's terms are in `text`: [start, end] offsets, in order. */
 export function matchedRanges(text, search) {
-  const spellings = termsOf(search).flatMap(term => term.spellings);
+  // Of a pasted address, a row shows only the site.
+  const spellings = termsOf(search)
+    .flatMap(term => [...term.spellings, term.addressKey?.split(/[:/?#]/)[0]])
+    .filter(Boolean);
   if (spellings.length === 0) {
     return [];
   }
