@@ -7,6 +7,7 @@ import * as actions from '../../src/components/settings/backup_actions';
 import {describeOffer} from '../../src/components/settings/backup_words';
 import {present} from '../../src/components/sheets/present';
 import Backup from '../../src/stores/Backup';
+import Launch from '../../src/stores/Launch';
 import Settings from '../../src/stores/Settings';
 import {addImage, addPath, archivePath} from '../storage/support';
 import {dialog} from '../support/fakes/document_picker';
@@ -15,6 +16,7 @@ import {
   furnish,
   install,
   offerFile,
+  strays,
   userFiles,
 } from './support';
 
@@ -119,4 +121,11 @@ test('declining the question, or the dialog, adds nothing', async () => {
   dialog.backsOut = true;
   await actions.restoreBackup();
   expect([told.length, shownTitles(), Backup.added]).toEqual([1, [], null]);
+});
+
+test('a launch removes what a killed job left', async () => {
+  fs.mkdirSync(archivePath('staging'));
+  fs.writeFileSync(archivePath('staging', 'backup.json'), 'A note');
+  await Launch.sweep();
+  expect(strays()).toEqual([]);
 });

@@ -9,6 +9,7 @@ import {
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 import {openImageFolder} from './Disk';
+import BlockReader from './block_reader';
 import {MANIFEST_NAME} from './format';
 import {largerThanDeclared, unlistable, unreadableEntry} from './refusals';
 
@@ -41,15 +42,19 @@ async function pack({manifest, files}, progress) {
   return writer.close();
 }
 
-const bytesOf = ({source}) =>
-  source.getData(new Uint8ArrayWriter(), {checkCrc32: true}).catch(cause => {
+/** A DOMException comes from the disk, and any other error from the zip. */
+const unpack = ({source}, writer) =>
+  source.getData(writer, {checkCrc32: true}).catch(cause => {
+    if (cause instanceof DOMException) {
+      throw cause;
+    }
     throw cause.message === ERR_INVALID_UNCOMPRESSED_SIZE
       ? largerThanDeclared(cause)
       : unreadableEntry(cause);
   });
 
 async function readText(entry) {
-  const bytes = await bytesOf(entry);
+  const bytes = await unpack(entry, new Uint8ArrayWriter());
   try {
     return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
   } catch (cause) {
@@ -59,17 +64,26 @@ async function readText(entry) {
 
 async function extract(files, progress) {
   const folder = await openImageFolder();
-  await forEachFile(files, progress, async ({entry, path}) => {
-    const bytes = await bytesOf(entry);
+  const inZipOrder = files.toSorted(
+    (a, b) => a.entry.source.offset - b.entry.source.offset,
+  );
+  await forEachFile(inZipOrder, progress, async ({entry, path}) => {
     const name = path.split('/').pop();
     const handle = await folder.getFileHandle(name, {create: true});
-    await new Blob([bytes]).stream().pipeTo(await handle.createWritable());
+    const writable = await handle.createWritable();
+    try {
+      await unpack(entry, writable);
+    } catch (error) {
+      // An open file could not be removed.
+      await writable.abort().catch(() => {});
+      throw error;
+    }
   });
 }
 
 async function open(file) {
   // Paths are judged by the rules that the phones share.
-  const reader = new ZipReader(new BlobReader(file), {
+  const reader = new ZipReader(new BlockReader(file), {
     filenameValidation: 'tolerant',
   });
   const listed = await reader.getEntries().catch(async cause => {
