@@ -6,7 +6,7 @@ import {
 } from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
 import {drawStrokes} from './ink/paint';
 import {previewSize, savedScale, savedSize, thumbnailSize} from './output_size';
-import {drawQuickly, fitTo, render, sizeOf} from './raster';
+import {drawArea, render, sizeOf} from './raster';
 
 /** The image to save: `frame` of the source, with the strokes on it. */
 export function flatten(Skia, source, strokes, frame) {
@@ -26,8 +26,7 @@ export function flatten(Skia, source, strokes, frame) {
 export function makePreview(Skia, source, strokes, frame) {
   const size = previewSize(frame);
   return render(Skia, size, canvas => {
-    fitTo(canvas, {...size, area: frame});
-    drawQuickly(canvas, source, size.scale);
+    drawArea(canvas, source, {...size, area: frame});
     drawStrokes(Skia, canvas, strokes, frame, savedScale(frame));
   });
 }

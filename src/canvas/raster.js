@@ -14,12 +14,12 @@ const MIRRORED = [2, 4, 5, 7];
 
 export const sizeOf = image => ({width: image.width(), height: image.height()});
 
-/** Gives what `use(image)` gives, and disposes of the image whatever happens. */
-export function consume(image, use) {
+/** Gives what `read(object)` gives, and disposes of the object whatever happens. */
+export function consume(object, read) {
   try {
-    return use(image);
+    return read(object);
   } finally {
-    image.dispose();
+    object.dispose();
   }
 }
 
@@ -43,18 +43,21 @@ export function fitTo(canvas, {area, width, height}) {
   canvas.translate(-area.x, -area.y);
 }
 
-/** Shrinks with one mipmap, which is several times quicker than a blend of two. */
-export function drawQuickly(canvas, source, scale) {
-  const mipmaps = scale < 1 ? MipmapMode.Nearest : MipmapMode.None;
+/** Draws `piece.area` of the source at the piece's size, and leaves the canvas so. */
+export function drawArea(canvas, source, piece) {
+  const {area, scale} = piece;
+  // Mipmaps are made of the whole source, so a part of it does without if it can.
+  const isWhole = area.w === source.width() && area.h === source.height();
+  const needsNone = scale >= (isWhole ? 1 : 0.5);
+  // One mipmap is several times quicker than a blend of two.
+  const mipmaps = needsNone ? MipmapMode.None : MipmapMode.Nearest;
+  fitTo(canvas, piece);
   canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, mipmaps);
 }
 
-/** A tile or an overview: `piece.area` of the source, at the piece's size. */
+/** The image of a tile or an overview. */
 export const cutPiece = (Skia, source, piece) =>
-  render(Skia, piece, canvas => {
-    fitTo(canvas, piece);
-    drawQuickly(canvas, source, piece.scale);
-  });
+  render(Skia, piece, canvas => drawArea(canvas, source, piece));
 
 export function turnUpright(Skia, image, orientation) {
   const {width, height} = sizeOf(image);

@@ -34,22 +34,18 @@ const Output = types
     let survey = null;
     let job = null;
 
-    function editNow() {
-      const {strokes, crop, frame} = session().markup;
+    function planNow() {
+      const {edit, strokes, frame} = session().markup;
       const [count, quality] = [self.part_count, Settings.webpQuality];
-      return {strokes, crop, frame, count, quality};
+      return {edit, strokes, frame, count, quality};
     }
 
-    const looksSame = (a, b) => a?.strokes === b.strokes && a.crop === b.crop;
+    // Each stroke, erase, crop, undo and redo makes a new `edit`.
+    const isUpToDate = (started, plan) =>
+      ['edit', 'count', 'quality'].every(key => started?.[key] === plan[key]);
 
-    const isUpToDate = (edit, now = editNow()) =>
-      looksSame(edit, now) &&
-      edit.count === now.count &&
-      edit.quality === now.quality;
-
-    function startSurvey(edit) {
-      const {strokes, frame} = edit;
-      const started = {...edit};
+    function startSurvey({edit, strokes, frame}) {
+      const started = {edit};
       const isLatest = () => survey === started;
       self.preview = null;
       started.result = session().source.survey({strokes, frame}, isLatest);
@@ -65,12 +61,12 @@ const Output = types
       return started;
     }
 
-    function startEncoding(edit) {
-      const {strokes, frame, count, quality} = edit;
+    function startEncoding(plan) {
+      const {strokes, frame, count, quality} = plan;
       const surveyed = survey.result;
       const ahead = [];
       const started = {
-        ...edit,
+        ...plan,
         imageAt: index => ahead[index] ?? encode(index),
       };
       const isLatest = () => job === started;
@@ -102,14 +98,14 @@ const Output = types
       /** Brings the work into line with the edit. Gives the encoding, if one is needed. */
       prepare() {
         session().markup.finishTool();
-        const edit = editNow();
-        if (!looksSame(survey, edit)) {
-          survey = startSurvey(edit);
+        const plan = planNow();
+        if (survey?.edit !== plan.edit) {
+          survey = startSurvey(plan);
         }
         if (session().is_stored_as_it_is) {
           job = null;
-        } else if (!isUpToDate(job, edit)) {
-          job = startEncoding(edit);
+        } else if (!isUpToDate(job, plan)) {
+          job = startEncoding(plan);
         }
         return job;
       },
