@@ -32,9 +32,12 @@ export const settle = () => new Promise(resolve => setTimeout(resolve, 0));
 /** Holds up the `nth` job of this name from now. Gives how to let it run. */
 export function hold(name, nth = 1) {
   const gate = {};
-  const opened = new Promise(resolve => (gate.open = resolve));
+  const passing = new Promise(resolve => (gate.open = resolve));
   gate.reached = new Promise(resolve => {
-    faults.set(`${name} ${countOf(name) + nth}`, () => (resolve(), opened));
+    faults.set(`${name} ${countOf(name) + nth}`, () => {
+      resolve();
+      return passing;
+    });
   });
   return gate;
 }
