@@ -1,5 +1,6 @@
 // The forms and sheets as a phone runs them, over the real stores. Import this
 // first. The test plays the native side: layouts, modals and the keyboard.
+import './still_sheets';
 import '../support/stores';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
@@ -17,17 +18,6 @@ import SheetHost from '../../src/components/sheets/sheet_host';
 import Detail from '../../src/screens/items/Detail';
 import Save from '../../src/screens/items/Save';
 import Archive from '../../src/stores/Archive';
-
-jest.mock('react-native-worklets', () =>
-  require('react-native-worklets/lib/module/mock'),
-);
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  useSharedValue: value =>
-    require('react').useRef({value, addListener() {}, removeListener() {}})
-      .current,
-}));
-jest.mock('../../src/api/Haptics', () => ({}));
 
 export const PHONE = {
   frame: {x: 0, y: 0, width: 390, height: 844},

@@ -78,11 +78,10 @@ export async function addLink(app, fields) {
 
 /** Opens an item's details with a long press on its row. */
 export async function openDetails(app, title) {
-  const {x, y, width, height} = await named(
-    app,
-    'item-row',
-    title,
-  ).boundingBox();
+  const row = named(app, 'item-row', title);
+  // Just after a tap, the row takes no other touch.
+  await row.tap({trial: true});
+  const {x, y, width, height} = await row.boundingBox();
   await app.fingers.down([x + width / 2, y + height / 2]);
   await app.byId('field-title').waitFor();
   await app.fingers.up();
