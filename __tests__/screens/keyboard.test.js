@@ -152,6 +152,18 @@ test('the refusal under a long note is brought into view', async () => {
   expect(scrolledTo()).toBe(3412 - FORM_HEIGHT.whole);
 });
 
+test('each refused Save shows its field, and not the one being typed in', async () => {
+  await typeInNote(NEW_LINK);
+  await layOut(fieldNamed('URL'), {y: 12, height: FIELD_HEIGHT});
+  for (const y of [200, 300]) {
+    fireEvent.scroll(form(), {nativeEvent: {contentOffset: {y}}});
+    scrollTo.mockClear();
+    await press('save');
+    await layOut(fieldNamed('Note'), {y: 400 + y, height: 600});
+    expect(scrolledTo()).toBe(0);
+  }
+});
+
 test('Next goes from the address to the title, and then to the note', async () => {
   await showApp(NEW_LINK);
   fireEvent(await find('field-url'), 'submitEditing');

@@ -103,11 +103,13 @@ test('refusals stand beside their fields, and nothing is cut or encoded', async 
     'note',
     'title',
   ]);
-  expect(draft).toMatchObject({note, first_invalid_field: 'title'});
+  expect(draft).toMatchObject({note, refusal: {field: 'title'}});
   expect(encode).not.toHaveBeenCalled();
 
   draft.change('title', 'Chart');
-  expect(draft.first_invalid_field).toBe('category');
+  expect(draft.errors.title).toBeUndefined();
+  await draft.save({write: encode});
+  expect(draft.refusal).toEqual({field: 'category'});
 });
 
 test('a category that has gone is refused beside its field', async () => {

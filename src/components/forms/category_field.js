@@ -15,7 +15,7 @@ export default observer(function CategoryField({
   value,
   noneLabel,
   error,
-  isFirstInvalid,
+  refusal,
   testID,
   onChange,
 }) {
@@ -32,7 +32,7 @@ export default observer(function CategoryField({
     });
 
   return (
-    <Field label={label} error={error} isCurrent={isFirstInvalid}>
+    <Field label={label} error={error} refusal={refusal}>
       <Tappable
         aria-label={`${label}: ${words}`}
         testID={testID}

@@ -3,9 +3,9 @@ import Label from '../controls/label';
 import ErrorText from './error_text';
 import {useKeepInView} from './form_scroll';
 
-/** A label, a control and its refusal. The form keeps a current field in view. */
-export default function Field({label, error, isCurrent, children}) {
-  const onLayout = useKeepInView({isCurrent, isRefused: Boolean(error)});
+/** A label, a control and its error. The form shows it while focused or refused. */
+export default function Field({label, error, isFocused, refusal, children}) {
+  const onLayout = useKeepInView({isFocused, refusal});
   return (
     <View style={styles.field} onLayout={onLayout}>
       <Label size="small" tone="muted" bold>

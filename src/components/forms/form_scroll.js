@@ -8,7 +8,7 @@ const FormContext = createContext(null);
  * The least scroll that shows a field whole. One taller than the view is left
  * to the system, which follows its caret, unless its refusal needs showing.
  */
-function offsetToShow({y, height, isRefused}, view) {
+function offsetToShow({place: {y, height}, isRefused}, view) {
   const showsTop = y - SIZES.gutter;
   const showsEnd = y + height + SIZES.gutter - view.height;
   if (showsEnd > showsTop) {
@@ -17,47 +17,71 @@ function offsetToShow({y, height, isRefused}, view) {
   return Math.min(Math.max(view.offset, showsEnd), showsTop);
 }
 
-/** The `onLayout` of a form's direct child, which stays in view while current. */
-export function useKeepInView({isCurrent, isRefused}) {
-  const form = use(FormContext);
-  const [layout, setLayout] = useState(null);
-  const height = form?.height;
-  const show = form?.show;
+/** Keeps in view the field that was last focused or refused. */
+function createFollower(scroll) {
+  const view = {offset: 0, height: 0};
+  let followed = null;
 
-  useEffect(() => {
-    if (isCurrent && layout && height) {
-      show({...layout, isRefused}, height);
-    }
-  }, [isCurrent, isRefused, layout, height, show]);
-
-  return ({nativeEvent}) => setLayout(nativeEvent.layout);
-}
-
-/** A scrolling form. Its current field stays in view as it, or the keyboard, grows. */
-export default function FormScroll({children}) {
-  const scroll = useRef(null);
-  const offset = useRef(0);
-  const [height, setHeight] = useState(0);
-
-  const [show] = useState(() => (field, viewHeight) => {
-    const y = offsetToShow(field, {offset: offset.current, height: viewHeight});
-    if (y !== offset.current) {
+  function show() {
+    const isMeasured = followed?.place.height && view.height;
+    const y = isMeasured ? offsetToShow(followed, view) : view.offset;
+    if (y !== view.offset) {
       // The system's own scrolling to the caret would cut an animation short.
       scroll.current.scrollTo({y, animated: false});
     }
-  });
+  }
 
+  return {
+    /** Returns how to stop. */
+    follow(field) {
+      followed = field;
+      show();
+      return () => {
+        followed = followed === field ? null : followed;
+      };
+    },
+    onFieldLayout: place => place === followed?.place && show(),
+    onScroll({nativeEvent}) {
+      view.offset = nativeEvent.contentOffset.y;
+    },
+    onLayout({nativeEvent}) {
+      view.height = nativeEvent.layout.height;
+      show();
+    },
+  };
+}
+
+/** The `onLayout` of a form's direct child. Each new `refusal` shows it again. */
+export function useKeepInView({isFocused, refusal}) {
+  const form = use(FormContext);
+  const [place] = useState({});
+  useEffect(
+    () => (isFocused ? form?.follow({place}) : undefined),
+    [form, place, isFocused],
+  );
+  useEffect(
+    () => (refusal ? form?.follow({place, isRefused: true}) : undefined),
+    [form, place, refusal],
+  );
+  return ({nativeEvent}) => {
+    Object.assign(place, nativeEvent.layout);
+    form?.onFieldLayout(place);
+  };
+}
+
+/** A scrolling form. A field stays in view as it grows, or the keyboard opens. */
+export default function FormScroll({children}) {
+  const scroll = useRef(null);
+  const [follower] = useState(() => createFollower(scroll));
   return (
     <ScrollView
       ref={scroll}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       scrollEventThrottle={16}
-      onScroll={({nativeEvent}) => {
-        offset.current = nativeEvent.contentOffset.y;
-      }}
-      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
-      <FormContext value={{height, show}}>{children}</FormContext>
+      onScroll={follower.onScroll}
+      onLayout={follower.onLayout}>
+      <FormContext value={follower}>{children}</FormContext>
     </ScrollView>
   );
 }

@@ -5,11 +5,11 @@ import usePalette from '../controls/use_palette';
 import {boxStyle} from './box_style';
 import Field from './field';
 
-/** A labelled input. `isFirstInvalid` marks the first refused field of a form. */
+/** A labelled input. `refusal` is set on the field that stopped a save. */
 export default function TextField({
   label,
   error,
-  isFirstInvalid,
+  refusal,
   fill,
   ref,
   onBlur,
@@ -29,7 +29,7 @@ export default function TextField({
   }
 
   return (
-    <Field label={label} error={error} isCurrent={isFirstInvalid || isFocused}>
+    <Field label={label} error={error} isFocused={isFocused} refusal={refusal}>
       <Input
         ref={input}
         aria-label={label}

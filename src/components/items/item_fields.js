@@ -14,7 +14,7 @@ export default observer(function ItemFields({draft}) {
   const field = name => ({
     value: draft[name],
     error: draft.errors[name],
-    isFirstInvalid: draft.first_invalid_field === name,
+    refusal: draft.refusal?.field === name && draft.refusal,
     testID: `field-${name}`,
   });
   const textField = (name, next) => ({

@@ -58,6 +58,8 @@ const ItemDraft = types
   .volatile(() => ({
     /** Messages by field. */
     errors: {},
+    /** `{field}`, the first at fault. It is new each time that one is refused. */
+    refusal: null,
     /** Why the last save failed, when no field is at fault. */
     failure: null,
     /** The saved links that stopped the last save. */
@@ -70,10 +72,6 @@ const ItemDraft = types
 
     get has_changes() {
       return !self.is_saved && FIELDS.some(self.isChanged);
-    },
-
-    get first_invalid_field() {
-      return FIELDS.find(field => self.errors[field]);
     },
 
     /** The address on show, if it is one. A stored one stands under any rules. */
@@ -101,6 +99,12 @@ const ItemDraft = types
     function set(field, value) {
       self[field] = value;
       self.errors = {...self.errors, [field]: undefined};
+    }
+
+    function refuse(errors) {
+      const field = FIELDS.find(each => errors[each]);
+      self.errors = errors;
+      self.refusal = field ? {field} : null;
     }
 
     function followUrl() {
@@ -151,7 +155,7 @@ const ItemDraft = types
 
       /** The address on show, or null with its refusal in `errors`. */
       checkUrl() {
-        self.errors = {...self.errors, url: checkItem(self.values).url};
+        refuse({url: checkItem(self.values).url});
         return self.link?.url ?? null;
       },
 
@@ -171,8 +175,8 @@ const ItemDraft = types
         }
         self.failure = null;
         self.duplicates = [];
-        self.errors = checkItem(self.values, {partCount});
-        if (self.first_invalid_field) {
+        refuse(checkItem(self.values, {partCount}));
+        if (self.refusal) {
           return null;
         }
 
@@ -190,7 +194,7 @@ const ItemDraft = types
           return stored;
         } catch (error) {
           if (FIELDS.includes(error.field)) {
-            self.errors = {[error.field]: error.message};
+            refuse({[error.field]: error.message});
           } else {
             self.failure = explain(error);
           }
