@@ -221,7 +221,7 @@ test('a form catches up with what another saved, and keeps what was typed', asyn
 
 test('a title that another form typed no longer follows the address', async () => {
   const item = await addLink(ai, {title: 'example.org/page'});
-  const older = draftFor(item);
+  const older = draftFor(item, {url: 'example.com'});
   older.catchUp(await draftFor(item, {title: 'Mine'}).save());
   older.change('url', 'example.net');
   expect(older.title).toBe('Mine');

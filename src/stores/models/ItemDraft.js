@@ -144,7 +144,10 @@ const ItemDraft = types
       /** Shows what has been stored elsewhere since, in the fields not typed in. */
       catchUp(item) {
         const stored = fieldsOf(item);
-        if (!self.isChanged('title')) {
+        const isTitleTyped =
+          self.isChanged('title') && !self.is_title_suggested;
+        if (!isTitleTyped && stored.title !== self.initial.title) {
+          self.title = stored.title;
           self.is_title_suggested = hasSuggestedTitle(item);
         }
         for (const field of FIELDS.filter(each => !self.isChanged(each))) {
