@@ -2,21 +2,12 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import './still_sheets';
 import '../support/phone';
 import {ask} from '../../src/components/sheets/ask';
 import {currentSheet} from '../../src/components/sheets/present';
 import SheetHost from '../../src/components/sheets/sheet_host';
 
-jest.mock('react-native-worklets', () =>
-  require('react-native-worklets/lib/module/mock'),
-);
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  useSharedValue: value =>
-    require('react').useRef({value, addListener() {}, removeListener() {}})
-      .current,
-}));
-jest.mock('../../src/api/Haptics', () => ({}));
 jest.useFakeTimers();
 
 const CLOSING_MS = 400;
