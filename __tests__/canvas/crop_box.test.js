@@ -31,7 +31,7 @@ const scene = fc
     return {
       outer,
       box: ratio ? fitRatio(outer, ratio, centreOf(outer), bounds) : outer,
-      rules: {bounds, ratio, least},
+      rules: {bounds, ratio, least, pivot: centreOf(outer)},
     };
   });
 const offset = fc.double({min: -20000, max: 20000, noNaN: true});

@@ -1,4 +1,4 @@
-import {centreOf} from '../../src/canvas/rect';
+import {centreOf, contains, overlaps} from '../../src/canvas/rect';
 import {toImage} from '../../src/canvas/viewport';
 import {
   AREA,
@@ -9,7 +9,7 @@ import {
   openEditor,
   PHOTO,
 } from './crop_replay';
-import {line, openCanvas} from './replay';
+import {clock, line, openCanvas} from './replay';
 
 const near = (value, within) => ({
   asymmetricMatch: actual => Math.abs(actual - value) <= within,
@@ -102,6 +102,27 @@ describe('an edge that is off screen', () => {
     expect(editor.scene.view).toEqual(view);
   });
 
+  test('shrinks a locked ratio around the part in view', () => {
+    const editor = openEditor(PHOTO);
+    editor.openCrop();
+    editor.chooseRatio('4:3');
+    editor.zoomBy({x: 32, y: 218}, 8);
+    const middle = middleInView(editor);
+    editor.drag([358, MIDDLE[1]], [300, MIDDLE[1]]);
+    expect(editor.box()).toMatchObject({x: 0, w: 411, h: 308});
+    expect(contains(editor.box(), middle)).toBe(true);
+  });
+
+  test('cannot take a locked ratio off the screen by its corner', () => {
+    const editor = openEditor(LONG_PAGE);
+    editor.openCrop();
+    editor.chooseRatio('1:1');
+    editor.zoomBy({x: 32, y: 358}, 8);
+    editor.down([358, FOOT]);
+    editor.move([100, 600]);
+    expect(overlaps(editor.boxOnScreen(), AREA)).toBe(true);
+  });
+
   test('stays there when its corner is dragged along it', () => {
     const editor = cropLongPageAt(7000);
     editor.drag([32, HEAD], [132, HEAD + 4]);
@@ -121,6 +142,16 @@ describe('a handle held near the edge', () => {
     expect(editor.scene.limits.subject.h).toBeGreaterThan(h + 1200);
     editor.wait(2000);
     expect(editor.scene.limits.subject.h).toBe(15000);
+  });
+
+  test('does not leap after a frame that came late', () => {
+    const editor = cropLongPageAt(7000);
+    const {y} = editor.scene.view;
+    editor.down([195, FOOT]);
+    editor.move([195, FOOT + 60]);
+    clock.now += 2000;
+    editor.frame();
+    expect(y - editor.scene.view.y).toBeCloseTo(45);
   });
 
   test('scrolls back too, but not past the opposite edge', () => {
@@ -236,6 +267,8 @@ describe('a ratio', () => {
     editor.drag(MIDDLE, [150, MIDDLE[1]]);
     editor.chooseRatio('free');
     expect(editor.box()).toMatchObject({w: 1500, h: 1500});
+    ['4:3', 'free'].forEach(editor.chooseRatio);
+    expect(editor.box()).toMatchObject({w: 2000, h: 1500});
   });
 
   test('chosen while a finger drags is what both the screen and the store keep', () => {
@@ -273,6 +306,30 @@ describe('as a step', () => {
     expect([editor.scene.limits.subject, cropping.ratio]).toEqual([
       BY_HAND,
       '4:3',
+    ]);
+  });
+
+  test('a box not yet applied is a change, and stands in the way of redo', () => {
+    const editor = cropPhoto();
+    expect(editor.markup.has_changes).toBe(true);
+    editor.press('undo');
+    expect(editor.markup).toMatchObject({has_changes: false, can_redo: true});
+    editor.chooseRatio('1:1');
+    editor.press('redo');
+    expect([editor.markup.can_redo, editor.box().w]).toEqual([false, 3000]);
+  });
+
+  test('finishing goes back to the last pen, and leaves any other tool in hand', () => {
+    const editor = openEditor(PHOTO);
+    const after = tool => {
+      editor.press('chooseTool', tool);
+      editor.press('finishTool');
+      return editor.markup.tool;
+    };
+    expect(['highlighter', 'eraser', 'crop'].map(after)).toEqual([
+      'highlighter',
+      'eraser',
+      'highlighter',
     ]);
   });
 

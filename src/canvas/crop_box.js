@@ -71,8 +71,10 @@ function roomFor(side, start, length, limit) {
   return side > 0 ? limit - start : start + length;
 }
 
-function startFor(side, start, length, newLength, limit) {
-  const moved = start + ((length - newLength) * (1 - side)) / 2;
+/** An axis grows from its opposite edge, or if no edge is held, from `pivot`. */
+function startFor(side, start, length, newLength, limit, pivot) {
+  const share = side ? (1 - side) / 2 : (pivot - start) / length;
+  const moved = start + (length - newLength) * share;
   return clamp(Math.round(moved), 0, limit - newLength);
 }
 
@@ -103,10 +105,10 @@ function resizedBy(box, {across, down}, shift, {bounds, ratio, least}) {
 
 /**
  * `box` after its handle moves by `shift`. `rules` gives the image's `bounds`,
- * the locked `ratio` and the `least` side, all in image pixels.
+ * the locked `ratio`, the `least` side and the `pivot`, all in image pixels.
  */
 export function dragBox(box, handle, shift, rules) {
-  const {bounds} = rules;
+  const {bounds, pivot} = rules;
   if (isMiddle(handle)) {
     return {
       ...box,
@@ -116,8 +118,8 @@ export function dragBox(box, handle, shift, rules) {
   }
   const {w, h} = resizedBy(box, handle, shift, rules);
   return {
-    x: startFor(handle.across, box.x, box.w, w, bounds.w),
-    y: startFor(handle.down, box.y, box.h, h, bounds.h),
+    x: startFor(handle.across, box.x, box.w, w, bounds.w, pivot.x),
+    y: startFor(handle.down, box.y, box.h, h, bounds.h, pivot.y),
     w,
     h,
   };

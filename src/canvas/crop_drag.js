@@ -1,8 +1,8 @@
 'worklet';
 
 import {dragBox, handleAt, isMiddle} from './crop_box';
-import {shownBox} from './crop_view';
-import {ACROSS, clamp, DOWN, overlaps, sameRect, union} from './rect';
+import {boxInView, shownBox} from './crop_view';
+import {ACROSS, centreOf, clamp, DOWN, overlaps, sameRect, union} from './rect';
 import {rectToImage, rectToScreen} from './viewport';
 
 // One finger's drag on the crop box. It has a hold on each axis that it moves.
@@ -53,7 +53,14 @@ export function startDrag(limits, view, finger, now) {
     holdOn(limits, view, finger, ACROSS, handle.across),
     holdOn(limits, view, finger, DOWN, handle.down),
   ].filter(({side}) => side || isMiddle(handle));
-  return {box, handle, holds, seen: rectToImage(view, area), heldAt: now};
+  return {
+    box,
+    handle,
+    holds,
+    pivot: centreOf(boxInView(limits, view)),
+    seen: rectToImage(view, area),
+    heldAt: now,
+  };
 }
 
 export function followFinger({holds}, finger) {
@@ -83,6 +90,7 @@ export function draggedBox(drag, {frame, area, subject}, view, ratio) {
   const box = dragBox(drag.box, drag.handle, shift, {
     bounds: frame,
     ratio,
+    pivot: drag.pivot,
     least: LEAST_SIDE_PX / view.scale,
   });
   const inView = rectToImage(view, area);

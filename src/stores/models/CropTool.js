@@ -2,6 +2,8 @@ import {types} from 'mobx-state-tree';
 import {fitRatio, RATIOS} from '../../canvas/crop_box';
 import {centreOf, sameRect} from '../../canvas/rect';
 
+const sameSize = (a, b) => a.w === b.w && a.h === b.h;
+
 /** The crop box and its ratio, from opening Crop until the box is applied. */
 const CropTool = types
   .model('CropTool', {
@@ -34,10 +36,10 @@ const CropTool = types
   .actions(self => {
     // The {ratio, room} of each crop in the history, for when Crop reopens on it.
     const shapes = new WeakMap();
-    // The size last set by hand. Ratios are fitted into it, so they never shrink.
+    // The box last sized by hand. Ratios are fitted into it, so they never shrink.
     let room;
-    // The box that Free goes back to, while ratios are only being tried.
-    let untried;
+    // Until the box of a ratio is moved or applied, Free goes back to the room.
+    let isOnlyTrying;
     let middleInView;
 
     function place(box, ratio) {
@@ -52,7 +54,7 @@ const CropTool = types
         self.frame = bounds;
         self.kept = frame;
         room = shape.room;
-        untried = null;
+        isOnlyTrying = sameRect(room, frame);
         middleInView = centreOf(frame);
         place(frame, shape.ratio);
       },
@@ -64,9 +66,8 @@ const CropTool = types
       accept({box, revision, ...report}) {
         middleInView = report.middleInView ?? middleInView;
         if (revision === self.revision) {
-          const wasResized = box.w !== self.box.w || box.h !== self.box.h;
-          room = wasResized ? box : room;
-          untried = null;
+          isOnlyTrying = !sameSize(box, self.box) || sameSize(box, room);
+          room = isOnlyTrying ? box : room;
           self.box = box;
         }
       },
@@ -75,18 +76,17 @@ const CropTool = types
         if (ratio === self.ratio) {
           return;
         }
-        untried = untried ?? self.box;
+        const free = isOnlyTrying ? room : self.box;
+        const shape = RATIOS[ratio];
         place(
-          RATIOS[ratio]
-            ? fitRatio(room, RATIOS[ratio], middleInView, self.frame)
-            : untried,
+          shape ? fitRatio(room, shape, middleInView, self.frame) : free,
           ratio,
         );
       },
 
       reset() {
         room = self.frame;
-        untried = null;
+        isOnlyTrying = true;
         place(self.frame, 'free');
       },
     };
