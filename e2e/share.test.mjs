@@ -3,7 +3,6 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
 import {
-  canvasOf,
   chooseImage,
   importImage,
   saveEdit,
@@ -27,10 +26,13 @@ const imageOf = color => makeImage({width: 300, height: 300, color});
 
 /** Waits until the Editor shows the image of this colour. */
 async function expectEditing(app, color) {
+  // The middle of the page, since one canvas can be leaving as the next comes.
+  const {width, height} = app.page.viewportSize();
+  const clip = {x: width / 2, y: height / 2, width: 1, height: 1};
   let pixel;
-  for (let tries = 0; tries < 50; tries++) {
-    const canvas = await canvasOf(app, 'editor-canvas');
-    pixel = (await canvas.look()).at(...canvas.middle);
+  for (let tries = 0; tries < 200; tries++) {
+    await app.byId('editor-canvas').waitFor();
+    pixel = readPixels(await app.page.screenshot({clip})).at(0, 0);
     if (isNear(pixel, color)) {
       return;
     }
@@ -206,6 +208,23 @@ test('after a kill, the image and its note are offered, and then leave no trace'
   await expectEditing(app, GREEN);
   await saveAs(app, 'Green');
   await expectRows(app, 'item-row', [/Green.*Check the footnote/]);
+  await waitingFiles(app, 0);
+});
+
+test('with no room for its copy, an image still opens, and leaves nothing behind', async t => {
+  const app = await openApp(t);
+  await waitingFiles(app, 0);
+  const {origin} = new URL(app.page.url());
+  const cdp = await app.page.context().newCDPSession(app.page);
+  const {usage} = await cdp.send('Storage.getUsageAndQuota', {origin});
+  const quotaSize = usage + 1000;
+  await cdp.send('Storage.overrideQuotaForOrigin', {origin, quotaSize});
+
+  const green = imageOf(GREEN);
+  const buffer = Buffer.concat([green.buffer, Buffer.alloc(3e6)]);
+  await chooseImage(app, {...green, buffer});
+  await expectEditing(app, GREEN);
+  await app.tap('editor-cancel');
   await waitingFiles(app, 0);
 });
 
