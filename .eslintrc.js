@@ -1,7 +1,7 @@
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NO_NETWORK = 'The app makes no network calls.';
 
-/** Keeps each folder of `src/` from importing the folders above it. */
+/** Keeps a folder of `src/` from importing what the map does not allow it. */
 const layer = (folder, banned) => ({
   files: [`src/${folder}/**`],
   rules: {
@@ -12,6 +12,18 @@ const layer = (folder, banned) => ({
   },
 });
 const ours = (...folders) => folders.map(folder => `../**/${folder}/*`);
+
+const OUTER = ours('stores', 'components', 'screens');
+
+/** Each job of `src/api/`, and the one file through which it is called. */
+const ENTRIES = {
+  intake: 'Intake',
+  pixels: 'Pixels',
+  archive: 'Repository',
+  backup: 'Backups',
+};
+const JOBS = Object.keys(ENTRIES);
+const entriesOf = (...jobs) => jobs.map(job => `!../**/${job}/${ENTRIES[job]}`);
 
 module.exports = {
   root: true,
@@ -41,14 +53,19 @@ module.exports = {
     },
     layer('screens', ours('api')),
     layer('components', ours('api', 'screens')),
-    layer('stores', ours('components', 'screens')),
-    layer('api', ours('stores', 'components', 'screens')),
-    layer('canvas', [
-      'react',
-      'react-native',
-      ...ours('api', 'stores', 'components', 'screens'),
+    layer('stores', [
+      ...ours('components', 'screens', ...JOBS),
+      ...entriesOf(...JOBS),
     ]),
-    layer('utils', ours('api', 'canvas', 'stores', 'components', 'screens')),
+    layer('api', [...OUTER, ...ours(...JOBS)]),
+    layer('api/backup', [
+      ...OUTER,
+      ...ours(...JOBS),
+      ...entriesOf('archive'),
+      '!../archive/layout',
+    ]),
+    layer('canvas', ['react', 'react-native', ...ours('api'), ...OUTER]),
+    layer('utils', [...ours('api', 'canvas'), ...OUTER]),
     {
       files: ['*.web.js', '*.worker.js', 'web/**', 'e2e/**', 'bench/**'],
       env: {browser: true},

@@ -1,0 +1,27 @@
+/** @jest-environment node */
+import {ESLint} from 'eslint';
+
+const eslint = new ESLint();
+
+async function mayImport(filePath, source) {
+  const [{messages}] = await eslint.lintText(`import '${source}';\n`, {
+    filePath,
+  });
+  return !messages.some(({ruleId}) => ruleId === 'no-restricted-imports');
+}
+
+test.each([
+  ['src/stores/Any.js', '../api/archive/Repository', true],
+  ['src/stores/Any.js', '../api/archive/items', false],
+  ['src/stores/models/Any.js', '../../api/pixels/Pixels', true],
+  ['src/stores/models/Any.js', '../../api/intake/formats/png', false],
+  ['src/api/backup/any.js', '../archive/Repository', true],
+  ['src/api/backup/any.js', '../archive/connection', false],
+  ['src/api/archive/any.js', '../backup/Backups', false],
+  ['src/api/pixels/any.js', '../intake/Intake', false],
+  ['src/api/intake/any.js', '../../stores/Editor', false],
+  ['src/components/cells/any.js', '../../api/archive/Repository', false],
+  ['src/canvas/any.js', 'react', false],
+])('lint lets %s import %s: %s', async (filePath, source, isAllowed) => {
+  expect(await mayImport(filePath, source)).toBe(isAllowed);
+});
