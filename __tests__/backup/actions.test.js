@@ -93,6 +93,13 @@ test('a restore asks, then shows the items with the backup’s settings', async 
   expect(Settings.webpQuality).toBe(65);
 });
 
+test('a second tap while the dialog opens does nothing', async () => {
+  await moveToNewPhone();
+  playSheets(answering('confirm'));
+  await Promise.all([actions.restoreBackup(), actions.restoreBackup()]);
+  expect(told).toEqual([expect.stringMatching(/^Add 3 items/)]);
+});
+
 test('an archive with an item keeps its own settings', async () => {
   await moveToNewPhone();
   await addImage(...(await addPath('Mine')));

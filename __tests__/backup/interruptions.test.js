@@ -1,7 +1,8 @@
 // Fails, kills and cancels a backup and a restore at each of their steps.
+import fs from 'node:fs';
 import {device, query} from '../support/phone';
 import Backups from '../../src/api/backup/Backups';
-import {addImage, addPath, relaunch} from '../storage/support';
+import {addImage, addPath, archivePath, relaunch} from '../storage/support';
 import {attempt} from '../support/interruptions';
 import {
   backUp,
@@ -205,6 +206,16 @@ test('Cancel does not wait for a slow copy from a cloud drive', async () => {
     Backups.restore(file, watcher({signal: controller.signal})),
   ).rejects.toMatchObject({kind: 'cancelled'});
   expect(strays()).toEqual([]);
+});
+
+test('a zip in which iOS has left a file short is not saved', async () => {
+  await install();
+  const {chart} = await furnish();
+  device.beforeStep = step =>
+    step === 'zip file' &&
+    fs.truncateSync(archivePath(chart.image.filePath), 9);
+  await expect(backUp()).rejects.toThrow(/Part of the zip was not written/);
+  expect([userFiles(), strays()]).toEqual([[], []]);
 });
 
 test('the sweep at launch waits for a backup that has begun', async () => {

@@ -29,8 +29,8 @@ const replacing = (index, ...file) =>
   writeZip(files.with(index, [files[index][0], ...file]));
 
 /** Millions of zeros, under a header that gives `uncompressedSize`. */
-const lyingAbout = (index, uncompressedSize) =>
-  replacing(index, deflateRawSync(Buffer.alloc(5e6)), {
+const lyingAbout = (index, uncompressedSize, level) =>
+  replacing(index, deflateRawSync(Buffer.alloc(5e6), {level}), {
     passThrough: true,
     compressionMethod: 8,
     crc32: 0,
@@ -80,6 +80,11 @@ const FILES = [
   ['an image beyond its manifest', () => lyingAbout(1, 5e6), LARGER],
   ['a huge thumbnail', () => lyingAbout(2, 5e6), LARGER],
   ['a manifest of padding', () => lyingAbout(0, 5e6), LARGER],
+  [
+    'a manifest too long to read',
+    () => lyingAbout(0, 3e8, 0),
+    /at most 200 MB/,
+  ],
   ['a huge stray file', () => plus(['a', Buffer.alloc(20e6)]), LARGER],
 ];
 

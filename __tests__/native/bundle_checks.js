@@ -10,7 +10,7 @@ const HERMESC = {
 }[process.platform];
 
 const BROWSER_ONLY =
-  /\.(web|worker)\.\w+$|node_modules\/(react-native-web|react-dom|canvaskit-wasm|comlink|@sqlite\.org)\//;
+  /\.(web|worker)\.\w+$|node_modules\/(react-native-web|react-dom|canvaskit-wasm|comlink|@sqlite\.org|@zip\.js)\//;
 const SHIPPED = /^(src\/|index\.js$|app\.json$)/;
 // How code reaches a browser, or lets a test or a benchmark reach into it.
 const GLOBAL_ACCESS =

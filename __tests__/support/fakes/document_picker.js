@@ -5,7 +5,10 @@ import {basename, join} from 'node:path';
 import {fileURLToPath, pathToFileURL} from 'node:url';
 import {device} from './device';
 
-export const errorCodes = {OPERATION_CANCELED: 'OPERATION_CANCELED'};
+export const errorCodes = {
+  OPERATION_CANCELED: 'OPERATION_CANCELED',
+  IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS',
+};
 
 /** What the user does in the next dialog, and the files that iOS has lent. */
 export const dialog = {};
@@ -23,15 +26,23 @@ const addressOf = name =>
     ? pathToFileURL(inUserFiles(name)).href
     : `content://${name}`;
 
-function show() {
+let isOpen = false;
+
+async function show() {
+  const failure = code => Object.assign(new Error(code), {code});
+  if (isOpen) {
+    throw failure(errorCodes.IN_PROGRESS);
+  }
+  isOpen = true;
+  await Promise.resolve();
+  isOpen = false;
   if (dialog.backsOut) {
-    const error = new Error('user canceled the document picker');
-    throw Object.assign(error, {code: errorCodes.OPERATION_CANCELED});
+    throw failure(errorCodes.OPERATION_CANCELED);
   }
 }
 
 export async function pick({mode}) {
-  show();
+  await show();
   const name = dialog.picks;
   const file = {name, size: fs.statSync(inUserFiles(name)).size, error: null};
   if (device.os === 'ios' && mode !== 'open') {
@@ -49,7 +60,7 @@ export async function releaseSecureAccess(uris) {
 
 /** iOS takes the source's own name. Android removes a file that it cannot finish. */
 export async function saveDocuments({sourceUris: [uri], fileName}) {
-  show();
+  await show();
   const source = fileURLToPath(uri);
   const name = device.os === 'ios' ? basename(source) : fileName;
   await device.beforeStep('save document');

@@ -10,6 +10,9 @@ import {Problem} from '../../utils/problem';
 // under it then would stay on the screen for good.
 const DISMISSAL_MS = 500;
 
+// The second is another tap while a slow dialog is still opening.
+const UNANSWERED = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+
 /** The dialog's one answer, or null if the user backs out. */
 async function answerOf(dialog, failure) {
   try {
@@ -20,7 +23,7 @@ async function answerOf(dialog, failure) {
     }
     return answer;
   } catch (cause) {
-    if (cause.code === errorCodes.OPERATION_CANCELED) {
+    if (UNANSWERED.includes(cause.code)) {
       return null;
     }
     throw /ENOSPC/.test(cause.message)
