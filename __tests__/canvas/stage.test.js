@@ -131,19 +131,35 @@ test('running out of memory in a frame gives a message, and keeps the edit', () 
   expect(canvas.markup.strokes.map(({id}) => id)).toEqual(['0', '1', '2']);
 });
 
+/** A photo whose overview is too small for any view. */
+function photoInTiles() {
+  const {overview} = photoOf(makeImage(40, 40));
+  const size = {width: 4000, height: 4000};
+  return {...size, sourceId: 1, overview: {...overview, scale: 0.01}};
+}
+
+test('a pinch asks for no tiles of the scales that it passes, and a pan does', () => {
+  const cutTile = jest.fn(() => new Promise(() => {}));
+  const canvas = openCanvas({photo: photoInTiles(), cutTile});
+  canvas.down([190, 200], [210, 200]);
+  for (let gap = 12; gap < 80; gap *= 1.07) {
+    canvas.move([200 - gap, 200], [200 + gap, 200]);
+    canvas.wait(32);
+  }
+  expect(cutTile).not.toHaveBeenCalled();
+  for (let y = 200; y < 300; y += 10) {
+    canvas.move([120, y], [280, y]);
+    canvas.wait(32);
+  }
+  expect(cutTile.mock.calls).toMatchObject([[{scale: 1}]]);
+});
+
 test('a failed tile keeps the stroke under the finger', async () => {
-  const photo = {
-    ...photoOf(makeImage(40, 40)),
-    sourceId: 1,
-    width: 400,
-    height: 400,
-  };
-  photo.overview = {...photo.overview, scale: 0.1};
   const cutTile = () => Promise.reject(new Error('there is not enough memory'));
-  const canvas = openCanvas({photo, cutTile});
+  const canvas = openCanvas({photo: photoInTiles(), cutTile});
   canvas.down([200, 200]);
   await act(async () => canvas.frame());
   canvas.catchUp();
   expect(canvas.tree.getByText(/Your edit is kept/)).toBeTruthy();
-  expect(startsOf(canvas)).toEqual([200]);
+  expect(startsOf(canvas)).toEqual([2000]);
 });

@@ -11,6 +11,11 @@ import {interrupt} from '../../canvas/touch/fingers';
 // A stage runs a scene on the UI thread. It paints at most once a frame, hands
 // the picture straight to a Skia view, and tells the JS thread what happened.
 
+// A view whose scale changes by this share in this time is passing through, and
+// the photo's tiles for it would arrive only to be replaced.
+const ZOOM_STEP = 0.1;
+const ZOOM_PAUSE_MS = 150;
+
 /** `onEvent(name, detail)` belongs to the JS thread. */
 export const createStage = (scene, showPicture, onEvent) => ({
   scene,
@@ -19,6 +24,7 @@ export const createStage = (scene, showPicture, onEvent) => ({
   recorder: Skia.PictureRecorder(),
   picture: null,
   frameRequest: null,
+  zoomed: {scale: 0, at: 0},
   isShown: false,
   hasFailed: false,
 });
@@ -34,24 +40,34 @@ function present(stage) {
   stage.picture = recorder.finishRecordingAsPicture();
   stage.showPicture(stage.picture);
   previous?.dispose();
-
-  const tile = takeTileRequest(scene);
-  if (tile) {
-    tell(stage, 'tileWanted', tile);
-  }
   if (!stage.isShown && isPhotoSharp(scene)) {
     stage.isShown = true;
     tell(stage, 'shown');
   }
 }
 
+function askForDetail(stage, now) {
+  const {scene, zoomed} = stage;
+  const {scale} = scene.view;
+  if (Math.abs(zoomed.scale / scale - 1) > ZOOM_STEP) {
+    stage.zoomed = {scale, at: now};
+  }
+  const isZooming = !scene.isSharp && now - stage.zoomed.at < ZOOM_PAUSE_MS;
+  const tile = isZooming ? null : takeTileRequest(scene);
+  if (tile) {
+    tell(stage, 'tileWanted', tile);
+  }
+}
+
 /** Returns whether another frame is due. */
 function runFrame(stage) {
   try {
-    const wantsAnother = advance(stage.scene, Date.now());
+    const now = Date.now();
+    const wantsAnother = advance(stage.scene, now);
     if (stage.scene.needsPaint) {
       present(stage);
     }
+    askForDetail(stage, now);
     emptyOutbox(stage);
     return wantsAnother;
   } catch (error) {
