@@ -82,6 +82,12 @@ test('a new item takes the id that is asked for, but never another’s', async (
   expect([top.id, bottom.title]).toEqual(['page', '2']);
 });
 
+test('a note is read back as it was typed, whatever it holds', async () => {
+  const note = '{"a": [1]} \\u0041 \' " \t\r\n\u0001\u2028 😀 null';
+  const {id} = await addLink(inbox, {title: '12', note});
+  expect(await Repository.getItem(id)).toMatchObject({title: '12', note});
+});
+
 test('an update without an image keeps the files', async () => {
   const {id, image} = await addImage(inbox);
   const updated = await addImage(inbox, {id, title: 'New', image: undefined});

@@ -4,42 +4,45 @@ import {sortKey} from '../../utils/text';
 import Database from './Database';
 import {SUBTREE_IDS, upsert} from './rows';
 
+const ITEM_FIELDS = [
+  'id',
+  'type',
+  'title',
+  'note',
+  'categoryId',
+  'createdAt',
+  'updatedAt',
+  'lastOpenedAt',
+];
+const IMAGE_FIELDS = [
+  'filePath',
+  'thumbPath',
+  'width',
+  'height',
+  'bytes',
+  'thumbBytes',
+  'format',
+  'quality',
+];
+const LINK_FIELDS = ['url', 'domain'];
+
+const pairsOf = fields => fields.map(field => `'${field}', ${field}`);
+
+// An item crosses from SQLite as one text, which is quicker than twenty values.
 export const SELECT_ITEMS = `
-  SELECT serial, id, type, title, titleKey, note, categoryId,
-    createdAt, updatedAt, lastOpenedAt,
-    filePath, thumbPath, width, height, bytes, thumbBytes, format, quality,
-    url, domain
+  SELECT serial, createdAt, titleKey, json_object(
+    ${pairsOf(ITEM_FIELDS)},
+    'image', iif(type = 'image', json_object(${pairsOf(IMAGE_FIELDS)}), NULL),
+    'link', iif(type = 'link', json_object(${pairsOf(LINK_FIELDS)}), NULL)
+  ) AS item
   FROM Item
   LEFT JOIN ImageAsset ON ImageAsset.itemId = id
   LEFT JOIN LinkData ON LinkData.itemId = id`;
 
-const fieldsOf = item => ({
-  id: item.id,
-  type: item.type,
-  title: item.title,
-  note: item.note,
-  categoryId: item.categoryId,
-  createdAt: item.createdAt,
-  updatedAt: item.updatedAt,
-  lastOpenedAt: item.lastOpenedAt ?? null,
-});
+export const toItem = row => JSON.parse(row.item);
 
-const imageFieldsOf = image => ({
-  filePath: image.filePath,
-  thumbPath: image.thumbPath,
-  width: image.width,
-  height: image.height,
-  bytes: image.bytes,
-  thumbBytes: image.thumbBytes,
-  format: image.format,
-  quality: image.quality,
-});
-
-export const toItem = row => ({
-  ...fieldsOf(row),
-  image: row.filePath ? imageFieldsOf(row) : null,
-  link: row.url ? {url: row.url, domain: row.domain} : null,
-});
+const pick = (source, fields) =>
+  Object.fromEntries(fields.map(field => [field, source[field] ?? null]));
 
 async function selectItems(sql, clauses, params) {
   const rows = await sql(`${SELECT_ITEMS} ${clauses}`, params);
@@ -74,7 +77,7 @@ export async function putItems(sql, items) {
     'Item',
     'id',
     items.map(item => ({
-      ...fieldsOf(item),
+      ...pick(item, ITEM_FIELDS),
       titleKey: sortKey(item.title),
       searchText: searchTextOf(item),
     })),
@@ -83,18 +86,17 @@ export async function putItems(sql, items) {
     sql,
     'LinkData',
     'itemId',
-    links.map(({id, link: {url, domain}}) => ({
+    links.map(({id, link}) => ({
       itemId: id,
-      url,
-      domain,
-      urlKey: linkKey(url),
+      ...pick(link, LINK_FIELDS),
+      urlKey: linkKey(link.url),
     })),
   );
   await upsert(
     sql,
     'ImageAsset',
     'itemId',
-    images.map(({id, image}) => ({itemId: id, ...imageFieldsOf(image)})),
+    images.map(({id, image}) => ({itemId: id, ...pick(image, IMAGE_FIELDS)})),
   );
 }
 
