@@ -16,6 +16,8 @@ import {confirmDeleteItem} from '../sheets/confirm_delete';
 import Caption from './caption';
 
 const FADE = {duration: 150};
+// With no GPU, Chromium blanks a canvas at the mirror image of an opaque layer.
+const SHOWN_OPACITY = 0.99;
 
 const TURNS = {
   previous: {icon: 'back', label: 'Previous image'},
@@ -63,7 +65,7 @@ function ItemButtons({item}) {
 /** Lies over the picture, which therefore stays put as the bar comes and goes. */
 function Bar({isShown, style, children}) {
   const opacity = useDerivedValue(
-    () => withTiming(isShown ? 1 : 0, FADE),
+    () => withTiming(isShown ? SHOWN_OPACITY : 0, FADE),
     [isShown],
   );
   const fading = useAnimatedStyle(() => ({
