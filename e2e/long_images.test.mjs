@@ -33,6 +33,9 @@ const showsHairlines = pixels =>
   runsOf(pixels, isDark).length > 20 &&
   runsOf(pixels, pixel => Math.min(...pixel) > 200).length > 20;
 
+const pixelWorker = ({page}) =>
+  page.workers().find(worker => /Background/.test(worker.url()));
+
 const hairlines = (left, right, height) =>
   Array.from({length: (right - left) / 2}, (_, index) => [
     left + 2 * index,
@@ -132,8 +135,7 @@ test('a 108 MP image is halved on import', WITH_SAMPLES, async t => {
 
 test('when the worker fails, the Editor says so and tries again on a fresh one', async t => {
   const app = await openApp(t);
-  const worker = app.page.workers().find(each => /Background/.test(each.url()));
-  await worker.evaluate(() => {
+  await pixelWorker(app).evaluate(() => {
     globalThis.FileReaderSync = function () {
       throw new Error('there is not enough memory');
     };
@@ -143,4 +145,21 @@ test('when the worker fails, the Editor says so and tries again on a fresh one',
   await app.tap('editor-retry');
   await app.byId('editor-canvas').waitFor();
   assert.equal((await saveEdit(app)).image.width, 800);
+});
+
+test('Cancel answers while the worker is still decoding', async t => {
+  const app = await openApp(t);
+  await pixelWorker(app).evaluate(() => {
+    globalThis.FileReaderSync = function () {
+      for (;;) {
+        // Never ends.
+      }
+    };
+  });
+  await chooseImage(app, makeImage());
+  await app.page.getByRole('progressbar', {name: 'Opening image'}).waitFor();
+  await app.tap('editor-cancel');
+  await app.byId('editor-cancel').waitFor({state: 'hidden'});
+  await app.tap('add');
+  await app.byId('add-link').waitFor();
 });

@@ -132,3 +132,19 @@ test('closing the edit among its parts saves none', async () => {
   expect(await saving).toBeNull();
   await expectNothingStored();
 });
+
+test('a crop that changes the number of parts in mid-save stores none of the old number', async () => {
+  const session = await importImage(PAGE);
+  const {markup} = session;
+  const gate = hold('encode');
+  const saving = session.save();
+  await gate.reached;
+  await settle();
+  markup.chooseTool('crop');
+  const box = {x: 0, y: 0, w: WIDTH, h: 500};
+  markup.accept({box, revision: markup.cropping.revision});
+  gate.open();
+  expect(await saving).toBeNull();
+  await expectNothingStored();
+  expect((await session.save()).image.height).toBe(500);
+});

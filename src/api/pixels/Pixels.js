@@ -70,8 +70,10 @@ function open(locate) {
     });
 
   async function free() {
-    // A thread that fails here is given up, which frees the pixels too.
-    await (isCurrent(holder) && runJob('free', id).catch(() => {}));
+    if (isCurrent(holder)) {
+      // A thread that fails here is given up, which frees the pixels too.
+      await runJob('free', id).catch(() => {});
+    }
     if (overviewImage) {
       // Behind whatever the UI thread has still to draw with it.
       scheduleOnUI(disposeOf, overviewImage);

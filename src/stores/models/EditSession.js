@@ -57,14 +57,15 @@ const EditSession = types
       new Problem('cancelled', 'The edit changed while it was being saved.');
 
     /** The encoding of the edit as it stands once its first image is ready. */
-    async function settledEncoding() {
+    async function settledEncoding(count) {
       const encoding = self.output.prepare();
       await encoding?.imageAt(0);
-      if (self.is_closed) {
+      if (self.is_closed || self.part_count !== count) {
         throw interrupted();
       }
       // A last stroke can still arrive from the canvas while this waits.
-      return encoding === self.output.prepare() ? encoding : settledEncoding();
+      const isSettled = encoding === self.output.prepare();
+      return isSettled ? encoding : settledEncoding(count);
     }
 
     async function writeParts({title, ...values}) {
@@ -74,7 +75,7 @@ const EditSession = types
       );
       self.setProgress({done: 0, total});
       try {
-        const encoding = await settledEncoding();
+        const encoding = await settledEncoding(total);
         return await Repository.saveParts({...values, titles}, async done => {
           self.setProgress({done, total});
           const image = await encoding.imageAt(done);
@@ -89,7 +90,7 @@ const EditSession = types
     }
 
     async function writeWhole(values) {
-      const image = await (await settledEncoding())?.imageAt(0);
+      const image = await (await settledEncoding(1))?.imageAt(0);
       return Repository.saveItem({...values, image});
     }
 
