@@ -10,23 +10,11 @@ import {
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 import {openImageFolder} from './Disk';
 import BlockReader from './block_reader';
+import {FILES_AT_ONCE, forEachFile} from './for_each_file';
 import {MANIFEST_NAME} from './format';
 import {largerThanDeclared, unlistable, unreadableEntry} from './refusals';
 
-// Each file is several round trips to the browser's storage process.
-const FILES_AT_ONCE = 8;
-
 configure({useWebWorkers: false, maxWorkers: FILES_AT_ONCE});
-
-/** A failure waits for the rest of its batch, so no write outlives the clean-up. */
-async function forEachFile(files, progress, work) {
-  for (let first = 0; first < files.length; first += FILES_AT_ONCE) {
-    progress.reach(first / files.length);
-    const batch = files.slice(first, first + FILES_AT_ONCE).map(work);
-    await Promise.allSettled(batch);
-    await Promise.all(batch);
-  }
-}
 
 /** The browser keeps a large Blob on disk, so memory stays flat. */
 async function pack({manifest, files}, progress) {
@@ -35,7 +23,8 @@ async function pack({manifest, files}, progress) {
     dataDescriptor: false,
   });
   await writer.add(MANIFEST_NAME, new BlobReader(new Blob(manifest)));
-  await forEachFile(files, progress, async ({name, source}) => {
+  await forEachFile(files, async ({name, source}, index) => {
+    progress.reach(index / files.length);
     const bytes = new Uint8Array(await source.arrayBuffer());
     await writer.add(name, new Uint8ArrayReader(bytes));
   });
@@ -67,7 +56,8 @@ async function extract(files, progress) {
   const inZipOrder = files.toSorted(
     (a, b) => a.entry.source.offset - b.entry.source.offset,
   );
-  await forEachFile(inZipOrder, progress, async ({entry, path}) => {
+  await forEachFile(inZipOrder, async ({entry, path}, index) => {
+    progress.reach(index / files.length);
     const name = path.split('/').pop();
     const handle = await folder.getFileHandle(name, {create: true});
     const writable = await handle.createWritable();

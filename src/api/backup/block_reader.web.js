@@ -1,7 +1,9 @@
 import {Reader} from '@zip.js/zip.js/lib/zip-core-native.js';
+import {FILES_AT_ONCE} from './for_each_file';
 
 const BLOCK_BYTES = 2 ** 21;
-const BLOCKS_KEPT = 4;
+// One for each file that is being read.
+const BLOCKS_KEPT = FILES_AT_ONCE;
 
 /**
  * Reads a file for zip.js a block at a time. Its own reader asks the browser
