@@ -16,7 +16,7 @@ import {largerThanDeclared, unlistable, unreadableEntry} from './refusals';
 
 configure({useWebWorkers: false, maxWorkers: FILES_AT_ONCE});
 
-/** The browser keeps a large Blob on disk, so memory stays flat. */
+/** The browser keeps a large Blob on disk, so the zip is never all in memory. */
 async function pack({manifest, files}, progress) {
   const writer = new ZipWriter(new BlobWriter('application/zip'), {
     level: 0,
