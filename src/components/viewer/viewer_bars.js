@@ -17,7 +17,7 @@ import Caption from './caption';
 
 const FADE = {duration: 150};
 // With no GPU, Chromium blanks a canvas at the mirror image of an opaque layer.
-const SHOWN_OPACITY = 0.99;
+const SHOWN_OPACITY = 0.999;
 
 const TURNS = {
   previous: {icon: 'back', label: 'Previous image'},
