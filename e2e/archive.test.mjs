@@ -87,12 +87,13 @@ test('a saved item is in view in any order, and the list keeps its place', async
   }
 
   await app.fingers.down([150, 250]);
-  for (const point of line([150, 250], [150, 310])) {
+  for (const point of line([150, 250], [150, 340])) {
     await app.fingers.move(point);
   }
   // Resting first leaves the list without momentum.
   await app.page.waitForTimeout(300);
   await app.fingers.up();
+  assert.ok(await isInView(app, 'F'));
   const top = await topOf(app, 'F');
   await openDetails(app, 'F');
   await fileAs(app, {title: 'G'});
