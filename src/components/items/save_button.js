@@ -76,7 +76,7 @@ export default observer(function SaveButton({
       )}
       <Button
         label={draft.is_saving ? busyLabel : label}
-        busy={draft.is_saving}
+        busy={draft.is_saving && !progress}
         testID="save"
         onPress={() => submit()}
       />
