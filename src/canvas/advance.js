@@ -6,13 +6,17 @@ import {leastWidthAt} from './ink/paint';
 import {savedScale} from './output_size';
 import {rectOf} from './rect';
 import {visiblePart} from './scene';
-import {followMotion, isAtRest} from './touch/motion';
+import {TOOLS} from './tools/tools';
+import {glideOn} from './touch/glide';
+import {reportLoneTap} from './touch/taps';
 import {magnify} from './viewport';
 
 // How long a frame may spend repainting ink. Less while something moves, so
 // that it still keeps up with the finger.
 const BUDGET_MS = 12;
 const MOVING_BUDGET_MS = 4;
+// Fingers that stay this still get a sharp picture before they lift.
+const REST_MS = 200;
 
 /** Follows the store. `added` and `removed` list strokes by their order. */
 export function changeInk(scene, {unknown, added, removed}) {
@@ -21,6 +25,23 @@ export function changeInk(scene, {unknown, added, removed}) {
   markStrokes(scene.board, added, {isKept: true});
   scene.needsPaint = true;
 }
+
+/** Runs what goes on with no finger moving. Returns whether more is to come. */
+function followMotion(scene, now) {
+  const {gesture} = scene;
+  if (scene.glide) {
+    glideOn(scene, now);
+  }
+  scene.isSliding = scene.isSliding && Boolean(scene.glide || gesture);
+  reportLoneTap(scene, now);
+  const action = gesture?.action;
+  const isHolding =
+    action && TOOLS[action.tool].hold?.(scene, action.state, now);
+  return Boolean(isHolding || scene.glide || scene.lastTap);
+}
+
+const isAtRest = ({glide, gesture, movedAt}, now) =>
+  !glide && (!gesture || now - movedAt >= REST_MS);
 
 function sharpen(scene) {
   const {board, photo, limits, screen, density} = scene;

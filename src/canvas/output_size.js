@@ -23,7 +23,7 @@ function shrunkTo(side, {w, h}) {
 export const savedSize = frame => shrunkTo(MAX_SAVED_SIDE_PX, frame);
 
 /** Whether `frame` is saved in parts, unless the user chooses otherwise. */
-export const isLongPage = frame =>
+const isLongPage = frame =>
   frame.h > frame.w * LONG_PAGE_RATIO &&
   savedSize(frame).scale < LEAST_READABLE_SCALE;
 

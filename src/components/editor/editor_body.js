@@ -1,16 +1,34 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
 import FullNotice from '../frame/full_notice';
-import MarkupCanvas from './markup_canvas';
+import Toolbar from './toolbar';
+
+const MarkupCanvas = observer(function MarkupCanvas({session}) {
+  const {photo, cutTile, markup, stored_path} = session;
+  return (
+    <View style={[styles.surround, {backgroundColor: usePalette().surround}]}>
+      <PhotoCanvas
+        photo={photo}
+        cutTile={cutTile}
+        markup={markup}
+        setup={markup.setup}
+        label="Image being edited"
+        testID="editor-canvas">
+        <Toolbar markup={markup} hasSavedMarks={Boolean(stored_path)} />
+      </PhotoCanvas>
+    </View>
+  );
+});
 
 export default observer(function EditorBody({session}) {
   const navigation = useNavigation();
   const palette = usePalette();
-  const {photo, markup, failure} = session;
+  const {photo, failure} = session;
 
   if (failure) {
     return (
@@ -49,16 +67,10 @@ export default observer(function EditorBody({session}) {
       </View>
     );
   }
-  return (
-    <MarkupCanvas
-      photo={photo}
-      cutTile={session.cutTile}
-      markup={markup}
-      hasSavedMarks={Boolean(session.stored_path)}
-    />
-  );
+  return <MarkupCanvas session={session} />;
 });
 
 const styles = StyleSheet.create({
+  surround: {flex: 1},
   progress: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12},
 });
