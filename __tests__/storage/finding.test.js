@@ -22,7 +22,12 @@ test('a category includes its descendants, and filters combine', async () => {
   await addImage(research, {title: 'one'});
   await addLink(ai, {title: 'two'});
   await addLink(elsewhere, {title: 'three'});
-  const inResearch = filters => titlesOf({categoryId: research, ...filters});
+  async function inResearch(filters) {
+    const query = {categoryId: research, ...filters};
+    const {items} = await Repository.findItems(query);
+    expect(items).toEqual((await Repository.listItems(query)).items);
+    return items.map(({title}) => title);
+  }
   expect(await inResearch()).toEqual(['two', 'one']);
   expect(await inResearch({type: 'link'})).toEqual(['two']);
   expect(await inResearch({type: 'link', search: 'e'})).toEqual(['two']);
@@ -83,8 +88,10 @@ test('a page that comes with counts is the same page, for few matches and many',
     ['item', 1100],
     ['item 99', 20],
   ]) {
-    for (const sort of ['new', 'old', 'title']) {
-      const list = {search, sort, categoryId: ai, limit: 5};
+    for (const filters of ['new', 'old', 'title'].flatMap(sort =>
+      [ai, research, null].map(categoryId => ({sort, categoryId})),
+    )) {
+      const list = {...filters, search, limit: 5};
       const {counts, ...page} = await Repository.findItems(list);
       expect(counts.everywhere).toBe(everywhere);
       expect(page.items).toHaveLength(5);

@@ -13,6 +13,9 @@ const ORDERS = {
   title: {column: 'titleKey', direction: 'ASC', beyond: '>'},
 };
 
+const within = categoryId =>
+  categoryId && [`categoryId IN ${SUBTREE_IDS}`, [categoryId]];
+
 /** A page of the items that meet `match`, found through `index`. */
 async function readPage(sql, query, {match, index}) {
   const {categoryId, type, sort, after, limit = PAGE_LENGTH} = query;
@@ -23,7 +26,7 @@ async function readPage(sql, query, {match, index}) {
       [after.value, after.value, after.serial],
     ],
     type && ['type = ?', [type]],
-    categoryId && [`categoryId IN ${SUBTREE_IDS}`, [categoryId]],
+    within(categoryId),
     match,
   ]);
   const order = `${column} ${direction}, serial`;
@@ -59,22 +62,28 @@ export const listItems = (sql, query = {}) =>
  * One pass through an index in order of category. It answers in a single row,
  * since handing over a row for each category would take a third as long again.
  */
-async function scanMatches(sql, match, type) {
+async function scanMatches(sql, match, {type = null, categoryId}) {
   const [where, params] = allOf([match]);
-  const [{byCategory, everywhere, serials}] = await sql(
+  const [inCategory, categoryParams] = allOf([within(categoryId)]);
+  const [{byCategory, everywhere, listed, serials}] = await sql(
     `SELECT
       json_group_object(categoryId, ofType) FILTER (WHERE ofType) AS byCategory,
       total(ofAnyType) AS everywhere,
-      iif(total(ofAnyType) <= ?, group_concat(serials), NULL) AS serials
+      total(ofType * isListed) AS listed,
+      iif(total(ofType * isListed) <= ?,
+        group_concat(serials) FILTER (WHERE isListed), NULL) AS serials
     FROM (
-      SELECT categoryId, sum(type = ifnull(?, type)) AS ofType,
-        count(*) AS ofAnyType, group_concat(${match ? 'serial' : 'NULL'}) AS serials
+      SELECT categoryId, ${inCategory} AS isListed,
+        count(*) AS ofAnyType, sum(type = ifnull(?, type)) AS ofType,
+        group_concat(${match ? 'serial' : 'NULL'})
+          FILTER (WHERE type = ifnull(?, type)) AS serials
       FROM Item INDEXED BY ${match ? 'Item_searchText' : 'Item_categoryId'}
       WHERE ${where} GROUP BY categoryId
     )`,
-    [FEW_MATCHES, type ?? null, ...params],
+    [FEW_MATCHES, ...categoryParams, type, type, ...params],
   );
-  return {counts: {byCategory: JSON.parse(byCategory), everywhere}, serials};
+  const counts = {byCategory: JSON.parse(byCategory), everywhere};
+  return {counts, listed, serials};
 }
 
 /**
@@ -82,13 +91,13 @@ async function scanMatches(sql, match, type) {
  * and `everywhere` those of any type in the whole archive.
  */
 export const countItems = async (sql, {type, search}) =>
-  (await scanMatches(sql, conditionOf(search), type)).counts;
+  (await scanMatches(sql, conditionOf(search), {type})).counts;
 
 /** A page with its `counts`, for the cost of reading the text once. */
 export async function findItems(sql, query) {
   const match = conditionOf(query.search);
-  const {counts, serials} = await scanMatches(sql, match, query.type);
-  if (counts.everywhere === 0) {
+  const {counts, listed, serials} = await scanMatches(sql, match, query);
+  if (listed === 0) {
     return {items: [], next: null, counts};
   }
   const source = serials
