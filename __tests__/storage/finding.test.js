@@ -23,9 +23,9 @@ test('a category includes its descendants, and filters combine', async () => {
   await addLink(ai, {title: 'two'});
   await addLink(elsewhere, {title: 'three'});
   async function inResearch(filters) {
-    const query = {categoryId: research, ...filters};
-    const {items} = await Repository.findItems(query);
-    expect(items).toEqual((await Repository.listItems(query)).items);
+    const list = {categoryId: research, ...filters};
+    const {items} = await Repository.findItems(list);
+    expect(items).toEqual((await Repository.listItems(list)).items);
     return items.map(({title}) => title);
   }
   expect(await inResearch()).toEqual(['two', 'one']);
