@@ -1,4 +1,5 @@
 import {Image, StyleSheet, View} from 'react-native';
+import {thumbnailFrame} from '../../canvas/output_size';
 import {SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
 import usePalette from '../controls/use_palette';
@@ -7,15 +8,11 @@ import {useStoredUri} from './use_stored_uri';
 // Taller than wide, as most screenshots are.
 const FRAME = {width: 80, height: 102};
 const LINK_SIDE = 56;
-// Past this, a thumbnail shows only one end of its image.
-const LONGEST_RATIO = 3;
 
 /** All of an image's thumbnail, as large as fits, in the middle of the frame. */
-function fitted({width, height}) {
-  const ratio = Math.min(
-    Math.max(width / height, 1 / LONGEST_RATIO),
-    LONGEST_RATIO,
-  );
+function fitted(image) {
+  const {w, h} = thumbnailFrame(image);
+  const ratio = w / h;
   const fittedWidth = Math.min(FRAME.width, FRAME.height * ratio);
   return {
     width: fittedWidth,
