@@ -8,8 +8,8 @@ import {
   handlePoint,
   HANDLES,
   RATIOS,
-} from '../../src/canvas/crop_box';
-import {centreOf, contains, shifted} from '../../src/canvas/rect';
+} from '../../src/canvas/crop/box';
+import {centreOf, contains, shifted} from '../../src/canvas/geometry/rect';
 
 const whole = (min, max) => fc.integer({min, max});
 const side = fc.oneof(whole(1, 12), whole(1, 15000));

@@ -5,9 +5,9 @@ import {
   handlePoint,
   HANDLES,
   RATIOS,
-} from '../../src/canvas/crop_box';
-import {shownBox} from '../../src/canvas/crop_view';
-import {centreOf, overlaps, rectOf} from '../../src/canvas/rect';
+} from '../../src/canvas/crop/box';
+import {shownBox} from '../../src/canvas/crop/view';
+import {centreOf, overlaps, rectOf} from '../../src/canvas/geometry/rect';
 import {
   AREA,
   FOOT,

@@ -1,4 +1,4 @@
-import {rectToScreen, toScreen} from '../../src/canvas/viewport';
+import {rectToScreen, toScreen} from '../../src/canvas/geometry/viewport';
 import {line, openCanvas} from './replay';
 
 export const LONG_PAGE = {width: 1080, height: 15000};

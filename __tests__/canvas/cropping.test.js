@@ -1,5 +1,5 @@
-import {centreOf, contains, overlaps} from '../../src/canvas/rect';
-import {toImage} from '../../src/canvas/viewport';
+import {centreOf, contains, overlaps} from '../../src/canvas/geometry/rect';
+import {toImage} from '../../src/canvas/geometry/viewport';
 import {
   AREA,
   FOOT,

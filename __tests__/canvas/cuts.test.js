@@ -1,7 +1,7 @@
 import {Skia} from '@shopify/react-native-skia';
 import fc from 'fast-check';
-import {cutIntoParts, findParts} from '../../src/canvas/cuts';
-import {partCountOf} from '../../src/canvas/output_size';
+import {cutIntoParts, findParts} from '../../src/canvas/output/cuts';
+import {partCountOf} from '../../src/canvas/output/sizes';
 import {fill, isInLine, photoPage, textPage} from '../editor/pages';
 import {makeImage} from '../support/pixels';
 

@@ -1,10 +1,10 @@
 import {Skia} from '@shopify/react-native-skia';
 import fc from 'fast-check';
-import {makePreview, makeThumbnail} from '../../src/canvas/flatten';
-import {savedSize, thumbnailSize} from '../../src/canvas/output_size';
-import {cutPiece, sizeOf} from '../../src/canvas/raster';
-import {rectOf} from '../../src/canvas/rect';
-import {overviewOf} from '../../src/canvas/tile_grid';
+import {makePreview, makeThumbnail} from '../../src/canvas/output/flatten';
+import {savedSize, thumbnailSize} from '../../src/canvas/output/sizes';
+import {cutPiece, sizeOf} from '../../src/canvas/skia/raster';
+import {rectOf} from '../../src/canvas/geometry/rect';
+import {overviewOf} from '../../src/canvas/photo/tile_grid';
 import {fill} from '../editor/pages';
 import {flattened} from '../support/photos';
 import {isRed, makeImage, pixelsOf} from '../support/pixels';

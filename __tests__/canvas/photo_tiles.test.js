@@ -1,9 +1,9 @@
 import {Skia} from '@shopify/react-native-skia';
 import fc from 'fast-check';
-import * as photoTiles from '../../src/canvas/photo_tiles';
-import {cutPiece, sizeOf} from '../../src/canvas/raster';
-import {contains, inflate} from '../../src/canvas/rect';
-import {overviewOf, tilesOf} from '../../src/canvas/tile_grid';
+import * as photoTiles from '../../src/canvas/photo/tiles';
+import {cutPiece, sizeOf} from '../../src/canvas/skia/raster';
+import {contains, inflate} from '../../src/canvas/geometry/rect';
+import {overviewOf, tilesOf} from '../../src/canvas/photo/tile_grid';
 import {fill} from '../editor/pages';
 import {countDifferences, makeImage, pixelsOf} from '../support/pixels';
 import {toUi} from '../support/ui_runtime';

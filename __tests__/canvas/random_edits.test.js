@@ -1,9 +1,9 @@
 import {Skia} from '@shopify/react-native-skia';
 import fc from 'fast-check';
-import {applyView, clipTo} from '../../src/canvas/drawing';
-import {drawStrokes} from '../../src/canvas/ink/paint';
-import {distance} from '../../src/canvas/rect';
-import {rectToScreen, toImage} from '../../src/canvas/viewport';
+import {applyView, clipTo} from '../../src/canvas/skia/drawing';
+import {drawStrokes} from '../../src/canvas/marks/paint';
+import {distance} from '../../src/canvas/geometry/rect';
+import {rectToScreen, toImage} from '../../src/canvas/geometry/viewport';
 import {PEN_COLORS, PEN_WIDTHS} from '../../src/utils/pen';
 import {flattened} from '../support/photos';
 import {countDifferences, makeImage, pixelsOf} from '../support/pixels';

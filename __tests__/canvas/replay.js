@@ -5,7 +5,7 @@ import {observer} from 'mobx-react-lite';
 import {applySnapshot, getSnapshot} from 'mobx-state-tree';
 import {Dimensions} from 'react-native';
 import {useManualGesture} from 'react-native-gesture-handler';
-import {rectOf} from '../../src/canvas/rect';
+import {rectOf} from '../../src/canvas/geometry/rect';
 import {zoomBy} from '../../src/canvas/touch/fingers';
 import PhotoCanvas from '../../src/components/canvas/photo_canvas';
 import useWheel from '../../src/components/canvas/use_wheel';

@@ -1,4 +1,4 @@
-import {rectOf} from '../../src/canvas/rect';
+import {rectOf} from '../../src/canvas/geometry/rect';
 import {photoOf} from '../support/photos';
 import {makeImage} from '../support/pixels';
 import {line, openCanvas} from './replay';

@@ -1,11 +1,11 @@
 // The shape of ink, in screen px, read back from the path that Skia is given.
 import {Skia} from '@shopify/react-native-skia';
 import fc from 'fast-check';
-import {pieceOf, piecesOf, spanCount} from '../../src/canvas/ink/curve';
-import {isHit} from '../../src/canvas/ink/hit';
-import {drawPiece, makeBrush, releasePiece} from '../../src/canvas/ink/paint';
-import {addSample, createTrace} from '../../src/canvas/ink/steady';
-import {distance} from '../../src/canvas/rect';
+import {pieceOf, piecesOf, spanCount} from '../../src/canvas/marks/curve';
+import {isHit} from '../../src/canvas/marks/hit';
+import {drawPiece, makeBrush, releasePiece} from '../../src/canvas/marks/paint';
+import {addSample, createTrace} from '../../src/canvas/tools/smoothing';
+import {distance} from '../../src/canvas/geometry/rect';
 
 const brush = makeBrush(Skia);
 const times = (count, make) => Array.from({length: count}, (_, at) => make(at));

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {centreOf} from '../../src/canvas/rect';
+import {centreOf} from '../../src/canvas/geometry/rect';
 import {
   carryOver,
   confine,
@@ -11,7 +11,7 @@ import {
   toScreen,
   unstretch,
   zoomTo,
-} from '../../src/canvas/viewport';
+} from '../../src/canvas/geometry/viewport';
 
 const between = (min, max) => fc.double({min, max, noNaN: true});
 const whole = (min, max) => fc.integer({min, max});

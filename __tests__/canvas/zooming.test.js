@@ -1,6 +1,10 @@
 import fc from 'fast-check';
-import {scrollMark} from '../../src/canvas/surround';
-import {rectToScreen, toImage, toScreen} from '../../src/canvas/viewport';
+import {scrollMark} from '../../src/canvas/scene/surround';
+import {
+  rectToScreen,
+  toImage,
+  toScreen,
+} from '../../src/canvas/geometry/viewport';
 import {line, openCanvas} from './replay';
 
 const near = ({x, y}) => ({x: expect.closeTo(x, 4), y: expect.closeTo(y, 4)});

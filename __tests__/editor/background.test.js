@@ -16,7 +16,7 @@ import {rmSync, truncateSync, writeFileSync} from 'node:fs';
 import Repository from '../../src/api/archive/Repository';
 import Intake from '../../src/api/intake/Intake';
 import Pixels from '../../src/api/pixels/Pixels';
-import {tilesOf} from '../../src/canvas/tile_grid';
+import {tilesOf} from '../../src/canvas/photo/tile_grid';
 import {Problem} from '../../src/utils/problem';
 import {device} from '../support/phone';
 import {isRed, makeImage} from '../support/pixels';
@@ -140,7 +140,7 @@ test.each([
 describe('a failure to open', () => {
   const damaged = {
     message: 'This image is damaged or incomplete.',
-    isPassing: false,
+    isRetryable: false,
   };
 
   test('lasts if the file is no image', async () => {
@@ -162,7 +162,7 @@ describe('a failure to open', () => {
   ])('passes if %s failed, and the next try works', async (_, stage) => {
     stage();
     const session = await importImage();
-    expect(session.failure.isPassing).toBe(true);
+    expect(session.failure.isRetryable).toBe(true);
     await session.open();
     expect([session.failure, session.photo.width]).toEqual([null, 200]);
   });
@@ -180,7 +180,7 @@ describe('a failure to open', () => {
       rmSync(path);
       expect((await editAgain(item)).failure).toEqual({
         message: 'Image file not found',
-        isPassing: false,
+        isRetryable: false,
       });
     },
   );

@@ -1,7 +1,7 @@
 import {Skia} from '@shopify/react-native-skia';
-import {flatten} from '../../src/canvas/flatten';
-import {sizeOf} from '../../src/canvas/raster';
-import {rectOf} from '../../src/canvas/rect';
+import {flatten} from '../../src/canvas/output/flatten';
+import {sizeOf} from '../../src/canvas/skia/raster';
+import {rectOf} from '../../src/canvas/geometry/rect';
 import {pixelsOf} from './pixels';
 
 /** An opaque image as a photo that is whole at once, and asks for no tiles. */

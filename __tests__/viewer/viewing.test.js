@@ -126,7 +126,7 @@ describe('the Viewer', () => {
     await view(item);
     expect(viewing.viewed.failure).toEqual({
       message: expect.stringContaining('not enough memory'),
-      isPassing: true,
+      isRetryable: true,
     });
     await viewing.viewed.openInFull();
     expect(viewing.viewed.failure).toBeNull();
@@ -150,7 +150,7 @@ describe('the Viewer', () => {
       expect(viewing.setup.pages.next.id).toBe(filePath);
       swipeTo(items[1]);
       await shown();
-      expect(viewing.viewed.failure).toEqual({message, isPassing: false});
+      expect(viewing.viewed.failure).toEqual({message, isRetryable: false});
       swipeTo(items[2]);
       await shown();
       expect(viewing.viewed.failure).toBeNull();

@@ -6,5 +6,5 @@ const LASTING_KINDS = ['file-missing', 'unreadable', 'too-large'];
 /** Why an image did not open, and whether trying again may help. */
 export const failureOf = error => ({
   message: explain(error),
-  isPassing: !LASTING_KINDS.includes(error?.kind),
+  isRetryable: !LASTING_KINDS.includes(error?.kind),
 });

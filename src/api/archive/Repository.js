@@ -2,7 +2,7 @@
 // objects and fails with a Problem. See docs/storage.md.
 import Files from './Files';
 import {addRows, inventory, withAllRows} from './all_rows';
-import {open, takeTurn, transact, transactToDelete} from './connection';
+import {open, withLock, transact, transactToDelete} from './connection';
 import * as categories from './categories';
 import {toProblem} from './failures';
 import {explainReadFailure, locateImage, removeFiles} from './image_files';
@@ -11,17 +11,17 @@ import * as items from './items';
 import {saveItem, saveParts} from './saving';
 import {assertIntact, rebuildIfNeeded} from './schema';
 
-const inTurn =
+const locked =
   action =>
   (...args) =>
-    takeTurn(sql => action(sql, ...args));
+    withLock(sql => action(sql, ...args));
 
 const inTransaction = action =>
-  inTurn((sql, ...args) => transact(() => action(sql, ...args)));
+  locked((sql, ...args) => transact(() => action(sql, ...args)));
 
 /** Rows go first and files afterwards, so no row is ever without its files. */
 async function deleteWithFiles(findPaths, deleteRows) {
-  const paths = await takeTurn(() =>
+  const paths = await withLock(() =>
     transactToDelete(async sql => {
       const found = await findPaths(sql);
       await deleteRows(sql);
@@ -39,7 +39,7 @@ async function sweep() {
   const listed = await Files.listImages().catch(async error => {
     throw await toProblem(error);
   });
-  const strays = await takeTurn(async sql => {
+  const strays = await withLock(async sql => {
     const named = new Set(await items.allPaths(sql));
     const unnamed = listed.filter(path => !named.has(path));
     if (unnamed.length > 0) {
@@ -56,10 +56,10 @@ export {toProblem};
 export default {
   open,
   sweep,
-  rebuildIfNeeded: inTurn(rebuildIfNeeded),
-  usage: inTurn(items.usage),
+  rebuildIfNeeded: locked(rebuildIfNeeded),
+  usage: locked(items.usage),
 
-  listCategories: inTurn(categories.listCategories),
+  listCategories: locked(categories.listCategories),
   createCategory: inTransaction(categories.createCategory),
   renameCategory: inTransaction(categories.renameCategory),
   moveCategory: inTransaction(categories.moveCategory),
@@ -70,24 +70,24 @@ export default {
       sql => categories.deleteCategory(sql, id),
     ),
 
-  listItems: inTurn(listItems),
-  countItems: inTurn(countItems),
-  findItems: inTurn(findItems),
-  getItem: inTurn(items.getItem),
-  newestCategoryId: inTurn(items.newestCategoryId),
-  findDuplicates: inTurn(items.findDuplicates),
-  saveItem: inTurn(saveItem),
-  saveParts: inTurn(saveParts),
-  markOpened: inTurn(items.markOpened),
+  listItems: locked(listItems),
+  countItems: locked(countItems),
+  findItems: locked(findItems),
+  getItem: locked(items.getItem),
+  newestCategoryId: locked(items.newestCategoryId),
+  findDuplicates: locked(items.findDuplicates),
+  saveItem: locked(saveItem),
+  saveParts: locked(saveParts),
+  markOpened: locked(items.markOpened),
   deleteItem: id =>
     deleteWithFiles(
       async sql => items.pathsOf((await items.getItem(sql, id))?.image),
       sql => items.deleteItem(sql, id),
     ),
 
-  withAllRows: inTurn(withAllRows),
-  inventory: inTurn(inventory),
-  addRows: inTurn(addRows),
+  withAllRows: locked(withAllRows),
+  inventory: locked(inventory),
+  addRows: locked(addRows),
 
   locateImage,
   openImageUri: path => Files.openImageUri(path).catch(explainReadFailure),

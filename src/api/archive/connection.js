@@ -100,7 +100,7 @@ export const open = ({onProgress = () => {}} = {}) =>
   });
 
 /** Runs `task(sql)` with nothing else in between. Rejects with a Problem. */
-export const takeTurn = task =>
+export const withLock = task =>
   enqueue(async () => {
     if (refusal) {
       throw refusal;

@@ -1,6 +1,6 @@
 import {Skia} from '@shopify/react-native-skia';
 import {createWorkletRuntime, runOnRuntimeAsync} from 'react-native-worklets';
-import {consume} from '../../canvas/raster';
+import {withDisposal} from '../../canvas/skia/raster';
 import {JOBS} from './jobs';
 
 function decode(path) {
@@ -10,12 +10,12 @@ function decode(path) {
   if (!data) {
     throw new Error('its file could not be read');
   }
-  const lazy = consume(data, () => Skia.Image.MakeImageFromEncoded(data));
+  const lazy = withDisposal(data, () => Skia.Image.MakeImageFromEncoded(data));
   if (!lazy) {
     return null;
   }
   // A lazy image is decoded anew for every tile, and needs its file for that.
-  const image = consume(lazy, () => lazy.makeNonTextureImage());
+  const image = withDisposal(lazy, () => lazy.makeNonTextureImage());
   if (!image) {
     throw new Error('there is not enough memory');
   }

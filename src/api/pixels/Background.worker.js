@@ -3,7 +3,7 @@ import {JsiSkApi} from '@shopify/react-native-skia/lib/module/skia/web';
 import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import {expose, transfer} from 'comlink';
-import {consume, sizeOf} from '../../canvas/raster';
+import {withDisposal, sizeOf} from '../../canvas/skia/raster';
 import {JOBS} from './jobs';
 
 const host = {
@@ -31,6 +31,6 @@ expose({
 
   run(name, id, input) {
     const result = JOBS[name](host, id, input);
-    return result?.readPixels ? consume(result, toPixels) : result;
+    return result?.readPixels ? withDisposal(result, toPixels) : result;
   },
 });

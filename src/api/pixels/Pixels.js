@@ -1,8 +1,8 @@
 // The one owner of images' source pixels, from decode to encode. They stay on a
 // background thread, which runs the jobs of jobs.js one at a time, in order.
 import {scheduleOnUI} from 'react-native-worklets';
-import {thumbnailFrame} from '../../canvas/output_size';
-import {overviewOf} from '../../canvas/tile_grid';
+import {thumbnailFrame} from '../../canvas/output/sizes';
+import {overviewOf} from '../../canvas/photo/tile_grid';
 import {damagedImage} from '../../utils/import_problems';
 import {createQueue} from '../../utils/queue';
 import {currentThread, isCurrent, runJob} from './thread';

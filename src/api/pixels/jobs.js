@@ -1,9 +1,14 @@
 'worklet';
 
 import {ImageFormat} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
-import {findParts} from '../../canvas/cuts';
-import {flatten, makePreview, makeThumbnail} from '../../canvas/flatten';
-import {consume, cutPiece, sizeOf, turnUpright} from '../../canvas/raster';
+import {findParts} from '../../canvas/output/cuts';
+import {flatten, makePreview, makeThumbnail} from '../../canvas/output/flatten';
+import {
+  withDisposal,
+  cutPiece,
+  sizeOf,
+  turnUpright,
+} from '../../canvas/skia/raster';
 
 // All that the background thread does, on a phone and in a browser alike.
 // `host` is that thread's {Skia, sources, decode(file), encode(image, ...)}.
@@ -20,7 +25,7 @@ function decode(host, id, {file, orientation}) {
   }
   const source =
     orientation > 1
-      ? consume(image, () => turnUpright(host.Skia, image, orientation))
+      ? withDisposal(image, () => turnUpright(host.Skia, image, orientation))
       : image;
   host.sources.set(id, source);
   return sizeOf(source);
@@ -32,8 +37,9 @@ const cut = ({Skia, sources}, id, piece) =>
 /** What the Save sheet shows: a small picture's `uri`, and the rects of its parts. */
 function survey({Skia, sources}, id, {strokes, frame}) {
   const source = sources.get(id);
-  const base64 = consume(makePreview(Skia, source, strokes, frame), image =>
-    image.encodeToBase64(ImageFormat.JPEG, PREVIEW_QUALITY),
+  const base64 = withDisposal(
+    makePreview(Skia, source, strokes, frame),
+    image => image.encodeToBase64(ImageFormat.JPEG, PREVIEW_QUALITY),
   );
   return {
     uri: `data:image/jpeg;base64,${base64}`,
@@ -44,18 +50,21 @@ function survey({Skia, sources}, id, {strokes, frame}) {
 /** `frame` with its strokes, and its thumbnail, in the shape Repository takes. */
 function encode(host, id, {strokes, frame, quality}) {
   const {Skia, sources} = host;
-  return consume(flatten(Skia, sources.get(id), strokes, frame), image => ({
-    ...sizeOf(image),
-    quality,
-    bytes: host.encode(image, ImageFormat.WEBP, quality),
-    thumbBytes: consume(makeThumbnail(Skia, image), thumbnail =>
-      host.encode(
-        thumbnail,
-        ImageFormat.WEBP,
-        Math.min(quality, THUMBNAIL_MAX_QUALITY),
+  return withDisposal(
+    flatten(Skia, sources.get(id), strokes, frame),
+    image => ({
+      ...sizeOf(image),
+      quality,
+      bytes: host.encode(image, ImageFormat.WEBP, quality),
+      thumbBytes: withDisposal(makeThumbnail(Skia, image), thumbnail =>
+        host.encode(
+          thumbnail,
+          ImageFormat.WEBP,
+          Math.min(quality, THUMBNAIL_MAX_QUALITY),
+        ),
       ),
-    ),
-  }));
+    }),
+  );
 }
 
 function free({sources}, id) {

@@ -1,11 +1,11 @@
 'worklet';
 
 import {Skia} from '@shopify/react-native-skia';
-import {MAX_STEPS} from '../history';
-import {between, inflate, overlaps, union} from '../rect';
-import {boundsAround, piecesOf} from './curve';
-import {isHit} from './hit';
-import {makeBrush, releaseBrush, releasePiece} from './paint';
+import {MAX_STEPS} from '../marks/history';
+import {between, inflate, overlaps, union} from '../geometry/rect';
+import {boundsAround, piecesOf} from '../marks/curve';
+import {isHit} from '../marks/hit';
+import {makeBrush, releaseBrush, releasePiece} from '../marks/paint';
 import {invalidate, releaseTier, stamp} from './tiles';
 
 // The UI thread's copy of the ink. New pieces are wet: each frame draws them

@@ -1,9 +1,9 @@
 'worklet';
 
 import {PENS} from '../../utils/pen';
-import {clipOut} from '../drawing';
+import {clipOut} from '../skia/drawing';
 import {covers} from './layers';
-import {drawPiece, layInk} from './paint';
+import {drawPiece, layInk} from '../marks/paint';
 import {drawTier, hasInk} from './tiles';
 
 /** The layers that best show `visible` at `scale`, each filling in around the last. */

@@ -1,8 +1,8 @@
 'worklet';
 
 import {PENS} from '../../utils/pen';
-import {contains, inflate, roundOut} from '../rect';
-import {rectToImage, rectToScreen, sameView} from '../viewport';
+import {contains, inflate, roundOut} from '../geometry/rect';
+import {rectToImage, rectToScreen, sameView} from '../geometry/viewport';
 import {dryPiece, piecesIn} from './board';
 import {createTier, hasInk, releaseTier, repaint} from './tiles';
 

@@ -1,7 +1,7 @@
 'worklet';
 
 import {FilterMode, MipmapMode, Skia} from '@shopify/react-native-skia';
-import {applyView, clipTo} from '../drawing';
+import {applyView, clipTo} from '../skia/drawing';
 import {
   inflate,
   intersection,
@@ -9,9 +9,9 @@ import {
   roundOut,
   tilesOver,
   union,
-} from '../rect';
-import {rectToImage, rectToScreen} from '../viewport';
-import {drawPiece} from './paint';
+} from '../geometry/rect';
+import {rectToImage, rectToScreen} from '../geometry/viewport';
+import {drawPiece} from '../marks/paint';
 
 // A tier is one tool's older or recent ink as pixels, at one view, in tiles. A
 // change repaints only the pixels that it touches, and only those tiles go to

@@ -2,19 +2,19 @@
 
 import {Skia} from '@shopify/react-native-skia';
 import {PALETTES} from '../../utils/theme';
-import {handleFrame, handlePoint, HANDLES} from '../crop_box';
-import {draggedBox, followFinger, scrollFor, startDrag} from '../crop_drag';
+import {handleFrame, handlePoint, HANDLES} from '../crop/box';
+import {draggedBox, followFinger, scrollFor, startDrag} from '../crop/drag';
 import {
   boxInView,
   openingView,
   shownBox,
   viewAfterDrag,
   viewOfBox,
-} from '../crop_view';
-import {clipOut} from '../drawing';
-import {centreOf, inflate, sameRect, toSkiaRect} from '../rect';
+} from '../crop/view';
+import {clipOut} from '../skia/drawing';
+import {centreOf, inflate, sameRect, toSkiaRect} from '../geometry/rect';
 import {glideTo, moveView, restingView} from '../touch/glide';
-import {panBy, rectToScreen, sameView, toImage} from '../viewport';
+import {panBy, rectToScreen, sameView, toImage} from '../geometry/viewport';
 import {outline} from './outline';
 
 // Keeps the handles away from the screen's sides, where system gestures live.

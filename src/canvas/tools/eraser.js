@@ -1,7 +1,7 @@
 'worklet';
 
 import {markStrokes, strokesHitBy} from '../ink/board';
-import {toImage} from '../viewport';
+import {toImage} from '../geometry/viewport';
 import {outline} from './outline';
 
 const ERASER_REACH_PX = 12;

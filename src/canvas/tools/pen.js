@@ -1,11 +1,17 @@
 'worklet';
 
 import {layPiece, setTip, startStroke, wipeStroke} from '../ink/board';
-import {pieceOf, spanCount, SPANS_PER_PIECE} from '../ink/curve';
-import {addSample, createTrace} from '../ink/steady';
-import {isNearlyStraight, mayBeLine, straightLine} from '../ink/straighten';
-import {distance, inflate, intersection, overlaps, roundOut} from '../rect';
-import {rectToImage, toImage} from '../viewport';
+import {pieceOf, spanCount, SPANS_PER_PIECE} from '../marks/curve';
+import {addSample, createTrace} from './smoothing';
+import {isNearlyStraight, mayBeLine, straightLine} from './straighten';
+import {
+  distance,
+  inflate,
+  intersection,
+  overlaps,
+  roundOut,
+} from '../geometry/rect';
+import {rectToImage, toImage} from '../geometry/viewport';
 
 // The pen and the highlighter, which differ only in how their ink is laid down.
 

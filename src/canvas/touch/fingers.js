@@ -1,8 +1,8 @@
 'worklet';
 
-import {clamp, contains, distance, offsetOf, shifted} from '../rect';
+import {clamp, contains, distance, offsetOf, shifted} from '../geometry/rect';
 import {TOOLS} from '../tools/tools';
-import {zoomTo} from '../viewport';
+import {zoomTo} from '../geometry/viewport';
 import {FLING_SAMPLE_MS, letGo, moveView, springBack} from './glide';
 import {focusOf, followGrip, takeGrip} from './grip';
 import {endSwipe, followSwipe} from './pages';

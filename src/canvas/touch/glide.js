@@ -1,7 +1,7 @@
 'worklet';
 
-import {offsetOf, shifted} from '../rect';
-import {confine, isTall, sameView, zoomTo} from '../viewport';
+import {offsetOf, shifted} from '../geometry/rect';
+import {confine, isTall, sameView, zoomTo} from '../geometry/viewport';
 
 // A glide carries the view on after the fingers have left. It eases `from` one
 // view `to` another, while a fling adds its `drift`, as far as the edges allow.

@@ -1,7 +1,14 @@
 'worklet';
 
-import {between, centreOf, distance, offsetOf} from '../rect';
-import {panBy, pin, stretch, toImage, toScreen, unstretch} from '../viewport';
+import {between, centreOf, distance, offsetOf} from '../geometry/rect';
+import {
+  panBy,
+  pin,
+  stretch,
+  toImage,
+  toScreen,
+  unstretch,
+} from '../geometry/viewport';
 
 // Fingers that hold the image. The grip is taken anew whenever one lands or
 // lifts, from the view as it then is, so that neither moves anything.

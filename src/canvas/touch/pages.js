@@ -1,7 +1,7 @@
 'worklet';
 
-import {centreOf, rectOf, shifted} from '../rect';
-import {confine, homeView, limitsFor} from '../viewport';
+import {centreOf, rectOf, shifted} from '../geometry/rect';
+import {confine, homeView, limitsFor} from '../geometry/viewport';
 import {glideTo, isZoomedIn, moveView, speedOf} from './glide';
 import {TAP_SLOP_PX} from './taps';
 

@@ -1,6 +1,6 @@
 'worklet';
 
-import {distance} from '../rect';
+import {distance} from '../geometry/rect';
 import {toggleZoom} from './glide';
 
 // Taps on a scene that has no tool. With one, they would swallow dots.

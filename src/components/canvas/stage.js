@@ -2,10 +2,10 @@
 
 import {Skia} from '@shopify/react-native-skia';
 import {scheduleOnRN} from 'react-native-worklets';
-import {advance} from '../../canvas/advance';
-import {paintScene} from '../../canvas/paint_scene';
-import {isPhotoSharp, takeTileRequest} from '../../canvas/photo_tiles';
-import {releaseScene} from '../../canvas/scene';
+import {advance} from '../../canvas/scene/advance';
+import {paintScene} from '../../canvas/scene/paint_scene';
+import {isPhotoSharp, takeTileRequest} from '../../canvas/photo/tiles';
+import {releaseScene} from '../../canvas/scene/scene';
 import {interrupt} from '../../canvas/touch/fingers';
 
 // A stage runs a scene on the UI thread. It paints at most once a frame, hands

@@ -1,5 +1,5 @@
 import {Image, StyleSheet, View} from 'react-native';
-import {thumbnailFrame} from '../../canvas/output_size';
+import {thumbnailFrame} from '../../canvas/output/sizes';
 import {SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
 import usePalette from '../controls/use_palette';

@@ -24,10 +24,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -48,6 +50,7 @@ const GLYPHS = {
   check: Check,
   close: X,
   collapse: ChevronDown,
+  cover: RectangleHorizontal,
   crop: Crop,
   delete: Trash,
   details: Info,
@@ -69,6 +72,7 @@ const GLYPHS = {
   restore: ArchiveRestore,
   search: Search,
   settings: Settings,
+  share: Share,
   sort: ArrowUpDown,
   subtract: Minus,
   undo: Undo2,

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
-import {RATIOS} from '../../canvas/crop_box';
+import {RATIOS} from '../../canvas/crop/box';
 import {SIZES} from '../../utils/theme';
 import Button from '../controls/button';
 import Pill from '../controls/pill';

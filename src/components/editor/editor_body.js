@@ -35,12 +35,12 @@ export default observer(function EditorBody({session}) {
       <FullNotice
         icon="missingImage"
         title={
-          failure.isPassing
+          failure.isRetryable
             ? 'The image did not open'
             : 'This file cannot be opened'
         }
         message={failure.message}>
-        {failure.isPassing && (
+        {failure.isRetryable && (
           <Button
             label="Try again"
             testID="editor-retry"
@@ -49,7 +49,7 @@ export default observer(function EditorBody({session}) {
         )}
         <Button
           label="Close"
-          kind={failure.isPassing ? 'plain' : undefined}
+          kind={failure.isRetryable ? 'plain' : undefined}
           testID="editor-close"
           onPress={() => navigation.goBack()}
         />

@@ -10,8 +10,8 @@ import {confirmDeleteItem} from '../sheets/confirm_delete';
 
 /** Deleting is offered only when the file itself is missing or damaged. */
 function Failure({viewed, item}) {
-  const {message, isPassing} = viewed.failure;
-  return isPassing ? (
+  const {message, isRetryable} = viewed.failure;
+  return isRetryable ? (
     <Notice icon="warning" title="This image did not open" message={message}>
       <Button
         label="Try again"

@@ -1,6 +1,6 @@
 import {types} from 'mobx-state-tree';
-import {fitRatio, RATIOS} from '../../canvas/crop_box';
-import {centreOf, sameRect} from '../../canvas/rect';
+import {fitRatio, RATIOS} from '../../canvas/crop/box';
+import {centreOf, sameRect} from '../../canvas/geometry/rect';
 
 const sameSize = (a, b) => a.w === b.w && a.h === b.h;
 

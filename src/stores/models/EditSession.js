@@ -2,7 +2,7 @@ import {flow, types} from 'mobx-state-tree';
 import Repository from '../../api/archive/Repository';
 import Intake from '../../api/intake/Intake';
 import Pixels from '../../api/pixels/Pixels';
-import {rectOf} from '../../canvas/rect';
+import {rectOf} from '../../canvas/geometry/rect';
 import {partTitle} from '../../utils/item_rules';
 import {failureOf} from '../../utils/open_failure';
 import {Problem} from '../../utils/problem';
@@ -26,7 +26,7 @@ const EditSession = types
     source: null,
     photo: null,
     cutTile: Pixels.cutTile,
-    /** Why it did not open: {message, isPassing}. */
+    /** Why it did not open: {message, isRetryable}. */
     failure: null,
     /** While parts are being saved: {done, total}. */
     progress: null,

@@ -1,6 +1,6 @@
 import {types} from 'mobx-state-tree';
 import Haptics from '../../api/Haptics';
-import * as history from '../../canvas/history';
+import * as history from '../../canvas/marks/history';
 import Pens from '../Pens';
 import CropTool from './CropTool';
 

@@ -1,5 +1,5 @@
 import {getParent, types} from 'mobx-state-tree';
-import {partCountOf, savedSize} from '../../canvas/output_size';
+import {partCountOf, savedSize} from '../../canvas/output/sizes';
 import {explain} from '../../utils/problem';
 import Settings from '../Settings';
 

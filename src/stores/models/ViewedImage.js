@@ -10,7 +10,7 @@ const ViewedImage = types
     blank: {width, height, overview: null},
     thumbnail: null,
     full: null,
-    /** {message, isPassing}, if the full image did not open. */
+    /** {message, isRetryable}, if the full image did not open. */
     failure: null,
   }))
   .views(self => ({

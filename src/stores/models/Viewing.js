@@ -1,7 +1,7 @@
 import {observable} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import Pixels from '../../api/pixels/Pixels';
-import {rectOf} from '../../canvas/rect';
+import {rectOf} from '../../canvas/geometry/rect';
 import Archive from '../Archive';
 import ViewedImage from './ViewedImage';
 

@@ -15,7 +15,7 @@ const MIRRORED = [2, 4, 5, 7];
 export const sizeOf = image => ({width: image.width(), height: image.height()});
 
 /** Gives what `read(object)` gives, and disposes of the object whatever happens. */
-export function consume(object, read) {
+export function withDisposal(object, read) {
   try {
     return read(object);
   } finally {
@@ -29,7 +29,7 @@ export function render(Skia, {width, height}, paint) {
   if (!surface) {
     throw new Error('there is not enough memory');
   }
-  return consume(surface, () => {
+  return withDisposal(surface, () => {
     const canvas = surface.getCanvas();
     canvas.clear(Skia.Color('white'));
     paint(canvas);

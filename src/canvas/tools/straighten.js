@@ -1,6 +1,6 @@
 'worklet';
 
-import {distance} from '../rect';
+import {distance} from '../geometry/rect';
 
 // Shorter than this, a straight stroke is part of a letter.
 const LEAST_LENGTH_PX = 40;

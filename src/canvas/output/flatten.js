@@ -4,9 +4,9 @@ import {
   FilterMode,
   MipmapMode,
 } from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
-import {drawStrokes} from './ink/paint';
-import {previewSize, savedScale, savedSize, thumbnailSize} from './output_size';
-import {drawArea, render, sizeOf} from './raster';
+import {drawStrokes} from '../marks/paint';
+import {previewSize, savedScale, savedSize, thumbnailSize} from './sizes';
+import {drawArea, render, sizeOf} from '../skia/raster';
 
 /** The image to save: `frame` of the source, with the strokes on it. */
 export function flatten(Skia, source, strokes, frame) {

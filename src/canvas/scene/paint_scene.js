@@ -1,11 +1,11 @@
 'worklet';
 
-import {applyView, clipTo} from './drawing';
-import {drawInk} from './ink/draw_ink';
-import {drawPhoto} from './photo_tiles';
+import {applyView, clipTo} from '../skia/drawing';
+import {drawInk} from '../ink/draw_ink';
+import {drawPhoto} from '../photo/tiles';
 import {visiblePart} from './scene';
 import {drawSurround} from './surround';
-import {TOOLS} from './tools/tools';
+import {TOOLS} from '../tools/tools';
 
 /** Draws one frame on a canvas in screen px: photo, ink, then the tool. */
 export function paintScene(canvas, scene) {

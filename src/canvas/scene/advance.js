@@ -1,15 +1,15 @@
 'worklet';
 
-import {loadStrokes, markStrokes} from './ink/board';
-import {aimLayers, repaintLayers} from './ink/layers';
-import {leastWidthAt} from './ink/paint';
-import {savedScale} from './output_size';
-import {rectOf} from './rect';
+import {loadStrokes, markStrokes} from '../ink/board';
+import {aimLayers, repaintLayers} from '../ink/layers';
+import {leastWidthAt} from '../marks/paint';
+import {savedScale} from '../output/sizes';
+import {rectOf} from '../geometry/rect';
 import {visiblePart} from './scene';
-import {TOOLS} from './tools/tools';
-import {glideOn} from './touch/glide';
-import {reportLoneTap} from './touch/taps';
-import {magnify} from './viewport';
+import {TOOLS} from '../tools/tools';
+import {glideOn} from '../touch/glide';
+import {reportLoneTap} from '../touch/taps';
+import {magnify} from '../geometry/viewport';
 
 // How long a frame may spend repainting ink. Less while something moves, so
 // that it still keeps up with the finger.

@@ -1,6 +1,6 @@
 'worklet';
 
-import {centreOf, clamp} from './rect';
+import {centreOf, clamp} from '../geometry/rect';
 
 /** Width over height, by the name that the user sees. */
 export const RATIOS = {free: null, '1:1': 1, '4:3': 4 / 3, '16:9': 16 / 9};

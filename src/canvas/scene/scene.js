@@ -1,12 +1,18 @@
 'worklet';
 
-import {createBoard, releaseBoard} from './ink/board';
-import {createPhotoTiles, releasePhotoTiles} from './photo_tiles';
-import {inflate, intersection, sameRect} from './rect';
-import {TOOLS} from './tools/tools';
-import {announceRest, interrupt} from './touch/fingers';
-import {moveView} from './touch/glide';
-import {carryOver, homeView, limitsFor, rectToImage, toImage} from './viewport';
+import {createBoard, releaseBoard} from '../ink/board';
+import {createPhotoTiles, releasePhotoTiles} from '../photo/tiles';
+import {inflate, intersection, sameRect} from '../geometry/rect';
+import {TOOLS} from '../tools/tools';
+import {announceRest, interrupt} from '../touch/fingers';
+import {moveView} from '../touch/glide';
+import {
+  carryOver,
+  homeView,
+  limitsFor,
+  rectToImage,
+  toImage,
+} from '../geometry/viewport';
 
 // A scene is all that the Editor or the Viewer shows. It lives on the UI
 // thread, where touches change it in place, and it knows nothing of React.

@@ -1,6 +1,6 @@
 'worklet';
 
-import {ACROSS, centreOf, clamp, DOWN, intersection} from './rect';
+import {ACROSS, centreOf, clamp, DOWN, intersection} from '../geometry/rect';
 import {
   centreOn,
   isTall,
@@ -8,7 +8,7 @@ import {
   rectToImage,
   rectToScreen,
   scaleToFit,
-} from './viewport';
+} from '../geometry/viewport';
 
 // How the view follows the crop box, which is the `subject` of its limits.
 

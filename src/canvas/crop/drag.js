@@ -1,9 +1,17 @@
 'worklet';
 
-import {dragBox, handleAt, isMiddle} from './crop_box';
-import {boxInView, shownBox} from './crop_view';
-import {ACROSS, centreOf, clamp, DOWN, overlaps, sameRect, union} from './rect';
-import {rectToImage, rectToScreen} from './viewport';
+import {dragBox, handleAt, isMiddle} from './box';
+import {boxInView, shownBox} from './view';
+import {
+  ACROSS,
+  centreOf,
+  clamp,
+  DOWN,
+  overlaps,
+  sameRect,
+  union,
+} from '../geometry/rect';
+import {rectToImage, rectToScreen} from '../geometry/viewport';
 
 // One finger's drag on the crop box. It has a hold on each axis that it moves.
 

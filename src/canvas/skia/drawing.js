@@ -2,7 +2,7 @@
 
 // This runs in a Web Worker too, where the package's root cannot be imported.
 import {ClipOp} from '@shopify/react-native-skia/lib/module/skia/types/Canvas';
-import {toSkiaRect} from './rect';
+import {toSkiaRect} from '../geometry/rect';
 
 /** Makes the canvas take image coordinates, placed as `view` says. */
 export function applyView(canvas, view) {

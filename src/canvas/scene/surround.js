@@ -1,11 +1,11 @@
 'worklet';
 
-import {applyView, clipTo} from './drawing';
-import {drawOverview} from './photo_tiles';
-import {clamp} from './rect';
-import {outline} from './tools/outline';
-import {pageInSight} from './touch/pages';
-import {isTall, rectToImage} from './viewport';
+import {applyView, clipTo} from '../skia/drawing';
+import {drawOverview} from '../photo/tiles';
+import {clamp} from '../geometry/rect';
+import {outline} from '../tools/outline';
+import {pageInSight} from '../touch/pages';
+import {isTall, rectToImage} from '../geometry/viewport';
 
 // What a scene shows around its own image.
 

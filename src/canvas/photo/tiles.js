@@ -1,8 +1,8 @@
 'worklet';
 
 import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
-import {clipTo} from './drawing';
-import {centreOf, distance, inflate, overlaps} from './rect';
+import {clipTo} from '../skia/drawing';
+import {centreOf, distance, inflate, overlaps} from '../geometry/rect';
 import {levelFor, tilesOf} from './tile_grid';
 
 // A photo is {sourceId, width, height, overview}. Its overview is small and

@@ -7,7 +7,7 @@ import {
   inflate,
   intersection,
   overlaps,
-} from '../rect';
+} from '../geometry/rect';
 import {hullOf} from './curve';
 
 // Straight steps per span: within 0.2% of the span's length of its curve.

@@ -8,8 +8,8 @@ import {
   StrokeJoin,
 } from '@shopify/react-native-skia/lib/module/skia/types/Paint/Paint';
 import {PENS} from '../../utils/pen';
-import {clipTo} from '../drawing';
-import {contains, inflate, overlaps} from '../rect';
+import {clipTo} from '../skia/drawing';
+import {contains, inflate, overlaps} from '../geometry/rect';
 import {boundsAround, piecesOf} from './curve';
 
 // In px of the saved image. Thinner ink would fade away in the file.

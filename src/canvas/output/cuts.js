@@ -4,10 +4,10 @@ import {
   FilterMode,
   MipmapMode,
 } from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
-import {boundsOf} from './ink/curve';
-import {MAX_SAVED_SIDE_PX, partCountOf, PART_STRIDE_PX} from './output_size';
-import {consume, fitTo, render} from './raster';
-import {inflate, overlaps} from './rect';
+import {boundsOf} from '../marks/curve';
+import {MAX_SAVED_SIDE_PX, partCountOf, PART_STRIDE_PX} from './sizes';
+import {withDisposal, fitTo, render} from '../skia/raster';
+import {inflate, overlaps} from '../geometry/rect';
 
 // Where a long page is cut into parts. A row is busy where it differs from the
 // one above, so a gap between lines is calm on any ground, beside any border.
@@ -36,7 +36,7 @@ function rowsOf(Skia, source, band) {
     fitTo(canvas, {...size, area: band});
     canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, MipmapMode.None);
   });
-  const samples = consume(narrowed, image => image.readPixels());
+  const samples = withDisposal(narrowed, image => image.readPixels());
   const rowLength = size.width * BYTES_PER_PIXEL;
   const differs = (a, b) => Number(Math.abs(samples[a] - samples[b]) > NOISE);
   return Array.from({length: band.h}, (_, row) => {

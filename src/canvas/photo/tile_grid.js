@@ -1,6 +1,6 @@
 'worklet';
 
-import {fromEdges, inflate, intersection, rectOf} from './rect';
+import {fromEdges, inflate, intersection, rectOf} from '../geometry/rect';
 
 // A photo is shown at full size, a half, a quarter and so on. A piece of such a
 // level is {area, width, height, scale}: that area of the photo, in that many px.

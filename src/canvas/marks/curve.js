@@ -1,6 +1,6 @@
 'worklet';
 
-import {fromEdges, inflate, union} from '../rect';
+import {fromEdges, inflate, union} from '../geometry/rect';
 
 // The one path builder. A stroke's curve passes through all its points, in a
 // cubic span from each to the next. It is smooth at a point unless it turns
