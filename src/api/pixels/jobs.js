@@ -6,6 +6,7 @@ import {flatten, makePreview, makeThumbnail} from '../../canvas/output/flatten';
 import {
   withDisposal,
   cutPiece,
+  placed,
   sizeOf,
   turnUpright,
 } from '../../canvas/skia/raster';
@@ -38,7 +39,7 @@ const cut = ({Skia, sources}, id, piece) =>
 function survey({Skia, sources}, id, {strokes, frame}) {
   const source = sources.get(id);
   const base64 = withDisposal(
-    makePreview(Skia, source, strokes, frame),
+    makePreview(Skia, placed(source), strokes, frame),
     image => image.encodeToBase64(ImageFormat.JPEG, PREVIEW_QUALITY),
   );
   return {

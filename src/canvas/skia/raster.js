@@ -23,19 +23,28 @@ export function withDisposal(object, read) {
   }
 }
 
-/** The image that `paint(canvas)` makes on white. */
-export function render(Skia, {width, height}, paint) {
+/** A white surface in ordinary memory. */
+export function makeSurface(Skia, {width, height}) {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) {
     throw new Error('there is not enough memory');
   }
-  return withDisposal(surface, () => {
-    const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color('white'));
-    paint(canvas);
+  surface.getCanvas().clear(Skia.Color('white'));
+  return surface;
+}
+
+/** The image that `paint(canvas)` makes on white. */
+export const render = (Skia, size, paint) =>
+  withDisposal(makeSurface(Skia, size), surface => {
+    paint(surface.getCanvas());
     return surface.makeImageSnapshot();
   });
-}
+
+/** A source: an image, and the `area` of the page that it holds. */
+export const placed = (image, {x = 0, y = 0} = {}) => ({
+  image,
+  area: {x, y, w: image.width(), h: image.height()},
+});
 
 /** Makes `area` of an image fill a canvas of this size. */
 export function fitTo(canvas, {area, width, height}) {
@@ -47,17 +56,18 @@ export function fitTo(canvas, {area, width, height}) {
 export function drawArea(canvas, source, piece) {
   const {area, scale} = piece;
   // Mipmaps are made of the whole source, so a part of it does without if it can.
-  const isWhole = area.w === source.width() && area.h === source.height();
+  const isWhole = area.w === source.area.w && area.h === source.area.h;
   const needsNone = scale >= (isWhole ? 1 : 0.5);
   // One mipmap is several times quicker than a blend of two.
   const mipmaps = needsNone ? MipmapMode.None : MipmapMode.Nearest;
   fitTo(canvas, piece);
-  canvas.drawImageOptions(source, 0, 0, FilterMode.Linear, mipmaps);
+  const {x, y} = source.area;
+  canvas.drawImageOptions(source.image, x, y, FilterMode.Linear, mipmaps);
 }
 
 /** The image of a tile or an overview. */
-export const cutPiece = (Skia, source, piece) =>
-  render(Skia, piece, canvas => drawArea(canvas, source, piece));
+export const cutPiece = (Skia, image, piece) =>
+  render(Skia, piece, canvas => drawArea(canvas, placed(image), piece));
 
 export function turnUpright(Skia, image, orientation) {
   const {width, height} = sizeOf(image);
