@@ -25,6 +25,8 @@ export default types
   .model('Editor', {queue: types.optional(ImageQueue, {})})
   .volatile(() => ({
     session: null,
+    /** The last form that was asked for, as a route's name and params. */
+    form: null,
     /** Why images did not arrive, until the user has been told. */
     problems: [],
   }))
@@ -94,9 +96,18 @@ export default types
         }
       },
 
-      editAgain(item) {
+      addLink() {
+        self.form = ['Save', {type: 'link'}];
+      },
+
+      showDetails(item) {
+        self.form = ['Detail', {itemId: item.id}];
+      },
+
+      editAgain(item, place) {
         if (!self.session) {
-          start({stored_path: item.image.filePath}, item);
+          start({item, stored_path: item.image.filePath}, item);
+          self.session.setPlace(place);
         }
       },
 

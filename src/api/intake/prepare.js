@@ -46,8 +46,8 @@ function divisorFor({width, height}) {
 }
 
 /**
- * Resolves to `{file, orientation, release()}`. Skia can decode `file`, a path
- * or in a browser a Blob, at a size that it can edit. `orientation` is the EXIF
+ * Resolves to `{file, orientation, divisor, release()}`. Skia can decode `file`,
+ * whose sides are the original's over `divisor`. `orientation` is the EXIF
  * value that Skia will not apply itself. Release it once it has been read.
  */
 export async function prepare({file}) {
@@ -58,7 +58,7 @@ export async function prepare({file}) {
     !SKIA_TYPES.includes(image.type) ||
     (image.hasProfile && SystemDecoder.convertsProfiles);
   if (!needsSystem) {
-    return {file, orientation: image.orientation, release() {}};
+    return {file, orientation: image.orientation, divisor, release() {}};
   }
   const redrawn = await SystemDecoder.redraw(file, {
     longestSide: Math.floor(Math.max(image.width, image.height) / divisor),
@@ -66,5 +66,10 @@ export async function prepare({file}) {
   }).catch(cause => {
     throw cannotDecode(image.type, SystemDecoder.host, cause);
   });
-  return {file: redrawn, orientation: 1, release: () => Disk.release(redrawn)};
+  return {
+    file: redrawn,
+    orientation: 1,
+    divisor,
+    release: () => Disk.release(redrawn),
+  };
 }

@@ -27,7 +27,7 @@ async function tellOf(problems) {
 
 /** Gives each waiting image its turn, and keeps the Editor's route and session in step. */
 export default observer(function EditorLauncher({routes, navigation}) {
-  const {session, has_next, problems} = Editor;
+  const {session, has_next, problems, form} = Editor;
   const {preventedRoutes} = usePreventRemoveContext();
   const isShown = routes.some(({name}) => name === 'Editor');
   // A screen with unsaved changes prevents its own removal.
@@ -63,6 +63,12 @@ export default observer(function EditorLauncher({routes, navigation}) {
     }
     wasShown.current = isShown;
   }, [isShown]);
+
+  useEffect(() => {
+    if (form) {
+      navigation.navigate(...form);
+    }
+  }, [navigation, form]);
 
   return null;
 });

@@ -17,6 +17,7 @@ const EditSession = types
     original: types.frozen(null),
     /** The stored file, when an item is edited again. */
     stored_path: types.maybe(types.string),
+    item: types.frozen(null),
     draft: ItemDraft,
     markup: types.maybe(Markup),
     output: types.optional(Output, {}),
@@ -31,6 +32,7 @@ const EditSession = types
     /** While parts are being saved: {done, total}. */
     progress: null,
     is_closed: false,
+    place: null,
   }))
   .views(self => ({
     get has_changes() {
@@ -125,6 +127,10 @@ const EditSession = types
           partCount,
           write: values => write({...values, newId: self.original?.id}),
         });
+      },
+
+      setPlace(place) {
+        self.place = place;
       },
 
       setProgress(progress) {
