@@ -23,7 +23,7 @@ function applied(strokes, {added, removed, cropTo}) {
     strokes: strokes
       .filter(stroke => !gone.has(stroke))
       .concat(added)
-      .sort((a, b) => a.order - b.order),
+      .sort((a, b) => a.id - b.id),
     crop: cropTo,
   };
 }

@@ -1,80 +1,114 @@
 'worklet';
 
-import {
-  between,
-  clamp,
-  distance,
-  inflate,
-  intersection,
-  overlaps,
-} from '../geometry/rect';
-import {hullOf} from './curve';
+import {overlaps} from '../geometry/rect';
+
+// Whether the eraser touches a curve. One swipe may test thousands of spans in a
+// frame, so this works on bare numbers and allocates nothing.
 
 // Straight steps per span: within 0.2% of the span's length of its curve.
-const STEPS = 12;
+const MOST_STEPS = 12;
+// A step this short, as a share of the eraser's reach, is as good as straight.
+const LEAST_STEP = 0.25;
 
-/** A point of the span whose eight numbers start at `at`. */
-function pointOn(curve, at, t) {
+/** One coordinate of the cubic whose four are at `at`, `at + 2` and so on. */
+function cubicAt(curve, at, t) {
   const u = 1 - t;
-  const blend = from =>
-    u * u * u * curve[from] +
-    3 * u * t * (u * curve[from + 2] + t * curve[from + 4]) +
-    t * t * t * curve[from + 6];
-  return {x: blend(at), y: blend(at + 1)};
-}
-
-function gapToSegment(point, a, b) {
-  const dx = b.x - a.x;
-  const dy = b.y - a.y;
-  const along =
-    ((point.x - a.x) * dx + (point.y - a.y) * dy) / (dx * dx + dy * dy || 1);
-  const t = clamp(along, 0, 1);
-  return distance(point, {x: a.x + dx * t, y: a.y + dy * t});
-}
-
-const sideOf = (point, a, b) =>
-  (b.x - a.x) * (point.y - a.y) - (b.y - a.y) * (point.x - a.x);
-
-function gapBetweenSegments(a, b, c, d) {
-  if (
-    sideOf(a, c, d) * sideOf(b, c, d) < 0 &&
-    sideOf(c, a, b) * sideOf(d, a, b) < 0
-  ) {
-    return 0;
-  }
-  return Math.min(
-    gapToSegment(a, c, d),
-    gapToSegment(b, c, d),
-    gapToSegment(c, a, b),
-    gapToSegment(d, a, b),
+  return (
+    u * u * u * curve[at] +
+    3 * u * t * (u * curve[at + 2] + t * curve[at + 4]) +
+    t * t * t * curve[at + 6]
   );
 }
 
-/**
- * Whether a swipe from one point to another comes within `reach` of the edge
- * of a piece's ink. Ink outside `frame` or its own clip is hidden, and never hit.
- */
-export function isHit({stroke, curve}, {from, to, reach, frame}, leastWidth) {
-  const radius = Math.max(stroke.width, leastWidth) / 2;
-  const swept = inflate(between(from, to), radius + reach);
-  const shown = intersection(frame, stroke.clip ?? frame);
-  if (shown.w <= 0 || shown.h <= 0) {
+const leastOf = (curve, at) =>
+  Math.min(curve[at], curve[at + 2], curve[at + 4], curve[at + 6]);
+
+const mostOf = (curve, at) =>
+  Math.max(curve[at], curve[at + 2], curve[at + 4], curve[at + 6]);
+
+/** Whether, on one axis, the range from a to b is within `gap` of c to d. */
+const isWithin = (a, b, c, d, gap) =>
+  Math.min(a, b) - gap <= Math.max(c, d) &&
+  Math.min(c, d) <= Math.max(a, b) + gap;
+
+/** From the point x, y to the segment from the origin to dx, dy. */
+function squaredGap(x, y, dx, dy) {
+  const along = (x * dx + y * dy) / (dx * dx + dy * dy || 1);
+  const t = Math.min(Math.max(along, 0), 1);
+  return (x - dx * t) ** 2 + (y - dy * t) ** 2;
+}
+
+/** Whether the segment from a to b comes within `gap` of a swipe's. */
+function passesNear(ax, ay, bx, by, {from, to}, gap) {
+  const dx = bx - ax;
+  const dy = by - ay;
+  const sx = to.x - from.x;
+  const sy = to.y - from.y;
+  const x = from.x - ax;
+  const y = from.y - ay;
+  // How far along each of the two their lines cross.
+  const own = (x * sy - y * sx) / (dx * sy - dy * sx);
+  const swiped = (x * dy - y * dx) / (dx * sy - dy * sx);
+  return (
+    (own > 0 && own < 1 && swiped > 0 && swiped < 1) ||
+    squaredGap(x, y, dx, dy) <= gap * gap ||
+    squaredGap(x + sx, y + sy, dx, dy) <= gap * gap ||
+    squaredGap(-x, -y, sx, sy) <= gap * gap ||
+    squaredGap(dx - x, dy - y, sx, sy) <= gap * gap
+  );
+}
+
+const reachesInto = (ax, ay, bx, by, {x, y, w, h}, gap) =>
+  isWithin(ax, bx, x, x + w, gap) && isWithin(ay, by, y, y + h, gap);
+
+/** Ink outside the swipe's `frame` or its own clip is hidden, and never hit. */
+function isSpanHit({stroke, curve}, at, swipe, radius) {
+  const {from, to, reach, frame} = swipe;
+  const gap = radius + reach;
+  const left = leastOf(curve, at);
+  const right = mostOf(curve, at);
+  if (!isWithin(left, right, from.x, to.x, gap)) {
     return false;
   }
-  for (let at = 0; at < curve.length - 2; at += 6) {
-    if (!overlaps(hullOf(curve, at, at + 8), swept)) {
-      continue;
+  const top = leastOf(curve, at + 1);
+  const bottom = mostOf(curve, at + 1);
+  if (!isWithin(top, bottom, from.y, to.y, gap)) {
+    return false;
+  }
+  const size = Math.max(right - left, bottom - top) / reach;
+  const steps = Math.min(Math.floor(size / LEAST_STEP) + 1, MOST_STEPS);
+  let ax = curve[at];
+  let ay = curve[at + 1];
+  for (let step = 1; step <= steps; step++) {
+    const bx = cubicAt(curve, at, step / steps);
+    const by = cubicAt(curve, at + 1, step / steps);
+    if (
+      passesNear(ax, ay, bx, by, swipe, gap) &&
+      reachesInto(ax, ay, bx, by, frame, radius) &&
+      reachesInto(ax, ay, bx, by, stroke.clip ?? frame, radius)
+    ) {
+      return true;
     }
-    let a = pointOn(curve, at, 0);
-    for (let step = 1; step <= STEPS; step++) {
-      const b = pointOn(curve, at, step / STEPS);
-      if (
-        gapBetweenSegments(a, b, from, to) <= radius + reach &&
-        overlaps(inflate(between(a, b), radius), shown)
-      ) {
-        return true;
-      }
-      a = b;
+    ax = bx;
+    ay = by;
+  }
+  return false;
+}
+
+/** Whether a swipe comes within its reach of the edge of a piece's ink. */
+export function isHit(piece, swipe, leastWidth) {
+  const {from, to, reach, frame} = swipe;
+  const {stroke, curve, bounds} = piece;
+  if (
+    !reachesInto(from.x, from.y, to.x, to.y, bounds, reach + leastWidth) ||
+    !overlaps(frame, stroke.clip ?? frame)
+  ) {
+    return false;
+  }
+  const radius = Math.max(stroke.width, leastWidth) / 2;
+  for (let at = 0; at < curve.length - 2; at += 6) {
+    if (isSpanHit(piece, at, swipe, radius)) {
+      return true;
     }
   }
   return false;

@@ -7,10 +7,18 @@ import {
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia/lib/module/skia/types/Paint/Paint';
-import {PENS} from '../../utils/pen';
 import {clipTo} from '../skia/drawing';
-import {contains, inflate, overlaps} from '../geometry/rect';
-import {boundsAround, piecesOf} from './curve';
+import {inflate, overlaps} from '../geometry/rect';
+import {
+  boundsAround,
+  drawPiece,
+  layerOf,
+  LAYERS,
+  piecesOf,
+  releasePiece,
+} from './kinds';
+
+export {drawPiece, releasePiece};
 
 // In px of the saved image. Thinner ink would fade away in the file.
 const LEAST_WIDTH_PX = 2;
@@ -24,58 +32,25 @@ export function makeBrush(Skia) {
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeCap(StrokeCap.Round);
   paint.setStrokeJoin(StrokeJoin.Round);
-  return {Skia, paint, glaze: Skia.Paint()};
+  return {Skia, paint, fill: Skia.Paint(), glaze: Skia.Paint()};
 }
 
-export function releaseBrush({paint, glaze}) {
+export function releaseBrush({paint, fill, glaze}) {
+  fill.dispose();
   paint.dispose();
   glaze.dispose();
 }
 
-function buildPath(Skia, curve) {
-  const builder = Skia.PathBuilder.Make();
-  builder.moveTo(curve[0], curve[1]);
-  for (let at = 2; at < curve.length; at += 6) {
-    builder.cubicTo(...curve.slice(at, at + 6));
-  }
-  const path = builder.detach();
-  builder.dispose();
-  return path;
-}
-
-/** Draws for the screen and the saved file alike. The piece keeps its path. */
-export function drawPiece(canvas, piece, {Skia, paint}, leastWidth) {
-  const {color, width, clip} = piece.stroke;
-  const isCut = clip && !contains(clip, inflate(piece.bounds, leastWidth));
-  piece.path = piece.path ?? buildPath(Skia, piece.curve);
-  paint.setColor(Skia.Color(color));
-  paint.setStrokeWidth(Math.max(width, leastWidth));
-  if (isCut) {
-    canvas.save();
-    clipTo(canvas, clip);
-  }
-  canvas.drawPath(piece.path, paint);
-  if (isCut) {
-    canvas.restore();
-  }
-}
-
-export function releasePiece(piece) {
-  piece.path?.dispose();
-  piece.path = null;
-}
-
 /** Lays down all that `draw` draws within `bounds`, at the tool's opacity. */
 export function layInk(canvas, tool, {glaze}, bounds, draw) {
-  const {opacity} = PENS[tool];
-  if (opacity === 1) {
+  if (tool !== 'highlighter') {
     draw();
     return;
   }
   // A clip sizes the layer: on a phone, saveLayer frees a plain rect too early.
   canvas.save();
   clipTo(canvas, bounds);
-  glaze.setAlphaf(opacity);
+  glaze.setAlphaf(0.4);
   canvas.saveLayer(glaze);
   draw();
   canvas.restore();
@@ -90,14 +65,14 @@ export function drawStrokes(Skia, canvas, strokes, frame, scale) {
   const brush = makeBrush(Skia);
   const leastWidth = leastWidthAt(scale);
   const near = inflate(frame, leastWidth);
-  for (const tool of Object.keys(PENS)) {
+  for (const layer of LAYERS) {
     const pieces = strokes
-      .filter(stroke => stroke.tool === tool)
+      .filter(stroke => layerOf(stroke) === layer)
       .flatMap(piecesOf)
       .filter(piece => overlaps(piece.bounds, near));
     if (pieces.length > 0) {
       const bounds = inflate(boundsAround(pieces), leastWidth);
-      layInk(canvas, tool, brush, bounds, () =>
+      layInk(canvas, layer, brush, bounds, () =>
         pieces.forEach(piece => {
           drawPiece(canvas, piece, brush, leastWidth);
           releasePiece(piece);

@@ -10,6 +10,7 @@ const ordersOf = strokes => strokes.map(({order}) => order);
 
 function move({board, view, limits}, swipe, finger) {
   const hit = strokesHitBy(board, {
+    start: swipe.start,
     from: toImage(view, swipe.tip),
     to: toImage(view, finger),
     reach: ERASER_REACH_PX / view.scale,
@@ -21,7 +22,7 @@ function move({board, view, limits}, swipe, finger) {
 }
 
 function down(scene, finger) {
-  const swipe = {tip: finger, erased: []};
+  const swipe = {start: toImage(scene.view, finger), tip: finger, erased: []};
   move(scene, swipe, finger);
   return swipe;
 }

@@ -22,7 +22,8 @@ const Markup = types
   // Held by reference: no stroke is copied or made observable.
   .volatile(self => ({
     edit: history.BLANK_EDIT,
-    next_order: 0,
+    /** Above the id of every stroke that this image has had. */
+    next_id: 0,
     /**
      * Each may have `options` for the canvas, a `frame` to show in place of the
      * crop, a `change` that is not yet a step, and pickUp, putDown and accept.
@@ -35,6 +36,9 @@ const Markup = types
     },
   }))
   .views(self => ({
+    get next_order() {
+      return self.next_id;
+    },
     get strokes() {
       return self.edit.strokes;
     },
@@ -101,7 +105,7 @@ const Markup = types
       accept(action) {
         if (action.stroke) {
           record({added: [action.stroke]});
-          self.next_order = action.stroke.order + 1;
+          self.next_id = Number(action.stroke.id) + 1;
         } else if (action.erasedIds) {
           erase(new Set(action.erasedIds));
         } else if (action.straightened) {

@@ -1,0 +1,20 @@
+'worklet';
+
+import {contains, fromEdges, toSkiaRect} from '../geometry/rect';
+
+const piecesOf = stroke => [{stroke, bounds: fromEdges(...stroke.points)}];
+
+function draw(canvas, {stroke, bounds}, {Skia, fill}) {
+  fill.setColor(Skia.Color(stroke.color));
+  canvas.drawRect(toSkiaRect(bounds), fill);
+}
+
+// An erase that only passes by must not bare what the block hides.
+const isHit = ({bounds}, {start, frame}) =>
+  contains(bounds, start) && contains(frame, start);
+
+/**
+ * A solid box, whose two points are its top left and its bottom right. A cached
+ * one would have soft edges in a pinch, and it is quick to draw.
+ */
+export const block = {piecesOf, draw, isHit, isCached: false};
