@@ -69,22 +69,30 @@ test.each([
   );
 });
 
-test('one image or several can be shared into the one running activity', () => {
+test.each([
+  ['image/*', ['SEND', 'SEND_MULTIPLE']],
+  ['text/plain', ['SEND']],
+])('%s can be shared into the one running activity', (type, actions) => {
   const filter = Array.from(
     manifest.getElementsByTagName('intent-filter'),
-  ).find(
-    each => attributesOf(each, 'data')[0]?.['android:mimeType'] === 'image/*',
-  );
+  ).find(each => attributesOf(each, 'data')[0]?.['android:mimeType'] === type);
   expect([
     ...namesOf(filter, 'action'),
     ...namesOf(filter, 'category'),
   ]).toEqual([
-    'android.intent.action.SEND',
-    'android.intent.action.SEND_MULTIPLE',
+    ...actions.map(action => `android.intent.action.${action}`),
     'android.intent.category.DEFAULT',
   ]);
   expect(activity['android:launchMode']).toBe('singleTask');
   expect(activity['android:exported']).toBe('true');
+});
+
+test('Recents replays neither a shared image nor shared text', () => {
+  const [, onReplay] = sourceOf(activity).match(/isFromRecents\) {([^}]*)}/);
+  expect(onReplay.match(/(?<=removeExtra\(Intent\.)\w+/g)).toEqual([
+    'EXTRA_STREAM',
+    'EXTRA_TEXT',
+  ]);
 });
 
 test('a release never takes the debug key', () => {

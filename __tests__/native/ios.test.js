@@ -61,13 +61,14 @@ test('the app builds the extension, and embeds it before any late script', () =>
   );
 });
 
-test('the extension takes images, into the folder that the app empties', () => {
+test('the extension takes images and links, into the folder that the app empties', () => {
   const {NSExtensionAttributes, NSExtensionPrincipalClass} =
     extension.info.NSExtension;
-  expect(
-    NSExtensionAttributes.NSExtensionActivationRule
-      .NSExtensionActivationSupportsImageWithMaxCount,
-  ).toBeGreaterThan(1);
+  expect(NSExtensionAttributes.NSExtensionActivationRule).toMatchObject({
+    NSExtensionActivationSupportsImageWithMaxCount: 100,
+    NSExtensionActivationSupportsText: true,
+    NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+  });
   expect(sourceOf(extension)).toContain(classNamed(NSExtensionPrincipalClass));
 
   const [, folder] = sourceOf(extension).match(/"(\w+)", isDirectory/);
@@ -134,6 +135,8 @@ test("the launch screen has the theme's light and dark backgrounds", () => {
 describe('privacy', () => {
   test('only the photo library has a usage text, and nothing is opened up', () => {
     expect(Object.keys(app.info).filter(key => /Usage/.test(key))).toEqual([
+      // Without it, Save Image in the share sheet ends the app.
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     expect(app.info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
@@ -165,6 +168,8 @@ describe('privacy', () => {
 
   test('shared images are kept out of backups, and Swift opens no connection', () => {
     expect(sourceOf(extension)).toContain('isExcludedFromBackup = true');
-    expect(sourceOf(app) + sourceOf(extension)).not.toMatch(/URLSession/);
+    expect(sourceOf(app) + sourceOf(extension)).not.toMatch(
+      /URLSession|\(contentsOf:|LPMetadataProvider/,
+    );
   });
 });

@@ -11,19 +11,30 @@ function leaveIn(folder, name, bytes) {
   return name;
 }
 
+const inbox = () => `${device.group}/SharedImages`;
+const nextName = () => `${1e15 + shareCount++}-${randomUUID()}`;
+
 /** As Inbox.swift does on iOS, or as another app's intent does on Android. */
 export function leaveShare(...images) {
-  const folder =
-    device.os === 'ios' ? `${device.group}/SharedImages` : device.provider;
+  const folder = device.os === 'ios' ? inbox() : device.provider;
   const addresses = images
-    .map(bytes =>
-      leaveIn(folder, `${1e15 + shareCount++}-${randomUUID()}`, bytes),
-    )
+    .map(bytes => leaveIn(folder, nextName(), bytes))
     .map(name => `content://${name}`);
-  device.intent = {data: images.length > 1 ? addresses : addresses[0]};
+  const data = images.length > 1 ? addresses : addresses[0];
+  device.intent = {mimeType: 'image/*', data};
 }
 
-// As ShareMenuModule.java: one address or several, forgotten once they are read.
+/** The same for a page or a message. On Android a text file has a `text` of null. */
+export function shareText(text, subject = null) {
+  if (device.os === 'ios') {
+    const json = JSON.stringify({text, subject: subject ?? ''});
+    leaveIn(inbox(), `${nextName()}.json`, json);
+  } else {
+    device.intent = {mimeType: 'text/plain', data: text, subject};
+  }
+}
+
+// As the patched ShareMenuModule.java: a share is forgotten once it is read.
 export default {
   getInitialShare(callback) {
     callback(device.intent);
