@@ -56,25 +56,26 @@ test.each(readdirSync('patches'))('%s is applied to that version', patch => {
   }
 });
 
-test.each(['react-native-zip-archive', '@react-native-documents/picker'])(
-  '%s imports only classes that this React Native has',
-  library => {
-    const sources = 'node_modules/react-native/ReactAndroid/src/main/java';
-    const imported = filesIn(
-      `${folderOf(library)}/android/src/main`,
-      /\.(java|kt)$/,
-    ).flatMap(
-      path =>
-        read(path).match(/(?<=^import )com\.facebook\.react\.[\w.]+/gm) ?? [],
+test.each([
+  'react-native-share',
+  'react-native-zip-archive',
+  '@react-native-documents/picker',
+])('%s imports only classes that this React Native has', library => {
+  const sources = 'node_modules/react-native/ReactAndroid/src/main/java';
+  const imported = filesIn(
+    `${folderOf(library)}/android/src/main`,
+    /\.(java|kt)$/,
+  ).flatMap(
+    path =>
+      read(path).match(/(?<=^import )com\.facebook\.react\.[\w.]+/gm) ?? [],
+  );
+  const exists = name =>
+    ['java', 'kt'].some(ending =>
+      existsSync(`${sources}/${name.replaceAll('.', '/')}.${ending}`),
     );
-    const exists = name =>
-      ['java', 'kt'].some(ending =>
-        existsSync(`${sources}/${name.replaceAll('.', '/')}.${ending}`),
-      );
-    expect(imported).toContain('com.facebook.react.bridge.Promise');
-    expect(imported.filter(name => !exists(name))).toEqual([]);
-  },
-);
+  expect(imported).toContain('com.facebook.react.bridge.Promise');
+  expect(imported.filter(name => !exists(name))).toEqual([]);
+});
 
 test('every library that builds C++ on Android allows 16 KB pages', () => {
   const builds = NATIVE.flatMap(library =>

@@ -19,6 +19,10 @@ const plainObjectiveC = source =>
       /^RCT_(?:EXPORT_METHOD\(|REMAP_METHOD\(\w+,)([^{]*)\)\s*{/gm,
       '- (void)$1 {',
     )
+    .replace(
+      /^RCT_EXPORT_SYNCHRONOUS_TYPED_METHOD\((.*?),(.*)\) {/gm,
+      '- ($1)$2 {',
+    )
     .replace(/^#ifdef RCT_NEW_ARCH_ENABLED[^]*?^#endif/gm, '');
 
 // The Kotlin grammar takes a `when` branch in brackets for a call.

@@ -13,6 +13,8 @@ export const device = {
       os,
       appFolder: join(root, 'first'),
       freeBytes: Infinity,
+      /** What iOS would remove from other apps' caches to make room. */
+      purgeableBytes: 0,
       excludedFromBackup: [],
       settings: new Map(),
       /** The photo picker, once it has been opened. */

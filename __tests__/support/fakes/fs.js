@@ -196,13 +196,27 @@ const RNFS = {
       iosFull: nativeError('ERNFS0', 'The operation couldn’t be completed.'),
     }),
 
+  /** In place, in a file that exists. */
+  async write(path, contents, position, encoding) {
+    const bytes = bytesOf(contents, encoding);
+    await device.beforeStep('write range');
+    const descriptor = fs.openSync(plain(path), 'r+');
+    fs.writeSync(descriptor, bytes, 0, bytes.length, position);
+    fs.closeSync(descriptor);
+  },
+
+  /** On Android it stops once the copy has been removed. */
   async copyFile(source, path) {
+    await device.beforeStep('open source');
     const from = existing(streamed(source), cocoaMissing(260));
     refuseToReplace(plain(path));
     await put(streamed(path), fs.readFileSync(from), {
       step: 'copy file',
       iosFull: cocoaError(640, 'There isn’t enough space.'),
     });
+    if (device.os === 'android' && !fs.existsSync(plain(path))) {
+      throw javaError('The copy was removed');
+    }
   },
 
   /** A rename, which keeps the date and needs no room. */
@@ -228,6 +242,7 @@ const RNFS = {
   getFSInfo: async () => ({
     totalSpace: DISK_BYTES,
     freeSpace: Math.min(device.freeBytes, DISK_BYTES),
+    usableSpace: Math.min(device.freeBytes + device.purgeableBytes, DISK_BYTES),
   }),
 };
 

@@ -81,7 +81,13 @@ export async function zip(sources, target, level) {
 export async function listContents(path) {
   isCancelled = false;
   await step('list zip', ErrorCodes.UNZIP);
-  return (await entriesOf(path)).map(entry => ({
+  const entries = await entriesOf(path);
+  const isKnownToZip4j = entry => [0, 8, 99].includes(entry.compressionMethod);
+  if (device.os === 'android' && !entries.every(isKnownToZip4j)) {
+    throw failure(ErrorCodes.UNZIP, 'Unknown compression method');
+  }
+  return entries.map(entry => ({
+    ...(device.os === 'ios' && {compressionMethod: entry.compressionMethod}),
     path: entry.filename,
     size: entry.uncompressedSize,
     compressedSize: entry.compressedSize,
