@@ -1,6 +1,6 @@
 import {Skia} from '@shopify/react-native-skia';
 import {createWorkletRuntime, runOnRuntimeAsync} from 'react-native-worklets';
-import {withDisposal} from '../../canvas/skia/raster';
+import {makeSurface, sizeOf, withDisposal} from '../../canvas/skia/raster';
 import {JOBS} from './jobs';
 
 function decode(path) {
@@ -14,10 +14,12 @@ function decode(path) {
   if (!lazy) {
     return null;
   }
+  const size = sizeOf(lazy);
   // A lazy image is decoded anew for every tile, and needs its file for that.
   const image = withDisposal(lazy, () => lazy.makeNonTextureImage());
   if (!image) {
-    throw new Error('there is not enough memory');
+    // Damage and lack of memory both give null. This throws for the second.
+    makeSurface(Skia, size).dispose();
   }
   return image;
 }

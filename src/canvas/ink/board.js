@@ -17,7 +17,7 @@ export const createBoard = nextOrder => ({
   shapes: [],
   wet: [],
   /** The end of the stroke under the finger, which every move replaces. */
-  tip: null,
+  tip: [],
   /** Cached pixels: see layers.js. */
   layers: [],
   brush: makeBrush(Skia),
@@ -103,6 +103,7 @@ export function markStrokes(board, orders, flags) {
 export function loadStrokes(board, strokes) {
   for (const stroke of strokes) {
     const pieces = piecesOf(stroke);
+    stroke.order = Number(stroke.id);
     board.shapes[stroke.order] = {stroke, pieces, bounds: boundsAround(pieces)};
   }
 }
@@ -137,10 +138,8 @@ export function startStroke(board, fields) {
 }
 
 export function setTip(board, piece) {
-  if (board.tip) {
-    releasePiece(board.tip);
-  }
-  board.tip = piece;
+  board.tip.forEach(releasePiece);
+  board.tip = [piece ?? []].flat();
 }
 
 export function layPiece(board, piece) {

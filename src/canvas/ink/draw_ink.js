@@ -36,7 +36,7 @@ export function drawInk(canvas, board, scale, visible) {
   const {brush, leastWidth, wet, tip} = board;
   const layers = layersFor(board, scale, visible);
   for (const tool of Object.keys(PENS)) {
-    const pieces = [...wet, tip].filter(piece => piece?.stroke.tool === tool);
+    const pieces = [...wet, ...tip].filter(piece => piece.stroke.tool === tool);
     const isDue =
       pieces.length > 0 ||
       layers.some(({tiers}) =>
