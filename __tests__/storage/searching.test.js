@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import fc from 'fast-check';
 import '../support/phone';
 import Repository from '../../src/api/archive/Repository';
+import {readableAddress} from '../../src/utils/links';
 import {isFoundBy} from '../../src/utils/search';
 import {addImage, addLink, addPath} from './support';
 
@@ -48,22 +49,53 @@ test.each([
   ['ｶﾞｷﾞ', 'ｶﾞｷ', true],
   ['ㅋㅋㅠㅠ', 'ㅋㅋ', true],
   ['한국', '하', false],
+  ['E‑mail me', 'email', true],
+  ['Email me', 'e–mail', true],
+  ['E-mail me', 'e-', true],
+  ['Email me', 'e-', false],
+  ['E-mail me', '"email me"', true],
+  ['Send e-mail', '"send e-"', true],
+  ['COVID-19', 'covid19', true],
+  ['O’Neill’s', 'oneills', true],
+  ['Its time', "it's", true],
+  ['force it', '--force', false],
+  ['−5 °C', '-5', true],
+  ['rice and peas', 'peas, rice?!', true],
+  ['rice and peas', 'peas,rice', true],
+  ['rice and peas', 'peas ?', true],
+  ['rice, peas', '"rice peas"', true],
+  ['rice peas', '"rice, peas."', true],
+  ['大阪と東京', '東京、大阪。', true],
+  ['Why?', '?', true],
+  ['25 g', '2.5', false],
+  ['2.5 g', '25', false],
+  ['plan f', 'f#', false],
+  ['पाठ २७', '27', true],
+  ['Room 98', '๙๘', true],
+  ['٤٥', '۴۵', true],
+  ['٤٥', '46', false],
+  ['يك', 'یک', true],
+  ['مدرسة', 'مدرسہ', true],
+  ['צה״ל', 'צה"ל', true],
+  ['അവന്\u200d', 'അവൻ', true],
   ['anything', '\u200b', true],
 ])('whether the note %j is found by %j is %s', async (note, search, found) => {
   expect(await findsNote(note, search)).toBe(found);
 });
 
-const CASES = join(__dirname, '../../../shared/cases/searches.json');
+describe.each(['searches.json', 'searches_as_typed.json'])('%s', name => {
+  const file = join(__dirname, '../../../shared/cases', name);
 
-(fs.existsSync(CASES) ? test : test.skip)(
-  'searches that once went wrong give their right results',
-  async () => {
-    for (const each of JSON.parse(fs.readFileSync(CASES, 'utf8'))) {
-      const found = await findsNote(each.note, each.search);
-      expect({...each, found}).toEqual(each);
-    }
-  },
-);
+  (fs.existsSync(file) ? test : test.skip)(
+    'gives its listed results',
+    async () => {
+      for (const each of JSON.parse(fs.readFileSync(file, 'utf8'))) {
+        const found = await findsNote(each.note, each.search);
+        expect({...each, found}).toEqual(each);
+      }
+    },
+  );
+});
 
 test.each([...'%_\\*?[]^'])('%s is plain text', async sign => {
   expect(await findsNote(`x${sign}y`, sign)).toBe(true);
@@ -76,14 +108,15 @@ test('words may be in different fields, and a phrase is in one', async () => {
   const link = await addLink(inbox, {
     title: 'Curry',
     note: 'needs kaffir lime',
-    url: 'https://www.bücher.example/path',
+    url: 'https://www.bücher.example/thai-green/%E6%B1%A4%2B/%FF?ref=mail',
   });
   expect(await finds(link, 'lime BUCHER curry')).toBe(true);
+  expect(await finds(link, 'green thai 汤+')).toBe(true);
   for (const search of [
     '"curry bucher"',
     '"example needs"',
     'currybucher',
-    'path',
+    'mail',
   ]) {
     expect(await finds(link, search)).toBe(false);
   }
@@ -94,12 +127,15 @@ test.each([
   ['https://www.bank.test/München/?id=1', true],
   ['http://bank.test/M%C3%BCnchen?utm_source=mail&id=1', true],
   ['https://bank.te', true],
+  ['https://bank.test/München,', true],
+  ['https://bank.test/München?id=1&b=', true],
+  ['https://bank.test/München?id=2', false],
   ['Link https://bank.test/', true],
   ['Other https://bank.test/', false],
   ['https://www.bank.test/elsewhere', false],
   ['https://', false],
 ])('whether pasting %s finds its link is %s', async (search, found) => {
-  const link = await addLink(inbox, {url: 'www.bank.test/München/?id=1'});
+  const link = await addLink(inbox, {url: 'www.bank.test/München/?id=1&b=2'});
   const other = await addLink(inbox, {url: 'www.shop.test/München/?id=1'});
   expect(await finds(link, search)).toBe(found);
   expect(await finds(other, search)).toBe(false);
@@ -122,7 +158,7 @@ test('search follows an edit', async () => {
 describe('whatever the text', () => {
   // Those that fold to more, to nothing, or together with a neighbour.
   const AWKWARD = [
-    ...'aBi .\n"“”\'*[ßẞςΣİıﬁ…´ｶﾞかㅋㅠ😀йи',
+    ...'aBi1۴ی  --–,!。.\n"“”\'*[ßẞςΣİıﬁ…´ｶﾞかㅋㅠ😀йи',
     ...'\u0301\u0306\u0307\u3099\u200b\u00a0\u1112\u1161\u11ab',
   ];
   const text = fc.oneof(
@@ -132,7 +168,7 @@ describe('whatever the text', () => {
   const scenario = fc.record({
     title: text.map(each => `${each}x`),
     note: text,
-    site: fc.constantFrom('example.org', 'www.bücher.test', 'пример.рф'),
+    site: fc.constantFrom('example.org/a-b,/ü', 'www.bücher.test', 'пример.рф'),
     cut: fc.tuple(fc.nat(20), fc.nat(20)),
   });
 
@@ -140,7 +176,11 @@ describe('whatever the text', () => {
     fc.assert(
       fc.asyncProperty(scenario, async ({title, note, site, cut}) => {
         const item = await addLink(inbox, {title, note, url: site});
-        for (const field of [item.title, note, item.link.domain]) {
+        for (const field of [
+          item.title,
+          note,
+          readableAddress(item.link.url),
+        ]) {
           const characters = [...searchesOf(field)];
           const [from, to] = cut
             .map(at => at % (characters.length + 1))
@@ -153,7 +193,7 @@ describe('whatever the text', () => {
       {numRuns: 400},
     );
 
-  test('any substring of a title, note or domain finds its item', () =>
+  test('any substring of a title, note or address finds its item', () =>
     holdsFor(field => field));
 
   test('what the first release found is still found', () =>

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {excerptOf, markMatches} from '../../src/utils/excerpt';
+import {
+  addressExcerptOf,
+  excerptOf,
+  markMatches,
+} from '../../src/utils/excerpt';
 
 const FILLER = 'and so the page goes on '.repeat(10);
 
@@ -31,6 +35,20 @@ test.each([
   [`${'東'.repeat(200)}京都`, '京', '…[京]都'],
 ])('excerpt %#', (note, search, expected) => {
   expect(bracketed(excerptOf(note, search))).toBe(expected);
+});
+
+test.each([
+  ['', 'cook.test'],
+  ['cook curry', '[cook].test'],
+  ['recipes', 'cook.test/[recipes]/2024/pea-soup'],
+  ['test/rec', 'cook.[test/rec]ipes/2024/pea-soup'],
+  ['pea test', 'cook.[test]/…[pea]-soup'],
+])('for the search %j, a link shows as %s', (search, expected) => {
+  const link = {
+    url: 'https://www.cook.test/recipes/2024/pea-soup',
+    domain: 'cook.test',
+  };
+  expect(bracketed(addressExcerptOf(link, search))).toBe(expected);
 });
 
 test('an excerpt is one short line of its note, and never splits a character', () =>

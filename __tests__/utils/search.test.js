@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import {matchedRanges} from '../../src/utils/search';
+import {isFoundBy} from '../../src/utils/search';
+import {matchedRanges} from '../../src/utils/search_ranges';
 import {fold} from '../../src/utils/text';
 
 const marked = (text, search) =>
@@ -16,6 +17,10 @@ test.each([
   ['ＵＳＢ ｶﾞｽ', 'ガ usb', ['ＵＳＢ', 'ｶﾞ']],
   ['I ❤\ufe0f 𝐦𝐚𝐩𝐬', '❤ ap', ['❤\ufe0f', '𝐚𝐩']],
   ['bank.test', 'https://www.bank.test/login', ['bank.test']],
+  ['Yes, the Wi‑Fi’s on. Wi-Fi!', 'wifi', ['Wi‑Fi', 'Wi-Fi']],
+  ['WiFi and Wi-Fi', 'wi-', ['Wi-']],
+  ['rice, peas', '"rice peas" rice,', ['rice, peas']],
+  ['فصل ۱۴', '14', ['۱۴']],
   ['plain', 'other', []],
   ['plain', ' \u200b', []],
 ])('in %j, the search %j marks %j', (text, search, passages) => {
@@ -37,5 +42,20 @@ test('a word is marked where it stands, whatever comes before it', () => {
       marked(text, 's').forEach(each => expect(fold(each)).toContain('s'));
     }),
     {numRuns: 300},
+  );
+});
+
+test('among signs that are ignored, any passage finds its note and is marked', () => {
+  const text = fc.string({unit: fc.constantFrom(..."ab1𠮷😀  --'.,!。")});
+  fc.assert(
+    fc.property(text, text, text, (before, passage, after) => {
+      fc.pre(passage.trim());
+      const note = before + passage + after;
+      for (const search of [passage, `"${passage}"`]) {
+        expect(isFoundBy({title: '', note}, search)).toBe(true);
+        expect(marked(note, search)).not.toEqual([]);
+      }
+    }),
+    {numRuns: 3000},
   );
 });

@@ -6,6 +6,7 @@ import {
   lengthOf,
   nameKey,
   sortKey,
+  startOf,
 } from '../../src/utils/text';
 
 const graphemes = fc.string({unit: 'grapheme'});
@@ -123,3 +124,12 @@ test('titles that differ in one number are in the order of its value', () => {
 test('length counts code points after NFC', () => {
   expect(['e\u0301', '😀', '👍🏽'].map(lengthOf)).toEqual([1, 1, 2]);
 });
+
+test.each(['👨‍👩‍👧‍👦', '👍🏽', '🇫🇷', '🏴󠁧󠁢󠁳󠁣󠁴󠁿', '1️⃣', '❤️‍🔥', 'क्षि', 'ไม้'.slice(1)])(
+  'the start of a text has all of %s or none',
+  character => {
+    const text = `a${character}${character}`;
+    expect(startOf(text, lengthOf(text))).toBe(text);
+    expect(startOf(text, lengthOf(text) - 1)).toBe(`a${character}`);
+  },
+);

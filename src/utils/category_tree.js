@@ -1,7 +1,7 @@
 // The rules of the category tree, over a flat array of categories. The screens
 // use them to explain, and the repository to enforce. A root's parent is null.
 import {quoted} from './isolate';
-import {isBlank, lengthOf, lengthRefusal, nameKey} from './text';
+import {isBlank, lengthOf, lengthRefusal, nameKey, startOf} from './text';
 
 const MAX_DEPTH = 2;
 const MAX_NAME_LENGTH = 60;
@@ -91,7 +91,7 @@ export function moveRefusal(categories, id, parentId) {
 function numbered(name, number) {
   const suffix = ` (${number})`;
   const room = MAX_NAME_LENGTH - lengthOf(suffix);
-  return [...name.normalize('NFC')].slice(0, room).join('') + suffix;
+  return (startOf(name, room).trimEnd() + suffix).trimStart();
 }
 
 /** `name`, or else the first of "name (2)", "name (3)"… whose key is not taken. */

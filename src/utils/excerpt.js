@@ -1,11 +1,14 @@
 // What a row shows of a text, as pieces of which every second one matched.
-import {matchedRanges} from './search';
+import {readableAddress} from './links';
+import {matchedRanges} from './search_ranges';
 
 // More than a row can show, so that a long note is never laid out whole.
 const EXCERPT_LENGTH = 120;
 // Together, what two lines show on a small phone: before a match, and from it on.
 const LEAD_LENGTH = 14;
 const SIGHT_LENGTH = 28;
+// An address has one line, most of which its domain takes.
+const PATH_LEAD_LENGTH = 6;
 
 /** Cuts `text` at the edges of the ranges, which are sorted and apart. */
 function cut(text, ranges, start = 0, end = text.length) {
@@ -62,4 +65,20 @@ export function excerptOf(note, search) {
     pieces[pieces.length - 1] += '…';
   }
   return pieces;
+}
+
+/** A link's domain, and its path too if `search` matches there. */
+export function addressExcerptOf({url, domain}, search) {
+  const text = search ? readableAddress(url) : domain;
+  const ranges = matchedRanges(text, search);
+  const inPath = ranges.find(([, end]) => end > domain.length);
+  if (inPath?.[0] <= domain.length + PATH_LEAD_LENGTH) {
+    return cut(text, ranges, 0, domain.length + EXCERPT_LENGTH);
+  }
+  const site = cut(text, ranges, 0, domain.length);
+  if (!inPath) {
+    return site;
+  }
+  const [, ...path] = cut(text, ranges, inPath[0], inPath[0] + EXCERPT_LENGTH);
+  return [...site.slice(0, -1), `${site.at(-1)}/…`, ...path];
 }

@@ -1,7 +1,7 @@
 import {readableAddress, readLink} from './links';
 import {isBlank, lengthOf, lengthRefusal} from './text';
 
-const MAX_TITLE_LENGTH = 120;
+export const MAX_TITLE_LENGTH = 120;
 const MAX_NOTE_LENGTH = 5000;
 
 /** The title of one of a long page's parts. `index` counts from 0. */

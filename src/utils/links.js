@@ -3,7 +3,7 @@ import punycode from 'punycode/';
 import {URL} from 'react-native-url-polyfill';
 import {splitPaste} from './pasted_text';
 import {Problem} from './problem';
-import {withoutInvisibles} from './text';
+import {unescaped, withoutInvisibles} from './text';
 
 const MAX_URL_LENGTH = 8000;
 // Room for the longest address and words around it. Longer text is not read.
@@ -44,11 +44,13 @@ const withoutWww = host => host.replace(/^www\.(?=.)/, '');
 const foldHost = host =>
   withoutInvisibles(host).normalize('NFKC').toLowerCase();
 
-function withoutTracking(query, site) {
+/** The parameters that say which page it is, in one order. */
+function pageParameters(query, site) {
   const ownTracking = TRACKING_BY_SITE.find(([sites]) => sites.test(site))?.[1];
   return query
     .split('&')
     .filter(pair => pair && !TRACKING.test(pair) && !ownTracking?.test(pair))
+    .sort()
     .join('&');
 }
 
@@ -61,14 +63,16 @@ export function linkKey(url) {
   const name = withoutWww(foldHost(host)).replace(/\.$/, '');
   // Punycode takes quadratic time, and no real host is longer than this.
   const site = name.length > 253 ? name : punycode.toASCII(name);
-  const parameters = withoutTracking(query, site);
+  const parameters = pageParameters(query, site);
+  // What follows ":~:" only tells a browser which words to highlight.
+  const [anchor] = fragment.split(':~:');
   return [
     user,
     site,
     port.replace(/^:(?:80|443)$/, ''),
     path.replace(/\/$/, ''),
     parameters && `?${parameters}`,
-    fragment && `#${fragment}`,
+    anchor && `#${anchor}`,
   ].join('');
 }
 
@@ -80,18 +84,10 @@ export function describeLink(url) {
   return {url, domain: withoutWww(partsOf(url).host), key: linkKey(url)};
 }
 
-function decoded(path) {
-  try {
-    return decodeURI(path);
-  } catch {
-    return path;
-  }
-}
-
 /** A stored address as people would say it: its domain and decoded path. */
 export function readableAddress(url) {
   const {host, path} = partsOf(url);
-  return withoutWww(host) + decoded(path.replace(/\/$/, ''));
+  return withoutWww(host) + unescaped(path.replace(/\/$/, ''));
 }
 
 function parseUrl(text) {
@@ -137,27 +133,29 @@ function readAddress(address) {
 }
 
 /**
- * Reads typed or pasted text as `{url, domain, key, words}`, where `words` are
- * those around its one address. Otherwise it throws a Problem that says why.
+ * Reads typed or pasted text as `{url, domain, key}` of its one address, with
+ * `splitPaste`'s `words` and `isInDoubt`. Otherwise it throws a Problem that
+ * says why.
  */
 export function parseLink(text) {
   if (text.length > MAX_PASTE_LENGTH) {
     throw invalid(`This text is too long. ${TOO_LONG}`);
   }
-  const {addresses, words} = splitPaste(text);
-  if (addresses.length > 1) {
+  const {addresses, words, isInDoubt} = splitPaste(text);
+  const count = new Set(addresses.map(linkKey)).size;
+  if (count > 1) {
     throw invalid(
-      `This text holds ${addresses.length} addresses. Keep one, and save each as a link of its own`,
+      `This text holds ${count} addresses. Keep one, and save each as a link of its own`,
     );
   }
-  if (addresses.length === 0) {
+  if (count === 0) {
     throw invalid(
       words
         ? 'There is no web address in this text. One looks like example.org/page'
         : 'Enter a web address',
     );
   }
-  return {...describeLink(readAddress(addresses[0])), words};
+  return {...describeLink(readAddress(addresses[0])), words, isInDoubt};
 }
 
 /** `parseLink` for text that is still being typed: `{link}` or `{refusal}`. */

@@ -1,13 +1,14 @@
 // Tells the addresses in pasted text from the words around them.
 import {find} from 'linkifyjs';
+import {addressIn} from './address_end';
 import {withoutInvisibles} from './text';
 
-// No address holds these as they are, and Chinese and Japanese put no space
-// between an address and the next sentence.
+// An address can start after any of these: Chinese and Japanese put no space there.
 const WORD = /[^\s<>“”«»，。、；！？【】「」『』《》]+/g;
 const OPENERS = /^[(（["'‘*]+/;
 
-const WITH_SCHEME = /^(?:https?:|[a-z][a-z\d+-]*:\/\/)/i;
+const WITH_WEB_SCHEME = /^https?:\/*[^/]/i;
+const WITH_SCHEME = /^[a-z][a-z\d+-]*:\/\/./i;
 // In lower case, since "Node.js/React" is prose.
 const SITE_AND_PAGE =
   /^(?:www\.[^.]+\.|(?:[^\0-,./:-`{-\x7f]+\.)+[a-z]{2,}(?::\d+)?[/?]|(?:\d+\.){3}\d+[:/])/;
@@ -19,20 +20,28 @@ const TO_ADDRESS = /[(（["'‘“«<【「『《*]{1,4}$/;
 const FROM_ADDRESS = /^[)）\]"'’”»>】」』》*.,;!?，。、；！？]+/;
 const SEPARATOR = /[\s:：,，|·•–—-]/;
 
+const MARKDOWN_LABEL = /\[([^[\]]*)\](?=\(https?:)/gi;
+
 /** Joiners and selectors shape emoji and some scripts, but never ASCII. */
 const mend = text =>
   text
     .replace(/[^\ufe0f\u200c\s\u200d]+|\ufeff/g, withoutInvisibles)
     .replace(/(^|[\0-\x7f])(?:\u200c|\u200d|\ufe0f)+/g, '$1')
-    .replace(/(https?)[:：][/／]{2}\s*/gi, '$1://')
+    .replace(/(https?)[:：][/／]{2}(?:\s+(?=[^\s.]+\.\S))?/gi, '$1://')
+    .replace(MARKDOWN_LABEL, '$1 ')
     .replace(/(^|\s)(?:https?:\/\/)+(?=https?:\/\/)/gi, '$1')
     .trim();
-
-const isPlainly = word => WITH_SCHEME.test(word) || SITE_AND_PAGE.test(word);
 
 /** "example.org" ends in a real top-level domain, and "notes.txt" does not. */
 const isKnownSite = word =>
   word.includes('.') && find(word, 'url')[0]?.start === 0;
+
+// The surest first. A site that is only named gives way to a whole address.
+const KINDS_OF_ADDRESS = [
+  word => WITH_WEB_SCHEME.test(word),
+  word => WITH_SCHEME.test(word) || SITE_AND_PAGE.test(word),
+  isKnownSite,
+];
 
 /** The words of `text` as `{start, word}`, cut where an address begins. */
 function wordsOf(text) {
@@ -52,13 +61,6 @@ function wordsOf(text) {
   });
 }
 
-/** Leaves out the punctuation of the sentence, but not a bracket of a pair. */
-function withoutPunctuation(word) {
-  const prefix = WITH_SCHEME.test(word) ? '' : 'https://';
-  const [link] = find(prefix + word, 'url');
-  return link?.start === 0 ? link.value.slice(prefix.length) : word;
-}
-
 function withoutSeparators(text) {
   const letters = [...text];
   const isKept = letter => !SEPARATOR.test(letter);
@@ -67,36 +69,48 @@ function withoutSeparators(text) {
     .join('');
 }
 
-const wordsAround = (text, start, end) =>
-  [
-    text.slice(0, start).replace(TO_ADDRESS, ''),
-    text.slice(end).replace(FROM_ADDRESS, ''),
-  ]
-    .map(withoutSeparators)
-    .join(' ')
-    .replace(/\s+/g, ' ')
-    .trim();
+/** The text between `addresses`, without the signs that only led to or from them. */
+function wordsAround(text, addresses) {
+  const ends = [
+    0,
+    ...addresses.map(({start, address}) => start + address.length),
+  ];
+  return ends
+    .map((end, index) => {
+      const next = addresses[index];
+      const between = text.slice(end, next?.start);
+      const rest = index > 0 ? between.replace(FROM_ADDRESS, '') : between;
+      return withoutSeparators(next ? rest.replace(TO_ADDRESS, '') : rest);
+    })
+    .filter(Boolean)
+    .join(' ');
+}
 
 /**
- * `{addresses, words}`: what is meant as an address, valid or not, and the rest
- * on one line. Text that is a single word is taken whole.
+ * `{addresses, words, isInDoubt}`: what is meant as an address, valid or not,
+ * the rest, and whether an address may end elsewhere.
  */
 export function splitPaste(pasted) {
   const text = mend(pasted);
   const words = wordsOf(text);
-  if (words.length === 1 && words[0].word === text) {
-    return {addresses: [text], words: ''};
-  }
-  const plain = words.filter(({word}) => isPlainly(word));
-  const found =
-    plain.length > 0 ? plain : words.filter(({word}) => isKnownSite(word));
-  if (found.length !== 1) {
-    return {addresses: found.map(({word}) => word), words: text};
-  }
-  const [{start, word}] = found;
-  const address = withoutPunctuation(word);
+  const isAddress = KINDS_OF_ADDRESS.find(is =>
+    words.some(({word}) => is(word)),
+  );
+  // Text that is a single word can only be meant as an address.
+  const starts = words
+    .filter(({word}) => isAddress?.(word) ?? word === text)
+    .map(({start}) => start);
+  const found = starts.map((start, index) => {
+    const [word] = /^\S*/.exec(text.slice(start, starts[index + 1]));
+    const around = {
+      before: text.slice(0, start),
+      after: text.slice(start + word.length),
+    };
+    return {start, ...addressIn(word, around)};
+  });
   return {
-    addresses: [address],
-    words: wordsAround(text, start, start + address.length),
+    addresses: found.map(({address}) => address),
+    words: wordsAround(text, found),
+    isInDoubt: found.some(({isInDoubt}) => isInDoubt),
   };
 }

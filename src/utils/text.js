@@ -11,7 +11,9 @@ const INVISIBLE = /\p{Default_Ignorable_Code_Point}|\p{Cs}|(?!\s)\p{Cc}/gu;
 const ACCENT =
   // eslint-disable-next-line no-misleading-character-class -- ranges of marks
   /(?=\p{M})[\u0300-\u036f\u0483-\u06ff\u1ab0-\u1aff\u1dc0-\u20ff\ufe20-\ufe2f]|\u0640/gu;
-const QUOTE = /[\p{Quotation_Mark}`´ʻʼ′″]/gu;
+const QUOTE = /[\p{Quotation_Mark}`´ʻʼ′″׳״]/gu;
+const DASH = /\p{Dash}/gu;
+const DIGIT = /\p{Nd}/gu;
 
 // Where Unicode's decomposition gives nothing, or takes a letter for an accent.
 const SPELLED = {
@@ -25,6 +27,28 @@ const SPELLED = {
   ŧ: 't',
   þ: 'th',
   'и\u0306': 'й',
+  // What Persian, Urdu, Kurdish and Arabic keyboards type for the same letter.
+  '\u06a9': 'ك',
+  '\u06aa': 'ك',
+  '\u06cc': 'ي',
+  '\u0649': 'ي',
+  '\u06d2': 'ي',
+  '\u0629': 'ه',
+  '\u06be': 'ه',
+  '\u06c1': 'ه',
+  '\u06c3': 'ه',
+  '\u06d5': 'ه',
+  '\u0671': 'ا',
+  // Bengali and Malayalam letters that older keyboards type in two parts.
+  ৎ: 'ত্',
+  ൺ: 'ണ്',
+  ൻ: 'ന്',
+  ർ: 'ര്',
+  ൽ: 'ല്',
+  ൾ: 'ള്',
+  ൿ: 'ക്',
+  // The Japanese wave dash, for which Windows types a wide tilde.
+  '〜': '~',
 };
 const SPELLED_LETTER = new RegExp(Object.keys(SPELLED).join('|'), 'g');
 
@@ -36,15 +60,37 @@ const LONE_JAMO = /[\u3131-\u318e]/;
  * commonest scripts saves a call for each.
  */
 export const SPECIAL_CHARACTER =
-  /[^ !#-_a-~α-ρσ-ωА-я\u05d0-\u05ea\u0627-\u063a\u0641-\u064aぁ-ゖァ-ヺ一-鿿가-힣]/gu;
+  /[^ !#-_a-~α-ρσ-ωА-я\u05d0-\u05ea\u0627\u0628\u062a-\u063a\u0641-\u0648\u064aぁ-ゖァ-ヺ一-鿿가-힣]/gu;
 
 export const withoutInvisibles = text => text.replace(INVISIBLE, '');
+
+/** Reads an address's %-escapes. Those that spell no text stay as they are. */
+export const unescaped = text =>
+  text.replace(/(?:%[\da-f]{2})+/gi, escapes => {
+    try {
+      return decodeURIComponent(escapes);
+    } catch {
+      return escapes;
+    }
+  });
 
 /** Whether nothing of `text` can be seen. */
 export const isBlank = text => !withoutInvisibles(text).replace(SPACE, '');
 
 /** The length that limits are stated in: code points after NFC. */
 export const lengthOf = text => [...text.normalize('NFC')].length;
+
+// What a reader sees as one character. Hermes has no Intl.Segmenter.
+const CHARACTER =
+  /\p{Regional_Indicator}{2}|[^](?:[\u094d\u09cd\u0acd\u0b4d\u0c4d\u0d4d]\p{L}|\u200d\p{Extended_Pictographic}?|[\p{M}\p{Grapheme_Extend}\p{Emoji_Modifier}])*/gu;
+
+/** The start of `text` whose length is within `limit`, in whole characters. */
+export function startOf(text, limit) {
+  let length = 0;
+  return (text.normalize('NFC').match(CHARACTER) ?? [])
+    .filter(character => (length += [...character].length) <= limit)
+    .join('');
+}
 
 /** Says by how much `text` is too long, or returns null. */
 export function lengthRefusal(subject, text, limit) {
@@ -67,6 +113,12 @@ const foldSpelling = text =>
 export const nameKey = name =>
   foldSpelling(name).replace(/ /g, '').normalize('NFC');
 
+/** Unicode keeps each script's digits together, from 0 to 9. */
+function valueOfDigit(digit) {
+  const before = String.fromCodePoint(digit.codePointAt(0) - 1);
+  return before.match(DIGIT) ? (valueOfDigit(before) + 1) % 10 : 0;
+}
+
 function foldCharacter(character) {
   const narrow = LONE_JAMO.test(character)
     ? character
@@ -76,6 +128,8 @@ function foldCharacter(character) {
     .replace(SPELLED_LETTER, letter => SPELLED[letter])
     .replace(ACCENT, '')
     .replace(QUOTE, "'")
+    .replace(DASH, '-')
+    .replace(DIGIT, valueOfDigit)
     .normalize('NFC');
 }
 
@@ -100,7 +154,8 @@ export const foldApart = text =>
 
 /**
  * One spelling for texts that differ only in case, accents, width, invisible
- * characters, kinds of quote or amounts of space. It is one line.
+ * characters, kinds of quote and dash, amounts of space, or the keyboard that
+ * a letter or digit came from. It is one line.
  */
 export const fold = text => foldApart(text.normalize('NFC')).normalize('NFC');
 
@@ -118,6 +173,6 @@ export function spellingsOf(text) {
 /** Compares as A to Z expects: from the first letter or digit, 2 before 10. */
 export const sortKey = title =>
   fold(title.replace(/^[^\p{L}\p{N}]+/u, '') || title).replace(
-    /0*(\p{Nd}+)/gu,
+    /0*(\d+)/g,
     (_, digits) => String(digits.length).padStart(3, '0') + digits,
   );

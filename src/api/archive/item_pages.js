@@ -16,6 +16,8 @@ const ORDERS = {
 const within = categoryId =>
   categoryId && [`categoryId IN ${SUBTREE_IDS}`, [categoryId]];
 
+const ofType = type => type && ['type = ?', [type]];
+
 /** A page of the items that meet `match`, found through `index`. */
 async function readPage(sql, query, {match, index}) {
   const {categoryId, type, sort, after, limit = PAGE_LENGTH} = query;
@@ -25,7 +27,7 @@ async function readPage(sql, query, {match, index}) {
       `${column} ${beyond}= ? AND (${column} <> ? OR serial > ?)`,
       [after.value, after.value, after.serial],
     ],
-    type && ['type = ?', [type]],
+    ofType(type),
     within(categoryId),
     match,
   ]);
@@ -57,6 +59,20 @@ async function readPage(sql, query, {match, index}) {
  */
 export const listItems = (sql, query = {}) =>
   readPage(sql, query, {match: conditionOf(query.search)});
+
+/** The ids of all that a query lists, in no order. */
+export async function listItemIds(sql, {categoryId, type, search}) {
+  const [where, params] = allOf([
+    ofType(type),
+    within(categoryId),
+    conditionOf(search),
+  ]);
+  const [{ids}] = await sql(
+    `SELECT json_group_array(id) AS ids FROM Item WHERE ${where}`,
+    params,
+  );
+  return JSON.parse(ids);
+}
 
 /**
  * One pass through an index in order of category. It answers in a single row,

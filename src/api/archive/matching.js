@@ -6,11 +6,6 @@ import {termsOf} from '../../utils/search';
 const COMMONEST_FIRST = ' etaoinsrhldcumfpgwyb';
 const SHORTEST_TELLING_TAIL = 3;
 
-const IS_LINK_UNDER = `serial IN (
-  SELECT serial FROM LinkData JOIN Item ON id = itemId
-  WHERE urlKey BETWEEN ? AND ? || char(0x10ffff)
-)`;
-
 function rarityOf([first]) {
   const rank = COMMONEST_FIRST.indexOf(first);
   return rank < 0 ? COMMONEST_FIRST.length : rank;
@@ -46,16 +41,25 @@ const holds = text => [
 const holdsQuickly = text =>
   allOf([...new Set([rarestTailOf(text), text])].map(holds));
 
+const isLinkAt = ({page, parts}) => [
+  `serial IN (
+    SELECT serial FROM LinkData JOIN Item ON id = itemId
+    WHERE urlKey BETWEEN ? AND ? || char(0x10ffff)
+    ${'AND instr(urlKey, ?) '.repeat(parts.length)}
+  )`,
+  [page, page, ...parts],
+];
+
 const costOf = ({spellings: [text]}) => -rarityOf(rarestTailOf(text));
 
 /** `[sql, params]` that hold for the items found, or null for a blank search. */
 export function conditionOf(search = '') {
   const conditions = termsOf(search)
     .sort((a, b) => costOf(a) - costOf(b))
-    .map(({spellings, addressKey}) =>
+    .map(({spellings, address}) =>
       joined('OR', [
         ...spellings.map(holdsQuickly),
-        addressKey && [IS_LINK_UNDER, [addressKey, addressKey]],
+        address && isLinkAt(address),
       ]),
     );
   return conditions.length > 0 ? allOf(conditions) : null;
