@@ -42,27 +42,27 @@ describe('a row', () => {
     const date = formatDate(item.createdAt);
     expect(await showRow(item)).toHaveTextContent(`Image${date} · AI`);
 
-    const title = `${formatMoment(item.createdAt)} (1/4)`;
+    const title = formatMoment(item.createdAt);
     expect(await showRow({...item, title})).toHaveTextContent(`${title}AI`);
   });
 
   test.each([
     [{displacement: 'saved'}, 'Just saved · AI'],
     [{displacement: 'renamed'}, 'Renamed · AI'],
-    [
-      {displacement: 'renamed', departure: 'unmatched'},
-      'No longer matches · AI',
-    ],
-    [{departure: 'moved'}, 'Moved to Research > AI'],
   ])('with %j says “%s”', async (state, words) => {
     await showRow({...(await addLink(ai)), ...state});
     expect(screen.getByText(words)).toBeTruthy();
   });
 
-  test('repeats a part’s number where its title may be cut short', async () => {
-    const title = 'Sleep and memory in older adults (2/12)';
-    await showRow(await addImage(ai, {title}));
-    expect(screen.getByText(/^2\/12 · .* · AI$/)).toBeTruthy();
+  test('gives the path of a category whose name another has too', async () => {
+    const [, other] = await addPath('Work', 'ai');
+    await Archive.refresh();
+    expect(await showRow(await addLink(ai))).toHaveTextContent(
+      /· Research > AI$/,
+    );
+    expect(await showRow(await addLink(other))).toHaveTextContent(
+      /· Work > ai$/,
+    );
   });
 
   test('marks a search’s words in its title, domain and note', async () => {

@@ -2,6 +2,7 @@ import {compareShallow} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import {launchUrl} from '../api/Links';
 import Repository from '../api/archive/Repository';
+import {quoted} from '../utils/isolate';
 import {explain} from '../utils/problem';
 import {isFoundBy} from '../utils/search';
 import Categories from './Categories';
@@ -9,6 +10,16 @@ import Listing, {PAGE_SIZE} from './models/Listing';
 import Settings from './Settings';
 
 export const SEARCH_DELAY_MS = 200;
+
+/** Says why a changed item no longer belongs in a listing, or returns null. */
+function departureOf(item, listing) {
+  if (!listing.isInCategory(item)) {
+    return `Moved to ${Categories.fullName(item.categoryId)}`;
+  }
+  return isFoundBy(item, listing.query.search)
+    ? null
+    : `The search no longer finds ${quoted(item.title)}`;
+}
 
 /**
  * The filters, and the listing on show for them. What follows a change never
@@ -22,7 +33,15 @@ const Archive = types
     /** Rises after any item changes. */
     revision: 0,
   })
-  .volatile(() => ({listing: null, tree_problem: null}))
+  .volatile(() => ({
+    listing: null,
+    /** The listing asked for last. The one on show stays until it has its rows. */
+    requested: null,
+    search_timer: null,
+    tree_problem: null,
+    /** `{text}`, a brief line on where items went. It is new each time. */
+    announcement: null,
+  }))
   .views(self => ({
     get query() {
       const {category_id: categoryId, type, search} = self;
@@ -33,25 +52,22 @@ const Archive = types
       return self.listing.rows;
     },
 
+    neighboursOf: id => self.listing.neighboursOf(id),
+
     get problem() {
       return self.tree_problem ?? self.listing.problem;
     },
   }))
   .actions(self => {
-    let lastKey = 0;
-    let latest;
-    let searchTimer;
-
-    /** The listing on show stays until the new one has its rows. */
-    function* readListing({key = ++lastKey, length = 0, openAt} = {}) {
-      clearTimeout(searchTimer);
+    function* readListing({key, length = 0, openAt} = {}) {
+      clearTimeout(self.search_timer);
       const listing = Listing.create({query: self.query, key});
-      latest = listing;
+      self.requested = listing;
       yield listing.readFirst(Math.max(PAGE_SIZE, length));
       if (openAt) {
         listing.openAt(openAt);
       }
-      if (listing === latest) {
+      if (listing === self.requested) {
         self.listing = listing;
       }
     }
@@ -97,8 +113,10 @@ const Archive = types
 
       typeSearch(text) {
         self.search = text;
-        clearTimeout(searchTimer);
-        searchTimer = setTimeout(self.show, SEARCH_DELAY_MS);
+        clearTimeout(self.search_timer);
+        if (!compareShallow(self.query, self.requested.query)) {
+          self.search_timer = setTimeout(self.show, SEARCH_DELAY_MS);
+        }
       },
 
       sortBy: sort => Promise.all([Settings.change({sort}), self.show()]),
@@ -111,30 +129,47 @@ const Archive = types
         yield* readListingAgain();
       }),
 
-      /** Shows saved items in their category, without filters that hide them. */
-      reveal: flow(function* (...items) {
+      /** After a restore, when any filter would hide some of what came. */
+      showAll: flow(function* () {
         yield* noteChange();
-        self.category_id = items[0].categoryId;
-        if (self.type !== items[0].type) {
+        yield self.showCategory(null);
+      }),
+
+      /** Shows a saved item in its category, without filters that hide it. */
+      reveal: flow(function* (item) {
+        yield* noteChange();
+        self.category_id = item.categoryId;
+        if (self.type !== item.type) {
           self.type = null;
         }
-        if (!items.every(item => isFoundBy(item, self.search))) {
+        if (!isFoundBy(item, self.search)) {
           self.search = '';
         }
-        yield* readListing({openAt: items});
+        yield* readListing({openAt: item});
       }),
 
       itemChanged: flow(function* (item) {
         yield* noteChange();
-        if (self.listing.indexOf(item.id) >= 0) {
-          yield self.listing.update(item);
+        const {listing} = self;
+        const departure = departureOf(item, listing);
+        if (listing.placeOf(item.id) >= 0 && departure) {
+          self.announce(departure);
+          yield listing.remove(item.id);
+        } else if (listing.indexOf(item.id) >= 0) {
+          yield listing.update(item);
         } else {
+          self.announce(null);
           yield* readListingAgain();
         }
       }),
 
+      announce(text) {
+        self.announcement = text && {text};
+      },
+
       deleteItem: flow(function* (id) {
         yield Repository.deleteItem(id);
+        self.announce(null);
         yield* noteChange();
         yield self.listing.remove(id);
       }),

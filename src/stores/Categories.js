@@ -2,6 +2,7 @@ import {flow, types} from 'mobx-state-tree';
 import Repository from '../api/archive/Repository';
 import {childrenOf, flattenTree} from '../utils/category_tree';
 import {isolate} from '../utils/isolate';
+import {nameKey} from '../utils/text';
 
 /** Every row of a list asks for its category's path, so each is made once. */
 function indexPaths(tree) {
@@ -12,6 +13,18 @@ function indexPaths(tree) {
   return paths;
 }
 
+const spell = path => path.map(({name}) => isolate(name)).join(' > ');
+
+/** The ids of the categories whose name another has too. */
+function namesakesIn(tree) {
+  const idsByName = new Map();
+  for (const {id, name} of tree) {
+    const key = nameKey(name);
+    idsByName.set(key, [...(idsByName.get(key) ?? []), id]);
+  }
+  return new Set([...idsByName.values()].filter(ids => ids.length > 1).flat());
+}
+
 /** The category tree as last read. `Organiser` changes it. */
 const Categories = types
   .model('Categories')
@@ -19,6 +32,7 @@ const Categories = types
     /** In tree order, each with a `count` that includes its descendants. */
     tree: [],
     paths: new Map(),
+    namesakes: new Set(),
     /** The id of the category that holds the newest item. */
     newest_item_in: null,
   }))
@@ -30,11 +44,10 @@ const Categories = types
     pathTo: id => self.paths.get(id) ?? [],
     find: id => self.pathTo(id).at(-1),
     childrenOf: id => childrenOf(self.tree, id),
-    fullName: id =>
-      self
-        .pathTo(id)
-        .map(({name}) => isolate(name))
-        .join(' > '),
+    fullName: id => spell(self.pathTo(id)),
+    /** Its own name, or its full name where that alone could mean another. */
+    shortName: id =>
+      spell(self.pathTo(id).slice(self.namesakes.has(id) ? 0 : -1)),
   }))
   .actions(self => ({
     load: flow(function* () {
@@ -45,6 +58,7 @@ const Categories = types
       self.newest_item_in = newestItemIn;
       self.tree = flattenTree(categories);
       self.paths = indexPaths(self.tree);
+      self.namesakes = namesakesIn(self.tree);
     }),
   }));
 

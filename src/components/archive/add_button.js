@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import usePalette from '../controls/use_palette';
 import IconButton from '../header/icon_button';
 import {ask} from '../sheets/ask';
-import {useAddChoices} from './use_add_choices';
+import {ADD_CHOICES} from './add_choices';
 
 const DIAMETER = 56;
 const MARGIN = 16;
@@ -12,19 +12,18 @@ export const ADD_BUTTON_ROOM = DIAMETER + 2 * MARGIN;
 
 export default function AddButton() {
   const {accent} = usePalette();
-  const addChoices = useAddChoices();
 
   async function add() {
     const answer = await ask({
       title: 'Add to your archive',
-      choices: addChoices.map(({id, icon, label}) => ({
+      choices: ADD_CHOICES.map(({id, icon, label}) => ({
         id,
         icon,
         label,
         testID: id,
       })),
     });
-    addChoices.find(({id}) => id === answer)?.start();
+    ADD_CHOICES.find(({id}) => id === answer)?.start();
   }
 
   return (

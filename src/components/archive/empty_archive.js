@@ -6,7 +6,7 @@ import Button from '../controls/button';
 import FullNotice from '../frame/full_notice';
 import {restoreBackup} from '../settings/backup_actions';
 import {ADD_BUTTON_ROOM} from './add_button';
-import {useAddChoices} from './use_add_choices';
+import {ADD_CHOICES} from './add_choices';
 
 function whyNoMatches({query: {categoryId, type, search}, hidden_count}) {
   const place = categoryId ? Categories.fullName(categoryId) : 'your archive';
@@ -15,13 +15,13 @@ function whyNoMatches({query: {categoryId, type, search}, hidden_count}) {
   }
   return hidden_count > 0
     ? `No ${type ?? 'item'} in ${place} has these words, but other items do.`
-    : 'No title, note or domain has these words. Try fewer, or shorter ones.';
+    : 'No title, note or address has these words. Try fewer, or shorter ones.';
 }
 
 /** Says why the list has no rows, and offers the way on. */
 export default observer(function EmptyArchive() {
   const {categoryId, search} = Archive.listing.query;
-  const addButtons = useAddChoices().map(({id, icon, label, start}, index) => (
+  const addButtons = ADD_CHOICES.map(({id, icon, label, start}, index) => (
     <Button
       key={id}
       kind={index === 0 ? 'primary' : 'plain'}

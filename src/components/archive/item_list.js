@@ -4,6 +4,7 @@ import {observer} from 'mobx-react-lite';
 import {useCallback, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import Archive from '../../stores/Archive';
+import Editor from '../../stores/Editor';
 import ItemRow from '../cells/item_row';
 import Button from '../controls/button';
 import FullNotice from '../frame/full_notice';
@@ -65,15 +66,16 @@ export default observer(function ItemList() {
         : navigation.navigate('Viewer', {itemId: item.id}),
     [navigation],
   );
-  const inspect = useCallback(
-    item => navigation.navigate('Detail', {itemId: item.id}),
-    [navigation],
-  );
   const renderRow = useCallback(
     ({item}) => (
-      <ItemRow item={item} search={search} onOpen={open} onInspect={inspect} />
+      <ItemRow
+        item={item}
+        search={search}
+        onOpen={open}
+        onInspect={Editor.showDetails}
+      />
     ),
-    [search, open, inspect],
+    [search, open],
   );
 
   if (problem) {

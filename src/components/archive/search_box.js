@@ -40,7 +40,7 @@ export default observer(function SearchBox() {
       </View>
       <Input
         role="searchbox"
-        aria-label="Search titles, notes and domains"
+        aria-label="Search titles, notes and addresses"
         placeholder="Search"
         returnKeyType="search"
         autoCapitalize="none"

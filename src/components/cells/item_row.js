@@ -1,9 +1,8 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, Text, View} from 'react-native';
 import Categories from '../../stores/Categories';
-import {excerptOf, markMatches} from '../../utils/excerpt';
+import {addressExcerptOf, excerptOf, markMatches} from '../../utils/excerpt';
 import {formatDate} from '../../utils/format';
-import {isolate} from '../../utils/isolate';
 import {SIZES} from '../../utils/theme';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
@@ -13,27 +12,14 @@ import ItemPicture from './item_picture';
 
 const ACTIONS = [{name: 'longpress', label: 'Details'}];
 
-const REMARKS = {
-  saved: 'Just saved',
-  renamed: 'Renamed',
-  unmatched: 'No longer matches',
-};
+const REMARKS = {saved: 'Just saved', renamed: 'Renamed'};
 
-// A longer title may lose its end, which is all that tells a page's parts apart.
-const SURE_TO_FIT = 28;
-const PART_NUMBER = / \((\d+\/\d+)\)$/;
-
-/** When and where the item is filed, or why its row is out of place. */
-function filingOf({title, categoryId, createdAt, departure, displacement}) {
-  if (departure === 'moved') {
-    return `Moved to ${Categories.fullName(categoryId)}`;
-  }
+/** When and where the item is filed, or why its row is out of order. */
+function filingOf({title, categoryId, createdAt, displacement}) {
   const date = formatDate(createdAt);
-  const part = title.length > SURE_TO_FIT && title.match(PART_NUMBER)?.[1];
   return [
-    part,
-    REMARKS[departure ?? displacement] ?? (!title.startsWith(date) && date),
-    isolate(Categories.find(categoryId)?.name ?? ''),
+    REMARKS[displacement] ?? (!title.startsWith(date) && date),
+    Categories.shortName(categoryId),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -42,7 +28,7 @@ function filingOf({title, categoryId, createdAt, departure, displacement}) {
 export default observer(function ItemRow({item, search, onOpen, onInspect}) {
   const {divider, mark, text} = usePalette();
   const excerpt = excerptOf(item.note, search);
-  const isOutOfPlace = Boolean(item.departure ?? item.displacement);
+  const isOutOfPlace = Boolean(item.displacement);
 
   const marked = pieces =>
     pieces.length === 1
@@ -80,7 +66,7 @@ export default observer(function ItemRow({item, search, onOpen, onInspect}) {
             tone="muted"
             numberOfLines={1}
             style={styles.fact}>
-            {marked(markMatches(item.link.domain, search))}
+            {marked(addressExcerptOf(item.link, search))}
           </Label>
         )}
         {excerpt.some(Boolean) && (
@@ -92,7 +78,7 @@ export default observer(function ItemRow({item, search, onOpen, onInspect}) {
           size="small"
           tone={isOutOfPlace ? 'text' : 'muted'}
           bold={isOutOfPlace}
-          numberOfLines={isOutOfPlace ? 2 : 1}
+          numberOfLines={2}
           style={styles.fact}>
           {filingOf(item)}
         </Label>

@@ -1,29 +1,29 @@
 import {flow, types} from 'mobx-state-tree';
 import Repository from '../../api/archive/Repository';
 import {explain} from '../../utils/problem';
-import {isFoundBy} from '../../utils/search';
 import Categories from '../Categories';
 
 export const PAGE_SIZE = 50;
+
+let lastKey = 0;
 
 const isNotAmong = items => {
   const ids = new Set(items.map(({id}) => id));
   return ({id}) => !ids.has(id);
 };
 
-const isViewable = row => row.type === 'image' && !row.departure;
+const isImage = row => row.type === 'image';
 
 /**
- * What one query has found so far. A row is an item, as plain data. So that
- * none vanishes before the user's eyes, a row may stand out of order, with the
- * `displacement` 'saved' or 'renamed', or outside the filters, with the
- * `departure` 'moved' or 'unmatched'.
+ * What one query has found so far. A row is an item, as plain data. So that it
+ * stays in view, a row may stand out of order, with the `displacement` 'saved'
+ * or 'renamed'.
  */
 const Listing = types
   .model('Listing', {
     query: types.frozen(),
     /** Listings with one key share a scroll position. */
-    key: types.number,
+    key: types.optional(types.number, () => ++lastKey),
   })
   .volatile(() => ({
     rows: [],
@@ -33,10 +33,39 @@ const Listing = types
     counts: null,
     /** The row that the list opens at, if not its first. */
     opening_index: undefined,
+    /** `{id, index}` of the row removed last, which the Viewer may still show. */
+    removed: null,
+    /** The image that the Viewer showed last, until the list has gone there. */
+    seen_id: null,
+    /** The read of the next page, while it runs. */
+    page_read: null,
     problem: null,
   }))
   .views(self => ({
     indexOf: id => self.rows.findIndex(row => row.id === id),
+
+    /** Where a row is, or was until just now. Otherwise -1. */
+    placeOf(id) {
+      const index = self.indexOf(id);
+      return index < 0 && self.removed?.id === id ? self.removed.index : index;
+    },
+
+    /** Whether the category on show, or one under it, holds `item`. */
+    isInCategory: item =>
+      !self.query.categoryId ||
+      Categories.pathTo(item.categoryId).some(
+        ({id}) => id === self.query.categoryId,
+      ),
+
+    /** The images before and after a row, among the rows read so far. */
+    neighboursOf(id) {
+      const index = self.placeOf(id);
+      const others = index < 0 ? [] : self.rows.filter(row => row.id !== id);
+      return {
+        previous: others.slice(0, index).findLast(isImage) ?? null,
+        next: others.slice(index).find(isImage) ?? null,
+      };
+    },
 
     /** Matches by category, descendants included. Under null are all of them. */
     get totals() {
@@ -62,9 +91,6 @@ const Listing = types
     },
   }))
   .actions(self => {
-    let pageRead = null;
-    let seenId = null;
-
     function* countAgain() {
       try {
         self.counts &&= yield Repository.countItems(self.query);
@@ -86,26 +112,8 @@ const Listing = types
       } catch (error) {
         self.problem = explain(error);
       }
-      pageRead = null;
+      self.page_read = null;
     });
-
-    function departureOf(item) {
-      const {categoryId, search} = self.query;
-      const path = Categories.pathTo(item.categoryId);
-      if (categoryId && !path.some(({id}) => id === categoryId)) {
-        return 'moved';
-      }
-      return isFoundBy(item, search) ? undefined : 'unmatched';
-    }
-
-    function findAround(id) {
-      const index = self.indexOf(id);
-      const rows = index < 0 ? [] : self.rows;
-      return {
-        previous: rows.slice(0, index).reverse().find(isViewable) ?? null,
-        next: rows.slice(index + 1).find(isViewable) ?? null,
-      };
-    }
 
     return {
       readFirst: flow(function* (limit) {
@@ -124,17 +132,15 @@ const Listing = types
 
       async readNextPage() {
         if (self.next && !self.problem) {
-          await (pageRead ??= appendPage());
+          await (self.page_read ??= appendPage());
         }
       },
 
-      /** Opens at these items. If they sort beyond the first page, they lead it. */
-      openAt(items) {
-        const index = self.indexOf(items[0].id);
+      /** Opens at this item. If it sorts beyond the first page, it leads that. */
+      openAt(item) {
+        const index = self.indexOf(item.id);
         if (index < 0) {
-          self.rows = items
-            .map(item => ({...item, displacement: 'saved'}))
-            .concat(self.rows.filter(isNotAmong(items)));
+          self.rows = [{...item, displacement: 'saved'}, ...self.rows];
         } else if (index > 0) {
           self.opening_index = index;
         }
@@ -147,7 +153,6 @@ const Listing = types
         const updated = row => ({
           ...item,
           displacement: isRenamed(row) ? 'renamed' : row.displacement,
-          departure: departureOf(item),
         });
         self.rows = self.rows.map(row =>
           row.id === item.id ? updated(row) : row,
@@ -156,29 +161,30 @@ const Listing = types
       }),
 
       remove: flow(function* (id) {
+        self.removed = {id, index: self.placeOf(id)};
         self.rows = self.rows.filter(row => row.id !== id);
         yield* countAgain();
       }),
 
       noteSeen(id) {
-        seenId = id;
+        self.seen_id = id;
       },
 
       /** The row of the image seen since the last call, or -1. */
       takeSeenIndex() {
-        const index = self.indexOf(seenId);
-        seenId = null;
+        const index = self.indexOf(self.seen_id);
+        self.seen_id = null;
         return index;
       },
 
-      /** The images before and after a row, reading as many pages as it takes. */
+      /** `neighboursOf`, after reading as many pages as it takes. */
       findNeighbours: flow(function* (id) {
         const mayFollow = () =>
-          self.next && !self.problem && self.indexOf(id) >= 0;
-        while (!findAround(id).next && mayFollow()) {
+          self.next && !self.problem && self.placeOf(id) >= 0;
+        while (!self.neighboursOf(id).next && mayFollow()) {
           yield self.readNextPage();
         }
-        return findAround(id);
+        return self.neighboursOf(id);
       }),
     };
   });
