@@ -58,6 +58,11 @@ export const contains = (rect, {x, y, w = 0, h = 0}) =>
   x + w <= rect.x + rect.w &&
   y + h <= rect.y + rect.h;
 
+export const nearestIn = (rect, {x, y}) => ({
+  x: clamp(x, rect.x, rect.x + rect.w),
+  y: clamp(y, rect.y, rect.y + rect.h),
+});
+
 export const intersection = (a, b) =>
   fromEdges(
     Math.max(a.x, b.x),

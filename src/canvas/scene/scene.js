@@ -1,11 +1,15 @@
 'worklet';
 
+import {Skia} from '@shopify/react-native-skia';
+import {makeBrush, releaseBrush} from '../marks/paint';
 import {createBoard, releaseBoard} from '../ink/board';
 import {createPhotoTiles, releasePhotoTiles} from '../photo/tiles';
 import {inflate, intersection, sameRect} from '../geometry/rect';
 import {TOOLS} from '../tools/tools';
-import {announceRest, interrupt} from '../touch/fingers';
-import {moveView} from '../touch/glide';
+import {interrupt} from '../touch/fingers';
+import {glideTo, moveView} from '../touch/glide';
+import {announceRest} from '../touch/motion';
+import {viewAt} from '../geometry/place';
 import {
   carryOver,
   homeView,
@@ -17,12 +21,19 @@ import {
 // A scene is all that the Editor or the Viewer shows. It lives on the UI
 // thread, where touches change it in place, and it knows nothing of React.
 
-/** `nextOrder` is above that of any stroke that the scene may be given. */
-export const createScene = (photo, nextOrder) => ({
+/** `nextId` is above that of any stroke that the scene may be given. */
+export const createScene = (photo, nextId, firstPlace) => ({
   photo,
   photoTiles: createPhotoTiles(),
-  board: createBoard(nextOrder),
+  board: createBoard(nextId),
+  brush: makeBrush(Skia),
+  uploads: [],
+  steps: [],
+  firstPlace,
+  announcedView: null,
   screen: null,
+  /** Where the screen lies in the view that takes the touches. */
+  origin: {x: 0, y: 0},
   density: 1,
   limits: null,
   view: null,
@@ -48,9 +59,13 @@ export const visiblePart = ({limits, view, screen}) =>
   intersection(limits.frame, rectToImage(view, screen));
 
 /** The view within new `limits` that keeps the user's place. */
-function viewWithin(limits, {place, limits: before, view}, ownView) {
+function viewWithin(
+  limits,
+  {place, limits: before, view, firstPlace},
+  ownView,
+) {
   if (!view) {
-    return homeView(limits);
+    return viewAt(limits, firstPlace);
   }
   if (ownView && !place) {
     return ownView(limits, {limits: before, view});
@@ -114,6 +129,7 @@ function takeTool(scene, tool) {
  * {name} and that tool's options. The Viewer adds its `pages`.
  */
 export function configure(scene, setup) {
+  scene.origin = setup.origin ?? scene.origin;
   // The fingers have turned a page that the store has yet to hear of.
   const isStale = setup.pages?.turns < scene.pages?.turns;
   if (!isStale) {
@@ -126,7 +142,16 @@ export function configure(scene, setup) {
   scene.needsPaint = true;
 }
 
+export function glideToPlace(scene, place) {
+  if (scene.view) {
+    interrupt(scene);
+    scene.glide = glideTo(scene.view, viewAt(scene.limits, place));
+    announceRest(scene);
+  }
+}
+
 export function releaseScene(scene) {
+  releaseBrush(scene.brush);
   releasePhotoTiles(scene);
   releaseBoard(scene.board);
 }

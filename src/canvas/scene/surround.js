@@ -43,7 +43,7 @@ export function drawSurround(canvas, scene) {
   if (page) {
     drawPage(canvas, page);
   } else if (mark) {
-    const {paint} = scene.board.brush;
+    const {paint} = scene.brush;
     outline(paint, MARK_COLOR, MARK_WIDTH_PX, () =>
       canvas.drawLine(mark.x, mark.top, mark.x, mark.bottom, paint),
     );

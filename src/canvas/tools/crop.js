@@ -101,8 +101,8 @@ function drawHandle(canvas, paint, box, handle) {
   }
 }
 
-function draw(canvas, {board, limits, view}) {
-  const {paint} = board.brush;
+function draw(canvas, {brush, limits, view}) {
+  const {paint} = brush;
   const box = rectToScreen(view, limits.subject);
   const shown = shownBox(limits, view);
   canvas.save();
@@ -117,6 +117,7 @@ function draw(canvas, {board, limits, view}) {
 }
 
 export const crop = {
+  label: 'Crop',
   margin: MARGIN_PX,
   ownView: openingView,
   revise,

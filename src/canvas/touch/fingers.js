@@ -1,10 +1,12 @@
 'worklet';
 
 import {clamp, contains, distance, offsetOf, shifted} from '../geometry/rect';
+import {takeAllSteps} from '../scene/steps';
 import {TOOLS} from '../tools/tools';
 import {zoomTo} from '../geometry/viewport';
 import {FLING_SAMPLE_MS, letGo, moveView, springBack} from './glide';
 import {focusOf, followGrip, takeGrip} from './grip';
+import {announceRest} from './motion';
 import {endSwipe, followSwipe} from './pages';
 import {isTap, takeTap} from './taps';
 
@@ -17,11 +19,6 @@ const PINCH_LEAD_MS = 150;
 const PINCH_LEAD_PX = 12;
 
 const heldPoints = gesture => Array.from(gesture.fingers.values());
-
-/** Lets the tool know where the view will come to rest. */
-export function announceRest(scene) {
-  TOOLS[scene.tool?.name]?.rest?.(scene);
-}
 
 function endAction(scene, how, now) {
   const {gesture} = scene;
@@ -64,6 +61,8 @@ function begin(scene, {id, x, y}, now) {
   // A finger on the toolbar does nothing here, unless another joins it.
   if (contains(scene.screen, finger)) {
     scene.glide = null;
+    gesture.isOnCanvas = true;
+    takeAllSteps(scene);
     const state = tool && TOOLS[tool.name].down(scene, finger, now);
     if (state) {
       gesture.action = {tool: tool.name, state};

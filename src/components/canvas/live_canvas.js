@@ -1,40 +1,29 @@
 import {SkiaPictureView} from '@shopify/react-native-skia';
+import {reaction} from 'mobx';
 import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {changeInk} from '../../canvas/scene/advance';
 import {receiveTile} from '../../canvas/photo/tiles';
 import {rectOf} from '../../canvas/geometry/rect';
-import {configure, createScene} from '../../canvas/scene/scene';
+import {configure, createScene, glideToPlace} from '../../canvas/scene/scene';
 import {interrupt} from '../../canvas/touch/fingers';
+import useInk from './use_ink';
 import useStage from './use_stage';
 import useTouches from './use_touches';
 import useWheel from './use_wheel';
 
-const ordersOf = strokes => strokes.map(({order}) => order);
-
-/** Points cross to the UI thread only once, and never those that it drew itself. */
-function useInk(markup, firstOwn, changeScene) {
+/** Glides to each place that the store asks for. */
+function useViewpoint(viewpoint, changeScene) {
   useEffect(() => {
-    const sent = new Set();
-    function follow({added, removed}) {
-      const unknown = added.filter(
-        stroke => stroke.order < firstOwn && !sent.has(stroke),
-      );
-      unknown.forEach(stroke => sent.add(stroke));
-      const change = {
-        unknown,
-        added: ordersOf(added),
-        removed: ordersOf(removed),
-      };
+    function follow() {
+      const {place} = viewpoint;
       changeScene(scene => {
         'worklet';
-        changeInk(scene, change);
+        glideToPlace(scene, place);
       });
     }
-    follow({added: markup?.strokes ?? [], removed: []});
-    return markup?.followHistory(follow);
-  }, [markup, firstOwn, changeScene]);
+    return reaction(() => viewpoint?.revision, follow);
+  }, [viewpoint, changeScene]);
 }
 
 const deliverTile = (changeScene, tile, image) =>
@@ -55,31 +44,31 @@ export default function LiveCanvas({
   cutTile,
   setup,
   markup,
+  viewpoint = markup?.viewpoint,
   onAction = markup?.accept,
-  onShown,
   onFailure,
   label,
   testID,
+  style,
   children,
 }) {
   const viewRef = useRef(null);
-  const [screen, setScreen] = useState(null);
+  const [layout, setLayout] = useState(null);
   const [isShown, setIsShown] = useState(false);
   const {scale: density} = useWindowDimensions();
 
-  const [nextOrder] = useState(() => markup?.next_order ?? 0);
+  const [nextId] = useState(() => markup?.next_id ?? 0);
+  const firstPlace = viewpoint?.place ?? null;
   const {stage, viewId, changeScene} = useStage(
     () => {
       'worklet';
-      return createScene(photo, nextOrder);
+      return createScene(photo, nextId, firstPlace);
     },
     {
-      action: onAction,
+      action: action =>
+        action.place ? viewpoint?.accept(action.place) : onAction(action),
       failure: onFailure,
-      shown() {
-        setIsShown(true);
-        onShown?.();
-      },
+      shown: () => setIsShown(true),
       tileWanted: tile =>
         cutTile(tile).then(
           image => deliverTile(changeScene, tile, image),
@@ -90,43 +79,49 @@ export default function LiveCanvas({
         ),
     },
   );
-  useInk(markup, nextOrder, changeScene);
+  useInk(markup, nextId, changeScene);
+  useViewpoint(viewpoint, changeScene);
   useWheel(viewRef, changeScene);
 
   useEffect(() => {
-    if (screen) {
+    if (layout) {
+      const screen = rectOf(layout);
+      const origin = {x: layout.x ?? 0, y: layout.y ?? 0};
       changeScene(scene => {
         'worklet';
-        configure(scene, {...setup, photo, screen, density});
+        configure(scene, {...setup, photo, screen, origin, density});
       });
     }
-  }, [changeScene, setup, photo, screen, density]);
+  }, [changeScene, setup, photo, layout, density]);
 
-  function onLayout({nativeEvent: {layout}}) {
-    if (layout.width > 0 && layout.height > 0) {
-      setScreen(rectOf(layout));
+  function onLayout({nativeEvent: {layout: next}}) {
+    if (next.width > 0 && next.height > 0) {
+      setLayout(next);
     }
   }
 
+  const canvas = (
+    <View
+      ref={viewRef}
+      accessible
+      role="img"
+      aria-label={label}
+      testID={isShown ? testID : undefined}
+      style={styles.fill}
+      onLayout={onLayout}>
+      {/* iOS would default to P3, and the saved file is sRGB. */}
+      <SkiaPictureView
+        nativeID={String(viewId)}
+        colorSpace="srgb"
+        style={styles.fill}
+      />
+    </View>
+  );
+
   return (
     <GestureDetector gesture={useTouches(stage)}>
-      <View collapsable={false} style={styles.fill}>
-        <View
-          ref={viewRef}
-          accessible
-          role="img"
-          aria-label={label}
-          testID={isShown ? testID : undefined}
-          style={styles.fill}
-          onLayout={onLayout}>
-          {/* iOS would default to P3, and the saved file is sRGB. */}
-          <SkiaPictureView
-            nativeID={String(viewId)}
-            colorSpace="srgb"
-            style={styles.fill}
-          />
-        </View>
-        {children}
+      <View collapsable={false} style={[styles.fill, style]}>
+        {children(canvas)}
       </View>
     </GestureDetector>
   );

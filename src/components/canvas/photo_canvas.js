@@ -11,13 +11,26 @@ const KEPT = '\nYour edit is kept, and you can still save it.';
 /**
  * A photo that fingers can zoom and pan. `setup` is the {frame, tool} to show,
  * and `markup` holds the ink, if there is any. `testID` is set once it shows.
- * The children lie below it, and a finger on them counts toward a pinch.
+ * `children(canvas)` places the canvas among its bars, all in one view with
+ * `style`, so that a finger on a bar counts toward a pinch.
  *
  * If a frame fails, the canvas gives way to a notice, which frees its memory.
  */
-export default function PhotoCanvas({children, ...props}) {
+export default function PhotoCanvas({
+  children: given = canvas => canvas,
+  ...props
+}) {
   const {background} = usePalette();
   const [failure, setFailure] = useState(null);
+  const children = canvas =>
+    given.call ? (
+      given(canvas)
+    ) : (
+      <>
+        {canvas}
+        {given}
+      </>
+    );
 
   if (!failure) {
     return (
@@ -26,7 +39,7 @@ export default function PhotoCanvas({children, ...props}) {
       </LiveCanvas>
     );
   }
-  return (
+  const notice = (
     <View style={[styles.fill, {backgroundColor: background}]}>
       <FullNotice
         icon="warning"
@@ -38,9 +51,9 @@ export default function PhotoCanvas({children, ...props}) {
           onPress={() => setFailure(null)}
         />
       </FullNotice>
-      {children}
     </View>
   );
+  return <View style={[styles.fill, props.style]}>{children(notice)}</View>;
 }
 
 const styles = StyleSheet.create({fill: {flex: 1}});

@@ -16,7 +16,15 @@ export default function useTouches(stage) {
   const callbacks = useMemo(() => {
     function forward(handle, {changedTouches}) {
       'worklet';
-      perform(stage.value, (scene, now) => handle(scene, changedTouches, now));
+      perform(stage.value, (scene, now) => {
+        const {origin} = scene;
+        const touches = changedTouches.map(({id, x, y}) => ({
+          id,
+          x: x - origin.x,
+          y: y - origin.y,
+        }));
+        handle(scene, touches, now);
+      });
     }
 
     return {

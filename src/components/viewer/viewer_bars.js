@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import Animated, {
@@ -43,14 +42,13 @@ const TurnButton = observer(function TurnButton({viewing, side}) {
 });
 
 function ItemButtons({item}) {
-  const navigation = useNavigation();
   return (
     <>
       <IconButton
         icon="details"
         label="Details"
         testID="details"
-        onPress={() => navigation.navigate('Detail', {itemId: item.id})}
+        onPress={() => Editor.showDetails(item)}
       />
       <IconButton
         icon="delete"

@@ -16,6 +16,7 @@ const CropTool = types
     frame: null,
     kept: null,
     box: null,
+    is_offer: false,
   }))
   .views(self => ({
     get options() {
@@ -82,6 +83,10 @@ const CropTool = types
           shape ? fitRatio(room, shape, middleInView, self.frame) : free,
           ratio,
         );
+      },
+
+      confirm() {
+        self.is_offer = false;
       },
 
       reset() {
