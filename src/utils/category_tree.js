@@ -3,7 +3,7 @@
 import {quoted} from './isolate';
 import {isBlank, lengthOf, lengthRefusal, nameKey, startOf} from './text';
 
-const MAX_DEPTH = 2;
+export const MAX_DEPTH = 2;
 const MAX_NAME_LENGTH = 60;
 
 const TOO_DEEP = `Categories nest at most ${MAX_DEPTH + 1} levels deep`;

@@ -35,6 +35,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
+import {memo} from 'react';
 import {SIZES} from '../../utils/theme';
 import usePalette from './use_palette';
 
@@ -79,7 +80,8 @@ const GLYPHS = {
   warning: TriangleAlert,
 };
 
-export default function Icon({name, size = SIZES.icon, tone = 'text'}) {
+// A list's recycled rows would otherwise draw the same icons again.
+export default memo(function Icon({name, size = SIZES.icon, tone = 'text'}) {
   const Glyph = GLYPHS[name];
   return <Glyph size={size} color={usePalette()[tone]} aria-hidden />;
-}
+});
