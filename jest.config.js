@@ -18,6 +18,8 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/__tests__/support/seed.js',
   ],
+  // A global is slow to reach from Jest's sandbox, and geometry is full of this one.
+  sandboxInjectedGlobals: ['Math'],
   testTimeout: 60000,
   transform: {'\\.m?js$': 'babel-jest'},
   transformIgnorePatterns: [
