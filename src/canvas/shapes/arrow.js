@@ -22,7 +22,8 @@ const MOST_HEAD_DETOUR = 2.3;
 
 function fitFromTail(shaft, head) {
   const [tail] = shaft;
-  const axes = axesAt(tail, directionOf(tail, endOf(shaft)));
+  // The shaft's very last point may be on the first barb already.
+  const axes = axesAt(tail, directionOf(tail, shaft[shaft.length - 2]));
   const points = head.map(axes.toLocal);
   const tip = points.reduce((a, b) => (b.x > a.x ? b : a));
   const barbs = [-1, 1].map(side => {

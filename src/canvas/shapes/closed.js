@@ -1,5 +1,6 @@
 'worklet';
 
+import {distance} from '../geometry/rect';
 import {endOf, spanOf} from './legs';
 import {LEVEL_WITHIN, levelledAngle} from './level';
 import {loopOf, momentsOf, spreadAlong} from './loop';
@@ -12,9 +13,9 @@ import {axesAt, directionOf, lengthOf} from './path';
 const MOST_GAP = 0.16;
 const MOST_DETOUR = 0.12;
 // How far the stroke may lie from the outline, as shares of the shape's radius.
-const MOST_MEAN_OFFSET = 0.055;
-const MOST_OFFSET = 0.25;
-const WOBBLE_PX = 1.2;
+const MOST_MEAN_OFFSET = 0.07;
+const MOST_OFFSET = 0.3;
+const WOBBLE_PX = 2;
 // The nearer shape's offset over the other's. Any closer call is in doubt.
 const MOST_DOUBT = 0.88;
 // An ellipse whose axes differ by less than this share was meant as a circle.
@@ -35,9 +36,15 @@ function angleOfSides(loop) {
   return Math.atan2(sin, cos) / 4;
 }
 
+/** Measures a stroke at the angle it was drawn, and places its shape level. */
+const levellingAxes = (centre, angle) => ({
+  toLocal: axesAt(centre, angle).toLocal,
+  fromLocal: axesAt(centre, levelledAngle(angle, LEVEL_WITHIN)).fromLocal,
+});
+
 function boxOf(loop, moments) {
-  const angle = levelledAngle(angleOfSides(loop), LEVEL_WITHIN);
-  const {toLocal, fromLocal} = axesAt(moments.centre, angle);
+  const angle = angleOfSides(loop);
+  const {toLocal, fromLocal} = levellingAxes(moments.centre, angle);
   const x = Math.sqrt(3) * spreadAlong(moments, angle);
   const y = Math.sqrt(3) * spreadAlong(moments, angle + Math.PI / 2);
   const corners = [
@@ -64,8 +71,7 @@ function ellipseOf(moments) {
   const short = 2 * spreadAlong(moments, angle + Math.PI / 2);
   const radius = Math.sqrt(long * short);
   const isRound = short >= (1 - ROUND_WITHIN) * long;
-  const {toLocal} = axesAt(centre, angle);
-  const {fromLocal} = axesAt(centre, levelledAngle(angle, LEVEL_WITHIN));
+  const {toLocal, fromLocal} = levellingAxes(centre, angle);
   const curve = Array.from({length: ELLIPSE_SPANS + 1}, (_, at) => {
     const around = (2 * Math.PI * (at % ELLIPSE_SPANS)) / ELLIPSE_SPANS;
     return fromLocal({
@@ -86,8 +92,9 @@ const meanOffsetOf = (loop, {offsetOf}) =>
   loop.reduce((sum, point) => sum + Math.abs(offsetOf(point)), 0) / loop.length;
 
 /** Whether a leg leads away from the outline, which then could not stand for it. */
-const leadsAway = (leg, {offsetOf}) =>
-  Math.abs(offsetOf(leg[0]) - offsetOf(endOf(leg))) > 0.8 * spanOf(leg);
+const leadsAway = (corner, end, offsetOf) =>
+  Math.abs(offsetOf(end)) - Math.abs(offsetOf(corner)) >
+  0.8 * distance(corner, end);
 
 export function fitClosed(path, legs) {
   const loop = loopOf(path);
@@ -106,6 +113,7 @@ export function fitClosed(path, legs) {
     offset <= MOST_MEAN_OFFSET * radius + WOBBLE_PX &&
     length <= (1 + MOST_DETOUR) * lengthOf(shape.corners ?? shape.curve) &&
     path.every(point => Math.abs(offsetOf(point)) <= mostOffset) &&
-    ![legs[0], endOf(legs)].some(leg => leadsAway(leg, best));
+    !leadsAway(endOf(legs[0]), path[0], offsetOf) &&
+    !leadsAway(endOf(legs)[0], endOf(path), offsetOf);
   return isSure ? shape : null;
 }

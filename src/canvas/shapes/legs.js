@@ -54,7 +54,8 @@ function simplify(path, first, last) {
 function strengthOf(before, corner, after) {
   const bend = Math.abs(bendAt(before, corner, after));
   const shorter = Math.min(distance(before, corner), distance(corner, after));
-  return bend / (shorter < LEAST_LEG_PX ? 2 * Math.PI : LEAST_BEND);
+  const sideways = shorter * Math.sin(Math.min(bend, Math.PI / 2));
+  return Math.min(bend / LEAST_BEND, sideways / LEAST_LEG_PX);
 }
 
 export function legsOf(path) {

@@ -13,8 +13,11 @@ const MOST_BEND_IN_ALL = 400 * DEGREE;
 const MOST_ROUNDING_PX = 14;
 // A corner makes most of its bend within this reach. A curve spreads it out.
 const CORNER_REACH_PX = 16;
-const CORNER_REACH_SHARE = 0.25;
-const LEAST_SHARE_OF_BEND = 0.6;
+const CORNER_REACH_SHARE = 0.2;
+const LEAST_SHARE_OF_BEND = 0.68;
+// A slighter bend between shorter sides may as well be part of a wave.
+const CLEAR_BEND = 65 * DEGREE;
+const CLEAR_SIDES_PX = 120;
 // A short leg whose ends are this near level is, whatever its angle.
 const LEVEL_WITHIN_PX = 4;
 
@@ -53,19 +56,18 @@ const isRounding = (before, leg, after) =>
     MOST_ROUNDING_PX;
 
 /** The bend from one side to the next, or Infinity if they meet in no corner. */
-function cornerBend(side, corner, next) {
-  const reach = Math.max(
-    CORNER_REACH_PX,
-    CORNER_REACH_SHARE * Math.min(spanOf(side), spanOf(next)),
-  );
+function cornerBend(side, next) {
+  const shorter = Math.min(spanOf(side), spanOf(next));
+  const reach = Math.max(CORNER_REACH_PX, CORNER_REACH_SHARE * shorter);
+  const corner = meanOf([endOf(side), next[0]]);
   const isClear = point => distance(point, corner) >= reach;
   const before = side.filter(isClear).pop() ?? side[0];
   const after = next.find(isClear) ?? endOf(next);
-  const bend = bendAt(side[0], corner, endOf(next));
+  const bend = Math.abs(bendAt(side[0], corner, endOf(next)));
   const isCorner =
-    bendAt(before, corner, after) / bend >= LEAST_SHARE_OF_BEND &&
-    distance(corner, meanOf([endOf(side), next[0]])) <= 2 * MOST_ROUNDING_PX;
-  return isCorner ? Math.abs(bend) : Infinity;
+    Math.abs(bendAt(before, corner, after)) >= LEAST_SHARE_OF_BEND * bend &&
+    (bend >= CLEAR_BEND || spanOf(side) + spanOf(next) >= CLEAR_SIDES_PX);
+  return isCorner ? bend : Infinity;
 }
 
 /** A line with corners. */
@@ -81,11 +83,7 @@ export function fitPolyline(path, legs) {
         isRounding(legs[at - 1], leg, legs[at + 1])
       ),
   );
-  const axes = sides.map(axesOf);
-  const inner = axes.slice(1).map((next, at) => crossingOf(axes[at], next));
-  const bends = inner.map((corner, at) =>
-    cornerBend(sides[at], corner, sides[at + 1]),
-  );
+  const bends = sides.slice(1).map((next, at) => cornerBend(sides[at], next));
   if (
     sides.length > MOST_LEGS ||
     !sides.every(isStraight) ||
@@ -94,6 +92,8 @@ export function fitPolyline(path, legs) {
   ) {
     return null;
   }
+  const axes = sides.map(axesOf);
+  const inner = axes.slice(1).map((next, at) => crossingOf(axes[at], next));
   const ends = [
     nearestOn(axes[0], path[0]),
     nearestOn(endOf(axes), endOf(path)),
