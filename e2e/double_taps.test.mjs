@@ -54,6 +54,12 @@ test('a double tap on +, on Save and on a link each does one thing', async t => 
   await doubleTap(app, named(app, 'item-row', 'A page'));
   assert.equal(await app.byId('item-row').count(), 1);
   assert.equal(await app.page.evaluate(() => window.openedLinks.length), 1);
+
+  const {x, y} = await app.byId('item-row').boundingBox();
+  await app.fingers.tapTwice([x + 100, y + 30]);
+  await app.fingers.tapTwice([x + 100, y + 30]);
+  await app.page.waitForTimeout(SETTLING_MS);
+  assert.equal(await app.page.evaluate(() => window.openedLinks.length), 3);
 });
 
 test('what appears under the finger is covered, however late it comes', async t => {

@@ -1,5 +1,6 @@
 // A busy JS thread gets both taps of a double tap before it draws anything.
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {raiseShield} from '../../src/components/controls/tap_shield';
 import Tappable from '../../src/components/controls/tappable';
 
 jest.useFakeTimers();
@@ -19,9 +20,26 @@ function counted(taps, props) {
 
 const drumming = Array(8).fill([150, 100]);
 
-test('taps that follow each other in one place are one', () => {
-  expect(counted(drumming)).toBe(1);
-});
+test.each([150, 450])(
+  'of taps %i ms apart, only the second of each pair is ignored',
+  gapMs => {
+    expect(counted(Array(2).fill([gapMs, 100]))).toBe(1);
+    expect(counted(Array(10).fill([gapMs, 100]))).toBe(5);
+  },
+);
+
+test.each([
+  [900, 0],
+  [60000, 1],
+])(
+  'a screen that comes %i ms after a tap lets %i through in its place',
+  (ms, count) => {
+    counted([[0, 100]]);
+    jest.advanceTimersByTime(ms);
+    raiseShield();
+    expect(counted([[100, 100]])).toBe(count);
+  },
+);
 
 test('a tap counts after a pause, or in another place', () => {
   const taps = [

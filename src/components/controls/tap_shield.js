@@ -1,32 +1,38 @@
-// One tap, one action. For a moment after a tap, and again when a screen or a
-// sheet comes or goes, a patch covers the place of that tap. So a second tap
-// neither repeats the first, nor reaches what has appeared under the finger.
+// A double tap does one thing. For a moment after a tap, and again when the
+// screen or the sheet that it leads to arrives, a patch covers its place. The
+// patch takes the second tap, which so reaches nothing, and then it goes.
 import {observable, runInAction} from 'mobx';
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
+import {useEffect} from 'react';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 
 // The slowest double tap, and how far its second tap strays.
 export const DOUBLE_TAP_MS = 500;
 const REACH_PX = 32;
+// What arrives later than this after a tap was not brought by it.
+const ARRIVAL_MS = 3000;
 
-const shield = observable({spot: null, is_up: false}, {}, {deep: false});
+/** `tap` is the last one's `{x, y, at}`. */
+const shield = observable({tap: null, is_up: false}, {}, {deep: false});
 let timer;
 
 const update = changes => runInAction(() => Object.assign(shield, changes));
 
-/** Covers the place of the last tap afresh. */
+const lowerShield = () => update({is_up: false});
+
+/** Covers the place of the last tap, if that was a moment ago. */
 export function raiseShield() {
-  if (shield.spot) {
+  if (shield.tap && Date.now() - shield.tap.at <= ARRIVAL_MS) {
     update({is_up: true});
     clearTimeout(timer);
-    timer = setTimeout(update, DOUBLE_TAP_MS, {is_up: false});
+    timer = setTimeout(lowerShield, DOUBLE_TAP_MS);
   }
 }
 
 const covers = (x, y) =>
   shield.is_up &&
-  Math.abs(x - shield.spot.x) <= REACH_PX &&
-  Math.abs(y - shield.spot.y) <= REACH_PX;
+  Math.abs(x - shield.tap.x) <= REACH_PX &&
+  Math.abs(y - shield.tap.y) <= REACH_PX;
 
 /**
  * Calls `onPress` for a tap that the patch would not have stopped. A busy JS
@@ -35,11 +41,35 @@ const covers = (x, y) =>
 export function takeTap(event, onPress, canRepeat) {
   // A press by a keyboard or a screen reader has no place.
   const {pageX: x, pageY: y} = event?.nativeEvent ?? {};
-  if (!covers(x, y)) {
-    update({spot: x && !canRepeat ? {x, y} : null, is_up: false});
+  const isSecond = covers(x, y);
+  lowerShield();
+  if (!isSecond) {
+    update({tap: x && !canRepeat ? {x, y, at: Date.now()} : null});
     onPress?.(event);
+    raiseShield();
   }
-  raiseShield();
+}
+
+function takeSecondTap(event) {
+  // Or a browser would go on to click what the patch uncovers.
+  event.preventDefault();
+  lowerShield();
+}
+
+/** The same for Android's Back. Call it above the navigator, to hear Back first. */
+export function useBackShield() {
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    let firstAt = -Infinity;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      const isSecond = Date.now() - firstAt <= DOUBLE_TAP_MS;
+      firstAt = isSecond ? -Infinity : Date.now();
+      return isSecond;
+    });
+    return () => listener.remove();
+  }, []);
 }
 
 /** Takes every touch within `style`, from gesture handlers too. */
@@ -56,12 +86,12 @@ export const Cover = ({style, onTouch}) => (
 
 /** The patch. Each window needs one, above all else and at its origin. */
 export default observer(function TapShield() {
-  const {spot, is_up} = shield;
+  const {tap, is_up} = shield;
   return (
     is_up && (
       <Cover
-        style={[styles.patch, {left: spot.x, top: spot.y}]}
-        onTouch={raiseShield}
+        style={[styles.patch, {left: tap.x, top: tap.y}]}
+        onTouch={takeSecondTap}
       />
     )
   );
