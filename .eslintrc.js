@@ -21,6 +21,7 @@ const ENTRIES = {
   pixels: 'Pixels',
   archive: 'Repository',
   backup: 'Backups',
+  sharing: 'Sharing',
 };
 const JOBS = Object.keys(ENTRIES);
 const entriesOf = (...jobs) => jobs.map(job => `!../**/${job}/${ENTRIES[job]}`);
@@ -54,7 +55,7 @@ module.exports = {
     layer('screens', ours('api')),
     layer('components', ours('api', 'screens')),
     layer('stores', [
-      ...ours('components', 'screens', ...JOBS),
+      ...ours('components', 'screens', 'disk', ...JOBS),
       ...entriesOf(...JOBS),
     ]),
     layer('api', [...OUTER, ...ours(...JOBS)]),
@@ -62,7 +63,12 @@ module.exports = {
       ...OUTER,
       ...ours(...JOBS),
       ...entriesOf('archive'),
-      '!../archive/layout',
+      ...['fields', 'image_check', 'layout'].map(file => `!../archive/${file}`),
+    ]),
+    layer('api/sharing', [
+      ...OUTER,
+      ...ours(...JOBS),
+      ...entriesOf('archive', 'pixels'),
     ]),
     layer('canvas', ['react', 'react-native', ...ours('api'), ...OUTER]),
     layer('utils', [...ours('api', 'canvas'), ...OUTER]),

@@ -1,6 +1,13 @@
 import {device, reinstall} from '../support/phone';
 import Repository from '../../src/api/archive/Repository';
-import {addImage, addPath, imageOf, readStored, storedFiles} from './support';
+import {
+  addImage,
+  addPath,
+  imageOf,
+  partOf,
+  readStored,
+  storedFiles,
+} from './support';
 
 // Long enough to need new database pages.
 const note = '😀'.repeat(5000);
@@ -48,7 +55,7 @@ describe.each(['ios', 'android'])('on %s', os => {
 
         makeRoom();
         const {image} = await save();
-        expect(readStored(image.filePath)).toEqual(imageOf(2).bytes);
+        expect(readStored(image.filePath)).toEqual(partOf(2).bytes);
       }
     },
   );

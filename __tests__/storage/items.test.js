@@ -7,9 +7,11 @@ import {
   addPath,
   archivePath,
   imageOf,
+  partOf,
   relaunch,
   readStored,
   storedFiles,
+  thumbnailOf,
   titlesOf,
 } from './support';
 
@@ -44,13 +46,18 @@ test('an image is stored with both files, and survives a relaunch', async () => 
       height: 400,
       bytes: 1000,
       thumbBytes: 100,
+      thumbStart: null,
+      overviewPath: null,
+      overviewBytes: null,
       format: 'webp',
       quality: 80,
+      parts: [
+        {filePath: item.image.filePath, width: 600, height: 400, bytes: 1000},
+      ],
     },
   });
-  const {bytes, thumbBytes} = imageOf();
-  expect(readStored(item.image.filePath)).toEqual(bytes);
-  expect(readStored(item.image.thumbPath)).toEqual(thumbBytes);
+  expect(readStored(item.image.filePath)).toEqual(partOf().bytes);
+  expect(readStored(item.image.thumbPath)).toEqual(thumbnailOf().bytes);
 });
 
 test('Edit again replaces the files under new names and keeps the date', async () => {
@@ -66,8 +73,8 @@ test('Edit again replaces the files under new names and keeps the date', async (
   });
   const {filePath, thumbPath} = second.image;
   expect(filePath).not.toBe(first.image.filePath);
-  expect(storedFiles()).toEqual([thumbPath, filePath]);
-  expect(readStored(filePath)).toEqual(imageOf(2).bytes);
+  expect(storedFiles()).toEqual([thumbPath, filePath].sort());
+  expect(readStored(filePath)).toEqual(partOf(2).bytes);
   expect((await Repository.listItems()).items).toEqual([second]);
 });
 
@@ -76,10 +83,6 @@ test('a new item takes the id that is asked for, but never another’s', async (
   const second = await addImage(inbox, {newId: 'waiting'});
   expect(first.id).toBe('waiting');
   expect((await Repository.listItems()).items).toEqual([second, first]);
-
-  const page = {titles: ['1', '2'], categoryId: inbox, newId: 'page'};
-  const [top, bottom] = await Repository.saveParts(page, imageOf);
-  expect([top.id, bottom.title]).toEqual(['page', '2']);
 });
 
 test('a note is read back as it was typed, whatever it holds', async () => {
@@ -174,19 +177,21 @@ test('duplicates are every other link with that address, newest first', async ()
   expect(await besideFirst()).toEqual([]);
 });
 
-test('the newest item names the category last used', async () => {
-  expect(await Repository.newestCategoryId()).toBeNull();
+test('the last item saved names the category last used, whatever the dates', async () => {
+  expect(await Repository.lastSavedCategoryId()).toBeNull();
   const [other] = await addPath('Other');
+  setClock(9e12);
   const {id} = await addLink(inbox);
+  setClock(1000);
   await addLink(other);
   await Repository.saveItem({id, note: 'Changed later'});
-  expect(await Repository.newestCategoryId()).toBe(other);
+  expect(await Repository.lastSavedCategoryId()).toBe(other);
 });
 
 test('a missing file is reported, and its record can be deleted', async () => {
   const {id, image} = await addImage(inbox);
   fs.rmSync(archivePath(image.filePath));
-  await expect(Repository.locateImage(image.filePath)).rejects.toMatchObject({
+  await expect(Repository.locatePart(image.parts[0])).rejects.toMatchObject({
     kind: 'file-missing',
     message: 'Image file not found',
   });
@@ -206,12 +211,13 @@ test('storage used is added up from rows, thumbnails included', async () => {
     bytes: empty.bytes + 2200,
     images: 2,
     links: 1,
+    setAsideBytes: null,
   });
 });
 
-test('calls made at once take turns, and a refusal undoes no other', async () => {
+test('calls made at once run in order, and a refusal undoes no other', async () => {
   const results = await Promise.allSettled([
-    addImage(inbox),
+    addLink(inbox),
     Repository.createCategory({name: 'INBOX'}),
     addLink(inbox),
     Repository.listItems(),

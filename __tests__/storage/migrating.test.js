@@ -216,7 +216,7 @@ describe('a migration that is stopped', () => {
       restore();
       for (const at of steps.keys()) {
         await attempt(Repository.open, stopAt(at));
-        expect(await versionLeft()).toBe(at <= steps.indexOf('COMMIT') ? 1 : 2);
+        expect(await versionLeft()).toBe(at <= steps.indexOf('COMMIT') ? 1 : 3);
       }
     },
   );
@@ -229,7 +229,7 @@ describe('a migration that is stopped', () => {
       await Repository.open().catch(() => {});
       versions.add(await versionLeft());
     }
-    expect([...versions]).toEqual([1, 2]);
+    expect([...versions]).toEqual([1, 3]);
   });
 
   test('by a full disk says so, and opens if only the rebuild found no room', async () => {
@@ -239,6 +239,6 @@ describe('a migration that is stopped', () => {
       const problem = await Repository.open().catch(error => error);
       outcomes.add(`${problem?.kind ?? 'open'} ${await versionLeft()}`);
     }
-    expect([...outcomes]).toEqual(['no-space 1', 'open 2']);
+    expect([...outcomes]).toEqual(['no-space 1', 'open 3']);
   });
 });

@@ -5,9 +5,18 @@ import {join} from 'node:path';
 import {gunzipSync} from 'node:zlib';
 import {device, query, quit} from '../support/phone';
 import Repository from '../../src/api/archive/Repository';
+import {transact, withLock} from '../../src/api/archive/connection';
+import {putItems} from '../../src/api/archive/items';
+
+const lastArchive = () =>
+  fs
+    .readdirSync(device.documents)
+    .filter(name => /^archive-\d+$/.test(name))
+    .sort()
+    .pop() ?? 'archive';
 
 export const archivePath = (...parts) =>
-  join(device.documents, 'archive', ...parts);
+  join(device.documents, lastArchive(), ...parts);
 
 export const storedFiles = () =>
   fs
@@ -16,8 +25,12 @@ export const storedFiles = () =>
     .sort();
 
 export const namedFiles = () =>
-  query('SELECT filePath, thumbPath FROM ImageAsset')
+  [
+    ...query('SELECT filePath FROM ImagePart'),
+    ...query('SELECT thumbPath, overviewPath FROM ImageAsset'),
+  ]
     .flatMap(Object.values)
+    .filter(Boolean)
     .sort();
 
 /** Ends the app as a kill would, and gives the contents of all its files. */
@@ -50,13 +63,30 @@ const contentsOf = bytes => ({
 export const readStored = path =>
   contentsOf(fs.readFileSync(archivePath(path)));
 
-/** Stands in for an encoded image. Repository never looks inside one. */
-export const imageOf = (mark = 1) => ({
-  bytes: contentsOf(Buffer.alloc(1000, mark)),
-  thumbBytes: contentsOf(Buffer.alloc(100, mark)),
-  width: 600,
-  height: 400,
+/** Stands in for an encoded image: a WEBP's header, and then only `mark`. */
+function webpOf(mark, length, {width, height}) {
+  const bytes = Buffer.alloc(length, mark);
+  bytes.write('RIFF....WEBPVP8 ');
+  bytes.writeUInt32LE(length - 8, 4);
+  bytes.writeUInt16LE(width, 26);
+  bytes.writeUInt16LE(height, 28);
+  return {bytes: contentsOf(bytes), width, height};
+}
+
+export const partOf = (mark = 1, size = {width: 600, height: 400}) =>
+  webpOf(mark, 1000, size);
+
+export const thumbnailOf = (mark = 1) =>
+  webpOf(mark, 100, {width: 320, height: 213});
+
+/** An image to save. Its parts hold `mark`, `mark + 1` and so on. */
+export const imageOf = (mark = 1, partCount = 1, size = undefined) => ({
   quality: 80,
+  parts: Array.from({length: partCount}, (_, index) =>
+    partOf(mark + index, size),
+  ),
+  thumbnail: thumbnailOf(mark),
+  overview: partCount > 1 ? thumbnailOf(mark + 100) : null,
 });
 
 /** Nested categories, each inside the one before. */
@@ -80,14 +110,8 @@ export const addImage = (categoryId, fields) =>
     ...fields,
   });
 
-export const partTitles = count =>
-  Array.from({length: count}, (_, index) => `Page (${index + 1}/${count})`);
-
-export const addParts = (categoryId, count, encodePart = imageOf) =>
-  Repository.saveParts(
-    {titles: partTitles(count), note: 'Long', categoryId},
-    encodePart,
-  );
+export const addParts = (categoryId, count) =>
+  addImage(categoryId, {title: 'Page', note: 'Long', image: imageOf(1, count)});
 
 export const addLink = (categoryId, fields) =>
   Repository.saveItem({
@@ -111,7 +135,13 @@ export async function addMany(count, describe) {
     link: {url: `https://example.org/${index}`, domain: 'example.org'},
     ...describe(index),
   }));
-  await Repository.addRows(() => ({categories: [], items}));
+  await withLock(() =>
+    transact(async sql => {
+      for (let first = 0; first < count; first += 500) {
+        await putItems(sql, items.slice(first, first + 500));
+      }
+    }),
+  );
   return items;
 }
 

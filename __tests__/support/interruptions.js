@@ -18,10 +18,11 @@ export function contents() {
       ORDER BY c.name, parent.name`,
     ),
     items: query(
-      `SELECT title, searchText, name, url, filePath, thumbPath
+      `SELECT title, searchText, name, url, p.filePath, thumbPath
       FROM Item JOIN Category ON Category.id = categoryId
       LEFT JOIN ImageAsset i ON i.itemId = Item.id
-      LEFT JOIN LinkData l ON l.itemId = Item.id ORDER BY serial`,
+      LEFT JOIN ImagePart p ON p.itemId = Item.id
+      LEFT JOIN LinkData l ON l.itemId = Item.id ORDER BY serial, position`,
     ).map(row => ({
       ...row,
       filePath: read(row.filePath),

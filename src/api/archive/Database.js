@@ -1,26 +1,32 @@
-import RNFS from 'react-native-fs';
 import {open} from 'react-native-quick-sqlite';
+import Disk from '../disk/Disk';
 import {
-  ARCHIVE_FOLDER,
+  currentFolder,
   DATABASE_FILE,
+  inArchive,
   RESERVE_BYTES,
   RESERVE_FILE,
 } from './layout';
 
 let connection = null;
 
-const reserve = () =>
-  `${RNFS.DocumentDirectoryPath}/${ARCHIVE_FOLDER}/${RESERVE_FILE}`;
+/* global btoa */
+const zeros = length => ({base64: btoa('\0'.repeat(length))});
 
-const reservedBytes = async () =>
-  (await RNFS.exists(reserve())) ? (await RNFS.stat(reserve())).size : 0;
+const reservedBytes = () =>
+  Disk.locate(inArchive(RESERVE_FILE)).then(
+    ({size}) => size,
+    () => 0,
+  );
 
-/** One SQLite connection. Only connection.js uses it, a statement at a time. */
+/** One SQLite connection, for use under connection.js's lock. */
 export default {
+  // A phone runs one copy of the app.
+  async claim() {},
+
   async open() {
-    // On both systems `location` is relative to react-native-fs's
-    // DocumentDirectoryPath, so this lands beside the images.
-    connection ??= open({name: DATABASE_FILE, location: ARCHIVE_FOLDER});
+    // On both systems `location` starts where Disk's paths do.
+    connection ??= open({name: DATABASE_FILE, location: currentFolder()});
   },
 
   async close() {
@@ -37,15 +43,9 @@ export default {
 
   async keepReserve() {
     if ((await reservedBytes()) < RESERVE_BYTES) {
-      // Base64 for zeros, at four characters to three bytes.
-      const zeros = 'AAAA'.repeat(Math.ceil(RESERVE_BYTES / 3));
-      await RNFS.writeFile(reserve(), zeros, 'base64');
+      await Disk.write(inArchive(RESERVE_FILE), zeros(RESERVE_BYTES));
     }
   },
 
-  async releaseReserve() {
-    if ((await reservedBytes()) > 0) {
-      await RNFS.unlink(reserve());
-    }
-  },
+  releaseReserve: () => Disk.remove(inArchive(RESERVE_FILE)),
 };

@@ -1,6 +1,11 @@
 import {wrap} from 'comlink';
 import {Problem} from '../../utils/problem';
-import {RESERVE_BYTES} from './layout';
+import {
+  currentFolder,
+  DATABASE_FILE,
+  RESERVE_BYTES,
+  RESERVE_FILE,
+} from './layout';
 
 const worker = wrap(
   new Worker(new URL('./Database.worker.js', import.meta.url), {
@@ -8,19 +13,29 @@ const worker = wrap(
   }),
 );
 
+const reserve = () => ({folder: currentFolder(), name: RESERVE_FILE});
+
 export default {
-  async open() {
-    if (!(await worker.claim())) {
+  async claim() {
+    if (!isSecureContext) {
+      throw new Problem(
+        'storage',
+        'A browser stores files only for pages on https or localhost. Open the app from such an address.',
+      );
+    }
+    if (!(await worker.claim(DATABASE_FILE))) {
       throw new Problem(
         'already-open',
         'The app is already open in another tab. Close that tab to use it here.',
       );
     }
-    await worker.open();
+    // Asks the browser not to evict the archive. Its answer may be a long wait.
+    navigator.storage.persist();
   },
+  open: () => worker.open({folder: currentFolder(), name: DATABASE_FILE}),
   close: () => worker.close(),
   execute: (statement, params) => worker.execute(statement, params),
-  reservedBytes: () => worker.reservedBytes(),
-  keepReserve: () => worker.resizeReserve(RESERVE_BYTES),
-  releaseReserve: () => worker.resizeReserve(0),
+  reservedBytes: () => worker.sizeOf(reserve()),
+  keepReserve: () => worker.resize(reserve(), RESERVE_BYTES),
+  releaseReserve: () => worker.resize(reserve(), 0),
 };

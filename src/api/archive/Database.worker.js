@@ -1,33 +1,29 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import {expose} from 'comlink';
-import {ARCHIVE_FOLDER, DATABASE_FILE, RESERVE_FILE} from './layout';
 
 // After a reload, the last page's worker takes a moment to let go.
 const HANDOVER_MS = 2000;
 
 const sqlite = loadSqlite();
 let isClaimed = false;
+let pool = null;
 let connection = null;
 
 /** Resolves to whether this worker got the lock, which it holds for life. */
-const takeLock = () =>
+const takeLock = name =>
   new Promise(resolve => {
     navigator.locks
-      .request(
-        DATABASE_FILE,
-        {signal: AbortSignal.timeout(HANDOVER_MS)},
-        () => {
-          resolve(true);
-          return new Promise(() => {});
-        },
-      )
+      .request(name, {signal: AbortSignal.timeout(HANDOVER_MS)}, () => {
+        resolve(true);
+        return new Promise(() => {});
+      })
       .catch(() => resolve(false));
   });
 
-async function withReserve(task) {
+async function withFile({folder, name}, task) {
   const root = await navigator.storage.getDirectory();
-  const archive = await root.getDirectoryHandle(ARCHIVE_FOLDER);
-  const handle = await archive.getFileHandle(RESERVE_FILE, {create: true});
+  const archive = await root.getDirectoryHandle(folder);
+  const handle = await archive.getFileHandle(name, {create: true});
   const file = await handle.createSyncAccessHandle();
   try {
     return task(file);
@@ -37,33 +33,36 @@ async function withReserve(task) {
 }
 
 expose({
-  async claim() {
-    isClaimed ||= await takeLock();
+  async claim(name) {
+    isClaimed ||= await takeLock(name);
     return isClaimed;
   },
 
-  async open() {
-    const pool = await (
+  async open({folder, name}) {
+    pool = await (
       await sqlite
     ).installOpfsSAHPoolVfs({
-      directory: `${ARCHIVE_FOLDER}/database`,
+      // A pool is remembered by its name, even after its folder has gone.
+      name: crypto.randomUUID(),
+      directory: `${folder}/database`,
       // The database, its journal, and one spare for SQLite's scratch files.
       initialCapacity: 3,
       // Without this, a failure to open deletes the database.
       preserveOnInitFailure: true,
-      forceReinitIfPreviouslyFailed: true,
     });
-    connection ??= new pool.OpfsSAHPoolDb(`/${DATABASE_FILE}`);
+    connection = new pool.OpfsSAHPoolDb(`/${name}`);
   },
 
   close() {
     connection?.close();
-    connection = null;
+    // Lets go of its files, so that they can be removed.
+    pool?.pauseVfs();
+    connection = pool = null;
   },
 
   execute: (statement, params) =>
     connection.selectObjects(statement, params.length ? params : undefined),
 
-  reservedBytes: () => withReserve(file => file.getSize()),
-  resizeReserve: bytes => withReserve(file => file.truncate(bytes)),
+  sizeOf: place => withFile(place, file => file.getSize()),
+  resize: (place, bytes) => withFile(place, file => file.truncate(bytes)),
 });

@@ -1,15 +1,23 @@
 // The archive: its rows and its files. Every call is async, returns plain
 // objects and fails with a Problem. See docs/storage.md.
-import Files from './Files';
-import {addRows, inventory, withAllRows} from './all_rows';
-import {open, withLock, transact, transactToDelete} from './connection';
+import * as allRows from './all_rows';
 import * as categories from './categories';
+import {open, transact, transactToDelete, withLock} from './connection';
 import {toProblem} from './failures';
-import {explainReadFailure, locateImage, removeFiles} from './image_files';
-import {countItems, findItems, listItems} from './item_pages';
+import {
+  locateOverview,
+  locatePart,
+  locateThumbnail,
+  openImageUri,
+} from './image_check';
+import * as imageFiles from './image_files';
+import {countItems, findItems, listItemIds, listItems} from './item_pages';
 import * as items from './items';
-import {saveItem, saveParts} from './saving';
+import oldCalls from './old_calls';
+import {saveItem} from './saving';
 import {assertIntact, rebuildIfNeeded} from './schema';
+import {deleteItems, moveItems} from './many_items';
+import {removeSetAside, setAside, setAsideBytes} from './set_aside';
 
 const locked =
   action =>
@@ -20,35 +28,36 @@ const inTransaction = action =>
   locked((sql, ...args) => transact(() => action(sql, ...args)));
 
 /** Rows go first and files afterwards, so no row is ever without its files. */
-async function deleteWithFiles(findPaths, deleteRows) {
-  const paths = await withLock(() =>
-    transactToDelete(async sql => {
-      const found = await findPaths(sql);
-      await deleteRows(sql);
-      return found;
-    }),
-  );
-  await removeFiles(paths);
-}
+const deleting =
+  deleteRows =>
+  async (...args) => {
+    const {count, paths} = await withLock(() =>
+      transactToDelete(sql => deleteRows(sql, ...args)),
+    );
+    await imageFiles.removeFiles(paths);
+    return count;
+  };
 
 /**
- * Removes the files that no row names. The folder is listed before the rows
- * are read, so by then any save that wrote a listed file has had its turn.
+ * Removes the files that no row names. The folder is listed before the rows are
+ * read, so a listed file's save is by then either over or known to be under way.
  */
 async function sweep() {
-  const listed = await Files.listImages().catch(async error => {
+  const listed = await imageFiles.listImagePaths().catch(async error => {
     throw await toProblem(error);
   });
   const strays = await withLock(async sql => {
     const named = new Set(await items.allPaths(sql));
-    const unnamed = listed.filter(path => !named.has(path));
+    const unnamed = listed.filter(
+      path => !named.has(path) && !imageFiles.isBeingSaved(path),
+    );
     if (unnamed.length > 0) {
       // In a damaged database, they may belong to rows that cannot be read.
       await assertIntact(sql);
     }
     return unnamed;
   });
-  await removeFiles(strays);
+  await imageFiles.removeFiles(strays);
 }
 
 export {toProblem};
@@ -57,38 +66,47 @@ export default {
   open,
   sweep,
   rebuildIfNeeded: locked(rebuildIfNeeded),
-  usage: locked(items.usage),
+  usage: locked(async sql => ({
+    ...(await items.usage(sql)),
+    setAsideBytes: await setAsideBytes(),
+  })),
+  checkDatabase: locked(assertIntact),
+  setAside,
+  removeSetAside,
 
   listCategories: locked(categories.listCategories),
   createCategory: inTransaction(categories.createCategory),
   renameCategory: inTransaction(categories.renameCategory),
   moveCategory: inTransaction(categories.moveCategory),
   dissolveCategory: inTransaction(categories.dissolveCategory),
-  deleteCategory: id =>
-    deleteWithFiles(
-      sql => items.pathsInCategory(sql, id),
-      sql => categories.deleteCategory(sql, id),
-    ),
+  deleteCategory: deleting(categories.deleteCategory),
 
   listItems: locked(listItems),
+  listItemIds: locked(listItemIds),
   countItems: locked(countItems),
   findItems: locked(findItems),
   getItem: locked(items.getItem),
-  newestCategoryId: locked(items.newestCategoryId),
+  lastSavedCategoryId: locked(items.lastSavedCategoryId),
+  newestCategoryId: locked(items.lastSavedCategoryId),
   findDuplicates: locked(items.findDuplicates),
-  saveItem: locked(saveItem),
-  saveParts: locked(saveParts),
+  saveItem,
   markOpened: locked(items.markOpened),
-  deleteItem: id =>
-    deleteWithFiles(
-      async sql => items.pathsOf((await items.getItem(sql, id))?.image),
-      sql => items.deleteItem(sql, id),
-    ),
+  moveItems: inTransaction(async (sql, ids, categoryId) => {
+    await categories.assertCategory(sql, categoryId);
+    return moveItems(sql, ids, categoryId);
+  }),
+  deleteItems: deleting(deleteItems),
+  deleteItem: deleting((sql, id) => deleteItems(sql, [id])),
 
-  withAllRows: locked(withAllRows),
-  inventory: locked(inventory),
-  addRows: locked(addRows),
+  ...Object.fromEntries(
+    Object.entries(allRows).map(([name, action]) => [name, locked(action)]),
+  ),
 
-  locateImage,
-  openImageUri: path => Files.openImageUri(path).catch(explainReadFailure),
+  locateOverview,
+  locatePart,
+  locateThumbnail,
+  openImageUri,
+  listImageFiles: imageFiles.listImageFiles,
+  onFilesRemoved: imageFiles.onFilesRemoved,
+  ...oldCalls,
 };

@@ -9,7 +9,9 @@ import {
 } from '../../utils/category_tree';
 import {Problem} from '../../utils/problem';
 import {nameKey} from '../../utils/text';
-import {SUBTREE_IDS, upsert} from './rows';
+import {FIELDS, fieldsOf} from './fields';
+import {nextUpdatedAt, SUBTREE_IDS, upsert} from './rows';
+import {deleteItems, moveItems} from './many_items';
 
 const GONE = 'That category no longer exists';
 
@@ -21,8 +23,7 @@ function refuse(message, field = 'name') {
 
 export const listCategories = sql =>
   sql(
-    `SELECT id, name, parentId, depth, sortOrder, createdAt, updatedAt, ownCount
-    FROM Category ORDER BY depth, sortOrder`,
+    `SELECT ${FIELDS.category}, ownCount FROM Category ORDER BY depth, sortOrder`,
   );
 
 export async function assertCategory(sql, id) {
@@ -56,19 +57,13 @@ export const putCategories = (sql, categories) =>
     'Category',
     'id',
     categories.map(category => ({
-      id: category.id,
-      name: category.name,
+      ...fieldsOf('category', category),
       nameKey: nameKey(category.name),
-      parentId: category.parentId,
-      depth: category.depth,
-      sortOrder: category.sortOrder,
-      createdAt: category.createdAt,
-      updatedAt: category.updatedAt,
     })),
   );
 
-const put = (sql, category, now) =>
-  putCategories(sql, [{...category, updatedAt: now}]);
+const update = (sql, category) =>
+  putCategories(sql, [{...category, updatedAt: nextUpdatedAt(category)}]);
 
 /** Stores a category in a new place, and its descendants at their new depth. */
 async function relocate(sql, category, changes) {
@@ -76,7 +71,7 @@ async function relocate(sql, category, changes) {
     `UPDATE Category SET depth = depth + ? WHERE id IN ${SUBTREE_IDS}`,
     [changes.depth - category.depth, category.id],
   );
-  await put(sql, {...category, ...changes}, Date.now());
+  await update(sql, {...category, ...changes});
 }
 
 export async function createCategory(sql, {name, parentId = null}) {
@@ -85,16 +80,25 @@ export async function createCategory(sql, {name, parentId = null}) {
   refuse(nestingRefusal(categories, parentId));
   refuse(nameRefusal(categories, {name, parentId}));
   const now = Date.now();
-  const category = {id: uuid.v4(), name: name.trim(), ...place, createdAt: now};
-  await put(sql, category, now);
-  return {...category, updatedAt: now, ownCount: 0};
+  const category = {
+    id: uuid.v4(),
+    name: name.trim(),
+    ...place,
+    createdAt: now,
+    updatedAt: now,
+  };
+  await putCategories(sql, [category]);
+  return {...category, ownCount: 0};
 }
 
 export async function renameCategory(sql, id, name) {
   const categories = await listCategories(sql);
-  const renamed = {...find(categories, id), name: name.trim()};
+  const category = find(categories, id);
+  const renamed = {...category, name: name.trim()};
   refuse(nameRefusal(categories, renamed));
-  await put(sql, renamed, Date.now());
+  if (renamed.name !== category.name) {
+    await update(sql, renamed);
+  }
 }
 
 export async function moveCategory(sql, id, parentId) {
@@ -107,6 +111,14 @@ export async function moveCategory(sql, id, parentId) {
   }
 }
 
+async function itemIdsIn(sql, categoryIds, param) {
+  const items = await sql(
+    `SELECT id FROM Item WHERE categoryId IN ${categoryIds}`,
+    [param],
+  );
+  return items.map(({id}) => id);
+}
+
 /** Deletes a category and keeps its contents. A root's items need `itemsTo`. */
 export async function dissolveCategory(sql, id, {itemsTo} = {}) {
   const categories = await listCategories(sql);
@@ -115,10 +127,7 @@ export async function dissolveCategory(sql, id, {itemsTo} = {}) {
     const target = itemsTo ?? parentId;
     refuse([null, id].includes(target) && 'Choose where its items should go');
     find(categories, target);
-    await sql('UPDATE Item SET categoryId = ? WHERE categoryId = ?', [
-      target,
-      id,
-    ]);
+    await moveItems(sql, await itemIdsIn(sql, '(?)', id), target);
   }
 
   // It goes first, since one of its children may have the same name.
@@ -135,6 +144,7 @@ export async function dissolveCategory(sql, id, {itemsTo} = {}) {
 
 /** Deletes a category, its descendants, and the items of them all. */
 export async function deleteCategory(sql, id) {
-  await sql(`DELETE FROM Item WHERE categoryId IN ${SUBTREE_IDS}`, [id]);
+  const deleted = await deleteItems(sql, await itemIdsIn(sql, SUBTREE_IDS, id));
   await sql(`DELETE FROM Category WHERE id IN ${SUBTREE_IDS}`, [id]);
+  return deleted;
 }

@@ -1,11 +1,18 @@
-// The one way to the database. Tasks take turns, because quick-sqlite runs
-// statements in no order and a transaction must not take in a stranger's.
+// The one way to the database. Tasks hold a lock, because quick-sqlite runs
+// statements in no order and a transaction must not take in another task's.
 import {Problem} from '../../utils/problem';
 import {createQueue} from '../../utils/queue';
+import Disk from '../disk/Disk';
 import Database from './Database';
-import Files from './Files';
 import {toProblem} from './failures';
-import {migrationsFrom, readVersion, rebuildIfNeeded} from './schema';
+import {listImagePaths} from './image_files';
+import {
+  chooseLastFolder,
+  currentFolder,
+  IMAGE_FOLDER,
+  inArchive,
+} from './layout';
+import {isOutdated, migrate, readVersion, rebuildIfNeeded} from './schema';
 
 const SETTINGS = [
   'foreign_keys = ON',
@@ -25,8 +32,9 @@ const sql = (statement, params = []) => Database.execute(statement, params);
 const enqueue = createQueue();
 // While set, the database is left alone and every task fails with this.
 let refusal = new Problem('storage', 'The archive is not open.');
+let reportDamage = null;
 
-/** Runs `task` as one transaction. Call it only during a turn. */
+/** Runs `task` as one transaction. Call it only under the lock. */
 export async function transact(task) {
   try {
     await sql('BEGIN IMMEDIATE');
@@ -59,12 +67,15 @@ export async function transactToDelete(task) {
   }
 }
 
-async function connect(onProgress) {
+async function connect(chooseFolder, onProgress) {
+  await Database.claim();
   await Database.close();
-  await Files.prepare();
+  await chooseFolder();
+  await Disk.makeFolder(currentFolder());
+  await Disk.makeFolder(inArchive(IMAGE_FOLDER));
   await Database.open();
   const version = await readVersion(sql);
-  if (version === 0 && (await Files.listImages()).length > 0) {
+  if (version === 0 && (await listImagePaths()).length > 0) {
     throw new Problem(
       'missing',
       'The archive’s database is missing, but its images are still here. Nothing has been reset or removed.',
@@ -73,31 +84,35 @@ async function connect(onProgress) {
   for (const setting of SETTINGS) {
     await sql(`PRAGMA ${setting}`);
   }
-  const migrations = migrationsFrom(version, onProgress);
-  for (const migration of migrations) {
-    await transact(migration);
-  }
-  if (migrations.length > 0) {
+  if (isOutdated(version)) {
+    await transact(() => migrate(sql, version, onProgress));
     // The archive can be used without it, and the sweep tries again.
     await rebuildIfNeeded(sql).catch(() => {});
   }
   await keepReserve();
 }
 
-/**
- * Opens the database, and creates or migrates it if need be. A long migration
- * calls `onProgress` with the share that is done. May be tried again.
- */
-export const open = ({onProgress = () => {}} = {}) =>
+/** Opens the archive in the folder that `chooseFolder` takes. */
+export const openIn = (chooseFolder, onProgress = () => {}) =>
   enqueue(async () => {
     try {
-      await connect(onProgress);
+      await connect(chooseFolder, onProgress);
       refusal = null;
     } catch (error) {
       refusal = await toProblem(error);
       throw refusal;
     }
   });
+
+/**
+ * Opens the archive, and creates or migrates it if need be. May be tried again.
+ * A long migration calls `onProgress` with the share that is done, and a later
+ * task that finds the database damaged calls `onDamage` with the Problem.
+ */
+export function open({onProgress, onDamage} = {}) {
+  reportDamage = onDamage;
+  return openIn(chooseLastFolder, onProgress);
+}
 
 /** Runs `task(sql)` with nothing else in between. Rejects with a Problem. */
 export const withLock = task =>
@@ -109,7 +124,10 @@ export const withLock = task =>
       return await task(sql);
     } catch (error) {
       const problem = await toProblem(error);
-      refusal = problem.kind === 'damaged' ? problem : null;
+      if (problem.kind === 'damaged') {
+        refusal = problem;
+        reportDamage?.(problem);
+      }
       throw problem;
     }
   });

@@ -1,50 +1,59 @@
+// The folder of images. Paths here are as rows hold them: `images/<name>`.
 import uuid from 'react-native-uuid';
-import {damagedImage} from '../../utils/import_problems';
-import {Problem} from '../../utils/problem';
-import Files from './Files';
-import {toProblem} from './failures';
-import {IMAGE_FOLDER} from './layout';
+import Disk from '../disk/Disk';
+import {toProblem} from '../disk/failures';
+import {IMAGE_FOLDER, inArchive} from './layout';
 
-/** ImageAsset's columns. A name is never reused, so no cache can go stale. */
-export function describeImage({bytes, thumbBytes, width, height, quality}) {
-  const stem = `${IMAGE_FOLDER}/${uuid.v4()}`;
-  return {
-    filePath: `${stem}.webp`,
-    thumbPath: `${stem}.thumb.webp`,
-    width,
-    height,
-    bytes: bytes.length,
-    thumbBytes: thumbBytes.length,
-    format: 'webp',
-    quality,
-  };
+/** The files of saves under way, which no row names yet. */
+const unsaved = new Set();
+const removalListeners = new Set();
+
+const pathOf = name => `${IMAGE_FOLDER}/${name}`;
+
+export const listImagePaths = async () =>
+  (await Disk.listNames(inArchive(IMAGE_FOLDER))).map(pathOf);
+
+/** Each file's `{file, size}`, by its path. */
+export async function listImageFiles() {
+  const files = await Disk.listFiles(inArchive(IMAGE_FOLDER));
+  return new Map(files.map(({name, ...located}) => [pathOf(name), located]));
 }
 
-/** Side by side. A failure waits for both, so that no write outlives the clean-up. */
-export async function writeFiles({filePath, thumbPath}, {bytes, thumbBytes}) {
-  const writes = [
-    Files.write(filePath, bytes),
-    Files.write(thumbPath, thumbBytes),
-  ];
-  await Promise.allSettled(writes);
-  await Promise.all(writes);
-}
+export const isBeingSaved = path => unsaved.has(path);
+
+/** Has `listener(paths)` called and awaited whenever files are removed. */
+export const onFilesRemoved = listener => removalListeners.add(listener);
 
 /** Never rejects: a file that stays behind goes in the next launch's sweep. */
-export const removeFiles = paths => Promise.allSettled(paths.map(Files.remove));
-
-export async function explainReadFailure(cause) {
-  throw Files.isNotFound(cause)
-    ? new Problem('file-missing', 'Image file not found', {cause})
-    : await toProblem(cause);
+export async function removeFiles(paths) {
+  if (paths.length > 0) {
+    await Promise.allSettled([
+      ...paths.map(path => Disk.remove(inArchive(path))),
+      ...[...removalListeners].map(listener => listener(paths)),
+    ]);
+  }
 }
 
-/** A stored image as the `{file}` that the pixel service opens. */
-export async function locateImage(path) {
-  const {file, size} = await Files.locate(path).catch(explainReadFailure);
-  // A phone cannot map an empty file, and would take that for a passing failure.
-  if (size === 0) {
-    throw damagedImage();
+/**
+ * Runs `task(newPath)`, which writes files and then their rows. The sweep spares
+ * those files meanwhile, and if the task fails they all go. A name is never
+ * used twice, so no cache can go stale.
+ */
+export async function withNewFiles(task) {
+  const paths = [];
+  function newPath(ending) {
+    const path = pathOf(uuid.v4() + ending);
+    paths.push(path);
+    unsaved.add(path);
+    return path;
   }
-  return {file};
+  try {
+    return await task(newPath);
+  } catch (error) {
+    const problem = await toProblem(error);
+    await removeFiles(paths);
+    throw problem;
+  } finally {
+    paths.forEach(path => unsaved.delete(path));
+  }
 }

@@ -2,47 +2,29 @@ import {linkKey, parseLink} from '../../utils/links';
 import {searchTextOf} from '../../utils/search';
 import {sortKey} from '../../utils/text';
 import Database from './Database';
-import {SUBTREE_IDS, upsert} from './rows';
+import {FIELDS, fieldsOf} from './fields';
+import {upsert} from './rows';
 
-const ITEM_FIELDS = [
-  'id',
-  'type',
-  'title',
-  'note',
-  'categoryId',
-  'createdAt',
-  'updatedAt',
-  'lastOpenedAt',
-];
-const IMAGE_FIELDS = [
-  'filePath',
-  'thumbPath',
-  'width',
-  'height',
-  'bytes',
-  'thumbBytes',
-  'format',
-  'quality',
-];
-const LINK_FIELDS = ['url', 'domain'];
+const pairsOf = kind => FIELDS[kind].map(field => `'${field}', ${field}`);
 
-const pairsOf = fields => fields.map(field => `'${field}', ${field}`);
+const PARTS = `(
+  SELECT json_group_array(json_object(${pairsOf('part')}))
+  FROM (SELECT * FROM ImagePart WHERE itemId = id ORDER BY position)
+)`;
 
 // An item crosses from SQLite as one text, which is quicker than twenty values.
 export const SELECT_ITEMS = `
   SELECT serial, createdAt, titleKey, json_object(
-    ${pairsOf(ITEM_FIELDS)},
-    'image', iif(type = 'image', json_object(${pairsOf(IMAGE_FIELDS)}), NULL),
-    'link', iif(type = 'link', json_object(${pairsOf(LINK_FIELDS)}), NULL)
+    ${pairsOf('item')},
+    'image', iif(type = 'image',
+      json_object(${pairsOf('image')}, 'parts', json(${PARTS})), NULL),
+    'link', iif(type = 'link', json_object(${pairsOf('link')}), NULL)
   ) AS item
   FROM Item
   LEFT JOIN ImageAsset ON ImageAsset.itemId = id
   LEFT JOIN LinkData ON LinkData.itemId = id`;
 
 export const toItem = row => JSON.parse(row.item);
-
-const pick = (source, fields) =>
-  Object.fromEntries(fields.map(field => [field, source[field] ?? null]));
 
 async function selectItems(sql, clauses, params) {
   const rows = await sql(`${SELECT_ITEMS} ${clauses}`, params);
@@ -61,11 +43,37 @@ export const findDuplicates = (sql, url, {exceptId = null} = {}) =>
     exceptId,
   ]);
 
-export async function newestCategoryId(sql) {
-  const [newest] = await sql(
-    'SELECT categoryId FROM Item ORDER BY createdAt DESC LIMIT 1',
+/** By the order of saving, since a date may lie in the future. */
+export async function lastSavedCategoryId(sql) {
+  const [last] = await sql(
+    'SELECT categoryId FROM Item ORDER BY serial DESC LIMIT 1',
   );
-  return newest?.categoryId ?? null;
+  return last?.categoryId ?? null;
+}
+
+async function putImages(sql, items) {
+  await upsert(
+    sql,
+    'ImageAsset',
+    'itemId',
+    items.map(({id, image}) => ({itemId: id, ...fieldsOf('image', image)})),
+  );
+  const parts = JSON.stringify(
+    Object.fromEntries(
+      items.map(({id, image}) => [id, image.parts ?? [image]]),
+    ),
+  );
+  await sql(
+    'DELETE FROM ImagePart WHERE itemId IN (SELECT key FROM json_each(?))',
+    [parts],
+  );
+  await sql(
+    `INSERT INTO ImagePart (itemId, position, ${FIELDS.part})
+    SELECT item.key, part.key,
+      ${FIELDS.part.map(field => `part.value ->> '${field}'`)}
+    FROM json_each(?) AS item, json_each(item.value) AS part`,
+    [parts],
+  );
 }
 
 /** Inserts or updates items as they are read, and derives their keys. */
@@ -77,7 +85,7 @@ export async function putItems(sql, items) {
     'Item',
     'id',
     items.map(item => ({
-      ...pick(item, ITEM_FIELDS),
+      ...fieldsOf('item', item),
       titleKey: sortKey(item.title),
       searchText: searchTextOf(item),
     })),
@@ -88,48 +96,38 @@ export async function putItems(sql, items) {
     'itemId',
     links.map(({id, link}) => ({
       itemId: id,
-      ...pick(link, LINK_FIELDS),
+      ...fieldsOf('link', link),
       urlKey: linkKey(link.url),
     })),
   );
-  await upsert(
-    sql,
-    'ImageAsset',
-    'itemId',
-    images.map(({id, image}) => ({itemId: id, ...pick(image, IMAGE_FIELDS)})),
-  );
-}
-
-export async function deleteItem(sql, id) {
-  await sql('DELETE FROM Item WHERE id = ?', [id]);
+  if (images.length > 0) {
+    await putImages(sql, images);
+  }
 }
 
 export async function markOpened(sql, id) {
   await sql('UPDATE Item SET lastOpenedAt = ? WHERE id = ?', [Date.now(), id]);
 }
 
-export const pathsOf = image =>
-  image ? [image.filePath, image.thumbPath] : [];
-
-export async function allPaths(sql) {
-  const rows = await sql('SELECT filePath, thumbPath FROM ImageAsset');
-  return rows.flatMap(pathsOf);
-}
-
-export async function pathsInCategory(sql, categoryId) {
-  const rows = await sql(
-    `SELECT filePath, thumbPath FROM Item JOIN ImageAsset ON itemId = id
-    WHERE categoryId IN ${SUBTREE_IDS}`,
-    [categoryId],
+export async function pathsWhere(sql, condition, params) {
+  const [{paths}] = await sql(
+    `SELECT json_group_array(path) AS paths FROM (
+      SELECT itemId, filePath AS path FROM ImagePart
+      UNION ALL SELECT itemId, thumbPath FROM ImageAsset
+      UNION ALL SELECT itemId, overviewPath FROM ImageAsset
+    ) WHERE path NOT NULL AND ${condition}`,
+    params,
   );
-  return rows.flatMap(pathsOf);
+  return JSON.parse(paths);
 }
+
+export const allPaths = sql => pathsWhere(sql, 'TRUE');
 
 /** The bytes of all the archive's files. It opens no image. */
 export async function usage(sql) {
   const [totals] = await sql(
     `SELECT
-      (SELECT total(bytes + thumbBytes) FROM ImageAsset)
+      (SELECT total(bytes + thumbBytes) + total(overviewBytes) FROM ImageAsset)
         + page_count * page_size + ? AS bytes,
       (SELECT count(*) FROM Item WHERE type = 'image') AS images,
       (SELECT count(*) FROM Item WHERE type = 'link') AS links

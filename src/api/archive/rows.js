@@ -26,3 +26,11 @@ export const SUBTREE_IDS = `(
   )
   SELECT id FROM subtree
 )`;
+
+/** The condition that an item is in a category or below it, if one is given. */
+export const within = categoryId =>
+  categoryId && [`categoryId IN ${SUBTREE_IDS}`, [categoryId]];
+
+/** Later than before even if the clock is not, so a restore knows which is newer. */
+export const nextUpdatedAt = ({updatedAt}) =>
+  Math.max(Date.now(), updatedAt + 1);

@@ -1,10 +1,13 @@
 // The format's versions. docs/storage.md explains each table.
 import {Problem} from '../../utils/problem';
+import {rekey} from './rekey';
 import version1 from './versions/version_1';
 import version2 from './versions/version_2';
+import version3 from './versions/version_3';
 
-// Each leads from the version before it, on SQLite 3.39, the phone's.
-const MIGRATIONS = [version1, version2];
+// The statements that lead to each version from the one before, on SQLite 3.39,
+// the phone's. They import nothing, so no change to the app changes them.
+const MIGRATIONS = [version1, version2, version3];
 
 export const damagedProblem = cause =>
   new Problem(
@@ -30,21 +33,28 @@ export async function readVersion(sql) {
   return version;
 }
 
-/**
- * The steps from `version` to the newest. Run each as one transaction, so that
- * the archive is always wholly in one version.
- */
-export const migrationsFrom = (version, onProgress) =>
-  MIGRATIONS.slice(version).map((migrate, index) => async sql => {
-    await migrate(sql, onProgress);
-    await sql(`PRAGMA user_version = ${version + index + 1}`);
-  });
+export const isOutdated = version => version < MIGRATIONS.length;
+
+/** From `version` straight through to the newest. Run it as one transaction. */
+export async function migrate(sql, version, onProgress) {
+  for (const statement of MIGRATIONS.slice(version).flat()) {
+    await sql(statement);
+  }
+  if (version > 0) {
+    await rekey(sql, onProgress);
+  }
+  await sql(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}
 
 /** Reads every page of the database, so it is slow on a large archive. */
 export async function assertIntact(sql) {
-  const [{quick_check: verdict}] = await sql('PRAGMA quick_check(1)');
+  const [{integrity_check: verdict}] = await sql('PRAGMA integrity_check(1)');
   if (verdict !== 'ok') {
     throw damagedProblem(new Error(verdict));
+  }
+  const [orphan] = await sql('SELECT * FROM pragma_foreign_key_check LIMIT 1');
+  if (orphan) {
+    throw damagedProblem(new Error(`A row of ${orphan.parent} is gone`));
   }
 }
 

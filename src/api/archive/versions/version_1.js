@@ -71,8 +71,4 @@ const TRIGGERS = [
     BEGIN ${COUNT_OUT} ${COUNT_IN} END`,
 ];
 
-export default async function createTables(sql) {
-  for (const statement of [...TABLES, ...INDEXES, ...TRIGGERS]) {
-    await sql(statement);
-  }
-}
+export default [...TABLES, ...INDEXES, ...TRIGGERS];

@@ -1,0 +1,10 @@
+import {Problem} from './problem';
+
+export const missingFile = cause =>
+  new Problem('file-missing', 'Image file not found', {cause});
+
+export const damagedFile = () =>
+  new Problem(
+    'file-damaged',
+    'This image’s file is damaged. Restoring a backup that holds it can mend it.',
+  );
