@@ -1,21 +1,26 @@
 import {Problem} from '../../utils/problem';
 import {startThread} from './Background';
 
-let current = null;
+/** A background thread, which starts with its first job and after a failure. */
+export function createThread(threadName) {
+  let current = null;
+  const currentThread = () => (current ??= startThread(threadName));
 
-/** The thread that takes jobs now. The one after a failure is a fresh one. */
-export const currentThread = () => (current ??= startThread());
-
-/** Runs a job of jobs.js. A thread that fails is given up, with all it holds. */
-export async function runJob(name, id, input) {
-  try {
-    return await currentThread().run(name, id, input);
-  } catch (cause) {
-    current?.stop().catch(() => {});
-    current = null;
-    const message = `Work on this image failed: ${cause?.message ?? cause}.`;
-    throw new Problem('background', message, {cause});
+  /** A thread that fails is given up, with all that it holds. */
+  async function runJob(name, id, input) {
+    try {
+      return await currentThread().run(name, id, input);
+    } catch (cause) {
+      current?.stop().catch(() => {});
+      current = null;
+      const message = `Work on this image failed: ${cause?.message ?? cause}.`;
+      throw new Problem('background', message, {cause});
+    }
   }
+
+  const isCurrent = thread => thread !== null && thread === current;
+  return {currentThread, runJob, isCurrent};
 }
 
-export const isCurrent = thread => thread !== null && thread === current;
+/** The thread that holds the sources, and runs jobs.js. */
+export const {currentThread, runJob, isCurrent} = createThread('pixels');

@@ -29,3 +29,7 @@ export const marksNear = ({board}, rect) =>
     .filter(({isKept, isUnderEraser}) => isKept && !isUnderEraser)
     .filter(({bounds}) => bounds && overlaps(bounds, rect))
     .map(({stroke, pieces, bounds}) => ({mark: stroke, pieces, bounds}));
+
+export const createInk = () => null;
+
+export function releaseInk() {}

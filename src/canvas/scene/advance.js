@@ -6,9 +6,7 @@ import {leastWidthAt} from '../marks/paint';
 import {savedScale} from '../output/sizes';
 import {rectOf} from '../geometry/rect';
 import {visiblePart} from './scene';
-import {TOOLS} from '../tools/tools';
-import {glideOn} from '../touch/glide';
-import {reportLoneTap} from '../touch/taps';
+import {followMotion} from '../touch/motion';
 import {magnify} from '../geometry/viewport';
 
 // How long a frame may spend repainting ink. Less while something moves, so
@@ -24,20 +22,6 @@ export function changeInk(scene, {unknown, added, removed}) {
   markStrokes(scene.board, removed, {isKept: false});
   markStrokes(scene.board, added, {isKept: true});
   scene.needsPaint = true;
-}
-
-/** Runs what goes on with no finger moving. Returns whether more is to come. */
-function followMotion(scene, now) {
-  const {gesture} = scene;
-  if (scene.glide) {
-    glideOn(scene, now);
-  }
-  scene.isSliding = scene.isSliding && Boolean(scene.glide || gesture);
-  reportLoneTap(scene, now);
-  const action = gesture?.action;
-  const isHolding =
-    action && TOOLS[action.tool].hold?.(scene, action.state, now);
-  return Boolean(isHolding || scene.glide || scene.lastTap);
 }
 
 const isAtRest = ({glide, gesture, movedAt}, now) =>

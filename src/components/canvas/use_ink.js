@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {changeInk} from '../../canvas/scene/advance';
+import {showStep, spotsOf} from '../../canvas/scene/steps';
 
 const idsOf = strokes => strokes.map(({id}) => id);
 
@@ -7,7 +8,9 @@ const idsOf = strokes => strokes.map(({id}) => id);
 export default function useInk(markup, firstOwn, changeScene) {
   useEffect(() => {
     const sent = new Set();
-    function follow({added, removed}) {
+    function follow(step) {
+      const {added, removed} = step;
+      const spots = step.mustBeSeen ? spotsOf(step) : [];
       const unknown = added.filter(
         stroke => stroke.id < firstOwn && !sent.has(stroke),
       );
@@ -19,7 +22,7 @@ export default function useInk(markup, firstOwn, changeScene) {
       };
       changeScene(scene => {
         'worklet';
-        changeInk(scene, change);
+        showStep(scene, spots, () => changeInk(scene, change));
       });
     }
     follow({added: markup?.strokes ?? [], removed: []});

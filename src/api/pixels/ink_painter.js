@@ -1,0 +1,37 @@
+import {createQueue} from '../../utils/queue';
+import {createThread} from './thread';
+
+// Ink has a thread of its own, since a decode or an encode can take seconds.
+const {currentThread, runJob, isCurrent} = createThread('ink');
+const enqueue = createQueue();
+let lastId = 0;
+
+/** Paints one canvas's ink in the background: see canvas/ink/repaint.js. */
+export function openInkPainter() {
+  const id = ++lastId;
+  /** Every job's changes, which a fresh thread has to be told again. */
+  const told = [];
+  let holder = null;
+
+  function attempt(job) {
+    const changes = isCurrent(holder) ? job.changes : told.flat();
+    const painted = runJob('paintInk', id, {...job, changes});
+    return painted.then(images => {
+      holder = currentThread();
+      return images;
+    });
+  }
+
+  return {
+    /** A job that fails is tried once more, on a fresh thread. */
+    paint: job =>
+      enqueue(() => {
+        told.push(job.changes);
+        return attempt(job).catch(() => attempt(job));
+      }),
+
+    // A thread that fails here is given up, which frees the pixels too.
+    close: () =>
+      enqueue(() => isCurrent(holder) && runJob('freeInk', id)).catch(() => {}),
+  };
+}
