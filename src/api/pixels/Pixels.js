@@ -5,6 +5,7 @@ import {thumbnailFrame} from '../../canvas/output/sizes';
 import {overviewOf} from '../../canvas/photo/tile_grid';
 import {damagedImage} from '../../utils/import_problems';
 import {createQueue} from '../../utils/queue';
+import {openInkPainter} from './ink_painter';
 import {currentThread, isCurrent, runJob} from './thread';
 
 const enqueue = createQueue();
@@ -119,4 +120,4 @@ function openThumbnail(locate, {width, height}) {
 /** The image of a tile, which the caller then owns; or null if its source is closed. */
 const cutTile = async tile => askers.get(tile.sourceId)?.('cut', tile) ?? null;
 
-export default {open, openThumbnail, cutTile};
+export default {open, openThumbnail, cutTile, openInkPainter};
