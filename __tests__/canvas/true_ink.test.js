@@ -2,8 +2,8 @@
 import {Skia} from '@shopify/react-native-skia';
 import fc from 'fast-check';
 import {pieceOf, piecesOf, spanCount} from '../../src/canvas/marks/curve';
-import {isHit} from '../../src/canvas/marks/hit';
-import {drawPiece, makeBrush, releasePiece} from '../../src/canvas/marks/paint';
+import {drawPiece, isHit, releasePiece} from '../../src/canvas/marks/kinds';
+import {makeBrush} from '../../src/canvas/marks/paint';
 import {addSample, createTrace} from '../../src/canvas/tools/smoothing';
 import {distance} from '../../src/canvas/geometry/rect';
 
@@ -16,7 +16,7 @@ const spread = values => Math.max(...values) - Math.min(...values);
 function strokeOf(samples, px = 1) {
   const trace = createTrace(px);
   samples.forEach(([x, y]) => addSample(trace, {x: x * px, y: y * px}));
-  return {color: 'red', width: 4, points: trace.points};
+  return {tool: 'pen', color: 'red', width: 4, points: trace.points};
 }
 
 /** Points of a stroke's centre line, `step` apart. */

@@ -1,9 +1,12 @@
 import {types} from 'mobx-state-tree';
-import {PEN_COLORS, PENS} from '../utils/pen';
+import {TOOLS} from '../canvas/tools/tools';
 
-/** `size` is one of the pen's widths, whichever tool this is. */
+/** The tools that make marks. */
+export const PEN_NAMES = Object.keys(TOOLS).filter(name => TOOLS[name].ink);
+
+/** `size` is one of the pen's widths, for a tool that has a width. */
 const Pen = types
-  .model('Pen', {color: types.string, size: types.number})
+  .model('Pen', {color: types.string, size: types.maybe(types.number)})
   .actions(self => ({
     chooseColor(color) {
       self.color = color;
@@ -13,27 +16,24 @@ const Pen = types
     },
   }));
 
-/** The pen and the highlighter, which carry over from image to image. */
+const penOf = name => [name, types.optional(Pen, TOOLS[name].ink.initial)];
+
+/** Each such tool's colour and size, which carry over from image to image. */
 export default types
   .model('Pens', {
-    last_used: types.enumeration(Object.keys(PENS)),
-    pen: Pen,
-    highlighter: Pen,
+    last_used: types.optional(types.enumeration(PEN_NAMES), PEN_NAMES[0]),
+    ...Object.fromEntries(PEN_NAMES.map(penOf)),
   })
   .views(self => ({
     /** What the canvas needs to draw with one of them. */
-    optionsOf: name => ({
-      color: self[name].color,
-      width: self[name].size * PENS[name].breadth,
-    }),
+    optionsOf(name) {
+      const {color, size} = self[name];
+      return {color, width: size && size * TOOLS[name].ink.widthPerSize};
+    },
   }))
   .actions(self => ({
     pickUp(name) {
       self.last_used = name;
     },
   }))
-  .create({
-    last_used: 'pen',
-    pen: {color: PEN_COLORS.red, size: 4},
-    highlighter: {color: PEN_COLORS.yellow, size: 8},
-  });
+  .create();

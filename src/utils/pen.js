@@ -9,15 +9,17 @@ export const PEN_COLORS = {
   white: '#FFFFFF',
 };
 
+/** The pen's hues, as light as a highlighter's ink must be to leave text clear. */
+export const HIGHLIGHTER_COLORS = {
+  red: '#FF8A84',
+  orange: '#FFB83D',
+  yellow: '#FFFA00',
+  green: '#5CFF7A',
+  blue: '#66D4FF',
+  purple: '#E29BFF',
+};
+
 /** The pen's widths, in screen px at the moment of drawing. */
 export const PEN_WIDTHS = [2, 4, 8, 16];
 
-/**
- * The tools that lay ink, from the lowest ink up. `breadth` multiplies the
- * pen's widths. All of one tool's ink is laid down at once, at its `opacity`,
- * so that no overlap is darker.
- */
-export const PENS = {
-  highlighter: {opacity: 0.4, breadth: 2},
-  pen: {opacity: 1, breadth: 1},
-};
+export const PENS = {highlighter: {}, cover: {}, pen: {}};

@@ -11,7 +11,7 @@ import {line} from './line';
 // Everything else handles pieces, and knows no kind.
 
 /** By a stroke's `tool`. Each has a layer of its own, the lowest first. */
-const KINDS = {highlighter: line, cover: block, pen: line};
+const KINDS = {highlighter: {...line, isTint: true}, cover: block, pen: line};
 
 export const LAYERS = Object.keys(KINDS);
 
@@ -19,6 +19,9 @@ export const layerOf = ({tool}) => tool;
 
 /** Whether the screen keeps a layer as pixels, or draws it in every frame. */
 export const isCached = layer => KINDS[layer].isCached;
+
+/** Whether a layer tints the image, or hides it. */
+export const isTint = layer => Boolean(KINDS[layer].isTint);
 
 export const piecesOf = stroke => KINDS[stroke.tool].piecesOf(stroke);
 

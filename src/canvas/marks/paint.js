@@ -7,16 +7,17 @@ import {
   StrokeCap,
   StrokeJoin,
 } from '@shopify/react-native-skia/lib/module/skia/types/Paint/Paint';
-import {clipTo} from '../skia/drawing';
 import {inflate, overlaps} from '../geometry/rect';
 import {
   boundsAround,
   drawPiece,
+  isTint,
   layerOf,
   LAYERS,
   piecesOf,
   releasePiece,
 } from './kinds';
+import {applyTint, makeTint, releaseTint} from './tint';
 
 export {drawPiece, releasePiece};
 
@@ -32,29 +33,22 @@ export function makeBrush(Skia) {
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeCap(StrokeCap.Round);
   paint.setStrokeJoin(StrokeJoin.Round);
-  return {Skia, paint, fill: Skia.Paint(), glaze: Skia.Paint()};
+  return {Skia, paint, fill: Skia.Paint(), tint: makeTint(Skia)};
 }
 
-export function releaseBrush({paint, fill, glaze}) {
+export function releaseBrush({paint, fill, tint}) {
   fill.dispose();
   paint.dispose();
-  glaze.dispose();
+  releaseTint(tint);
 }
 
-/** Lays down all that `draw` draws within `bounds`, at the tool's opacity. */
-export function layInk(canvas, tool, {glaze}, bounds, draw) {
-  if (tool !== 'highlighter') {
+/** Lays a layer's ink, which `draw` draws opaque within `bounds`, on the image. */
+export function layInk(canvas, layer, {tint}, bounds, draw) {
+  if (isTint(layer)) {
+    applyTint(canvas, tint, bounds, draw);
+  } else {
     draw();
-    return;
   }
-  // A clip sizes the layer: on a phone, saveLayer frees a plain rect too early.
-  canvas.save();
-  clipTo(canvas, bounds);
-  glaze.setAlphaf(0.4);
-  canvas.saveLayer(glaze);
-  draw();
-  canvas.restore();
-  canvas.restore();
 }
 
 /**

@@ -7,6 +7,13 @@ import {
 import {drawStrokes} from '../marks/paint';
 import {previewSize, savedScale, savedSize, thumbnailSize} from './sizes';
 import {drawArea, render, sizeOf} from '../skia/raster';
+import {drawCoveredArea} from './covered';
+
+/** Draws a piece of the source with the strokes, as they are saved at `scale`. */
+export function drawFlattened(Skia, canvas, source, strokes, piece, scale) {
+  drawCoveredArea(Skia, canvas, source, strokes, piece);
+  drawStrokes(Skia, canvas, strokes, piece.area, scale);
+}
 
 /** The image to save: `frame` of the source, with the strokes on it. */
 export function flatten(Skia, source, strokes, frame) {

@@ -1,55 +1,84 @@
 'worklet';
 
-import {markStrokes, strokesHitBy} from '../ink/board';
+import {between, inflate} from '../geometry/rect';
 import {toImage} from '../geometry/viewport';
+import {flagMarks, leastWidthOf, marksNear} from '../ink/ink';
+import {isHit} from '../marks/kinds';
 import {outline} from './outline';
 
-const ERASER_REACH_PX = 12;
+const REACH_PX = 12;
+// For each move and each frame. On heavy ink, the rest waits for the next.
+const BUDGET_MS = 2;
 
-const ordersOf = strokes => strokes.map(({order}) => order);
-
-function move({board, view, limits}, swipe, finger) {
-  const hit = strokesHitBy(board, {
-    start: swipe.start,
-    from: toImage(view, swipe.tip),
-    to: toImage(view, finger),
-    reach: ERASER_REACH_PX / view.scale,
-    frame: limits.frame,
-  });
-  markStrokes(board, ordersOf(hit), {isUnderEraser: true});
-  swipe.erased.push(...hit);
-  swipe.tip = finger;
-}
-
-function down(scene, finger) {
-  const swipe = {start: toImage(scene.view, finger), tip: finger, erased: []};
-  move(scene, swipe, finger);
-  return swipe;
-}
-
-function up(scene, swipe, finger) {
-  move(scene, swipe, finger);
-  const {erased} = swipe;
-  markStrokes(scene.board, ordersOf(erased), {
-    isKept: false,
-    isUnderEraser: false,
-  });
-  if (erased.length > 0) {
-    scene.outbox.push({erasedIds: erased.map(({id}) => id)});
+/** Hides what the waiting swipes touch, until the time is `deadline`. */
+function erase(scene, {waiting, erasedIds}, deadline) {
+  const leastWidth = leastWidthOf(scene);
+  while (waiting.length > 0) {
+    const swipe = waiting[0];
+    const {from, to, reach} = swipe;
+    swipe.untested =
+      swipe.untested ??
+      marksNear(scene, inflate(between(from, to), reach + leastWidth));
+    const next = swipe.untested.pop();
+    if (!next) {
+      waiting.shift();
+    } else if (next.pieces.some(piece => isHit(piece, swipe, leastWidth))) {
+      erasedIds.push(next.mark.id);
+      flagMarks(scene, [next.mark.id], {isUnderEraser: true});
+      scene.needsPaint = true;
+    }
+    if (Date.now() >= deadline) {
+      return;
+    }
   }
 }
 
-function cancel(scene, swipe) {
-  markStrokes(scene.board, ordersOf(swipe.erased), {isUnderEraser: false});
+function hold(scene, erasing, now) {
+  erase(scene, erasing, now + BUDGET_MS);
+  return erasing.waiting.length > 0;
 }
 
-function draw(canvas, {board}, swipe) {
-  const {paint} = board.brush;
-  if (swipe) {
+function move(scene, erasing, finger, now) {
+  const {view, limits} = scene;
+  erasing.waiting.push({
+    start: erasing.start,
+    from: toImage(view, erasing.finger),
+    to: toImage(view, finger),
+    reach: REACH_PX / view.scale,
+    frame: limits.frame,
+    untested: null,
+  });
+  erasing.finger = finger;
+  hold(scene, erasing, now);
+}
+
+function down(scene, finger, now) {
+  const start = toImage(scene.view, finger);
+  const erasing = {start, finger, waiting: [], erasedIds: []};
+  move(scene, erasing, finger, now);
+  return erasing;
+}
+
+function up(scene, erasing) {
+  const {erasedIds} = erasing;
+  erase(scene, erasing, Infinity);
+  flagMarks(scene, erasedIds, {isKept: false, isUnderEraser: false});
+  if (erasedIds.length > 0) {
+    scene.outbox.push({erasedIds});
+  }
+}
+
+function cancel(scene, {erasedIds}) {
+  flagMarks(scene, erasedIds, {isUnderEraser: false});
+}
+
+function draw(canvas, {brush: {paint}}, erasing) {
+  if (erasing) {
+    const {x, y} = erasing.finger;
     outline(paint, 'white', 1.5, () =>
-      canvas.drawCircle(swipe.tip.x, swipe.tip.y, ERASER_REACH_PX, paint),
+      canvas.drawCircle(x, y, REACH_PX, paint),
     );
   }
 }
 
-export const eraser = {down, move, up, cancel, draw};
+export const eraser = {label: 'Eraser', down, move, hold, up, cancel, draw};

@@ -12,17 +12,25 @@ const FAST_STEP_PX = 8;
 // A closer sample adds no shape, and only stands in as the tip.
 const LEAST_STEP_PX = 1;
 
-/** `px` is the length of a screen px in the units of the samples. */
-export const createTrace = px => ({
-  px,
-  samples: [],
-  /** How far along the line each sample is. */
-  along: [],
-  blurred: [],
-  /** The result, as x, y pairs. The first `settled` never move again. */
-  points: [],
-  settled: 0,
-});
+/**
+ * `px` is the length of a screen px in the units of the samples. The line goes
+ * on from any `fixed` x, y pairs, which stay as they are.
+ */
+export function createTrace(px, fixed = []) {
+  const count = fixed.length / 2;
+  return {
+    px,
+    samples: [...fixed],
+    /** How far along the line each sample is, from the last fixed point. */
+    along: Array.from({length: count}, (_, index) =>
+      index < count - 1 ? -Infinity : 0,
+    ),
+    blurred: [...fixed],
+    /** The result, as x, y pairs. The first `settled` never move again. */
+    points: [...fixed],
+    settled: count,
+  };
+}
 
 /** Writes the mean of `from` around a sample into `to`. The ends stay put. */
 function blur({along, px}, from, to, index) {

@@ -1,8 +1,9 @@
 import {types} from 'mobx-state-tree';
 import Haptics from '../../api/Haptics';
 import * as history from '../../canvas/marks/history';
-import Pens from '../Pens';
+import Pens, {PEN_NAMES} from '../Pens';
 import CropTool from './CropTool';
+import Viewpoint from './Viewpoint';
 
 const penTool = name => ({
   get options() {
@@ -18,6 +19,7 @@ const Markup = types
     bounds: types.frozen(),
     tool: types.optional(types.string, () => Pens.last_used),
     cropping: types.optional(CropTool, {}),
+    viewpoint: types.optional(Viewpoint, {}),
   })
   // Held by reference: no stroke is copied or made observable.
   .volatile(self => ({
@@ -25,13 +27,11 @@ const Markup = types
     /** Above the id of every stroke that this image has had. */
     next_id: 0,
     /**
-     * Each may have `options` for the canvas, a `frame` to show in place of the
+     * The tools that keep state here. Each may have `options` for the canvas, a `frame` to show in place of the
      * crop, a `change` that is not yet a step, and pickUp, putDown and accept.
      */
     tools: {
-      pen: penTool('pen'),
-      highlighter: penTool('highlighter'),
-      eraser: {},
+      ...Object.fromEntries(PEN_NAMES.map(name => [name, penTool(name)])),
       crop: self.cropping,
     },
   }))
@@ -50,7 +50,7 @@ const Markup = types
       return self.crop ?? self.bounds;
     },
     get in_hand() {
-      return self.tools[self.tool];
+      return self.tools[self.tool] ?? {};
     },
     get has_changes() {
       return Boolean(self.strokes.length || self.crop || self.in_hand.change);
@@ -87,7 +87,7 @@ const Markup = types
       const {edit, step} = direction(self.edit);
       self.edit = edit;
       self.in_hand.pickUp?.(self);
-      announce(step);
+      announce({...step, mustBeSeen: true});
     }
 
     function erase(ids) {
@@ -108,7 +108,7 @@ const Markup = types
           self.next_id = Number(action.stroke.id) + 1;
         } else if (action.erasedIds) {
           erase(new Set(action.erasedIds));
-        } else if (action.straightened) {
+        } else if (action.tidied) {
           Haptics.tap();
         } else {
           self.in_hand.accept?.(action);
@@ -145,6 +145,7 @@ const Markup = types
       /** Applies what a tool with a view of its own holds, and takes the pen again. */
       finishTool() {
         if (self.in_hand.frame) {
+          self.in_hand.confirm();
           self.chooseTool(Pens.last_used);
         }
       },

@@ -1,0 +1,97 @@
+'worklet';
+
+import {distance, overlaps} from '../geometry/rect';
+import {toImage} from '../geometry/viewport';
+import {addPiece, clearMark, setTip, startMark} from '../ink/ink';
+import {pieceOf, spanCount, SPANS_PER_PIECE} from '../marks/curve';
+import {areaInSight} from './in_sight';
+import {addPoint, createSketch, pointsOf, settledCount, tidy} from './sketch';
+
+// A finger that stays this near for this long tidies its stroke.
+const HOLD_SLOP_PX = 5;
+const HOLD_MS = 500;
+
+function addSpans(scene, drawing, end) {
+  const {stroke, added} = drawing;
+  const piece = pieceOf(stroke, added, end);
+  addPiece(scene, stroke, piece);
+  drawing.added = end;
+  drawing.shows = drawing.shows || overlaps(piece.bounds, stroke.clip);
+}
+
+function show(scene, drawing) {
+  const {stroke, sketch} = drawing;
+  stroke.points = pointsOf(sketch);
+  // A span bends toward the point after its end, so that must have settled too.
+  while (drawing.added + SPANS_PER_PIECE + 1 < settledCount(sketch)) {
+    addSpans(scene, drawing, drawing.added + SPANS_PER_PIECE);
+  }
+  setTip(scene, [pieceOf(stroke, drawing.added, spanCount(stroke))]);
+}
+
+function move(scene, drawing, finger, now) {
+  const {sketch, rest} = drawing;
+  const {shape} = sketch;
+  addPoint(sketch, toImage(scene.view, finger));
+  show(scene, drawing);
+  if (sketch.shape !== shape || distance(rest.finger, finger) > HOLD_SLOP_PX) {
+    const drawn = pointsOf(sketch).length;
+    drawing.rest = {finger, isTimed: !sketch.shape, since: now, drawn};
+  }
+}
+
+function down(scene, finger, now) {
+  const {view, tool} = scene;
+  const drawing = {
+    stroke: startMark(scene, {
+      tool: tool.name,
+      color: tool.color,
+      width: tool.width / view.scale,
+      points: [],
+      clip: areaInSight(scene, tool.width / 2),
+    }),
+    sketch: createSketch(1 / view.scale),
+    /** How many spans are final, and whether any of them is in sight. */
+    added: 0,
+    shows: false,
+    rest: {finger, isTimed: false},
+  };
+  move(scene, drawing, finger, now);
+  return drawing;
+}
+
+function hold(scene, drawing, now) {
+  const {stroke, sketch, rest} = drawing;
+  if (!rest.isTimed || now - rest.since < HOLD_MS) {
+    return rest.isTimed;
+  }
+  rest.isTimed = false;
+  if (tidy(sketch, rest.drawn)) {
+    clearMark(scene, stroke);
+    Object.assign(drawing, {added: 0, shows: false});
+    show(scene, drawing);
+    scene.outbox.push({tidied: true});
+    scene.needsPaint = true;
+  }
+  return false;
+}
+
+function cancel(scene, {stroke}) {
+  clearMark(scene, stroke);
+}
+
+function up(scene, drawing) {
+  const count = spanCount(drawing.stroke);
+  setTip(scene, []);
+  while (drawing.added < count) {
+    addSpans(scene, drawing, Math.min(drawing.added + SPANS_PER_PIECE, count));
+  }
+  if (drawing.shows) {
+    scene.outbox.push({stroke: drawing.stroke});
+  } else {
+    cancel(scene, drawing);
+  }
+}
+
+/** What a finger does with a tool whose ink follows it. */
+export const freehand = {down, move, hold, up, cancel};
