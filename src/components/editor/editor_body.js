@@ -1,34 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
 import FullNotice from '../frame/full_notice';
-import Toolbar from './toolbar';
+import {TopHeader} from './editor_header';
+import MarkupCanvas from './markup_canvas';
 
-const MarkupCanvas = observer(function MarkupCanvas({session}) {
-  const {photo, cutTile, markup, stored_path} = session;
-  return (
-    <View style={[styles.surround, {backgroundColor: usePalette().surround}]}>
-      <PhotoCanvas
-        photo={photo}
-        cutTile={cutTile}
-        markup={markup}
-        setup={markup.setup}
-        label="Image being edited"
-        testID="editor-canvas">
-        <Toolbar markup={markup} hasSavedMarks={Boolean(stored_path)} />
-      </PhotoCanvas>
-    </View>
-  );
-});
+// Narrower than this, bars at the sides would leave the canvas too little.
+const LEAST_WIDE_PX = 480;
 
-export default observer(function EditorBody({session}) {
+/** What stands in for an image that is not open. */
+const Opening = observer(function Opening({session}) {
   const navigation = useNavigation();
   const palette = usePalette();
-  const {photo, failure} = session;
+  const {failure} = session;
 
   if (failure) {
     return (
@@ -56,21 +44,34 @@ export default observer(function EditorBody({session}) {
       </FullNotice>
     );
   }
-  if (!photo) {
-    return (
-      <View
-        role="progressbar"
-        aria-label="Opening image"
-        style={styles.progress}>
-        <ActivityIndicator size="large" color={palette.accent} />
-        <Label tone="muted">Opening image…</Label>
-      </View>
-    );
-  }
-  return <MarkupCanvas session={session} />;
+  return (
+    <View role="progressbar" aria-label="Opening image" style={styles.progress}>
+      <ActivityIndicator size="large" color={palette.accent} />
+      <Label tone="muted">Opening image…</Label>
+    </View>
+  );
+});
+
+export default observer(function EditorBody({session}) {
+  const [isWide, setIsWide] = useState(false);
+  const onLayout = ({nativeEvent: {layout}}) =>
+    setIsWide(layout.width > Math.max(layout.height, LEAST_WIDE_PX));
+
+  return (
+    <View style={styles.fill} onLayout={onLayout}>
+      {session.photo && !session.failure ? (
+        <MarkupCanvas session={session} isWide={isWide} />
+      ) : (
+        <>
+          <TopHeader session={session} />
+          <Opening session={session} />
+        </>
+      )}
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({
-  surround: {flex: 1},
+  fill: {flex: 1},
   progress: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12},
 });

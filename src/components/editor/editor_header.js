@@ -1,14 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {TOOLS} from '../../canvas/tools/tools';
 import Button from '../controls/button';
 import HeaderBar from '../header/header_bar';
 import IconButton from '../header/icon_button';
-import HistoryButton from './history_button';
+import Hint from './hint';
+import HistoryButtons from './history_buttons';
 import QueueButton from './queue_button';
+import SideBar from './side_bar';
+import ZoomButton from './zoom_button';
 
-export default observer(function EditorHeader({session}) {
-  const {markup} = session;
+export function SaveButton({session}) {
   const navigation = useNavigation();
 
   function showSaveSheet() {
@@ -18,52 +21,67 @@ export default observer(function EditorHeader({session}) {
   }
 
   return (
+    <Button
+      label="Save"
+      inBar
+      testID="editor-save"
+      style={styles.save}
+      onPress={showSaveSheet}
+    />
+  );
+}
+
+/** The zoom, or else, until the first stroke, how to use the tool. */
+const Status = observer(function Status({markup, isUpright}) {
+  const {viewpoint, tool, next_id} = markup;
+  const {hint} = TOOLS[tool];
+  if (viewpoint.zoom !== 1) {
+    return <ZoomButton viewpoint={viewpoint} />;
+  }
+  return hint && next_id === 0 && <Hint isUpright={isUpright}>{hint}</Hint>;
+});
+
+const Leading = observer(function Leading({session: {markup}, isUpright}) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon="close"
+        label="Cancel"
+        testID="editor-cancel"
+        onPress={() => navigation.goBack()}
+      />
+      {!isUpright && <QueueButton />}
+      <View style={styles.status}>
+        {markup && <Status markup={markup} isUpright={isUpright} />}
+      </View>
+    </>
+  );
+});
+
+/** On a wide screen. The left thumb gets Undo and Redo, and the right one Save. */
+export const SideHeader = observer(function SideHeader({session}) {
+  return (
+    <SideBar side="left" style={styles.side}>
+      <Leading session={session} isUpright />
+      <HistoryButtons markup={session.markup} />
+    </SideBar>
+  );
+});
+
+export const TopHeader = observer(function TopHeader({session}) {
+  return (
     <HeaderBar
-      left={
-        <>
-          <IconButton
-            icon="close"
-            label="Cancel"
-            testID="editor-cancel"
-            onPress={() => navigation.goBack()}
-          />
-          <QueueButton />
-        </>
-      }
-      right={
-        markup && (
-          <>
-            <HistoryButton
-              name="undo"
-              label="Undo"
-              isEnabled={() => markup.can_undo}
-              onPress={markup.undo}
-            />
-            <HistoryButton
-              name="redo"
-              label="Redo"
-              isEnabled={() => markup.can_redo}
-              onPress={markup.redo}
-            />
-            <Button
-              label="Save"
-              inBar
-              testID="editor-save"
-              style={styles.save}
-              onPress={showSaveSheet}
-            />
-          </>
-        )
-      }
+      left={<Leading session={session} />}
+      right={session.markup && <SaveButton session={session} />}
     />
   );
 });
 
+export default () => null;
+
 const styles = StyleSheet.create({
-  save: {
-    minWidth: 68,
-    paddingHorizontal: 10,
-    marginRight: 4,
-    marginVertical: 3,
-  },
+  side: {width: 56},
+  status: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  save: {minWidth: 68, paddingHorizontal: 10, marginHorizontal: 4},
 });

@@ -1,74 +1,42 @@
 import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {TOOLS} from '../../canvas/tools/tools';
 import Pens from '../../stores/Pens';
-import {PEN_COLORS, PEN_WIDTHS, PENS} from '../../utils/pen';
-import usePalette from '../controls/use_palette';
-import Option, {OptionRow} from './option';
+import ColorOptions from './color_options';
+import Divider from './divider';
+import WidthOptions, {WidthButton} from './width_options';
 
-const SWATCH_PX = 28;
-const SAMPLE_PX = 26;
-
-export const ColorOptions = observer(function ColorOptions() {
-  const {text, muted} = usePalette();
+/** The colours of the pen in hand. Any widths take their place when asked for. */
+export default observer(function PenOptions({isUpright}) {
+  const [showsWidths, setShowsWidths] = useState(false);
   const pen = Pens[Pens.last_used];
+  const {ink} = TOOLS[Pens.last_used];
   return (
-    <OptionRow label="Colour">
-      {Object.entries(PEN_COLORS).map(([name, color]) => (
-        <Option
-          key={name}
-          label={`Colour ${name}`}
-          testID={`color-${name}`}
-          isChosen={pen.color === color}
-          chosenStyle={{borderColor: text}}
-          onPress={() => pen.chooseColor(color)}>
-          <View
-            style={[
-              styles.swatch,
-              {backgroundColor: color, borderColor: muted},
-            ]}
+    <View style={!isUpright && styles.row}>
+      {showsWidths && ink.sizes ? (
+        <WidthOptions
+          pen={pen}
+          ink={ink}
+          isUpright={isUpright}
+          onChosen={() => setShowsWidths(false)}
+        />
+      ) : (
+        <ColorOptions pen={pen} colors={ink.colors} isUpright={isUpright} />
+      )}
+      {ink.sizes && (
+        <>
+          {!isUpright && <Divider />}
+          <WidthButton
+            pen={pen}
+            ink={ink}
+            isOpen={showsWidths}
+            onPress={() => setShowsWidths(!showsWidths)}
           />
-        </Option>
-      ))}
-    </OptionRow>
+        </>
+      )}
+    </View>
   );
 });
 
-/** Each is a short stroke, in the text's colour, since ink may match the bar. */
-export const WidthOptions = observer(function WidthOptions() {
-  const {text, divider} = usePalette();
-  const pen = Pens[Pens.last_used];
-  return (
-    <OptionRow label="Width">
-      <View style={[styles.divider, {backgroundColor: divider}]} />
-      {PEN_WIDTHS.map(size => (
-        <Option
-          key={size}
-          label={`Width ${size * PENS[Pens.last_used].breadth}`}
-          testID={`width-${size}`}
-          isChosen={pen.size === size}
-          chosenStyle={{borderColor: text}}
-          onPress={() => pen.chooseSize(size)}>
-          <View
-            style={[styles.sample, {height: size, backgroundColor: text}]}
-          />
-        </Option>
-      ))}
-    </OptionRow>
-  );
-});
-
-const styles = StyleSheet.create({
-  // The rim lets white and black show on either bar.
-  swatch: {
-    width: SWATCH_PX,
-    height: SWATCH_PX,
-    borderRadius: SWATCH_PX / 2,
-    borderWidth: StyleSheet.hairlineWidth,
-  },
-  divider: {position: 'absolute', top: 8, bottom: 8, left: -1, width: 1},
-  sample: {
-    width: SAMPLE_PX,
-    borderRadius: SAMPLE_PX / 2,
-    transform: [{rotate: '-45deg'}],
-  },
-});
+const styles = StyleSheet.create({row: {flex: 1, flexDirection: 'row'}});
