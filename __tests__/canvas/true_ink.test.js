@@ -2,7 +2,7 @@
 import {Skia} from '@shopify/react-native-skia';
 import fc from 'fast-check';
 import {pieceOf, piecesOf, spanCount} from '../../src/canvas/marks/curve';
-import {drawPiece, isHit, releasePiece} from '../../src/canvas/marks/kinds';
+import {drawPiece, isHit} from '../../src/canvas/marks/kinds';
 import {makeBrush} from '../../src/canvas/marks/paint';
 import {addSample, createTrace} from '../../src/canvas/tools/smoothing';
 import {distance} from '../../src/canvas/geometry/rect';
@@ -22,9 +22,10 @@ function strokeOf(samples, px = 1) {
 /** Points of a stroke's centre line, `step` apart. */
 function centreLine(stroke, step = 0.25) {
   const piece = pieceOf(stroke, 0, spanCount(stroke));
-  drawPiece({drawPath() {}}, piece, brush, 0);
-  const contour = Skia.ContourMeasureIter(piece.path, false, 20).next();
-  releasePiece(piece);
+  let contour;
+  const drawPath = path =>
+    (contour = Skia.ContourMeasureIter(path, false, 20).next());
+  drawPiece({drawPath}, piece, brush, 0);
   return times(Math.floor((contour?.length() ?? -1) / step) + 1, at => {
     const [{x, y}] = contour.getPosTan(at * step);
     return {x, y};

@@ -31,7 +31,7 @@ export const boundsAround = pieces =>
 /** A rect that holds all of a stroke's ink, at its own width. */
 export const boundsOf = stroke => boundsAround(piecesOf(stroke));
 
-/** Draws for the screen and the file alike. The piece may keep a `path`. */
+/** Draws for the screen and the file alike. */
 export const drawPiece = (canvas, piece, brush, leastWidth) =>
   KINDS[piece.stroke.tool].draw(canvas, piece, brush, leastWidth);
 

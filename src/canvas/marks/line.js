@@ -26,14 +26,15 @@ function buildPath(Skia, curve) {
 function draw(canvas, piece, {Skia, paint}, leastWidth) {
   const {color, width, clip} = piece.stroke;
   const isCut = clip && !contains(clip, inflate(piece.bounds, leastWidth));
-  piece.path = piece.path ?? buildPath(Skia, piece.curve);
+  const path = buildPath(Skia, piece.curve);
   paint.setColor(Skia.Color(color));
   paint.setStrokeWidth(Math.max(width, leastWidth));
   if (isCut) {
     canvas.save();
     clipTo(canvas, clip);
   }
-  canvas.drawPath(piece.path, paint);
+  canvas.drawPath(path, paint);
+  path.dispose();
   if (isCut) {
     canvas.restore();
   }

@@ -67,10 +67,7 @@ export function drawStrokes(Skia, canvas, strokes, frame, scale) {
     if (pieces.length > 0) {
       const bounds = inflate(boundsAround(pieces), leastWidth);
       layInk(canvas, layer, brush, bounds, () =>
-        pieces.forEach(piece => {
-          drawPiece(canvas, piece, brush, leastWidth);
-          releasePiece(piece);
-        }),
+        pieces.forEach(piece => drawPiece(canvas, piece, brush, leastWidth)),
       );
     }
   }

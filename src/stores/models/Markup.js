@@ -1,5 +1,6 @@
 import {types} from 'mobx-state-tree';
 import Haptics from '../../api/Haptics';
+import Pixels from '../../api/pixels/Pixels';
 import * as history from '../../canvas/marks/history';
 import Pens, {PEN_NAMES} from '../Pens';
 import CropTool from './CropTool';
@@ -120,6 +121,8 @@ const Markup = types
         inkListeners.add(listener);
         return () => inkListeners.delete(listener);
       },
+
+      openInkPainter: () => Pixels.openInkPainter(),
 
       undo() {
         if (self.can_undo) {
