@@ -12,8 +12,10 @@ jest.mock('react-native-zip-archive', () => require('./fakes/zip_archive'));
 jest.mock('@react-native-documents/picker', () =>
   require('./fakes/document_picker'),
 );
+jest.mock('react-native-share', () => require('./fakes/share'));
 
 export {device};
+export {shareSheets} from './fakes/share';
 export {query} from './fakes/quick_sqlite';
 
 /** Ends the app's process: what was not committed is lost, and faults end. */

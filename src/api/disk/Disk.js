@@ -10,8 +10,11 @@ export const absolutePath = path => `${RNFS.DocumentDirectoryPath}/${path}`;
 
 export const pathAt = uri => decodeURIComponent(uri.replace('file://', ''));
 
+// Android finds no type for a name that holds any of these three unescaped.
+const escapeName = name => encodeURIComponent(name).replace(/[!'~]/g, escape);
+
 export const uriOf = file =>
-  `file://${file.split('/').map(encodeURIComponent).join('/')}`;
+  `file://${file.split('/').map(escapeName).join('/')}`;
 
 /** Each call, on each system, has its own way to say so. */
 const isNotFound = ({code, message}) =>

@@ -47,6 +47,18 @@ async function write(path, contents) {
   await new Blob([contents]).stream().pipeTo(await handle.createWritable());
 }
 
+// A download that has started keeps its Blob.
+const DOWNLOAD_START_MS = 60000;
+
+/** Puts a file among the user's downloads. */
+export function download(file, name) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file);
+  link.download = name;
+  link.click();
+  setTimeout(URL.revokeObjectURL, DOWNLOAD_START_MS, link.href);
+}
+
 export default {
   makeFolder: path => walkTo(path, {create: true}),
 
