@@ -1,12 +1,15 @@
 // What is deleted or replaced can be read from no file, and takes no room.
+import fs from 'node:fs';
 import fc from 'fast-check';
-import {device, query, reinstall} from '../support/phone';
+import {device, query, quit, reinstall} from '../support/phone';
 import Repository from '../../src/api/archive/Repository';
+import {attempt} from '../support/interruptions';
 import {
   addImage,
   addLink,
   addMany,
   addPath,
+  archivePath,
   bytesOnDisk,
   relaunch,
   textOnDisk,
@@ -17,8 +20,12 @@ let inbox;
 async function start() {
   await Repository.open();
   [inbox] = await addPath('Inbox');
+  await Repository.wipeErasedText();
 }
 beforeEach(start);
+
+const wipesAnything = async () =>
+  (await attempt(Repository.wipeErasedText)).steps.includes('read range');
 
 // Long enough to spill onto pages of its own.
 const note = 'secret '.repeat(700) + '😀'.repeat(100);
@@ -64,51 +71,111 @@ describe.each([
     expect(textOnDisk()).not.toContain('secret');
   });
 
-  test('has the database rebuilt once, even after a kill', async () => {
+  test('has the database wiped once, even after a kill', async () => {
     await Repository.open();
-    device.beforeStep = jest.fn();
-    await Repository.rebuildIfNeeded();
-    await Repository.rebuildIfNeeded();
-    const steps = device.beforeStep.mock.calls.flat();
-    expect(steps.filter(step => step === 'VACUUM')).toHaveLength(1);
+    expect(await wipesAnything()).toBe(true);
+    expect(await wipesAnything()).toBe(false);
   });
 });
 
-test('a change that erases no text needs no rebuild', async () => {
+test('a change that erases no text needs no wipe', async () => {
   const [other] = await addPath('Other');
   const {id} = await addLink(inbox);
   await Repository.markOpened(id);
-  await Repository.saveItem({id, categoryId: other});
+  await Repository.saveItem({id, categoryId: other, note: 'Lime'});
+  await Repository.saveItem({
+    id,
+    title: 'A Link',
+    note: 'Lime leaves',
+    url: 'example.org/page/2',
+  });
+  await Repository.moveItems([id], inbox);
   await Repository.moveCategory(other, inbox);
-  expect(query('SELECT * FROM Upkeep')).toEqual([{needsRebuild: 0}]);
+  await Repository.renameCategory(other, 'Others');
+  expect(await wipesAnything()).toBe(false);
 });
 
-test('no copy outlives a rebuild, however SQLite has moved the rows about', async () => {
-  const count = 2500;
-  const [lengths] = fc.sample(
-    fc.noBias(fc.array(fc.nat(80), {minLength: count, maxLength: count})),
-    {numRuns: 1, seed: 1},
-  );
-  const ids = [];
-  const erased = new Set();
-  for (const [index, length] of lengths.entries()) {
-    const {id} = await addLink(inbox, {
-      note: `${length} ${`<${index}>`.repeat(length + 2)}`,
-    });
-    ids.push(id);
-    if (index % 2) {
-      const doomed = (index * 7919 + length) % ids.length;
-      await Repository.deleteItem(ids[doomed]);
-      erased.add(doomed);
+describe('a wipe', () => {
+  const allRows = () => JSON.stringify(query('SELECT * FROM Item'));
+  const fill = async (count, fields) => {
+    const [{id}] = await addMany(count, () => ({categoryId: inbox, ...fields}));
+    await Repository.deleteItem(id);
+  };
+
+  test('changes no row of a database that has several pointer maps', async () => {
+    await fill(900, {note});
+    expect(query('PRAGMA page_count')[0].page_count).toBeGreaterThan(1700);
+    const before = allRows();
+    await relaunch();
+    await Repository.checkDatabase();
+    expect(allRows() === before).toBe(true);
+  });
+
+  test('lets a query in after one batch, and starts again after a change', async () => {
+    await fill(100, {note});
+    let reads = 0;
+    let readsWhenAnswered;
+    device.beforeStep = step => {
+      if (step === 'read range' && ++reads === 3) {
+        addLink(inbox).then(() => (readsWhenAnswered = reads));
+      }
+    };
+    await Repository.wipeErasedText();
+    const [{page_count: pages}] = query('PRAGMA page_count');
+    expect(readsWhenAnswered).toBeLessThanOrEqual(4);
+    expect(reads).toBe(2 * Math.ceil(pages / 16));
+  });
+
+  test('that is killed at any step harms nothing, and stays due', async () => {
+    await fill(400);
+    const before = allRows();
+    quit();
+    const file = archivePath('archive.sqlite');
+    const unwiped = fs.readFileSync(file);
+    await Repository.open();
+    const {steps} = await attempt(Repository.wipeErasedText);
+    expect(steps).toContain('write range');
+    for (const at of steps.keys()) {
+      quit();
+      fs.writeFileSync(file, unwiped);
+      await Repository.open();
+      await attempt(Repository.wipeErasedText, index => index >= at);
+      quit();
+      await Repository.open();
+      await Repository.checkDatabase();
+      expect(allRows() === before).toBe(true);
+      expect(await wipesAnything()).toBe(at <= steps.indexOf('COMMIT'));
     }
+  });
+});
+
+test('no copy outlives a wipe, however SQLite has moved the rows about', async () => {
+  const numbers = fc.sample(fc.noBias(fc.nat(9999)), {numRuns: 6000, seed: 1});
+  const textOf = index =>
+    `${numbers[index]} ${`q${index}z`.repeat(1 + (numbers[index] % 14))}`;
+  const erased = new Set();
+  for (let end = 500; end <= numbers.length; end += 500) {
+    await addMany(500, at => {
+      const index = end - 1 - at;
+      return {id: `${index}`, categoryId: inbox, title: textOf(index)};
+    });
+    const doomed = numbers
+      .slice(end - 400, end)
+      .map(number => `${number % end}`);
+    await Repository.deleteItems(doomed);
+    doomed.forEach(id => erased.add(id));
   }
   const survivors = () =>
-    [...textOnDisk().matchAll(/<(\d+)><\1>/g)].filter(([, index]) =>
-      erased.has(Number(index)),
-    );
+    [...textOnDisk().matchAll(/q(\d+)z/g)]
+      .map(([, id]) => id)
+      .filter(id => erased.has(id));
   // Without this, the test would show nothing that the ones above do not.
   expect(survivors()).not.toEqual([]);
-  await relaunch();
+  await Repository.open();
+  // Every page is in SQLite's cache before the wipe, and is written after it.
+  await Repository.checkDatabase();
+  await Repository.wipeErasedText();
+  query('UPDATE Item SET updatedAt = updatedAt + 1');
   expect(survivors()).toEqual([]);
 });
 
@@ -146,15 +213,10 @@ describe.each(['ios', 'android'])('on %s, with not a byte free', os => {
     expect(await titlesOf({limit: 300})).toHaveLength(260);
   });
 
-  test('a rebuild fails harmlessly, and is done once there is room', async () => {
+  test('a wipe needs no more room than a delete', async () => {
     await Repository.deleteItem(items[0].id);
-    await expect(Repository.rebuildIfNeeded()).rejects.toMatchObject({
-      kind: 'no-space',
-    });
-    expect(await titlesOf({limit: 300})).toHaveLength(299);
-    expect(query('SELECT * FROM Upkeep')).toEqual([{needsRebuild: 1}]);
-    device.freeBytes = Infinity;
-    await relaunch();
-    expect(query('SELECT * FROM Upkeep')).toEqual([{needsRebuild: 0}]);
+    device.freeBytes = 0;
+    await Repository.wipeErasedText();
+    expect(await wipesAnything()).toBe(false);
   });
 });

@@ -154,5 +154,5 @@ export async function relaunch() {
   quit();
   await Repository.open();
   await Repository.sweep();
-  await Repository.rebuildIfNeeded();
+  await Repository.wipeErasedText();
 }

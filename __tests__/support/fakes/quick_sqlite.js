@@ -1,6 +1,7 @@
 // react-native-quick-sqlite over sql.js, which is the same SQLite 3.39. While it
 // is open, the database and its journal are in sql.js's own file system, where
-// they take up the device's free bytes. Closing copies both out as they stand.
+// they take up the device's free bytes. Closing copies the journal out as it
+// stands. The database's bytes are always those of its file on the device.
 import fs from 'node:fs';
 import {dirname, join} from 'node:path';
 import {device} from './device';
@@ -54,8 +55,24 @@ function meter(name, growthOf) {
   };
 }
 
+/** After a call on the open database, does the same to its file on the device. */
+function mirror(name, repeat) {
+  const call = SQL.files[name];
+  SQL.files[name] = (target, ...args) => {
+    const [bytesOrLength, from, length, at = target.position] = args;
+    const result = call(target, ...args);
+    if (current && (target.node ?? target).name === current.database.filename) {
+      repeat(current.descriptor, bytesOrLength, from, length, at);
+    }
+    return result;
+  };
+}
+
 beforeAll(async () => {
   SQL = await loadSqlJs();
+  mirror('read', fs.readSync);
+  mirror('write', fs.writeSync);
+  mirror('truncate', fs.ftruncateSync);
   meter('write', ({node, position}, _bytes, _from, length, at = position) =>
     Math.max(0, at + length - node.usedBytes),
   );
@@ -91,13 +108,13 @@ export function closeDatabase() {
     return;
   }
   const files = openFiles();
-  for (const {inside, outside} of files) {
-    fs.rmSync(outside, {force: true});
-    if (existsInside(inside)) {
-      fs.writeFileSync(outside, SQL.files.readFile(inside));
-    }
+  const [, journal] = files;
+  fs.rmSync(journal.outside, {force: true});
+  if (existsInside(journal.inside)) {
+    fs.writeFileSync(journal.outside, SQL.files.readFile(journal.inside));
   }
-  const {database} = current;
+  const {database, descriptor} = current;
+  fs.closeSync(descriptor);
   current = null;
   writesLeft = Infinity;
   database.close();
@@ -135,6 +152,6 @@ export function open({name, location}) {
     const journal = Uint8Array.from(fs.readFileSync(`${path}-journal`));
     SQL.files.writeFile(`/${database.filename}-journal`, journal);
   }
-  current = {path, database};
+  current = {path, database, descriptor: fs.openSync(path, 'r+')};
   return {executeAsync, close: closeDatabase};
 }

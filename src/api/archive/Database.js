@@ -1,17 +1,22 @@
+/* global btoa */
+import RNFS from 'react-native-fs';
 import {open} from 'react-native-quick-sqlite';
-import Disk from '../disk/Disk';
+import Disk, {absolutePath} from '../disk/Disk';
 import {
   currentFolder,
   DATABASE_FILE,
   inArchive,
+  PAGE_BYTES,
   RESERVE_BYTES,
   RESERVE_FILE,
 } from './layout';
 
 let connection = null;
 
-/* global btoa */
-const zeros = length => ({base64: btoa('\0'.repeat(length))});
+const zeros = length => btoa('\0'.repeat(length));
+
+const databaseFile = () => absolutePath(inArchive(DATABASE_FILE));
+const positionOf = page => (page - 1) * PAGE_BYTES;
 
 const reservedBytes = () =>
   Disk.locate(inArchive(RESERVE_FILE)).then(
@@ -39,11 +44,35 @@ export default {
     return rows._array;
   },
 
+  /** Pages count from 1. Each comes as one character for each byte. */
+  async readPages(first, count) {
+    const bytes = await Disk.readRange(
+      databaseFile(),
+      positionOf(first),
+      count * PAGE_BYTES,
+    );
+    return Array.from({length: count}, (_, index) =>
+      bytes.slice(index * PAGE_BYTES, (index + 1) * PAGE_BYTES),
+    );
+  },
+
+  /** The next commit flushes them to the disk with its own writes. */
+  async writeZeros(ranges) {
+    for (const {page, start, end} of ranges) {
+      await RNFS.write(
+        databaseFile(),
+        zeros(end - start),
+        positionOf(page) + start,
+        'base64',
+      );
+    }
+  },
+
   reservedBytes,
 
   async keepReserve() {
     if ((await reservedBytes()) < RESERVE_BYTES) {
-      await Disk.write(inArchive(RESERVE_FILE), zeros(RESERVE_BYTES));
+      await Disk.write(inArchive(RESERVE_FILE), {base64: zeros(RESERVE_BYTES)});
     }
   },
 

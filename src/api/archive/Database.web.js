@@ -35,6 +35,8 @@ export default {
   open: () => worker.open({folder: currentFolder(), name: DATABASE_FILE}),
   close: () => worker.close(),
   execute: (statement, params) => worker.execute(statement, params),
+  readPages: (first, count) => worker.readPages(first, count),
+  writeZeros: ranges => worker.writeZeros(ranges),
   reservedBytes: () => worker.sizeOf(reserve()),
   keepReserve: () => worker.resize(reserve(), RESERVE_BYTES),
   releaseReserve: () => worker.resize(reserve(), 0),

@@ -32,6 +32,10 @@ async function withFile({folder, name}, task) {
   }
 }
 
+// The pool keeps its files to itself, so their bytes are reached through SQL.
+const readPage = page =>
+  connection.selectValue('SELECT data FROM sqlite_dbpage WHERE pgno = ?', page);
+
 expose({
   async claim(name) {
     isClaimed ||= await takeLock(name);
@@ -62,6 +66,21 @@ expose({
 
   execute: (statement, params) =>
     connection.selectObjects(statement, params.length ? params : undefined),
+
+  readPages: (first, count) =>
+    Array.from({length: count}, (_, index) =>
+      String.fromCharCode.apply(null, readPage(first + index)),
+    ),
+
+  writeZeros(ranges) {
+    connection.transaction(() => {
+      for (const {page, start, end} of ranges) {
+        connection.exec('UPDATE sqlite_dbpage SET data = ? WHERE pgno = ?', {
+          bind: [readPage(page).fill(0, start, end), page],
+        });
+      }
+    });
+  },
 
   sizeOf: place => withFile(place, file => file.getSize()),
   resize: (place, bytes) => withFile(place, file => file.truncate(bytes)),

@@ -15,9 +15,10 @@ import {countItems, findItems, listItemIds, listItems} from './item_pages';
 import * as items from './items';
 import oldCalls from './old_calls';
 import {saveItem} from './saving';
-import {assertIntact, rebuildIfNeeded} from './schema';
+import {assertIntact} from './schema';
 import {deleteItems, moveItems} from './many_items';
 import {removeSetAside, setAside, setAsideBytes} from './set_aside';
+import {wipeErasedText} from './wiping';
 
 const locked =
   action =>
@@ -65,7 +66,7 @@ export {toProblem};
 export default {
   open,
   sweep,
-  rebuildIfNeeded: locked(rebuildIfNeeded),
+  wipeErasedText,
   usage: locked(async sql => ({
     ...(await items.usage(sql)),
     setAsideBytes: await setAsideBytes(),

@@ -12,7 +12,7 @@ import {
   IMAGE_FOLDER,
   inArchive,
 } from './layout';
-import {isOutdated, migrate, readVersion, rebuildIfNeeded} from './schema';
+import {applyPageFormat, isOutdated, migrate, readVersion} from './schema';
 
 const SETTINGS = [
   'foreign_keys = ON',
@@ -86,8 +86,8 @@ async function connect(chooseFolder, onProgress) {
   }
   if (isOutdated(version)) {
     await transact(() => migrate(sql, version, onProgress));
-    // The archive can be used without it, and the sweep tries again.
-    await rebuildIfNeeded(sql).catch(() => {});
+    // The archive can be used without it, and the next wipe tries again.
+    await applyPageFormat(sql).catch(() => {});
   }
   await keepReserve();
 }

@@ -21,16 +21,17 @@ export async function listImageFiles() {
 
 export const isBeingSaved = path => unsaved.has(path);
 
-/** Has `listener(paths)` called and awaited whenever files are removed. */
-export const onFilesRemoved = listener => removalListeners.add(listener);
+/** Has `listener` called after files are removed. Returns how to stop. */
+export function onFilesRemoved(listener) {
+  removalListeners.add(listener);
+  return () => removalListeners.delete(listener);
+}
 
 /** Never rejects: a file that stays behind goes in the next launch's sweep. */
 export async function removeFiles(paths) {
   if (paths.length > 0) {
-    await Promise.allSettled([
-      ...paths.map(path => Disk.remove(inArchive(path))),
-      ...[...removalListeners].map(listener => listener(paths)),
-    ]);
+    await Promise.allSettled(paths.map(path => Disk.remove(inArchive(path))));
+    removalListeners.forEach(listener => listener());
   }
 }
 

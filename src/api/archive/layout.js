@@ -6,9 +6,10 @@ import Disk from '../disk/Disk';
 
 export const DATABASE_FILE = 'archive.sqlite';
 export const IMAGE_FOLDER = 'images';
+export const PAGE_BYTES = 8192;
 export const RESERVE_FILE = 'reserve';
 // A journal of 32 pages, which is twice what deleting an item usually takes.
-export const RESERVE_BYTES = 32 * 8192;
+export const RESERVE_BYTES = 32 * PAGE_BYTES;
 
 const FIRST_FOLDER = 'archive';
 const isArchive = name => /^archive(-\d+)?$/.test(name);

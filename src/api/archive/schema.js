@@ -1,5 +1,6 @@
 // The format's versions. docs/storage.md explains each table.
 import {Problem} from '../../utils/problem';
+import {PAGE_BYTES} from './layout';
 import {rekey} from './rekey';
 import version1 from './versions/version_1';
 import version2 from './versions/version_2';
@@ -59,20 +60,15 @@ export async function assertIntact(sql) {
 }
 
 /**
- * Writes the database anew, if text was erased since the last time.
- *
- * `secure_delete` clears a row where it stands. But when SQLite moves rows
- * between pages it can leave copies in a page's unused middle: about one
- * deleted row in a thousand survives so.
+ * Gives the database pages that hold most notes in one piece, and has each
+ * commit give back those that it frees. Only writing it anew can do that, which
+ * also drops the deleted text that version 1 kept in its free pages.
  */
-export async function rebuildIfNeeded(sql) {
-  const [{needsRebuild}] = await sql('SELECT needsRebuild FROM Upkeep');
-  if (needsRebuild) {
-    // Only a VACUUM applies these two. A page holds most notes in one piece,
-    // and each commit gives back the pages that it frees.
-    await sql('PRAGMA page_size = 8192');
+export async function applyPageFormat(sql) {
+  const [{auto_vacuum: isApplied}] = await sql('PRAGMA auto_vacuum');
+  if (!isApplied) {
+    await sql(`PRAGMA page_size = ${PAGE_BYTES}`);
     await sql('PRAGMA auto_vacuum = FULL');
     await sql('VACUUM');
-    await sql('UPDATE Upkeep SET needsRebuild = FALSE');
   }
 }

@@ -1,4 +1,12 @@
-// An image's parts, and what a restore has to remember.
+// An image's parts, what a restore has to remember, and fewer erasures: text
+// that is only added to has lost nothing.
+const notingErasure = (table, ...columns) => [
+  `DROP TRIGGER ${table}_rewritten`,
+  `CREATE TRIGGER ${table}_rewritten AFTER UPDATE OF ${columns} ON ${table}
+    WHEN ${columns.map(name => `NOT instr(new.${name}, old.${name})`).join(' OR ')}
+    BEGIN UPDATE Upkeep SET needsWipe = TRUE; END`,
+];
+
 export default [
   `CREATE TABLE ImagePart (
     itemId TEXT NOT NULL REFERENCES ImageAsset ON DELETE CASCADE,
@@ -20,4 +28,9 @@ export default [
     categoryId TEXT NOT NULL REFERENCES Category ON DELETE CASCADE
   )`,
   'ALTER TABLE Upkeep ADD COLUMN restoredSettings TEXT',
+
+  'ALTER TABLE Upkeep RENAME COLUMN needsRebuild TO needsWipe',
+  ...notingErasure('Item', 'title', 'note'),
+  ...notingErasure('LinkData', 'url'),
+  ...notingErasure('Category', 'name'),
 ];
