@@ -1,5 +1,6 @@
 import {countOf, hold, importImage, pngOf, settle} from './support';
 import {line, openCanvas} from '../canvas/replay';
+import Pixels from '../../src/api/pixels/Pixels';
 import {flattened} from '../support/photos';
 import {isRed, makeImage} from '../support/pixels';
 import {fill} from './pages';
@@ -16,9 +17,8 @@ const hairlines = makeImage(6000, 4000, 'white', canvas => {
 const PHOTO = pngOf(hairlines);
 
 async function openEditor() {
-  const session = await importImage(PHOTO);
-  const {photo, cutTile} = session;
-  return {session, canvas: openCanvas({photo, cutTile, ...ON_A_PHONE})};
+  const {photo} = await importImage(PHOTO);
+  return openCanvas({photo, cutTile: Pixels.cutTile, ...ON_A_PHONE});
 }
 
 function contrastOf(canvas) {
@@ -28,7 +28,7 @@ function contrastOf(canvas) {
 }
 
 test('a 24 MP photo comes to show single pixels, with at most one new tile a frame', async () => {
-  const {canvas} = await openEditor();
+  const canvas = await openEditor();
   canvas.zoomBy(MIDDLE, 8);
   expect(contrastOf(canvas)).toBeLessThan(20);
   for (let frame = 0; frame < 12; frame++) {
@@ -43,7 +43,7 @@ test('a 24 MP photo comes to show single pixels, with at most one new tile a fra
 
 test('a stroke is taken while a tile is being cut, and leaving then frees that tile', async () => {
   const gate = hold('cut', 2);
-  const {canvas, session} = await openEditor();
+  const canvas = await openEditor();
   const atRest = skia.live.size;
   canvas.frame();
   await gate.reached;
@@ -53,7 +53,7 @@ test('a stroke is taken while a tile is being cut, and leaving then frees that t
   canvas.tree.unmount();
   gate.open();
   await settle();
-  expect([skia.live.size, session.is_closed]).toEqual([atRest, false]);
+  expect(skia.live.size).toBe(atRest);
 });
 
 test('ink is as thick on a large photo as on a screenshot, and is in the file', () => {

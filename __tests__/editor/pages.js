@@ -1,4 +1,5 @@
-import {Skia} from '@shopify/react-native-skia';
+import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
+import {createCipheriv} from 'node:crypto';
 import {makeImage} from '../support/pixels';
 
 export const LINE_PX = 30;
@@ -33,3 +34,26 @@ export const photoPage = (width, height) =>
       fill(canvas, '#304050', 0, y, width, 1);
     }
   });
+
+/** Seeded noise, which no encoder can shrink. */
+export function noisePage(width, height) {
+  const key = Buffer.alloc(16);
+  const pixels = new Uint8Array(
+    createCipheriv('aes-128-ctr', key, key).update(
+      Buffer.alloc(width * height * 4),
+    ),
+  );
+  for (let alpha = 3; alpha < pixels.length; alpha += 4) {
+    pixels[alpha] = 255;
+  }
+  return Skia.Image.MakeImage(
+    {
+      width,
+      height,
+      alphaType: AlphaType.Opaque,
+      colorType: ColorType.RGBA_8888,
+    },
+    Skia.Data.fromBytes(pixels),
+    width * 4,
+  );
+}

@@ -8,8 +8,10 @@ export const skia = {
   thread: 'js',
   /** The names of the heavy calls so far, each with its thread. */
   calls: [],
-  /** The images that the background made, and that are not yet disposed of. */
+  /** The background's images and surfaces that are not yet disposed of. */
   live: new Set(),
+  /** The most pixels that one image or surface can be given memory for. */
+  mostPixels: Infinity,
 };
 
 const note = name => skia.calls.push(`${name} on ${skia.thread}`);
@@ -26,6 +28,18 @@ function track(image) {
     skia.live.add(image);
   }
   return image;
+}
+
+/** What a phone makes of a PNG with a sound header, whose pixels do not decode. */
+function headerOnly(bytes) {
+  return bytes.toString('latin1', 12, 16) === 'IHDR'
+    ? {
+        width: () => bytes.readUInt32BE(16),
+        height: () => bytes.readUInt32BE(20),
+        makeNonTextureImage: () => null,
+        dispose() {},
+      }
+    : null;
 }
 
 let isInstalled = false;
@@ -48,14 +62,21 @@ export function behaveAsPhone() {
     return bytes?.length ? Skia.Data.fromBytes(bytes) : null;
   };
 
-  around(Skia.Image, 'MakeImageFromEncoded', real => {
+  // Only the header is read here. Bad pixels, or no memory for them, show later.
+  around(Skia.Image, 'MakeImageFromEncoded', (real, _, data) => {
     note('decode');
     const image = track(real());
-    return image && lazy.add(image) && image;
+    return image ? lazy.add(image) && image : headerOnly(Buffer.from(data.ref));
   });
   around(images, 'makeNonTextureImage', (_, {constructor, CanvasKit, ref}) =>
-    track(new constructor(CanvasKit, ref.clone())),
+    ref.width() * ref.height() > skia.mostPixels
+      ? null
+      : track(new constructor(CanvasKit, ref.clone())),
   );
+  around(Skia.Surface, 'Make', (real, _, width, height) =>
+    width * height > skia.mostPixels ? null : track(real()),
+  );
+  around(surfaces, 'dispose', (real, made) => [skia.live.delete(made), real()]);
   around(surfaces, 'makeImageSnapshot', real => track(real()));
   around(images, 'dispose', (real, image) => [skia.live.delete(image), real()]);
   around(images, 'encodeToBytes', real => {

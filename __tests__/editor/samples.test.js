@@ -2,6 +2,7 @@ import {importImage, storedBytes, storedPixels} from './support';
 import {when} from 'mobx';
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {rectOf} from '../../src/canvas/geometry/rect';
 import {decode} from '../support/pixels';
 
 const SAMPLES = join(__dirname, '../../../shared/samples');
@@ -9,15 +10,11 @@ const withSamples = existsSync(SAMPLES) ? test : test.skip;
 const imagesIn = folder =>
   readdirSync(join(SAMPLES, folder)).filter(name => name.includes('.'));
 
-async function save(folder, name, cropOf) {
-  const session = await importImage(readFileSync(join(SAMPLES, folder, name)));
-  if (cropOf) {
-    session.markup.chooseTool('crop');
-    const {revision} = session.markup.cropping;
-    session.markup.accept({box: cropOf(session.photo), revision});
-  }
-  const item = await session.save();
-  session.close();
+async function save(folder, name, cropOf = rectOf) {
+  const edit = await importImage(readFileSync(join(SAMPLES, folder, name)));
+  edit.frame = cropOf(edit.photo);
+  const item = await edit.save();
+  edit.close();
   return {
     bytes: storedBytes(item.image.filePath),
     image: storedPixels(item),
@@ -106,13 +103,14 @@ withSamples(
     const page = readFileSync(
       join(SAMPLES, 'screenshots/scrolling-1080x15000.png'),
     );
-    const {output} = await importImage(page);
-    output.prepare();
-    await when(() => Boolean(output.preview));
+    const {encoding, openSheet} = await importImage(page);
+    openSheet();
+    await when(() => Boolean(encoding.parts));
+    encoding.stop();
     const {at} = decode(new Uint8Array(page));
     const coloursIn = y =>
       new Set(Array.from({length: 1080}, (_, x) => String(at(x, y)))).size;
-    const cuts = output.preview.parts.slice(1).map(({y}) => y);
+    const cuts = encoding.parts.slice(1).map(({y}) => y);
     expect(cuts.flatMap(y => [y - 5, y, y + 5]).map(coloursIn)).toEqual(
       Array(9).fill(1),
     );

@@ -5,24 +5,24 @@ import {readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import uuid from 'react-native-uuid';
 import Repository from '../../src/api/archive/Repository';
-import Intake from '../../src/api/intake/Intake';
+import Pixels from '../../src/api/pixels/Pixels';
+import {rectOf} from '../../src/canvas/geometry/rect';
 import Categories from '../../src/stores/Categories';
 import Settings from '../../src/stores/Settings';
-import EditSession from '../../src/stores/models/EditSession';
-import {draftSnapshot} from '../../src/stores/models/ItemDraft';
+import Encoding from '../../src/stores/models/Encoding';
+import {failureOf} from '../../src/utils/open_failure';
 import {decode, makeImage} from '../support/pixels';
 import {skia} from './phone_skia';
 import {background} from './thread_fakes';
 
 jest.mock('react-native-worklets', () => require('./thread_fakes').worklets);
 jest.mock('../../src/api/Haptics', () => ({tap() {}}));
-jest.mock('../../src/api/intake/Intake', () => ({prepare: jest.fn()}));
 
 /** The names of the jobs that the background was given, in order. */
 export const jobs = [];
 export const countOf = name => jobs.filter(job => job === name).length;
 
-const sessions = [];
+const sources = [];
 let faults;
 let categoryId;
 
@@ -60,54 +60,78 @@ export function pngOf(image) {
   return bytes;
 }
 
-function start(fields, item) {
-  const draft = draftSnapshot({type: 'image', item});
-  const session = EditSession.create({...fields, draft});
-  session.draft.change('category', categoryId);
-  sessions.push(session);
-  return session;
+/** An edit of `source`, which is saved as the Editor saves it. */
+async function startEdit(source, id) {
+  sources.push(source);
+  const encoding = Encoding.create();
+  const edit = {
+    source,
+    encoding,
+    strokes: [],
+    close: source.close,
+    openSheet: () => encoding.start(source, edit),
+    async save({signal, isCopy} = {}) {
+      edit.openSheet();
+      const image = await encoding.finish(signal);
+      const item = {type: 'image', title: 'Page', categoryId, image};
+      return Repository.saveItem(isCopy ? item : {...item, id}, {signal});
+    },
+  };
+  try {
+    edit.photo = await source.ready;
+    edit.frame = rectOf(edit.photo);
+  } catch (error) {
+    edit.failure = failureOf(error);
+  }
+  return edit;
 }
 
-export const startImport = (bytes = pngOf(makeImage(200, 100)), more) =>
-  start({original: {id: uuid.v4(), file: fileOf(bytes), ...more}});
-
-async function opened(session) {
-  await session.open();
-  return session;
+/** `more` is what else the import found: an `orientation`, a `divisor`. */
+export function importImage(bytes = pngOf(makeImage(200, 100)), more) {
+  const file = fileOf(bytes);
+  return startEdit(Pixels.open(async () => ({file, ...more})));
 }
 
-export const importImage = (...args) => opened(startImport(...args));
+export const editAgain = ({id, image}) =>
+  startEdit(Pixels.openStored(image, Repository), id);
 
-export const editAgain = item =>
-  opened(start({stored_path: item.image.filePath}, item));
-
-export function drawLine({markup}, points, width = 10) {
-  const order = markup.next_order;
-  const stroke = {id: String(order), order, tool: 'pen', color: '#FF3B30'};
-  markup.accept({stroke: {...stroke, width, points, clip: markup.frame}});
+function addMark(edit, mark) {
+  const id = String(edit.strokes.length);
+  edit.strokes = [...edit.strokes, {id, clip: edit.frame, ...mark}];
 }
+
+export const drawLine = (edit, points, width = 10) =>
+  addMark(edit, {tool: 'pen', color: '#FF3B30', width, points});
+
+export const drawCover = (edit, points) =>
+  addMark(edit, {tool: 'cover', color: '#000000', width: 0, points});
 
 export const storedPath = path => join(device.documents, 'archive', path);
 
 export const storedBytes = path => readFileSync(storedPath(path));
 
-export const storedPixels = ({image}) =>
-  decode(new Uint8Array(storedBytes(image.filePath)));
+export const pixelsAt = path => decode(new Uint8Array(storedBytes(path)));
+
+export const storedPixels = ({image}) => pixelsAt(image.filePath);
+
+/** All the rows of a page, as its files hold them. */
+export const storedRows = ({image}) =>
+  Buffer.concat(image.parts.map(({filePath}) => pixelsAt(filePath).data));
+
+export const previewOf = ({encoding}) =>
+  decode(
+    new Uint8Array(Buffer.from(encoding.preview_uri.split(',')[1], 'base64')),
+  );
 
 beforeEach(async () => {
   faults = new Map();
   jobs.length = 0;
   skia.calls.length = 0;
+  skia.mostPixels = Infinity;
   background.beforeJob = name => {
     jobs.push(name);
     return faults.get(`${name} ${countOf(name)}`)?.();
   };
-  Intake.prepare.mockReset();
-  Intake.prepare.mockImplementation(async ({file, orientation = 1}) => ({
-    file,
-    orientation,
-    release() {},
-  }));
   await Repository.open();
   ({id: categoryId} = await Repository.createCategory({
     name: 'Inbox',
@@ -119,7 +143,7 @@ beforeEach(async () => {
 
 // Whatever a test did, closing its edits leaves no pixels behind.
 afterEach(async () => {
-  sessions.splice(0).forEach(session => session.close());
+  sources.splice(0).forEach(source => source.close());
   await settle();
   const left = skia.live.size;
   skia.live.clear();

@@ -1,10 +1,18 @@
 import {explain} from './problem';
 
-// The file itself is at fault, so another try would end the same way.
-const LASTING_KINDS = ['file-missing', 'unreadable', 'too-large'];
+const LASTING_KINDS = [
+  'file-missing',
+  'file-damaged',
+  'unreadable',
+  'too-large',
+];
+
+/** Whether the file itself is at fault, so that another try would end the same way. */
+export const isLasting = error => LASTING_KINDS.includes(error?.kind);
 
 /** Why an image did not open, and whether trying again may help. */
 export const failureOf = error => ({
+  kind: error?.kind,
   message: explain(error),
-  isRetryable: !LASTING_KINDS.includes(error?.kind),
+  isRetryable: !isLasting(error),
 });

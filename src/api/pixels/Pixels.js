@@ -1,123 +1,171 @@
 // The one owner of images' source pixels, from decode to encode. They stay on a
-// background thread, which runs the jobs of jobs.js one at a time, in order.
+// background thread. Every image is a page of one or more parts.
 import {scheduleOnUI} from 'react-native-worklets';
-import {thumbnailFrame} from '../../canvas/output/sizes';
+import {rectOf} from '../../canvas/geometry/rect';
+import {countParts, thumbnailAreaOf} from '../../canvas/output/plan';
 import {overviewOf} from '../../canvas/photo/tile_grid';
-import {damagedImage} from '../../utils/import_problems';
-import {createQueue} from '../../utils/queue';
+import {isLasting} from '../../utils/open_failure';
+import Source, {enqueue} from './Source';
+import {encodeEdit} from './encode_edit';
 import {openInkPainter} from './ink_painter';
-import {currentThread, isCurrent, runJob} from './thread';
+import {runJob} from './thread';
 
-const enqueue = createQueue();
-/** How to ask for a job on each open source, by its id. */
-const askers = new Map();
-let lastId = 0;
+/** The sources that tiles can be cut from, by id. */
+const sources = new Map();
 
 function disposeOf(image) {
   'worklet';
   image.dispose();
 }
 
+async function cutOverview(source, size) {
+  const piece = overviewOf(size);
+  const image = await source.draw('cut', piece, {}, {onLostPart() {}});
+  return {...piece, image};
+}
+
+/** A small file's source, as the overview of an `area` of a larger image. */
+async function readOverview(small, area) {
+  const overview = await cutOverview(small, await small.measure());
+  return {...overview, area, scale: overview.width / area.w};
+}
+
 /**
- * Opens the image that `locate()` resolves to: {file, orientation, release}.
- * Every promise here gives null once the source is closed.
+ * An open image. `ready` gives the photo for a canvas (see canvas/photo/tiles.js),
+ * or null once it is closed. For `encode`, see encode_edit.js.
  */
-function open(locate) {
-  const id = ++lastId;
-  let holder = null;
-  let overviewImage = null;
-  let isClosed = false;
-
-  async function decode({file, orientation, release}) {
-    try {
-      if (isClosed) {
-        return null;
-      }
-      const size = await runJob('decode', id, {file, orientation});
-      if (!size) {
-        throw damagedImage();
-      }
-      holder = currentThread();
-      return size;
-    } finally {
-      release?.();
-    }
-  }
-
-  async function makePhoto(located) {
-    const size = await decode(located);
-    if (isClosed) {
-      return null;
-    }
-    const piece = overviewOf(size);
-    overviewImage = await runJob('cut', id, piece);
-    const overview = {...piece, image: overviewImage};
-    return isClosed ? null : {sourceId: id, ...size, overview};
-  }
-
-  /** A job cannot be stopped, but one that is no longer wanted never starts. */
-  const ask = (name, input, isWanted = () => true) =>
-    enqueue(async () => {
-      const isDue = () => !isClosed && isWanted();
-      if (isDue() && !isCurrent(holder)) {
-        await decode(await locate());
-      }
-      const result = isDue() ? await runJob(name, id, input) : null;
-      if (isClosed) {
-        result?.dispose?.();
-        return null;
-      }
-      return result;
-    });
-
-  async function free() {
-    if (isCurrent(holder)) {
-      // A thread that fails here is given up, which frees the pixels too.
-      await runJob('free', id).catch(() => {});
-    }
-    if (overviewImage) {
-      // Behind whatever the UI thread has still to draw with it.
-      scheduleOnUI(disposeOf, overviewImage);
-    }
-  }
-
-  askers.set(id, ask);
+function opened(opening, source, oldMark) {
+  sources.set(source.id, source);
   return {
-    /** The photo for a canvas: see canvas/photo_tiles.js. */
-    ready: locate()
-      .then(located => enqueue(() => makePhoto(located)))
-      .catch(error => (isClosed ? null : Promise.reject(error))),
+    ready: opening.then(
+      photo => (source.isClosed ? null : photo),
+      error => (source.isClosed ? null : Promise.reject(error)),
+    ),
 
-    survey: (edit, isWanted) => ask('survey', edit, isWanted),
+    /** Its pixels' scale against the file that was brought in. */
+    importScale: () => 1 / source.divisor,
 
-    encode: (edit, isWanted) => ask('encode', edit, isWanted),
+    countParts: edit => countParts(edit, source.parts),
+
+    encode: (edit, options) => encodeEdit({source, oldMark}, edit, options),
 
     close() {
-      if (askers.delete(id)) {
-        isClosed = true;
-        enqueue(free);
+      if (sources.delete(source.id)) {
+        // Behind whatever the UI thread has still to draw with the overview.
+        Promise.all([opening, source.close()]).then(
+          ([{overview}]) => scheduleOnUI(disposeOf, overview.image),
+          () => {},
+        );
       }
     },
   };
 }
 
-/** The same for a stored image's thumbnail, as a photo of that image's `size`. */
-function openThumbnail(locate, {width, height}) {
-  const source = open(locate);
-  const area = thumbnailFrame({width, height});
-  const enlarge = ({overview}) => ({
+/** Opens the file that `locate()` resolves to: {file, orientation, divisor, release}. */
+function open(locate) {
+  const source = new Source([{locate}]);
+  const opening = source.measure().then(async size => ({
+    sourceId: source.id,
+    ...size,
+    overview: await cutOverview(source, size),
+  }));
+  return opened(opening, source);
+}
+
+function partsOf(image, files) {
+  let bottom = 0;
+  return image.parts.map(stored => {
+    const area = {...rectOf(stored), y: bottom};
+    bottom += stored.height;
+    return {area, stored, locate: () => files.locatePart(stored)};
+  });
+}
+
+/** Rejects if no part can be found. */
+const locateAny = ([first, ...rest]) =>
+  first
+    .locate()
+    .catch(error =>
+      rest.length > 0 ? locateAny(rest) : Promise.reject(error),
+    );
+
+/** Opens an item's image, whose files are located by `files`: the repository. */
+function openStored(image, files) {
+  const {width, height, parts, thumbStart} = image;
+  const source = new Source(partsOf(image, files));
+  const fromParts = () => cutOverview(source, image);
+
+  // With its stored overview, a long page opens with no part decoded.
+  async function findOverview() {
+    await locateAny(source.parts);
+    const small = new Source([{locate: () => files.locateOverview(image)}]);
+    return readOverview(small, rectOf(image))
+      .catch(error => (isLasting(error) ? fromParts() : Promise.reject(error)))
+      .finally(() => {
+        small.close();
+      });
+  }
+
+  const opening = (parts.length > 1 ? findOverview() : fromParts()).then(
+    overview => ({sourceId: source.id, width, height, overview}),
+  );
+  return opened(opening, source, thumbStart !== null && thumbnailAreaOf(image));
+}
+
+/** The same from its small files alone: at once, and with no detail. */
+function openSmall(image, files) {
+  const {width, height} = image;
+  const [locate, area] = image.overviewPath
+    ? [files.locateOverview, rectOf(image)]
+    : [files.locateThumbnail, thumbnailAreaOf(image)];
+  const small = new Source([{locate: () => locate(image)}]);
+  const opening = readOverview(small, area).then(overview => ({
     sourceId: null,
     width,
     height,
-    overview: {...overview, area},
-  });
-  return {
-    ...source,
-    ready: source.ready.then(photo => photo && enlarge(photo)),
-  };
+    overview,
+  }));
+  return opened(opening, small);
 }
 
-/** The image of a tile, which the caller then owns; or null if its source is closed. */
-const cutTile = async tile => askers.get(tile.sourceId)?.('cut', tile) ?? null;
+/**
+ * The image of a tile, which the caller then owns; or null if its source is
+ * closed. `onGap({area, kind})` is told of each lost part that the tile shows.
+ */
+async function cutTile(tile, onGap) {
+  const source = sources.get(tile.sourceId);
+  const onLostPart = ({area, problem}) => onGap?.({area, kind: problem.kind});
+  const image = await source
+    ?.draw('cut', tile, {}, {onLostPart})
+    .catch(error => (source.isClosed ? null : Promise.reject(error)));
+  if (!source || source.isClosed) {
+    image?.dispose();
+    return null;
+  }
+  return image;
+}
 
-export default {open, openThumbnail, cutTile, openInkPainter};
+/** Encodes a file as it is, with no canvas. */
+async function encodeFile(locate, {quality, signal}) {
+  const source = new Source([{locate}]);
+  try {
+    const frame = rectOf(await source.measure());
+    const edit = {strokes: [], frame, quality, isInParts: true};
+    return await encodeEdit({source}, edit, {signal}).image;
+  } finally {
+    source.close();
+  }
+}
+
+/** See convert.js. */
+const convert = input => enqueue(() => runJob('convert', null, input));
+
+export default {
+  open,
+  openStored,
+  openSmall,
+  cutTile,
+  encodeFile,
+  convert,
+  openInkPainter,
+};

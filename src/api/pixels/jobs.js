@@ -1,71 +1,38 @@
 'worklet';
 
 import {ImageFormat} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
-import {findParts} from '../../canvas/output/cuts';
-import {flatten, makePreview, makeThumbnail} from '../../canvas/output/flatten';
+import {rectOf} from '../../canvas/geometry/rect';
+import {bestCut} from '../../canvas/output/cuts';
+import {drawFlattened} from '../../canvas/output/flatten';
+import {clipTo} from '../../canvas/skia/drawing';
 import {
-  withDisposal,
-  cutPiece,
+  makeSurface,
   placed,
+  rotateUpright,
   sizeOf,
-  turnUpright,
+  withDisposal,
 } from '../../canvas/skia/raster';
+import {convert} from './convert';
 
 // All that the background thread does, on a phone and in a browser alike.
 // `host` is that thread's {Skia, sources, decode(file), encode(image, ...)}.
+// `sources` holds each decoded part, and each picture that is half drawn.
 
-// At 100 the encoder turns lossless, which a thumbnail never needs.
-const THUMBNAIL_MAX_QUALITY = 90;
 const PREVIEW_QUALITY = 90;
+const LOST_PART_COLOR = '#2B303A';
 
-/** Keeps a file's pixels as source `id`. Gives its size, or null if it is damaged. */
+/** Keeps a file's pixels under `id`. Gives its size, or null if it is damaged. */
 function decode(host, id, {file, orientation}) {
   const image = host.decode(file);
   if (!image) {
     return null;
   }
-  const source =
+  const upright =
     orientation > 1
-      ? withDisposal(image, () => turnUpright(host.Skia, image, orientation))
+      ? withDisposal(image, () => rotateUpright(host.Skia, image, orientation))
       : image;
-  host.sources.set(id, source);
-  return sizeOf(source);
-}
-
-const cut = ({Skia, sources}, id, piece) =>
-  cutPiece(Skia, sources.get(id), piece);
-
-/** What the Save sheet shows: a small picture's `uri`, and the rects of its parts. */
-function survey({Skia, sources}, id, {strokes, frame}) {
-  const source = sources.get(id);
-  const base64 = withDisposal(
-    makePreview(Skia, placed(source), strokes, frame),
-    image => image.encodeToBase64(ImageFormat.JPEG, PREVIEW_QUALITY),
-  );
-  return {
-    uri: `data:image/jpeg;base64,${base64}`,
-    parts: findParts(Skia, source, strokes, frame),
-  };
-}
-
-/** `frame` with its strokes, and its thumbnail, in the shape Repository takes. */
-function encode(host, id, {strokes, frame, quality}) {
-  const {Skia, sources} = host;
-  return withDisposal(
-    flatten(Skia, sources.get(id), strokes, frame),
-    image => ({
-      ...sizeOf(image),
-      quality,
-      bytes: host.encode(image, ImageFormat.WEBP, quality),
-      thumbBytes: withDisposal(makeThumbnail(Skia, image), thumbnail =>
-        host.encode(
-          thumbnail,
-          ImageFormat.WEBP,
-          Math.min(quality, THUMBNAIL_MAX_QUALITY),
-        ),
-      ),
-    }),
-  );
+  host.sources.set(id, upright);
+  return sizeOf(upright);
 }
 
 function free({sources}, id) {
@@ -73,4 +40,66 @@ function free({sources}, id) {
   sources.delete(id);
 }
 
-export const JOBS = {decode, cut, survey, encode, free};
+/** Adds one part's rows to picture `id`, which its first band starts. */
+function drawBand(host, id, {size, band, strokes = [], savedScale = 1}) {
+  const {Skia, sources} = host;
+  const {partId, origin, top, piece} = band;
+  if (top === 0) {
+    free(host, id);
+    sources.set(id, makeSurface(Skia, size));
+  }
+  const image = sources.get(partId);
+  const canvas = sources.get(id).getCanvas();
+  canvas.save();
+  canvas.translate(0, top);
+  clipTo(canvas, rectOf(piece));
+  if (image) {
+    const source = placed(image, origin);
+    drawFlattened(Skia, canvas, source, strokes, piece, savedScale);
+  } else {
+    canvas.clear(Skia.Color(LOST_PART_COLOR));
+  }
+  canvas.restore();
+}
+
+// Each job below draws a picture's last band, and makes something of the whole.
+
+/** The image of a tile or an overview. */
+function cut(host, id, input) {
+  drawBand(host, id, input);
+  const image = host.sources.get(id).makeImageSnapshot();
+  free(host, id);
+  return image;
+}
+
+const findCut = (host, id, input) =>
+  withDisposal(cut(host, id, input), image =>
+    bestCut(image, input.range, input.marks),
+  );
+
+const toFile = (host, image, {quality}) => ({
+  ...sizeOf(image),
+  bytes: host.encode(image, ImageFormat.WEBP, quality),
+});
+
+const encode = (host, id, input) =>
+  withDisposal(cut(host, id, input), image => toFile(host, image, input));
+
+/** A small file, with a `uri` that shows it on the Save sheet. */
+const preview = (host, id, input) =>
+  withDisposal(cut(host, id, input), image => {
+    const base64 = image.encodeToBase64(ImageFormat.JPEG, PREVIEW_QUALITY);
+    const uri = `data:image/jpeg;base64,${base64}`;
+    return {...toFile(host, image, input), uri};
+  });
+
+export const JOBS = {
+  decode,
+  free,
+  drawBand,
+  cut,
+  findCut,
+  encode,
+  preview,
+  convert,
+};

@@ -23,6 +23,9 @@ export const createPhotoTiles = () => ({
   next: null,
   asked: null,
   isSharp: false,
+  /** See gaps.js. */
+  gaps: new Map(),
+  gapsInView: [],
 });
 
 export function releasePhotoTiles({photoTiles}) {
@@ -33,7 +36,7 @@ export function releasePhotoTiles({photoTiles}) {
 /** The tiles around `visible` that add to the overview at `scale`. */
 function tilesNear({photo, photoTiles}, scale, visible) {
   const level = levelFor(scale);
-  if (!photo.sourceId || level <= photo.overview.scale) {
+  if (!photo.sourceId || Math.min(scale, level) <= photo.overview.scale) {
     return [];
   }
   if (photoTiles.grid?.[0].scale !== level) {

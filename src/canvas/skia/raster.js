@@ -8,8 +8,8 @@ import {
   MipmapMode,
 } from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
 
-// How each EXIF orientation is put right: a turn in degrees, then a mirroring.
-const TURNS = {3: 180, 4: 180, 5: 90, 6: 90, 7: 270, 8: 270};
+// How each EXIF orientation is put right: degrees of rotation, then a mirroring.
+const ROTATIONS = {3: 180, 4: 180, 5: 90, 6: 90, 7: 270, 8: 270};
 const MIRRORED = [2, 4, 5, 7];
 
 export const sizeOf = image => ({width: image.width(), height: image.height()});
@@ -55,9 +55,10 @@ export function fitTo(canvas, {area, width, height}) {
 /** Draws `piece.area` of the source at the piece's size, and leaves the canvas so. */
 export function drawArea(canvas, source, piece) {
   const {area, scale} = piece;
-  // Mipmaps are made of the whole source, so a part of it does without if it can.
+  // Down to half size, plain filtering skips no pixel. Mipmaps are made of the
+  // whole source, so they are quicker only for the whole.
   const isWhole = area.w === source.area.w && area.h === source.area.h;
-  const needsNone = scale >= (isWhole ? 1 : 0.5);
+  const needsNone = isWhole ? scale > 0.5 : scale >= 0.5;
   // One mipmap is several times quicker than a blend of two.
   const mipmaps = needsNone ? MipmapMode.None : MipmapMode.Nearest;
   fitTo(canvas, piece);
@@ -65,18 +66,14 @@ export function drawArea(canvas, source, piece) {
   canvas.drawImageOptions(source.image, x, y, FilterMode.Linear, mipmaps);
 }
 
-/** The image of a tile or an overview. */
-export const cutPiece = (Skia, image, piece) =>
-  render(Skia, piece, canvas => drawArea(canvas, placed(image), piece));
-
-export function turnUpright(Skia, image, orientation) {
+export function rotateUpright(Skia, image, orientation) {
   const {width, height} = sizeOf(image);
-  const turn = TURNS[orientation] ?? 0;
-  const size = turn % 180 ? {width: height, height: width} : {width, height};
+  const angle = ROTATIONS[orientation] ?? 0;
+  const size = angle % 180 ? {width: height, height: width} : {width, height};
   return render(Skia, size, canvas => {
     canvas.translate(size.width / 2, size.height / 2);
     canvas.scale(MIRRORED.includes(orientation) ? -1 : 1, 1);
-    canvas.rotate(turn, 0, 0);
+    canvas.rotate(angle, 0, 0);
     canvas.translate(-width / 2, -height / 2);
     canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None);
   });

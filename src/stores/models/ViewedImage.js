@@ -10,27 +10,23 @@ const ViewedImage = types
     blank: {width, height, overview: null},
     thumbnail: null,
     full: null,
-    /** {message, isRetryable}, if the full image did not open. */
+    /** {kind, message, isRetryable}, if no part of the image opened. */
     failure: null,
   }))
   .views(self => ({
     get photo() {
-      return self.failure ? self.blank : (self.full ?? self.thumbnail);
+      return (!self.failure && (self.full ?? self.thumbnail)) || self.blank;
     },
   }))
   .actions(self => {
-    const {filePath, thumbPath} = self.image;
     let thumbnailSource = null;
     let source = null;
 
     return {
       openThumbnail: flow(function* () {
-        thumbnailSource = Pixels.openThumbnail(
-          () => Repository.locateImage(thumbPath),
-          self.image,
-        );
+        thumbnailSource = Pixels.openSmall(self.image, Repository);
         // The image is worth showing even without its thumbnail.
-        self.thumbnail = yield thumbnailSource.ready.catch(() => self.blank);
+        self.thumbnail = yield thumbnailSource.ready.catch(() => null);
       }),
 
       /** Also how to try again. */
@@ -38,7 +34,7 @@ const ViewedImage = types
         if (source) {
           return;
         }
-        source = Pixels.open(() => Repository.locateImage(filePath));
+        source = Pixels.openStored(self.image, Repository);
         self.failure = null;
         try {
           self.full = (yield source.ready) ?? self.full;

@@ -1,3 +1,4 @@
+import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {SIZES} from '../../utils/theme';
@@ -19,7 +20,7 @@ function layOut(parts, room) {
 }
 
 /** Each part is a window on the one picture of the whole. */
-function Parts({preview: {uri, frame}, parts, room}) {
+function Parts({uri, frame, parts, room}) {
   const {scale, gap} = layOut(parts, room);
   const width = Math.max(1, frame.w * scale);
   return (
@@ -41,34 +42,35 @@ function Parts({preview: {uri, frame}, parts, room}) {
   );
 }
 
-/** What will be stored, with its cuts if `isInParts`. */
-export default function OutputPreview({preview, isInParts}) {
+/** What will be stored, with a long page's parts side by side. */
+export default observer(function EncodingPreview({encoding}) {
   const palette = usePalette();
   const [room, setRoom] = useState(0);
-  const parts = isInParts ? preview?.parts : [preview?.frame];
+  const {preview_uri: uri, edit, parts, failure} = encoding;
+  const isReady = Boolean(uri && parts);
 
   return (
     <View
       accessible
       role="img"
-      aria-label={preview?.failure ?? 'Preview of what will be saved'}
+      aria-label={failure ?? 'Preview of what will be saved'}
       testID="output-preview"
       style={[styles.box, {backgroundColor: palette.surround}]}
       onLayout={({nativeEvent}) =>
         setRoom(nativeEvent.layout.width - 2 * PADDING_PX)
       }>
-      {!preview && <ActivityIndicator color={palette.accent} />}
-      {preview?.failure && (
+      {!isReady && !failure && <ActivityIndicator color={palette.accent} />}
+      {failure && (
         <Label size="small" style={styles.failure}>
-          {preview.failure} Save will try again.
+          {failure}
         </Label>
       )}
-      {preview?.uri && room > 0 && (
-        <Parts preview={preview} parts={parts} room={room} />
+      {isReady && !failure && room > 0 && (
+        <Parts uri={uri} frame={edit.frame} parts={parts} room={room} />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {

@@ -1,0 +1,129 @@
+import {rectOf} from '../../canvas/geometry/rect';
+import {bandsOf} from '../../canvas/photo/bands';
+import {stopIfCancelled} from '../../utils/cancelling';
+import {damagedImage} from '../../utils/import_problems';
+import {isLasting} from '../../utils/open_failure';
+import {Problem} from '../../utils/problem';
+import {createQueue} from '../../utils/queue';
+import {damagedFile} from '../../utils/stored_problems';
+import {currentThread, isCurrent, runJob} from './thread';
+
+// A screen can show two parts, and the reader may go back to the one before.
+const MAX_DECODED_PARTS = 3;
+
+/** Runs the background's tasks one at a time, in order. */
+export const enqueue = createQueue();
+let lastId = 0;
+
+const cannotSaveWithout = ({problem}) =>
+  new Problem(
+    problem.kind,
+    'This edit needs a part of the page that is missing or damaged. Crop that part away, or mend it by restoring a backup.',
+  );
+
+/**
+ * A page's pixels, on the background thread. Each of its `parts` is
+ * {locate, area, stored}, and is decoded when a picture needs it.
+ */
+export default class Source {
+  id = ++lastId;
+  closing = new AbortController();
+  /** What each side of the imported file was divided by. */
+  divisor = 1;
+  thread = null;
+  /** The parts that `thread` holds, the most recently used last. */
+  decoded = [];
+
+  constructor(parts) {
+    this.parts = parts.map(part => ({...part, id: ++lastId, problem: null}));
+  }
+
+  get isClosed() {
+    return this.closing.signal.aborted;
+  }
+
+  /** Decodes the first part, whose size may not be known before. */
+  async measure() {
+    const [part] = this.parts;
+    const located = await part.locate();
+    const size = await enqueue(() => this.decode(part, located));
+    part.area = rectOf(size);
+    this.divisor = located.divisor ?? 1;
+    return size;
+  }
+
+  /**
+   * Draws `piece` part by part, and resolves to what `job` makes of it. A part
+   * that cannot be read is an error, unless there is an `onLostPart` to tell.
+   */
+  draw(job, piece, input, {signal, onLostPart} = {}) {
+    const size = {width: piece.width, height: piece.height};
+    const bands = bandsOf(piece, this.parts);
+    return enqueue(async () => {
+      let result;
+      for (const [index, {part, ...rows}] of bands.entries()) {
+        stopIfCancelled(signal, this.closing.signal);
+        await this.hold(part);
+        if (part.problem && !onLostPart) {
+          throw cannotSaveWithout(part);
+        } else if (part.problem) {
+          onLostPart(part);
+        }
+        stopIfCancelled(signal, this.closing.signal);
+        const band = {...rows, partId: part.id, origin: part.area};
+        const name = index < bands.length - 1 ? 'drawBand' : job;
+        result = await runJob(name, this.id, {...input, size, band});
+      }
+      return result;
+    });
+  }
+
+  close() {
+    this.closing.abort();
+    return enqueue(async () => {
+      for (const {id} of [this, ...this.decoded]) {
+        if (isCurrent(this.thread)) {
+          // A thread that fails here is given up, which frees the pixels too.
+          await runJob('free', id).catch(() => {});
+        }
+      }
+    });
+  }
+
+  async hold(part) {
+    if (!isCurrent(this.thread)) {
+      this.thread = currentThread();
+      this.decoded = [];
+    }
+    if (this.decoded.includes(part)) {
+      this.decoded = [...this.decoded.filter(each => each !== part), part];
+    } else if (!part.problem) {
+      try {
+        await this.decode(part, await part.locate());
+      } catch (error) {
+        if (this.parts.length === 1 || !isLasting(error)) {
+          throw error;
+        }
+        part.problem = error;
+      }
+    }
+  }
+
+  async decode(part, {file, orientation, release}) {
+    try {
+      stopIfCancelled(this.closing.signal);
+      if (this.decoded.length === MAX_DECODED_PARTS) {
+        await runJob('free', this.decoded.shift().id);
+      }
+      const size = await runJob('decode', part.id, {file, orientation});
+      if (!size) {
+        throw part.stored ? damagedFile() : damagedImage();
+      }
+      this.thread = currentThread();
+      this.decoded.push(part);
+      return size;
+    } finally {
+      release?.();
+    }
+  }
+}

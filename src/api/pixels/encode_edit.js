@@ -1,0 +1,108 @@
+import {intersection, overlaps} from '../../canvas/geometry/rect';
+import {layerOf} from '../../canvas/marks/kinds';
+import {
+  cutIntoParts,
+  longAxisOf,
+  markedRects,
+  planStretches,
+  screenfulAt,
+} from '../../canvas/output/plan';
+import {
+  needsOverview,
+  overviewSize,
+  savedScale as scaleInParts,
+  savedSize,
+  thumbnailSize,
+} from '../../canvas/output/sizes';
+import {stopIfCancelled} from '../../utils/cancelling';
+
+// At 100 the encoder turns lossless, which a small picture never needs.
+const SMALL_MAX_QUALITY = 90;
+
+const ignore = () => {};
+
+/**
+ * Starts encoding a frozen edit, {strokes, frame, quality, isInParts}. Gives
+ * whether it `isUnchanged` from what is stored, and the promise of
+ * the `image` that the repository takes.
+ * `oldMark` is the rect around the first mark that the source already has.
+ */
+export function encodeEdit(
+  {source, oldMark},
+  edit,
+  {signal, onPreview = ignore, onCuts = ignore, onPart = ignore} = {},
+) {
+  const {strokes, frame, quality, isInParts} = edit;
+  const marks = markedRects(edit);
+  const stretches = planStretches(edit, source.parts, marks);
+  const savedScale = isInParts ? scaleInParts(frame) : savedSize(frame).scale;
+  const ink = {strokes, savedScale};
+
+  const encodeSmall = (job, area, sizeOf) =>
+    source.draw(
+      job,
+      {area, ...sizeOf(area)},
+      {...ink, quality: Math.min(quality, SMALL_MAX_QUALITY)},
+      {signal, onLostPart: ignore},
+    );
+
+  const encodePart = area =>
+    source.draw(
+      'encode',
+      {area, ...savedSize(area)},
+      {...ink, quality},
+      {signal},
+    );
+
+  function findCut(range) {
+    const covers = strokes.filter(stroke => layerOf(stroke) === 'cover');
+    const input = {strokes: covers, range, marks};
+    return source.draw('findCut', range.piece, input, {signal});
+  }
+
+  async function encodeParts() {
+    const planned = [];
+    for (const stretch of stretches) {
+      const areas = await cutIntoParts(stretch, findCut);
+      planned.push(...areas.map(area => ({area, stored: stretch.stored})));
+    }
+    onCuts(planned.map(({area}) => area));
+    const parts = [];
+    for (const {area, stored} of planned) {
+      parts.push(stored ?? (await encodePart(area)));
+      onPart(parts.length);
+    }
+    return parts;
+  }
+
+  async function encodeScreenful() {
+    const isOldMarkKept = oldMark && overlaps(oldMark, frame);
+    const all = isOldMarkKept
+      ? [intersection(oldMark, frame), ...marks]
+      : marks;
+    const area = screenfulAt(frame, all);
+    const [axis] = longAxisOf(frame);
+    const {bytes} = await encodeSmall('encode', area, thumbnailSize);
+    const start = Math.floor((area[axis] - frame[axis]) * savedScale);
+    return {bytes, start: all.length > 0 ? start : null};
+  }
+
+  async function encodeImage() {
+    const isLong = needsOverview(frame);
+    const sizeOf = isLong ? overviewSize : thumbnailSize;
+    const {uri, bytes} = await encodeSmall('preview', frame, sizeOf);
+    onPreview(uri);
+    const parts = await encodeParts();
+    const thumbnail = isLong ? await encodeScreenful() : {bytes, start: null};
+    stopIfCancelled(signal, source.closing.signal);
+    return {quality, parts, thumbnail, overview: isLong ? {bytes} : null};
+  }
+
+  const isKept = ({stored}) =>
+    Boolean(stored) && stretches.some(stretch => stretch.stored === stored);
+
+  return {
+    isUnchanged: strokes.length === 0 && source.parts.every(isKept),
+    image: encodeImage(),
+  };
+}

@@ -1,0 +1,102 @@
+// What an edit is saved as, as far as that can be told without its pixels.
+import {
+  ACROSS,
+  clamp,
+  contains,
+  DOWN,
+  inflate,
+  intersection,
+  overlaps,
+  rectOf,
+  sameRect,
+} from '../geometry/rect';
+import {boundsOf} from '../marks/kinds';
+import {leastWidthAt} from '../marks/paint';
+import {cutRange} from './cuts';
+import {
+  firstScreenfulOf,
+  isLongPage,
+  partCountOf,
+  savedScale,
+  thumbnailFrame,
+} from './sizes';
+
+export const longAxisOf = ({w, h}) => (h > w ? DOWN : ACROSS);
+
+/** A rect around the ink of each mark that shows in the frame. */
+export const markedRects = ({strokes, frame}) =>
+  strokes
+    .map(stroke =>
+      intersection(
+        inflate(boundsOf(stroke), leastWidthAt(savedScale(frame))),
+        intersection(frame, stroke.clip ?? frame),
+      ),
+    )
+    .filter(({w, h}) => w > 0 && h > 0);
+
+/**
+ * The frame from top to bottom, as stretches of {area, count}: `count` files.
+ * Each of the source's `parts` that keeps its file is a stretch, with `stored`.
+ */
+export function planStretches({frame, isInParts}, parts, marks) {
+  const untouched = parts.filter(
+    ({area, stored}) =>
+      stored &&
+      contains(frame, area) &&
+      !marks.some(mark => overlaps(mark, area)),
+  );
+  if (!isInParts || !isLongPage(frame)) {
+    const {stored} = untouched.find(({area}) => sameRect(area, frame)) ?? {};
+    return [{area: frame, count: 1, stored}];
+  }
+  const stretches = [];
+  let top = frame.y;
+  function addRowsUntil(bottom) {
+    const area = {...frame, y: top, h: bottom - top};
+    if (area.h > 0) {
+      stretches.push({area, count: partCountOf(area)});
+    }
+  }
+  for (const {area, stored} of untouched) {
+    addRowsUntil(area.y);
+    stretches.push({area, count: 1, stored});
+    top = area.y + area.h;
+  }
+  addRowsUntil(frame.y + frame.h);
+  return stretches;
+}
+
+export const countParts = (edit, parts) =>
+  planStretches(edit, parts, markedRects(edit)).reduce(
+    (sum, {count}) => sum + count,
+    0,
+  );
+
+/** The rects of a stretch's files. `findCut(range)` resolves to a row of a `cutRange`. */
+export async function cutIntoParts({area, count}, findCut) {
+  const parts = [];
+  let rest = area;
+  for (let left = count; left > 1; left--) {
+    const h = (await findCut(cutRange(rest, left))) - rest.y;
+    parts.push({...rest, h});
+    rest = {...rest, y: rest.y + h, h: rest.h - h};
+  }
+  return [...parts, rest];
+}
+
+/** The screenful of `frame` around the first of `marks`, or else at its start. */
+export function screenfulAt(frame, marks) {
+  const [start, length] = longAxisOf(frame);
+  const screenful = firstScreenfulOf(frame);
+  const [first = screenful] = [...marks].sort((a, b) => a[start] - b[start]);
+  const before = Math.max(0, screenful[length] - first[length]) / 2;
+  const last = frame[start] + frame[length] - screenful[length];
+  const at = clamp(Math.round(first[start] - before), frame[start], last);
+  return {...screenful, [start]: at};
+}
+
+/** The rect of a stored image that its thumbnail shows. */
+export function thumbnailAreaOf(image) {
+  const [start] = longAxisOf(rectOf(image));
+  return {...thumbnailFrame(image), [start]: image.thumbStart ?? 0};
+}
