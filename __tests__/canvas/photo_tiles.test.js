@@ -30,7 +30,7 @@ function show(source, sourceId = 1) {
   const piece = overviewOf(sizeOf(source));
   const overview = {...piece, image: cut(piece)};
   const photo = {sourceId, ...sizeOf(source), overview};
-  const scene = {photo, photoTiles: ui.createPhotoTiles()};
+  const scene = {photo, photoTiles: ui.createPhotoTiles(), uploads: []};
   const look = view =>
     paint(view, (canvas, ...shown) => ui.drawPhoto(canvas, scene, ...shown));
   const given = [];

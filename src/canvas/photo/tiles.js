@@ -2,6 +2,7 @@
 
 import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
 import {clipTo} from '../skia/drawing';
+import {discardImage, uploadNext} from '../skia/uploads';
 import {centreOf, distance, inflate, overlaps} from '../geometry/rect';
 import {levelFor, tilesOf} from './tile_grid';
 
@@ -28,8 +29,8 @@ export const createPhotoTiles = () => ({
   gapsInView: [],
 });
 
-export function releasePhotoTiles({photoTiles}) {
-  photoTiles.held.forEach(({image}) => image.dispose());
+export function releasePhotoTiles({photoTiles, uploads}) {
+  photoTiles.held.forEach(({image}) => discardImage(uploads, image));
   Object.assign(photoTiles, createPhotoTiles());
 }
 
@@ -46,7 +47,7 @@ function tilesNear({photo, photoTiles}, scale, visible) {
   return photoTiles.grid.filter(({rect}) => overlaps(rect, near));
 }
 
-function keepOnly(held, wanted) {
+function keepOnly(held, wanted, uploads) {
   for (const {key} of wanted) {
     const tile = held.get(key);
     if (held.delete(key)) {
@@ -55,7 +56,7 @@ function keepOnly(held, wanted) {
   }
   for (const key of held.keys()) {
     if (held.size > wanted.length + SPARE_TILES) {
-      held.get(key).image.dispose();
+      discardImage(uploads, held.get(key).image);
       held.delete(key);
     }
   }
@@ -98,7 +99,7 @@ export function drawPhoto(canvas, scene, scale, visible) {
   const isInView = ({rect}) => overlaps(rect, visible);
   const wanted = tilesNear(scene, scale, visible);
   const lacking = wanted.filter(({key}) => !held.has(key));
-  keepOnly(held, wanted);
+  keepOnly(held, wanted, scene.uploads);
   photoTiles.isSharp = !lacking.some(isInView);
   photoTiles.next = nearestOf(
     photoTiles.isSharp ? lacking : lacking.filter(isInView),
@@ -117,7 +118,8 @@ export function drawPhoto(canvas, scene, scale, visible) {
 }
 
 /** Whether the last paint had all the detail that the screen can show. */
-export const isPhotoSharp = ({photoTiles}) => photoTiles.isSharp;
+export const isPhotoSharp = ({photo, photoTiles}) =>
+  photoTiles.isSharp && !photo.isOpening;
 
 /** The tile to ask the background for after a paint, or null. */
 export function takeTileRequest({photoTiles}) {
@@ -137,6 +139,7 @@ export function receiveTile(scene, tile, image) {
   photoTiles.asked = null;
   if (image) {
     photoTiles.held.set(tile.key, {...tile, image});
+    uploadNext(scene.uploads, image);
     scene.needsPaint = true;
   }
 }
