@@ -1,13 +1,9 @@
 import {statSync} from 'node:fs';
 import {relative} from 'node:path';
 import {reactNative, read, run, scratchFolder} from './support';
+import {compileWorklets, HERMESC, workletsIn} from './worklets';
 
 const BUNDLING_MS = 300000;
-const HERMESC = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-}[process.platform];
 
 const BROWSER_ONLY =
   /\.(web|worker)\.\w+$|node_modules\/(react-native-web|react-dom|canvaskit-wasm|comlink|@sqlite\.org|@zip\.js)\//;
@@ -15,6 +11,11 @@ const SHIPPED = /^(src\/|index\.js$|app\.json$)/;
 // How code reaches a browser, or lets a test or a benchmark reach into it.
 const GLOBAL_ACCESS =
   /(?<![.\w])(window|document|navigator|globalThis|global|process)(\.\w|\[)/;
+
+// Only the UI thread's runtime has these, and only components are sure to run there.
+const isOnUiThread = ({file, name}) =>
+  file.startsWith('src/components/') &&
+  /^((request|cancel)AnimationFrame|(set|clear)(Timeout|Interval))$/.test(name);
 
 /** Each platform calls this from its own file, so that both build at once. */
 export function checkBundle(platform) {
@@ -38,13 +39,25 @@ export function checkBundle(platform) {
     'compiles to Hermes bytecode',
     () => {
       run(
-        `node_modules/hermes-compiler/hermesc/${HERMESC}`,
+        HERMESC,
         ...['-emit-binary', '-O', '-w', '-out', `${bundle}.hbc`, bundle],
       );
       expect(statSync(`${bundle}.hbc`).size).toBeGreaterThan(0);
     },
     BUNDLING_MS,
   );
+
+  test("compiles each worklet, and ours use only their runtime's globals", () => {
+    const worklets = workletsIn(bundle);
+    const globals = compileWorklets(worklets, `${bundle}.worklets.js`).filter(
+      ({file}) => ours.includes(file),
+    );
+    expect(globals).toContainEqual({
+      file: 'src/components/canvas/stage.js',
+      name: 'requestAnimationFrame',
+    });
+    expect(globals.filter(used => !isOnUiThread(used))).toEqual([]);
+  });
 
   test("holds this system's share-in, and no browser-only module", () => {
     expect(ours).toContain(`src/api/intake/ShareInbox.${platform}.js`);

@@ -1,5 +1,6 @@
 // A phone runs a worklet from its source text, with copies of what it captured.
 // A browser just calls the function. This does as the phone does.
+import {shareLoopVariables} from './loop_variables';
 
 const copies = new WeakMap();
 const natives = new WeakSet();
@@ -37,7 +38,7 @@ function copyWorklet({__initData: source, __closure: captured = []}, path) {
       : toUi(value, `${path} > ${name}`);
   });
   // eslint-disable-next-line no-eval
-  return (0, eval)(source.code).bind({__closure: closure});
+  return (0, eval)(shareLoopVariables(source.code)).bind({__closure: closure});
 }
 
 function copy(value, path) {
@@ -46,6 +47,9 @@ function copy(value, path) {
       throw new Error(`${path} is not a worklet`);
     }
     return copyWorklet(value, path);
+  }
+  if (ArrayBuffer.isView(value)) {
+    return value.slice();
   }
   if (Array.isArray(value)) {
     return value.map(entry => toUi(entry, path));
