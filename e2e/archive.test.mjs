@@ -11,6 +11,7 @@ import {
   named,
   openDetails,
 } from './support/filing.mjs';
+import {fillArchive, numberedLinks} from './support/filled_archive.mjs';
 import {makeImage} from './support/images.mjs';
 import {line} from './support/touch.mjs';
 
@@ -145,6 +146,63 @@ test('after a save, a search finds what other categories hold', async t => {
   await expectRows(app, 'item-row', [/^Curry/]);
 
   await app.tap('row-details');
-  await fileAs(app, {path: ['Home']});
-  await expectRows(app, 'item-row', [/^Curry .* Moved to Home$/]);
+  await fillIn(app, {path: ['Home']});
+  await app.tap('save');
+  await app.byText('Moved to Home').waitFor();
+  await app.byText('This category is empty').waitFor();
+  await app.byId('announcement').waitFor({state: 'hidden'});
+});
+
+test('a search finds a link by its path, and offers the categories that it names', async t => {
+  const app = await openApp(t);
+  await fillArchive(
+    app,
+    ['Work', 'Work > Admin', 'Home', 'Home > Admin'],
+    [
+      {
+        title: 'Tax',
+        categoryId: 'Work > Admin',
+        url: 'https://example.org/forms/2024/self-assessment',
+      },
+      {title: 'Rent', categoryId: 'Home > Admin'},
+    ],
+  );
+  await expectRows(app, 'item-row', [/Work > Admin$/, /Home > Admin$/]);
+  await app.byId('search').fill('assessment');
+  await expectRows(app, 'item-row', [/^Tax example.org\/…assessment /]);
+
+  await app.byId('search').fill('admin');
+  await expectRows(app, 'category-chip', [
+    /Work > Admin 1/,
+    /Home > Admin 1/,
+    /Work 0/,
+    /Home 0/,
+  ]);
+  await app.byId('search').fill('admin home');
+  await expectRows(app, 'category-chip', [
+    /Home > Admin 1/,
+    /Work 0/,
+    /Home 0/,
+  ]);
+  await named(app, 'category-chip', 'Home > Admin').tap();
+  await expectRows(app, 'item-row', [/^Rent/]);
+  assert.equal(await app.byId('search').inputValue(), '');
+});
+
+test('a new search starts at the top of the same list', async t => {
+  const app = await openApp(t);
+  await fillArchive(app, ['Inbox'], numberedLinks(120, 'Inbox'));
+  const list = await app.byId('item-list').elementHandle();
+  for (const [search, first] of [
+    ['link', 'Link 1'],
+    ['2', 'Link 2'],
+    ['', 'Link 1'],
+  ]) {
+    await list.evaluate(node => node.scrollTo({y: 1500, animated: false}));
+    await named(app, 'item-row', first).waitFor({state: 'hidden'});
+    await app.byId('search').fill(search);
+    await named(app, 'item-row', first).waitFor();
+    assert.ok(await isInView(app, first));
+    assert.ok(await list.evaluate(node => node.isConnected));
+  }
 });

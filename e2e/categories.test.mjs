@@ -10,6 +10,7 @@ import {
   named,
   startLink,
 } from './support/filing.mjs';
+import {fillArchive} from './support/filled_archive.mjs';
 
 /** Waits until the tree holds just these rows, each as "full path, count". */
 async function expectTree(app, names) {
@@ -199,4 +200,46 @@ test('a right-to-left name keeps its place in a path, and beside its icon', asyn
     lefts,
     lefts.toSorted((a, b) => a - b),
   );
+});
+
+test('on a small phone, a long list of renames leaves the picker within reach', async t => {
+  const app = await openApp(t, {viewport: {width: 320, height: 568}});
+  const names = [...'ABCD'].map(
+    letter => `${letter} ${'long name '.repeat(5)}ends`,
+  );
+  await fillArchive(
+    app,
+    ['Keep', 'Old', ...names.map(name => `Old > ${name}`), ...names],
+    [{title: 'A link', categoryId: 'Old'}],
+  );
+  await app.tap('tab-categories');
+  await fromMenu(app, 'Old', 'delete');
+  await answer(app, 'delete-keep-contents');
+  const home = named(app, 'category-option', 'Keep');
+  for (const control of [
+    app.byText('Move 1 item to'),
+    home,
+    app.byId('category-new'),
+    app.byId('sheet-cancel'),
+  ]) {
+    await expectInView(app, control);
+  }
+  await home.tap();
+  await app.page.getByRole('button', {name: 'Keep, 1 item'}).waitFor();
+});
+
+test('the last of 150 categories is shown where it was moved to', async t => {
+  const app = await openApp(t);
+  await fillArchive(
+    app,
+    Array.from({length: 149}, (_, index) => `Number ${index + 1}`),
+  );
+  await app.tap('tab-categories');
+  await addRoot(app, 'Last');
+  await expectInView(app, named(app, 'category-row', 'Last'));
+  await fromMenu(app, 'Last', 'move');
+  await named(app, 'category-option', 'Number 1').tap();
+  await app.byId('sheet-cancel').waitFor({state: 'hidden'});
+  await app.byId('categories-add').tap({trial: true});
+  await expectInView(app, named(app, 'category-row', 'Last'));
 });

@@ -179,17 +179,17 @@ describe('paging', () => {
   });
 
   test.each([
-    ['new', 'Zebra', undefined],
-    ['old', 'Zebra', undefined],
-    ['title', 'Zebra', undefined],
+    ['new', 'Zebra', 0],
+    ['old', 'Zebra', 0],
+    ['title', 'Zebra', 0],
     ['title', 'Item 029b', 30],
   ])(
     'sorted by %s, the list opens at a new “%s”',
     async (sort, title, index) => {
       await Archive.sortBy(sort);
       await Archive.reveal(await addLink(ai, {title}));
-      expect(Archive.listing.opening_index).toBe(index);
-      expect(shownTitles()[index ?? 0]).toBe(title);
+      expect(Archive.listing.takeSeenIndex()).toBe(index);
+      expect(shownTitles()[index]).toBe(title);
       expect(Archive.rows.length).toBeLessThanOrEqual(PAGE_SIZE + 1);
     },
   );

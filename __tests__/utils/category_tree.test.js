@@ -1,4 +1,5 @@
 import {
+  freeName,
   flattenTree,
   moveRefusal,
   nameRefusal,
@@ -6,6 +7,7 @@ import {
   pathOf,
   planDissolve,
 } from '../../src/utils/category_tree';
+import {nameKey} from '../../src/utils/text';
 
 /** Each category's id is its path, and it holds one item. */
 const treeOf = (...paths) =>
@@ -110,4 +112,11 @@ describe('dissolving', () => {
       `${'😀'.repeat(56)} (2)`,
     ]);
   });
+});
+
+test('a number shortens a long name by whole characters', () => {
+  const name = `${'a'.repeat(53)}👨‍👩‍👧‍👦`;
+  expect(freeName(name, new Set([nameKey(name)]))).toBe(
+    `${'a'.repeat(53)} (2)`,
+  );
 });

@@ -30,6 +30,7 @@ const Archive = types
     category_id: types.maybeNull(types.string),
     type: types.maybeNull(types.enumeration(['image', 'link'])),
     search: '',
+    is_selecting: false,
     /** Rises after any item changes. */
     revision: 0,
   })
@@ -81,6 +82,7 @@ const Archive = types
 
     function* noteChange() {
       self.revision++;
+      self.announcement = null;
       const viewedPath = Categories.pathTo(self.category_id);
       try {
         yield Categories.load();
@@ -102,6 +104,11 @@ const Archive = types
       }),
 
       showCategory: id => self.show({category_id: id, type: null, search: ''}),
+
+      setSelecting(isSelecting) {
+        self.is_selecting = isSelecting;
+        self.listing.selected_ids.clear();
+      },
 
       searchEverywhere: () => self.show({category_id: null, type: null}),
 
@@ -132,12 +139,14 @@ const Archive = types
       /** After a restore, when any filter would hide some of what came. */
       showAll: flow(function* () {
         yield* noteChange();
+        self.is_selecting = false;
         yield self.showCategory(null);
       }),
 
       /** Shows a saved item in its category, without filters that hide it. */
       reveal: flow(function* (item) {
         yield* noteChange();
+        self.is_selecting = false;
         self.category_id = item.categoryId;
         if (self.type !== item.type) {
           self.type = null;
@@ -158,7 +167,6 @@ const Archive = types
         } else if (listing.indexOf(item.id) >= 0) {
           yield listing.update(item);
         } else {
-          self.announce(null);
           yield* readListingAgain();
         }
       }),
@@ -169,7 +177,6 @@ const Archive = types
 
       deleteItem: flow(function* (id) {
         yield Repository.deleteItem(id);
-        self.announce(null);
         yield* noteChange();
         yield self.listing.remove(id);
       }),

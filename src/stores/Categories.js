@@ -2,6 +2,7 @@ import {flow, types} from 'mobx-state-tree';
 import Repository from '../api/archive/Repository';
 import {childrenOf, flattenTree} from '../utils/category_tree';
 import {isolate} from '../utils/isolate';
+import {isSpelledIn, searchTextOf, termsOf} from '../utils/search';
 import {nameKey} from '../utils/text';
 
 /** Every row of a list asks for its category's path, so each is made once. */
@@ -43,11 +44,36 @@ const Categories = types
     /** From the root down to the category. Empty for null or an unknown id. */
     pathTo: id => self.paths.get(id) ?? [],
     find: id => self.pathTo(id).at(-1),
+    /** The items in a category and under it. For null, all of them. */
+    countIn: id =>
+      id
+        ? self.find(id)?.count
+        : self.tree.reduce((sum, {ownCount}) => sum + ownCount, 0),
     childrenOf: id => childrenOf(self.tree, id),
     fullName: id => spell(self.pathTo(id)),
     /** Its own name, or its full name where that alone could mean another. */
     shortName: id =>
       spell(self.pathTo(id).slice(self.namesakes.has(id) ? 0 : -1)),
+    get search_texts() {
+      return new Map(
+        self.tree.map(({id, name}) => [
+          id,
+          searchTextOf({title: name, note: ''}),
+        ]),
+      );
+    },
+    /** Those whose name has a word of `search`, and whose path has them all. */
+    namedBy(search) {
+      const terms = termsOf(search);
+      const has = ({id}, term) => isSpelledIn(self.search_texts.get(id), term);
+      return self.tree.filter(
+        category =>
+          terms.some(term => has(category, term)) &&
+          terms.every(term =>
+            self.pathTo(category.id).some(each => has(each, term)),
+          ),
+      );
+    },
   }))
   .actions(self => ({
     load: flow(function* () {

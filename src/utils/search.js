@@ -97,16 +97,19 @@ export function termsOf(search) {
     }));
 }
 
-const isAt = ({url}, {page, parts}) =>
-  linkKey(url).startsWith(page) &&
-  parts.every(part => linkKey(url).includes(part));
+export const isSpelledIn = (searchText, {spellings}) =>
+  spellings.some(spelling => searchText.includes(spelling));
+
+const isAddressOf = (key, {address}) =>
+  Boolean(address) &&
+  key.startsWith(address.page) &&
+  address.parts.every(part => key.includes(part));
 
 /** What the database would answer for one item. */
 export function isFoundBy(item, search) {
   const text = searchTextOf(item);
+  const key = item.link ? linkKey(item.link.url) : '';
   return termsOf(search).every(
-    ({spellings, address}) =>
-      spellings.some(spelling => text.includes(spelling)) ||
-      Boolean(address && item.link && isAt(item.link, address)),
+    term => isSpelledIn(text, term) || isAddressOf(key, term),
   );
 }

@@ -10,42 +10,56 @@ import Label from '../controls/label';
 import Tappable from '../controls/tappable';
 import usePalette from '../controls/use_palette';
 
-const Chip = observer(function Chip({category: {id, name}}) {
-  const {divider} = usePalette();
-  const count = Archive.listing.countIn(id);
+/** It narrows the list. One that `isNamed` by the search shows all its items. */
+const Chip = observer(function Chip({id, name, isNamed}) {
+  const {accent, divider} = usePalette();
+  const label = isNamed ? Categories.shortName(id) : isolate(name);
+  const count = (isNamed ? Categories : Archive.listing).countIn(id);
   return (
     <Tappable
-      aria-label={`${isolate(name)}, ${countOf(count, 'item')}`}
+      aria-label={`${label}, ${countOf(count, 'item')}`}
       testID="category-chip"
-      onPress={() => Archive.show({category_id: id})}>
-      <View style={[styles.chip, {borderColor: divider}]}>
+      onPress={() =>
+        isNamed ? Archive.showCategory(id) : Archive.show({category_id: id})
+      }>
+      <View style={[styles.chip, {borderColor: isNamed ? accent : divider}]}>
         <Icon name="category" size={16} tone={count ? 'accent' : 'muted'} />
         <Label
           tone={count ? 'text' : 'muted'}
           numberOfLines={1}
+          ellipsizeMode="middle"
           inBar
           style={styles.name}>
-          {name}
+          {label}
         </Label>
         <Label size="small" tone="muted" inBar>
           {formatNumber(count)}
         </Label>
+        {isNamed && <Icon name="forward" size={16} tone="accent" />}
       </View>
     </Tappable>
   );
 });
 
-const renderChip = ({item}) => <Chip category={item} />;
+const renderChip = ({item}) => <Chip {...item} />;
 
-/** The categories one level below the one on show. */
+/** The categories that the search names, then those below the one on show. */
 export default observer(function CategoryChips() {
-  const children = Categories.childrenOf(Archive.category_id);
+  const {search} = Archive.listing.query;
+  const named = Categories.namedBy(search);
+  const chips = [
+    ...named.map(category => ({...category, isNamed: true})),
+    ...Categories.childrenOf(Archive.category_id).filter(
+      child => !named.includes(child),
+    ),
+  ];
   return (
-    children.length > 0 && (
+    chips.length > 0 && (
       <FlatList
-        key={Archive.category_id}
+        // Other chips start from the left again.
+        key={`${chips[0].id} ${named.length}`}
         horizontal
-        data={children}
+        data={chips}
         renderItem={renderChip}
         initialNumToRender={6}
         windowSize={5}

@@ -1,7 +1,7 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react-lite';
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import Archive from '../../stores/Archive';
 import Editor from '../../stores/Editor';
@@ -11,53 +11,20 @@ import FullNotice from '../frame/full_notice';
 import {openLink} from '../items/open_link';
 import {ADD_BUTTON_ROOM} from './add_button';
 import EmptyArchive from './empty_archive';
+import {useListScrolling} from './use_list_scrolling';
 
 // Every row drawn beyond the screen is measured again with each one recycled.
 const DRAW_DISTANCE = 250;
 
-const idOf = item => item.id;
 const typeOf = item => item.type;
-
-/** Centres a row, unless all of it is in view already. */
-function bringIntoView(list, index) {
-  const {y, height} = list.getLayout(index);
-  const top = y - list.getAbsoluteLastScrollOffset();
-  if (top < 0 || top + height > list.getWindowSize().height) {
-    list.scrollToIndex({index, viewPosition: 0.5, animated: false});
-  }
-}
-
-/** The list's ref. It scrolls to the top for its tab, and to the image last seen. */
-function useScrolling(navigation) {
-  const list = useRef(null);
-
-  useEffect(
-    () =>
-      navigation.addListener('tabPress', () => {
-        if (navigation.isFocused()) {
-          list.current?.scrollToIndex({index: 0, animated: true});
-        }
-      }),
-    [navigation],
-  );
-
-  useFocusEffect(
-    useCallback(() => {
-      const index = Archive.listing.takeSeenIndex();
-      if (index >= 0 && list.current) {
-        bringIntoView(list.current, index);
-      }
-    }, []),
-  );
-
-  return list;
-}
 
 export default observer(function ItemList() {
   const navigation = useNavigation();
-  const list = useScrolling(navigation);
   const {listing, rows, problem} = Archive;
   const {search} = listing.query;
+  const list = useListScrolling(listing.key);
+  // The list keeps its first visible row in place, but not into another listing.
+  const keyOf = useCallback(({id}) => `${listing.key} ${id}`, [listing.key]);
 
   const open = useCallback(
     item =>
@@ -93,14 +60,12 @@ export default observer(function ItemList() {
   }
   return (
     <FlashList
-      key={listing.key}
       ref={list}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={idOf}
+      keyExtractor={keyOf}
       getItemType={typeOf}
       drawDistance={DRAW_DISTANCE}
-      initialScrollIndex={listing.opening_index}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       testID="item-list"

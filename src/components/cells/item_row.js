@@ -1,6 +1,8 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, Text, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import Archive from '../../stores/Archive';
 import Categories from '../../stores/Categories';
+import Selection from '../../stores/Selection';
 import {addressExcerptOf, excerptOf, markMatches} from '../../utils/excerpt';
 import {formatDate} from '../../utils/format';
 import {SIZES} from '../../utils/theme';
@@ -8,7 +10,9 @@ import Label from '../controls/label';
 import Tappable from '../controls/tappable';
 import usePalette from '../controls/use_palette';
 import IconButton from '../header/icon_button';
+import CheckCircle from './check_circle';
 import ItemPicture from './item_picture';
+import MarkedLabel from './marked_label';
 
 const ACTIONS = [{name: 'longpress', label: 'Details'}];
 
@@ -26,53 +30,51 @@ function filingOf({title, categoryId, createdAt, displacement}) {
 }
 
 export default observer(function ItemRow({item, search, onOpen, onInspect}) {
-  const {divider, mark, text} = usePalette();
+  const {divider} = usePalette();
   const excerpt = excerptOf(item.note, search);
   const isOutOfPlace = Boolean(item.displacement);
-
-  const marked = pieces =>
-    pieces.length === 1
-      ? pieces[0]
-      : pieces.map((piece, index) =>
-          index % 2 === 0 ? (
-            piece
-          ) : (
-            <Text
-              key={index}
-              testID="match"
-              style={{backgroundColor: mark, color: text}}>
-              {piece}
-            </Text>
-          ),
-        );
+  const {is_selecting} = Archive;
+  const isSelected = is_selecting && Selection.ids.has(item.id);
+  const tap = is_selecting
+    ? {
+        role: 'checkbox',
+        'aria-checked': isSelected,
+        canRepeat: true,
+        onPress: () => Selection.toggle(item),
+      }
+    : {role: item.link ? 'link' : 'button', onPress: () => onOpen(item)};
 
   return (
     <Tappable
-      role={item.link ? 'link' : 'button'}
+      {...tap}
       testID="item-row"
       style={[styles.row, {borderColor: divider}]}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={() => onInspect(item)}
-      onPress={() => onOpen(item)}
       onLongPress={() => onInspect(item)}>
       <ItemPicture item={item} />
       <View style={styles.words}>
-        <Label size="title" numberOfLines={2} style={styles.title}>
-          {marked(markMatches(item.title, search))}
-        </Label>
+        <MarkedLabel
+          pieces={markMatches(item.title, search)}
+          size="title"
+          numberOfLines={2}
+          style={styles.title}
+        />
         {item.link && (
-          <Label
+          <MarkedLabel
+            pieces={addressExcerptOf(item.link, search)}
             size="small"
             tone="muted"
             numberOfLines={1}
-            style={styles.fact}>
-            {marked(addressExcerptOf(item.link, search))}
-          </Label>
+            style={styles.fact}
+          />
         )}
         {excerpt.some(Boolean) && (
-          <Label numberOfLines={2} style={styles.excerpt}>
-            {marked(excerpt)}
-          </Label>
+          <MarkedLabel
+            pieces={excerpt}
+            numberOfLines={2}
+            style={styles.excerpt}
+          />
         )}
         <Label
           size="small"
@@ -83,7 +85,8 @@ export default observer(function ItemRow({item, search, onOpen, onInspect}) {
           {filingOf(item)}
         </Label>
       </View>
-      {item.link && (
+      {is_selecting && <CheckCircle checked={isSelected} />}
+      {item.link && !is_selecting && (
         <IconButton
           icon="details"
           size={20}

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import Categories from '../../stores/Categories';
 import Organiser from '../../stores/Organiser';
 import {nestingRefusal} from '../../utils/category_tree';
@@ -12,7 +12,11 @@ import ErrorText from '../forms/error_text';
 import SheetButtons from './sheet_buttons';
 import SheetFrame from './sheet_frame';
 import SheetHeading from './sheet_heading';
+import {SheetScroll} from './sheet_scroll';
 import useSheet from './use_sheet';
+
+// Of the window's height. A longer heading scrolls, and leaves the list its room.
+const HEADING_SHARE = 0.3;
 
 const NO_CATEGORIES = 'There are no categories yet. Create your first one.';
 
@@ -20,6 +24,7 @@ export default observer(function CategoryPickerSheet({
   payload: {title, message, onChoose, canCreate = true, ...options},
 }) {
   const sheet = useSheet();
+  const {height} = useWindowDimensions();
   const [creation, setCreation] = useState(null);
   const [refusal, setRefusal] = useState(null);
 
@@ -48,10 +53,13 @@ export default observer(function CategoryPickerSheet({
         />
       ) : (
         <>
-          <SheetHeading
-            title={title}
-            message={Categories.tree.length > 0 ? message : NO_CATEGORIES}
-          />
+          <SheetScroll
+            style={[styles.heading, {maxHeight: height * HEADING_SHARE}]}>
+            <SheetHeading
+              title={title}
+              message={Categories.tree.length > 0 ? message : NO_CATEGORIES}
+            />
+          </SheetScroll>
           <CategoryOptions
             {...options}
             onChoose={id => sheet.closeAfter(() => onChoose(id))}
@@ -76,5 +84,6 @@ export default observer(function CategoryPickerSheet({
 });
 
 const styles = StyleSheet.create({
+  heading: {flexShrink: 0},
   refusal: {paddingHorizontal: SIZES.gutter, paddingTop: 8},
 });

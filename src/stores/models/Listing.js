@@ -1,3 +1,4 @@
+import {observable} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import Repository from '../../api/archive/Repository';
 import {explain} from '../../utils/problem';
@@ -31,11 +32,10 @@ const Listing = types
     next: null,
     /** For a type or a search: `{byCategory, everywhere}`, in any category. */
     counts: null,
-    /** The row that the list opens at, if not its first. */
-    opening_index: undefined,
+    selected_ids: observable.set([], {deep: false}),
     /** `{id, index}` of the row removed last, which the Viewer may still show. */
     removed: null,
-    /** The image that the Viewer showed last, until the list has gone there. */
+    /** The item saved or viewed last, until the list has gone there. */
     seen_id: null,
     /** The read of the next page, while it runs. */
     page_read: null,
@@ -80,13 +80,17 @@ const Listing = types
 
     /** How many items choosing this category would list. */
     countIn: id =>
-      (self.counts ? self.totals.get(id) : Categories.find(id)?.count) ?? 0,
+      (self.counts ? self.totals.get(id) : Categories.countIn(id)) ?? 0,
+
+    /** How many items it lists, on all its pages. */
+    get count() {
+      return self.countIn(self.query.categoryId);
+    },
 
     /** The search's matches that the category and the type leave out. */
     get hidden_count() {
-      const {search, categoryId} = self.query;
-      return search && self.counts
-        ? self.counts.everywhere - self.countIn(categoryId)
+      return self.query.search && self.counts
+        ? self.counts.everywhere - self.count
         : 0;
     },
   }))
@@ -138,11 +142,9 @@ const Listing = types
 
       /** Opens at this item. If it sorts beyond the first page, it leads that. */
       openAt(item) {
-        const index = self.indexOf(item.id);
-        if (index < 0) {
+        self.seen_id = item.id;
+        if (self.indexOf(item.id) < 0) {
           self.rows = [{...item, displacement: 'saved'}, ...self.rows];
-        } else if (index > 0) {
-          self.opening_index = index;
         }
       },
 
@@ -161,6 +163,7 @@ const Listing = types
       }),
 
       remove: flow(function* (id) {
+        self.selected_ids.delete(id);
         self.removed = {id, index: self.placeOf(id)};
         self.rows = self.rows.filter(row => row.id !== id);
         yield* countAgain();
