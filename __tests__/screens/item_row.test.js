@@ -84,7 +84,9 @@ describe('a row', () => {
   ])(
     'gives the thumbnail of %d×%d its own shape',
     async (width, height, ratio) => {
-      await showRow(await addImage(ai, {image: {...imageOf(), width, height}}));
+      await showRow(
+        await addImage(ai, {image: imageOf(1, 1, {width, height})}),
+      );
       const size = StyleSheet.flatten(
         screen.getByTestId('item-picture').props.style,
       );

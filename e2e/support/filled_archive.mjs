@@ -56,6 +56,5 @@ export async function fillArchive(app, paths, links = []) {
     await chooser
   ).setFiles({name: 'backup.zip', mimeType: 'application/zip', buffer});
   await answer(app, 'restore-confirm');
-  await app.byText('OK', {exact: true}).tap();
   await app.byId('add').tap({trial: true});
 }

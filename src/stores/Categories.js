@@ -34,7 +34,7 @@ const Categories = types
     tree: [],
     paths: new Map(),
     namesakes: new Set(),
-    /** The id of the category that holds the newest item. */
+    /** The id of the category of the item that was saved last. */
     newest_item_in: null,
   }))
   .views(self => ({
@@ -77,11 +77,11 @@ const Categories = types
   }))
   .actions(self => ({
     load: flow(function* () {
-      const [categories, newestItemIn] = yield Promise.all([
+      const [categories, lastSavedIn] = yield Promise.all([
         Repository.listCategories(),
-        Repository.newestCategoryId(),
+        Repository.lastSavedCategoryId(),
       ]);
-      self.newest_item_in = newestItemIn;
+      self.newest_item_in = lastSavedIn;
       self.tree = flattenTree(categories);
       self.paths = indexPaths(self.tree);
       self.namesakes = namesakesIn(self.tree);

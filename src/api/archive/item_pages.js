@@ -1,6 +1,6 @@
 import {SELECT_ITEMS, toItem} from './items';
 import {allOf, conditionOf} from './matching';
-import {SUBTREE_IDS} from './rows';
+import {within} from './rows';
 
 const PAGE_LENGTH = 50;
 // Sorting up to this many matches is quicker than walking an index to them.
@@ -12,9 +12,6 @@ const ORDERS = {
   old: {column: 'createdAt', direction: 'ASC', beyond: '>'},
   title: {column: 'titleKey', direction: 'ASC', beyond: '>'},
 };
-
-const within = categoryId =>
-  categoryId && [`categoryId IN ${SUBTREE_IDS}`, [categoryId]];
 
 const ofType = type => type && ['type = ?', [type]];
 
@@ -81,24 +78,27 @@ export async function listItemIds(sql, {categoryId, type, search}) {
 async function scanMatches(sql, match, {type = null, categoryId}) {
   const [where, params] = allOf([match]);
   const [inCategory, categoryParams] = allOf([within(categoryId)]);
-  const [{byCategory, everywhere, listed, serials}] = await sql(
+  const [{groups, everywhere, listed, serials}] = await sql(
     `SELECT
-      json_group_object(categoryId, ofType) FILTER (WHERE ofType) AS byCategory,
-      total(ofAnyType) AS everywhere,
-      total(ofType * isListed) AS listed,
-      iif(total(ofType * isListed) <= ?,
-        group_concat(serials) FILTER (WHERE isListed), NULL) AS serials
+      json_group_array(json_array(categoryId, count)) FILTER (WHERE isOfType) AS groups,
+      total(count) AS everywhere,
+      total(count * isOfType * isListed) AS listed,
+      iif(total(count * isOfType * isListed) <= ?,
+        group_concat(serials) FILTER (WHERE isOfType AND isListed), NULL) AS serials
     FROM (
       SELECT categoryId, ${inCategory} AS isListed,
-        count(*) AS ofAnyType, sum(type = ifnull(?, type)) AS ofType,
-        group_concat(${match ? 'serial' : 'NULL'})
-          FILTER (WHERE type = ifnull(?, type)) AS serials
+        type = ifnull(?, type) AS isOfType, count(*) AS count,
+        ${match ? 'group_concat(serial)' : 'NULL'} AS serials
       FROM Item INDEXED BY ${match ? 'Item_searchText' : 'Item_categoryId'}
-      WHERE ${where} GROUP BY categoryId
+      WHERE ${where} GROUP BY categoryId, type
     )`,
-    [FEW_MATCHES, ...categoryParams, type, type, ...params],
+    [FEW_MATCHES, ...categoryParams, type, ...params],
   );
-  const counts = {byCategory: JSON.parse(byCategory), everywhere};
+  const byCategory = new Map();
+  for (const [id, count] of JSON.parse(groups)) {
+    byCategory.set(id, (byCategory.get(id) ?? 0) + count);
+  }
+  const counts = {byCategory: Object.fromEntries(byCategory), everywhere};
   return {counts, listed, serials};
 }
 
