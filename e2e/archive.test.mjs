@@ -161,10 +161,10 @@ test('a search finds a link by its path, and offers the categories that it names
     [
       {
         title: 'Tax',
-        categoryId: 'Work > Admin',
+        path: 'Work > Admin',
         url: 'https://example.org/forms/2024/self-assessment',
       },
-      {title: 'Rent', categoryId: 'Home > Admin'},
+      {title: 'Rent', path: 'Home > Admin'},
     ],
   );
   await expectRows(app, 'item-row', [/Work > Admin$/, /Home > Admin$/]);

@@ -210,7 +210,7 @@ test('on a small phone, a long list of renames leaves the picker within reach', 
   await fillArchive(
     app,
     ['Keep', 'Old', ...names.map(name => `Old > ${name}`), ...names],
-    [{title: 'A link', categoryId: 'Old'}],
+    [{title: 'A link', path: 'Old'}],
   );
   await app.tap('tab-categories');
   await fromMenu(app, 'Old', 'delete');

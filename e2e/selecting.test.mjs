@@ -53,7 +53,7 @@ test('Select all takes every page of what the filters show, and Delete counts th
   await fillArchive(
     app,
     ['Inbox'],
-    [...numberedLinks(120, 'Inbox'), {title: 'Keep', categoryId: 'Inbox'}],
+    [...numberedLinks(120, 'Inbox'), {title: 'Keep', path: 'Inbox'}],
   );
   await app.byId('search').fill('link');
   await expectRows(app, 'category-chip', [/Inbox 120/]);

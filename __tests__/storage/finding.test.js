@@ -86,7 +86,7 @@ test('a page that comes with counts is the same page, for few matches and many',
   }));
   for (const [search, everywhere] of [
     ['item', 1100],
-    ['item 99', 20],
+    ['"item 99"', 11],
   ]) {
     for (const filters of ['new', 'old', 'title'].flatMap(sort =>
       [ai, research, null].map(categoryId => ({sort, categoryId})),

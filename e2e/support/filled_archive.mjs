@@ -5,12 +5,17 @@ import {answer} from './filing.mjs';
 
 const TIME = Date.UTC(2024, 0, 1);
 
-function categoryOf(id, sortOrder) {
-  const names = id.split(' > ');
+const idOf = number =>
+  `${String(number).padStart(8, '0')}-0000-4000-8000-000000000000`;
+
+const idOfPath = (path, paths) => (path ? idOf(paths.indexOf(path)) : null);
+
+function categoryOf(path, sortOrder, paths) {
+  const names = path.split(' > ');
   return {
-    id,
+    id: idOfPath(path, paths),
     name: names.at(-1),
-    parentId: names.slice(0, -1).join(' > ') || null,
+    parentId: idOfPath(names.slice(0, -1).join(' > '), paths),
     depth: names.length - 1,
     sortOrder,
     createdAt: TIME,
@@ -18,25 +23,26 @@ function categoryOf(id, sortOrder) {
   };
 }
 
-const itemOf = ({url, ...fields}, index) => ({
-  id: `link-${index}`,
+const itemOf = ({url, title, path}, index, paths) => ({
+  id: idOf(paths.length + index),
   type: 'link',
+  title,
   note: '',
+  categoryId: idOfPath(path, paths),
   createdAt: TIME - index,
   updatedAt: TIME,
   lastOpenedAt: null,
   image: null,
   link: {url: url ?? 'https://example.org/page', domain: 'example.org'},
-  ...fields,
 });
 
-export const numberedLinks = (count, categoryId) =>
+export const numberedLinks = (count, path) =>
   Array.from({length: count}, (_, index) => ({
     title: `Link ${index + 1}`,
-    categoryId,
+    path,
   }));
 
-/** A category's id is its path, such as "Work > Admin". `links` are newest first. */
+/** A path reads "Work > Admin". `links` are `{title, path, url}`, newest first. */
 export async function fillArchive(app, paths, links = []) {
   const manifest = {
     format: 'web-screenshot-notes-backup',
@@ -44,7 +50,7 @@ export async function fillArchive(app, paths, links = []) {
     createdAt: TIME,
     settings: {webpQuality: 80, defaultCategoryId: null, sort: 'new'},
     categories: paths.map(categoryOf),
-    items: links.map(itemOf),
+    items: links.map((link, index) => itemOf(link, index, paths)),
   };
   const zip = new ZipWriter(new Uint8ArrayWriter(), {useWebWorkers: false});
   await zip.add('backup.json', new TextReader(JSON.stringify(manifest)));
