@@ -1,5 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
-import {pathAt} from './Disk';
+import {pathAt} from '../disk/Disk';
 
 export default {
   host: 'phone',
