@@ -1,3 +1,4 @@
+import {handlePoint, shownBox} from '../../src/canvas/crop/handles';
 import {rectToScreen, toScreen} from '../../src/canvas/geometry/viewport';
 import {line, openCanvas} from './replay';
 
@@ -34,10 +35,41 @@ export function openEditor(size) {
 
   const editor = Object.assign(canvas, {
     box: () => markup.cropping.box,
-    boxOnScreen: () => rectToScreen(scene.view, scene.limits.subject),
+    boxOnScreen: () =>
+      rectToScreen(scene.view, scene.limits.subject ?? editor.box()),
     onScreen: (x, y) => Object.values(toScreen(scene.view, {x, y})),
     openCrop: () => canvas.press('chooseTool', 'crop'),
     drag: (from, to) => carry(line(from, to, 3)),
+
+    /** Where a handle or its sign is, or with (0, 0) the box's middle. */
+    handle(across, down) {
+      const shown = shownBox(editor.boxOnScreen(), scene.limits.area);
+      return Object.values(handlePoint(shown, {across, down}));
+    },
+
+    dragBy([x, y], [across, down]) {
+      editor.drag([x, y], [x + across, y + down]);
+    },
+
+    /** Spreads two fingers around a point. */
+    pinch([x, y], factor) {
+      carry(...[-20, 20].map(by => line([x + by, y], [x + by * factor, y], 1)));
+    },
+
+    /** The pixels of the screen that have the handles' colour, as rects. */
+    handlePixels() {
+      const {data, width, height} = canvas.look();
+      const found = [];
+      for (let y = 0; y < height; y += 2) {
+        for (let x = 0; x < width; x += 2) {
+          const red = 4 * (y * width + x);
+          if (data[red] - data[red + 2] > 200) {
+            found.push({x, y, w: 1, h: 1});
+          }
+        }
+      }
+      return found;
+    },
 
     chooseRatio(ratio) {
       canvas.press(() => markup.cropping.chooseRatio(ratio));
@@ -52,8 +84,8 @@ export function openEditor(size) {
     },
 
     keepRows(top, bottom) {
-      editor.drag([195, HEAD], editor.onScreen(540, top));
-      editor.drag([195, FOOT], editor.onScreen(540, bottom));
+      editor.drag(editor.handle(0, -1), editor.onScreen(540, top));
+      editor.drag(editor.handle(0, 1), editor.onScreen(540, bottom));
     },
   });
   return editor;

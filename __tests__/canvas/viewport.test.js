@@ -1,9 +1,8 @@
 import fc from 'fast-check';
+import {placeOf, viewAt} from '../../src/canvas/geometry/place';
 import {centreOf} from '../../src/canvas/geometry/rect';
 import {
-  carryOver,
   confine,
-  homeView,
   limitsFor,
   rectToScreen,
   stretch,
@@ -70,7 +69,7 @@ test('zooming in on an image that fills the screen keeps the focal point', () =>
     {x: 0, y: 0, w: 4000, h: 3000},
     {x: 0, y: 0, w: 400, h: 300},
   );
-  const home = homeView(allowed);
+  const home = viewAt(allowed);
   fc.assert(
     fc.property(
       between(0, 400),
@@ -99,7 +98,7 @@ describe('1×', () => {
   const phone = {x: 0, y: 0, w: 390, h: 700};
   const atHome = (w, h) => {
     const image = {x: 0, y: 0, w, h};
-    return rectToScreen(homeView(limitsFor(image, phone)), image);
+    return rectToScreen(viewAt(limitsFor(image, phone)), image);
   };
 
   test('fits the whole image, centred', () => {
@@ -119,10 +118,30 @@ test('turning the screen keeps the zoom and the middle', () => {
   const image = {x: 0, y: 0, w: 4000, h: 3000};
   const upright = limitsFor(image, {x: 0, y: 0, w: 400, h: 700});
   const turned = limitsFor(image, {x: 0, y: 0, w: 700, h: 300});
-  const before = zoomTo(upright, homeView(upright), {x: 150, y: 330}, 0.6);
-  const after = carryOver(before, upright, turned);
+  const before = zoomTo(upright, viewAt(upright), {x: 150, y: 330}, 0.6);
+  const after = viewAt(turned, placeOf(upright, before));
   expect(after.scale / turned.least).toBeCloseTo(6);
   expect(toImage(after, centreOf(turned.area))).toEqual(
     near(toImage(before, centreOf(upright.area))),
   );
+});
+
+test('a view’s place gives that view again', () => {
+  fc.assert(
+    fc.property(limits, view, point, (allowed, wanted, focus) => {
+      const shown = confine(allowed, wanted, focus);
+      const again = viewAt(allowed, placeOf(allowed, shown));
+      expect(again.scale / shown.scale).toBeCloseTo(1, 9);
+      expect(Math.hypot(again.x - shown.x, again.y - shown.y)).toBeLessThan(1);
+    }),
+  );
+});
+
+test('either end of a long page is still its end on a shorter screen', () => {
+  const page = {x: 0, y: 0, w: 400, h: 9000};
+  const [tall, short] = [700, 500].map(h =>
+    limitsFor(page, {x: 0, y: 0, w: 400, h}),
+  );
+  const carried = y => viewAt(short, placeOf(tall, {scale: 1, x: 0, y})).y;
+  expect([0, -8300].map(carried)).toEqual([0, -8500]);
 });

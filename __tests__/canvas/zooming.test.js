@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {scrollMark} from '../../src/canvas/scene/surround';
+import {scrollMark} from '../../src/canvas/touch/scroll_mark';
 import {
   rectToScreen,
   toImage,
@@ -154,6 +154,25 @@ describe('the Editor', () => {
     expect(canvas.scene.view.scale).toBe(1);
   });
 
+  test('knows its zoom, and returns to 1× when asked', () => {
+    const canvas = openZoomed();
+    const {viewpoint} = canvas.markup;
+    expect(viewpoint.zoom).toBe(4);
+    canvas.press(viewpoint.resetZoom);
+    canvas.wait(300);
+    expect([viewpoint.zoom, canvas.scene.view]).toEqual([
+      1,
+      {scale: 1, x: 0, y: 0},
+    ]);
+  });
+
+  test('is never left zoomed by less than its button shows', () => {
+    const canvas = openCanvas();
+    canvas.swipe(...spread(100, 104));
+    canvas.wait(1000);
+    expect(canvas.scene.view.scale).toBe(1);
+  });
+
   test('flings with two fingers that lift one after the other', () => {
     const canvas = openZoomed();
     canvas.down([100, 150], [100, 250]);
@@ -257,6 +276,36 @@ describe('a long page', () => {
     expect([isMarked(20), isMarked(380)]).toEqual([true, false]);
     canvas.swipe(line([200, 390], [200, -4000]));
     expect([isMarked(20), isMarked(380)]).toEqual([false, true]);
+  });
+
+  test.each([
+    ['Editor', false],
+    ['Viewer', true],
+  ])(
+    'is scrolled by its mark in the %s, which stays under the finger',
+    (_, isViewer) => {
+      const canvas = openLong({isViewer});
+      canvas.down([388, 30]);
+      canvas.move([380, 130]);
+      expect(scrollMark(canvas.scene).top).toBeCloseTo(105);
+      canvas.move([300, 450]);
+      canvas.up([300, 450]);
+      canvas.wait(1000);
+      expect(canvas.scene.view).toEqual({scale: 0.5, x: 0, y: -3600});
+      expect(canvas.actions).toEqual([]);
+    },
+  );
+
+  test('takes ink that leaves its mark sideways, from the first point, and ink beside it', () => {
+    const canvas = openLong();
+    canvas.swipe(line([390, 30], [200, 34], 40));
+    canvas.swipe(line([390, 200], [390, 300]));
+    expect(canvas.markup.strokes.map(({points}) => points.slice(0, 2))).toEqual(
+      [
+        [780, 60],
+        [780, 400],
+      ],
+    );
   });
 
   test('stays as wide as the screen when two fingers wobble as they scroll', () => {

@@ -1,53 +1,10 @@
 'worklet';
 
-import {centreOf, clamp} from '../geometry/rect';
+import {clamp} from '../geometry/rect';
+import {isMiddle} from './handles';
 
 /** Width over height, by the name that the user sees. */
 export const RATIOS = {free: null, '1:1': 1, '4:3': 4 / 3, '16:9': 16 / 9};
-
-const HANDLE_TARGET_PX = 44;
-// A handle takes no more of a small box than this, and reaches outward instead.
-const HANDLE_SHARE = 1 / 5;
-
-/** A handle names the edges that it moves: -1 the near one, 1 the far one. */
-export const HANDLES = [-1, 0, 1]
-  .flatMap(across => [-1, 0, 1].map(down => ({across, down})))
-  .filter(({across, down}) => across !== 0 || down !== 0);
-
-export const isMiddle = ({across, down}) => across === 0 && down === 0;
-
-export const handlePoint = (box, {across, down}) => ({
-  x: box.x + (box.w * (across + 1)) / 2,
-  y: box.y + (box.h * (down + 1)) / 2,
-});
-
-/** Where the handles stand: off a thin box, which leaves it a middle to hold. */
-export function handleFrame(screenBox) {
-  const {x, y} = centreOf(screenBox);
-  const w = Math.max(screenBox.w, HANDLE_TARGET_PX);
-  const h = Math.max(screenBox.h, HANDLE_TARGET_PX);
-  return {x: x - w / 2, y: y - h / 2, w, h};
-}
-
-function sideAt(fromMiddle, length) {
-  const middle =
-    length / 2 - Math.min(HANDLE_TARGET_PX / 2, length * HANDLE_SHARE);
-  if (Math.abs(fromMiddle) < middle) {
-    return 0;
-  }
-  return Math.abs(fromMiddle) <= middle + HANDLE_TARGET_PX
-    ? Math.sign(fromMiddle)
-    : null;
-}
-
-/** What a finger holds: a corner, any part of a side, the middle or nothing. */
-export function handleAt(screenBox, finger) {
-  const {w, h} = handleFrame(screenBox);
-  const {x, y} = centreOf(screenBox);
-  const across = sideAt(finger.x - x, w);
-  const down = sideAt(finger.y - y, h);
-  return across === null || down === null ? null : {across, down};
-}
 
 const heightFor = (w, ratio, most) => clamp(Math.round(w / ratio), 1, most);
 

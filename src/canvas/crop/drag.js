@@ -1,24 +1,19 @@
 'worklet';
 
-import {dragBox, handleAt, isMiddle} from './box';
-import {boxInView, shownBox} from './view';
-import {
-  ACROSS,
-  centreOf,
-  clamp,
-  DOWN,
-  overlaps,
-  sameRect,
-  union,
-} from '../geometry/rect';
-import {rectToImage, rectToScreen} from '../geometry/viewport';
+import {ACROSS, centreOf, clamp, DOWN, sameRect} from '../geometry/rect';
+import {rectToScreen, toImage} from '../geometry/viewport';
+import {dragBox} from './box';
+import {edgeOf, handleAt, isMiddle, isOffScreen, shownBox} from './handles';
 
-// One finger's drag on the crop box. It has a hold on each axis that it moves.
+// One finger's drag on the crop box. It has a hold on each axis that it moves,
+// and a `view` through which the finger points at the image.
 
 // Less than a line of a page that fills the screen's width.
 const LEAST_SIDE_PX = 14;
 // A shorter drag is a thumb's wobble: it neither pulls an edge in nor scrolls.
 const WOBBLE_PX = 8;
+// A box this many times the area's size would move unseen, so its inside scrolls.
+const OUTGROWN = 1.2;
 // Scrolling starts this near the area's edge, and is fastest this much further.
 const SCROLL_NEAR_PX = 8;
 const SCROLL_DEPTH_PX = 48;
@@ -27,112 +22,112 @@ const SCROLL_PX_PER_MS = 0.9;
 const LONGEST_FRAME_MS = 50;
 
 /** `side` is the edge that is held, or 0 for the box itself. */
-function holdOn(limits, view, finger, [start, length], side) {
-  const edgeOf = rect => rect[start] + (side > 0 ? rect[length] : 0);
-  const shown = shownBox(limits, view);
+function holdOn(onScreen, area, view, finger, axis, side) {
+  const [start] = axis;
   const at = side
-    ? edgeOf(shown)
-    : clamp(finger[start], shown[start], shown[start] + shown[length]);
-  const truly = side ? edgeOf(rectToScreen(view, limits.subject)) : at;
+    ? edgeOf(shownBox(onScreen, area), axis, side)
+    : finger[start];
+  const truly = side ? edgeOf(onScreen, axis, side) : at;
   return {
-    start,
-    length,
+    axis,
     side,
-    // Where the held point is on screen, and how far it has ranged.
+    // Where the finger puts the held point on screen, and how far that has ranged.
     at,
+    first: at,
     least: at,
     most: at,
     fromFinger: at - finger[start],
     inImage: (truly - view[start]) / view.scale,
-    isOffScreen: Math.abs(truly - at) > 1,
+    isSign: isOffScreen(onScreen, area, axis, side),
   };
 }
 
 /** Null where the finger scrolls instead. */
-export function startDrag(limits, view, finger, now) {
-  const {subject: box, area, frame} = limits;
-  const handle = handleAt(shownBox(limits, view), finger);
-  const outgrowsArea = box.w * box.h * view.scale ** 2 > area.w * area.h + 1;
-  // The whole image cannot move, and a box past the screen would move unseen.
-  if (!handle || (isMiddle(handle) && (outgrowsArea || sameRect(box, frame)))) {
+export function startDrag({area, frame}, view, {box, ratio}, finger, now) {
+  const onScreen = rectToScreen(view, box);
+  const handle = handleAt(onScreen, area, finger);
+  const isOutgrown = onScreen.w * onScreen.h > OUTGROWN * area.w * area.h;
+  if (!handle || (isMiddle(handle) && (isOutgrown || sameRect(box, frame)))) {
     return null;
   }
   const holds = [
-    holdOn(limits, view, finger, ACROSS, handle.across),
-    holdOn(limits, view, finger, DOWN, handle.down),
+    holdOn(onScreen, area, view, finger, ACROSS, handle.across),
+    holdOn(onScreen, area, view, finger, DOWN, handle.down),
   ].filter(({side}) => side || isMiddle(handle));
-  return {
-    box,
-    handle,
-    holds,
-    pivot: centreOf(boxInView(limits, view)),
-    seen: rectToImage(view, area),
-    heldAt: now,
+  const rules = {
+    bounds: frame,
+    ratio,
+    pivot: toImage(view, centreOf(shownBox(onScreen, area))),
+    least: LEAST_SIDE_PX / view.scale,
   };
+  return {box, handle, holds, rules, area, view, scrolledAt: now};
 }
 
 export function followFinger({holds}, finger) {
   for (const hold of holds) {
-    hold.at = finger[hold.start] + hold.fromFinger;
+    hold.at = finger[hold.axis[0]] + hold.fromFinger;
     hold.least = Math.min(hold.least, hold.at);
     hold.most = Math.max(hold.most, hold.at);
   }
 }
 
-function shiftOf({start, length, side, at, ...hold}, area, view) {
-  if (hold.isOffScreen && hold.most - hold.least <= WOBBLE_PX) {
-    return 0;
+export function draggedBox({box, handle, holds, rules, view}) {
+  const shift = {x: 0, y: 0};
+  for (const {axis, at, least, most, inImage, isSign} of holds) {
+    if (!isSign || most - least > WOBBLE_PX) {
+      shift[axis[0]] = (at - view[axis[0]]) / view.scale - inImage;
+    }
   }
-  const inArea = clamp(
-    at,
-    area[start] + (side > 0 ? LEAST_SIDE_PX : 0),
-    area[start] + area[length] - (side < 0 ? LEAST_SIDE_PX : 0),
-  );
-  return (inArea - view[start]) / view.scale - hold.inImage;
+  return dragBox(box, handle, shift, rules);
 }
 
-/** The box as the drag now has it. It never leaves the area. */
-export function draggedBox(drag, {frame, area, subject}, view, ratio) {
-  const shift = {x: 0, y: 0};
-  drag.holds.forEach(hold => (shift[hold.start] = shiftOf(hold, area, view)));
-  const box = dragBox(drag.box, drag.handle, shift, {
-    bounds: frame,
-    ratio,
-    pivot: drag.pivot,
-    least: LEAST_SIDE_PX / view.scale,
-  });
-  const inView = rectToImage(view, area);
-  drag.seen = union(drag.seen, inView);
-  return overlaps(box, inView) ? box : subject;
+/** What is held stays in the area. Past that, the image slides under it. */
+export function viewDuringDrag(drag, box) {
+  const view = {...drag.view};
+  for (const {axis, side, first, inImage} of drag.holds) {
+    const moved = edgeOf(box, axis, side) - edgeOf(drag.box, axis, side);
+    const at = (inImage + moved) * view.scale + view[axis[0]];
+    const near = edgeOf(drag.area, axis, -1) + (side > 0 ? LEAST_SIDE_PX : 0);
+    const far = edgeOf(drag.area, axis, 1) - (side < 0 ? LEAST_SIDE_PX : 0);
+    if (moved !== 0) {
+      view[axis[0]] +=
+        clamp(at, Math.min(near, first), Math.max(far, first)) - at;
+    }
+  }
+  return view;
 }
 
 /** From -1 to 1: how hard a hold pushes at the area's near or far edge. */
-function pushOf({start, length, side, at, least, most}, area, box) {
-  const [near, far] = [area[start], area[start] + area[length]];
-  const onward = at - Math.max(far - SCROLL_NEAR_PX, least + WOBBLE_PX);
-  const back = Math.min(near + SCROLL_NEAR_PX, most - WOBBLE_PX) - at;
-  // An edge that closes in on the opposite one has nothing to scroll to.
-  if (onward > 0 && (side >= 0 || box[start] + box[length] > far + 1)) {
-    return Math.min(onward / SCROLL_DEPTH_PX, 1);
-  }
-  if (back > 0 && (side <= 0 || box[start] < near - 1)) {
-    return -Math.min(back / SCROLL_DEPTH_PX, 1);
-  }
-  return 0;
+function pushOf({axis, at, least, most}, area) {
+  const near = edgeOf(area, axis, -1) + SCROLL_NEAR_PX;
+  const far = edgeOf(area, axis, 1) - SCROLL_NEAR_PX;
+  const onward = Math.max(at - Math.max(far, least + WOBBLE_PX), 0);
+  const back = Math.max(Math.min(near, most - WOBBLE_PX) - at, 0);
+  return clamp((onward - back) / SCROLL_DEPTH_PX, -1, 1);
 }
 
-/** How far the view scrolls in this frame, or null if no edge is near. */
-export function scrollFor(drag, {area, subject}, view, now) {
-  const box = rectToScreen(view, subject);
-  const ms = Math.min(now - drag.heldAt, LONGEST_FRAME_MS);
-  let shift = null;
+const scrolledBy = (view, [start], px) => ({
+  ...view,
+  [start]: view[start] - px,
+});
+
+/** Scrolls by a frame's worth. Returns whether an edge is near, with more beyond it. */
+export function scrollDrag(drag, now) {
+  const ms = Math.min(now - drag.scrolledAt, LONGEST_FRAME_MS);
+  let isScrolling = false;
+  drag.scrolledAt = now;
   for (const hold of drag.holds) {
-    const push = pushOf(hold, area, box);
-    if (push !== 0) {
-      const px = -push * Math.abs(push) * SCROLL_PX_PER_MS * ms;
-      shift = {x: 0, y: 0, ...shift, [hold.start]: px};
+    const push = pushOf(hold, drag.area);
+    const ahead = scrolledBy(
+      drag.view,
+      hold.axis,
+      Math.sign(push) * drag.area.w,
+    );
+    if (!sameRect(draggedBox({...drag, view: ahead}), draggedBox(drag))) {
+      const px = push * Math.abs(push) * SCROLL_PX_PER_MS * ms;
+      drag.view = scrolledBy(drag.view, hold.axis, px);
+      isScrolling = true;
     }
   }
-  drag.heldAt = now;
-  return shift;
+  return isScrolling;
 }

@@ -1,61 +1,48 @@
 'worklet';
 
-import {ACROSS, centreOf, clamp, DOWN, intersection} from '../geometry/rect';
+import {
+  ACROSS,
+  clamp,
+  DOWN,
+  inflate,
+  intersection,
+  roundOut,
+} from '../geometry/rect';
 import {
   centreOn,
-  isTall,
+  confine,
   oneXOf,
   rectToImage,
-  rectToScreen,
   scaleToFit,
 } from '../geometry/viewport';
 
-// How the view follows the crop box, which is the `subject` of its limits.
+// How the view follows the crop box, and how an offered box follows the view.
 
-/** `rect` cut to `area`, or the nearest edge of `area` if they do not meet. */
-function cutTo(area, rect) {
-  const cut = {};
-  for (const [start, length] of [ACROSS, DOWN]) {
-    const within = at => clamp(at, area[start], area[start] + area[length]);
-    cut[start] = within(rect[start]);
-    cut[length] = within(rect[start] + rect[length]) - cut[start];
-  }
-  return cut;
+/** The whole pixels of the frame that are in view. A sliver of one does not count. */
+export function boxAroundView(limits, view) {
+  const {frame, area} = limits;
+  const seen = rectToImage(confine(limits, view, area), area);
+  return intersection(frame, roundOut(inflate(seen, -0.01)));
 }
 
-/** The box on screen. An edge that lies beyond the area stands at its edge. */
-export const shownBox = (limits, view) =>
-  cutTo(limits.area, rectToScreen(view, limits.subject));
-
-/** The same, in the image. */
-export const boxInView = (limits, view) =>
-  rectToImage(view, shownBox(limits, view));
-
-/** Fills the area with the box at `scale`, staying near the image point `near`. */
-const filledWithBox = (limits, near, scale) =>
-  centreOn({...limits, frame: limits.subject}, near, scale);
-
-/** The box at its own 1×: whole, or if it is long, at the place now in view. */
-export const viewOfBox = (limits, near) =>
-  filledWithBox(limits, near, oneXOf(limits.subject, limits.area));
-
-/** Crop opens on the box, or with no box on the part that was in view. */
-export function openingView(limits, before) {
-  const {frame, area} = before.limits;
-  const seen = intersection(frame, rectToImage(before.view, area));
-  const hasBox = frame.w < limits.frame.w || frame.h < limits.frame.h;
-  return hasBox
-    ? viewOfBox(limits, centreOf(seen))
-    : centreOn(limits, centreOf(seen), scaleToFit(seen, limits.area));
+/** `box`, pushed as little as it takes to lie in the view, or to cover it. */
+export function carriedBy({frame, area}, view, box) {
+  const seen = rectToImage(view, area);
+  function along([start, length]) {
+    const ends = [seen[start], seen[start] + seen[length] - box[length]];
+    const pushed = clamp(box[start], Math.min(...ends), Math.max(...ends));
+    return clamp(Math.round(pushed), 0, frame[length] - box[length]);
+  }
+  return {...box, x: along(ACROSS), y: along(DOWN)};
 }
 
 /**
- * Fills the screen with as much of the box as a drag has `seen`. An edge that
- * is still off screen stays there, or the first drag would lose the place.
+ * The whole of `box`, filling the area. A tall one would be too small to read,
+ * so that stays as close as it can to `scale` and to the image point `near`.
  */
-export function viewAfterDrag(limits, view, seen) {
-  const part = cutTo(seen, limits.subject);
-  const fit = scaleToFit(part, limits.area);
-  const scale = isTall(part) ? Math.max(fit, view.scale) : fit;
-  return filledWithBox(limits, centreOf(boxInView(limits, view)), scale);
+export function viewOfBox(limits, box, near, scale) {
+  const {area} = limits;
+  const fit = clamp(scale, scaleToFit(box, area), oneXOf(box, area));
+  const filled = centreOn({...limits, frame: box, subject: null}, near, fit);
+  return confine(limits, filled, area);
 }

@@ -9,8 +9,6 @@ const MAX_ZOOM = 8;
 const TALL_RATIO = 3;
 // How far a pinch can stretch past a limit, as a logarithm of scale.
 const STRETCH = Math.log(1.35);
-// Enough to see, and to take hold of.
-const SUBJECT_IN_SIGHT_PX = 88;
 // Views this close, in px, draw the same picture.
 const TOLERANCE_PX = 0.001;
 
@@ -67,7 +65,7 @@ export const oneXOf = (rect, area) =>
 /**
  * How `frame`, a part of the image, may be shown in `area`, a part of the
  * screen. A `subject`, if one is added, is a part of the frame that can be
- * centred, and that cannot leave the area.
+ * centred. All of it stays in the area, or if it is too large, it fills half.
  */
 export function limitsFor(frame, area) {
   const oneX = oneXOf(frame, area);
@@ -92,7 +90,7 @@ function offsetRange({frame, subject, area}, scale, axis) {
   const [start, length] = axis;
   const [from, to] = filling(subject, area, scale, axis);
   const size = subject[length] * scale;
-  const kept = Math.min(size, area[length], SUBJECT_IN_SIGHT_PX);
+  const kept = size <= area[length] + TOLERANCE_PX ? size : area[length] / 2;
   const flush = area[start] - subject[start] * scale;
   const inSight = [flush - size + kept, flush + area[length] - kept];
   return [
@@ -136,16 +134,8 @@ export function centreOn(limits, point, scale) {
 }
 
 /** At 1×, reading on from the image point `top`. */
-export const homeView = (limits, top = limits.frame) =>
+export const homeView = (limits, top) =>
   confine(limits, pin(top, limits.area, limits.oneX), limits.area);
-
-/** The same zoom and the same middle, after the screen changes size. */
-export const carryOver = (view, from, to) =>
-  centreOn(
-    to,
-    toImage(view, centreOf(from.area)),
-    (view.scale / from.oneX) * to.oneX,
-  );
 
 function pastLimits({least, most}, scale, reshape) {
   const allowed = clamp(scale, least, most);

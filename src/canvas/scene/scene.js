@@ -1,52 +1,58 @@
 'worklet';
 
 import {Skia} from '@shopify/react-native-skia';
-import {makeBrush, releaseBrush} from '../marks/paint';
-import {createBoard, releaseBoard} from '../ink/board';
-import {createPhotoTiles, releasePhotoTiles} from '../photo/tiles';
-import {inflate, intersection, sameRect} from '../geometry/rect';
-import {TOOLS} from '../tools/tools';
-import {interrupt} from '../touch/fingers';
-import {glideTo, moveView} from '../touch/glide';
-import {announceRest} from '../touch/motion';
 import {viewAt} from '../geometry/place';
-import {
-  carryOver,
-  homeView,
-  limitsFor,
-  rectToImage,
-  toImage,
-} from '../geometry/viewport';
+import {intersection} from '../geometry/rect';
+import {rectToImage} from '../geometry/viewport';
+import {createBoard, releaseBoard} from '../ink/board';
+import {createInk, releaseInk} from '../ink/ink';
+import {makeBrush, releaseBrush} from '../marks/paint';
+import {createPhotoTiles, releasePhotoTiles} from '../photo/tiles';
+import {TOOLS} from '../tools/tools';
+import {holdNewPage, interrupt} from '../touch/fingers';
+import {glideTo} from '../touch/glide';
+import {announceRest} from '../touch/motion';
+import {layOut} from './layout';
+import {takePages} from './pages';
 
 // A scene is all that the Editor or the Viewer shows. It lives on the UI
 // thread, where touches change it in place, and it knows nothing of React.
 
 /** `nextId` is above that of any stroke that the scene may be given. */
-export const createScene = (photo, nextId, firstPlace) => ({
+export const createScene = (photo, nextId, place) => ({
   photo,
   photoTiles: createPhotoTiles(),
   board: createBoard(nextId),
+  ink: createInk(nextId),
   brush: makeBrush(Skia),
   uploads: [],
-  steps: [],
-  firstPlace,
-  announcedView: null,
+
   screen: null,
   /** Where the screen lies in the view that takes the touches. */
   origin: {x: 0, y: 0},
   density: 1,
   limits: null,
   view: null,
+  /** Where the scene opens, and then what the store was last told. */
+  place,
+
   tool: null,
   /** The {limits, view} to go back to, while a tool has a view of its own. */
-  place: null,
+  beforeTool: null,
+  offeredBox: null,
+  /** Undone and redone steps that wait for the view to reach them. */
+  steps: [],
+
   gesture: null,
   glide: null,
   lastTap: null,
+
   pages: null,
-  /** The {id, view} of the page that a swipe last left. */
-  left: null,
-  isSliding: false,
+  /** Where each page was left, by its id. */
+  places: new Map(),
+  /** While a page slides sideways, its view with no slide. */
+  slidFrom: null,
+
   movedAt: 0,
   isSharp: false,
   needsPaint: false,
@@ -58,86 +64,35 @@ export const createScene = (photo, nextId, firstPlace) => ({
 export const visiblePart = ({limits, view, screen}) =>
   intersection(limits.frame, rectToImage(view, screen));
 
-/** The view within new `limits` that keeps the user's place. */
-function viewWithin(
-  limits,
-  {place, limits: before, view, firstPlace},
-  ownView,
-) {
-  if (!view) {
-    return viewAt(limits, firstPlace);
-  }
-  if (ownView && !place) {
-    return ownView(limits, {limits: before, view});
-  }
-  const last = place && !ownView ? place : {limits: before, view};
-  return sameRect(last.limits.frame, limits.frame)
-    ? carryOver(last.view, last.limits, limits)
-    : homeView(limits, toImage(view, before.area));
-}
-
 /** A tool's `revision` rises when the store sets what its finger also changes. */
-const isRevised = (scene, tool) => tool?.revision !== scene.tool?.revision;
-
-function layOut(scene, {screen, density, frame, tool}) {
-  const {margin = 0, ownView} = TOOLS[tool?.name] ?? {};
-  const area = inflate(screen, -margin);
-  if (
-    scene.view &&
-    sameRect(scene.limits.frame, frame) &&
-    sameRect(scene.limits.area, area) &&
-    scene.density === density
-  ) {
-    return;
-  }
-  interrupt(scene);
-  // Between two revisions, the fingers have the later word.
-  const subject = isRevised(scene, tool)
-    ? tool?.subject
-    : scene.limits?.subject;
-  const limits = {...limitsFor(frame, area), subject};
-  const view = viewWithin(limits, scene, ownView);
-  const place = scene.place ?? {limits: scene.limits, view: scene.view};
-  scene.place = ownView && scene.view ? place : null;
-  Object.assign(scene, {screen, density, limits, glide: null, left: null});
-  moveView(scene, view, 0);
-}
-
-/** Shows `photo` from its top if it is another page, and else in place. */
-function takePages(scene, {photo, pages = null}) {
-  if (pages?.id !== scene.pages?.id) {
-    interrupt(scene);
-    scene.view = null;
-  }
-  scene.photo = photo;
-  scene.pages = pages;
-}
-
 function takeTool(scene, tool) {
-  const mustRevise = tool?.name === scene.tool?.name && isRevised(scene, tool);
-  if (mustRevise) {
+  const isRevised =
+    tool?.name === scene.tool?.name && tool?.revision !== scene.tool?.revision;
+  if (isRevised) {
     interrupt(scene);
   }
   scene.tool = tool;
-  if (mustRevise) {
+  if (isRevised) {
     TOOLS[tool.name].revise(scene);
   }
 }
 
 /**
- * Shows `frame` of `photo` on `screen`, with `tool` for one finger: null, or
- * {name} and that tool's options. The Viewer adds its `pages`.
+ * Shows the Viewer's `pages` on `screen`, or else `frame` of `photo`, with
+ * `tool` for one finger: {name} and that tool's options.
  */
-export function configure(scene, setup) {
-  scene.origin = setup.origin ?? scene.origin;
-  // The fingers have turned a page that the store has yet to hear of.
-  const isStale = setup.pages?.turns < scene.pages?.turns;
-  if (!isStale) {
-    takePages(scene, setup);
+export function configure(scene, {pages, photo, frame, tool, ...display}) {
+  scene.isSharp = scene.isSharp && scene.density === display.density;
+  scene.screen = display.screen;
+  scene.origin = display.origin ?? scene.origin;
+  scene.density = display.density;
+  if (!pages) {
+    scene.photo = photo;
+    layOut(scene, frame, tool);
+    takeTool(scene, tool);
+  } else if (takePages(scene, pages)) {
+    holdNewPage(scene);
   }
-  layOut(scene, isStale ? {...setup, frame: scene.limits.frame} : setup);
-
-  takeTool(scene, setup.tool);
   announceRest(scene);
   scene.needsPaint = true;
 }
@@ -146,12 +101,15 @@ export function glideToPlace(scene, place) {
   if (scene.view) {
     interrupt(scene);
     scene.glide = glideTo(scene.view, viewAt(scene.limits, place));
+    // The store has that place, which the limits may not allow.
+    scene.place = place;
     announceRest(scene);
   }
 }
 
 export function releaseScene(scene) {
-  releaseBrush(scene.brush);
   releasePhotoTiles(scene);
   releaseBoard(scene.board);
+  releaseInk(scene);
+  releaseBrush(scene.brush);
 }

@@ -1,125 +1,133 @@
 'worklet';
 
-import {Skia} from '@shopify/react-native-skia';
-import {PALETTES} from '../../utils/theme';
-import {handleFrame, handlePoint, HANDLES} from '../crop/box';
-import {draggedBox, followFinger, scrollFor, startDrag} from '../crop/drag';
 import {
-  boxInView,
-  openingView,
-  shownBox,
-  viewAfterDrag,
-  viewOfBox,
-} from '../crop/view';
-import {clipOut} from '../skia/drawing';
-import {centreOf, inflate, sameRect, toSkiaRect} from '../geometry/rect';
-import {glideTo, moveView, restingView} from '../touch/glide';
-import {panBy, rectToScreen, sameView, toImage} from '../geometry/viewport';
-import {outline} from './outline';
+  draggedBox,
+  followFinger,
+  scrollDrag,
+  startDrag,
+  viewDuringDrag,
+} from '../crop/drag';
+import {drawBox} from '../crop/draw_box';
+import {shownBox} from '../crop/handles';
+import {boxAroundView, carriedBy, viewOfBox} from '../crop/view';
+import {centreOf, sameRect} from '../geometry/rect';
+import {rectToScreen, sameView, toImage} from '../geometry/viewport';
+import {glideTo, moveView} from '../touch/glide';
+
+// With no crop yet, Crop offers a box around the part in view, which goes along
+// as the view scrolls. Any other box is the `subject` of the view's limits,
+// which keep it in sight.
 
 // Keeps the handles away from the screen's sides, where system gestures live.
 const MARGIN_PX = 32;
-const HANDLE_LENGTH_PX = 18;
-const HANDLE_WIDTH_PX = 4;
-const HANDLE_COLOR = PALETTES.light.accent;
+
+const boxOf = ({limits, view, offeredBox}) =>
+  limits.subject ?? carriedBy(limits, view, offeredBox);
+
+function middleInView({area}, view, box) {
+  return toImage(view, centreOf(shownBox(rectToScreen(view, box), area)));
+}
 
 function setBox(scene, box) {
   scene.limits = {...scene.limits, subject: box};
 }
 
-const down = ({limits, view}, finger, now) =>
-  startDrag(limits, view, finger, now);
-
-function reshape(scene, drag) {
-  setBox(scene, draggedBox(drag, scene.limits, scene.view, scene.tool.ratio));
+/**
+ * The view as Crop opens with the options `opening`, or with none as the screen
+ * turns. `before` has the limits and the view until now.
+ */
+function ownView(scene, before, opening) {
+  const seen = boxAroundView(before.limits, before.view);
+  if (opening && !sameRect(opening.box, scene.limits.frame)) {
+    setBox(scene, opening.box);
+  }
+  scene.offeredBox = opening ? seen : boxOf({...scene, ...before});
+  const {subject} = scene.limits;
+  return subject
+    ? viewOfBox(scene.limits, subject, centreOf(seen), before.view.scale)
+    : viewOfBox(scene.limits, scene.offeredBox, centreOf(seen), 0);
 }
 
-function move(scene, drag, finger) {
+/** Once the box has changed, the view from before Crop no longer counts. */
+function glideToBox(scene) {
+  const {limits, view} = scene;
+  const near = middleInView(limits, view, limits.subject);
+  scene.beforeTool = null;
+  scene.glide = glideTo(
+    view,
+    viewOfBox(limits, limits.subject, near, view.scale),
+  );
+}
+
+function down(scene, finger, now) {
+  const {limits, view, tool} = scene;
+  const held = {box: boxOf(scene), ratio: tool.ratio};
+  const drag = startDrag(limits, view, held, finger, now);
+  return drag && {...drag, subject: limits.subject};
+}
+
+function reshape(scene, drag, now) {
+  const box = draggedBox(drag);
+  const view = viewDuringDrag(drag, box);
+  setBox(scene, box);
+  if (!sameView(view, scene.view)) {
+    moveView(scene, view, now);
+  }
+}
+
+function move(scene, drag, finger, now) {
   followFinger(drag, finger);
-  reshape(scene, drag);
+  reshape(scene, drag, now);
 }
 
 function hold(scene, drag, now) {
-  const {limits, view} = scene;
-  const shift = scrollFor(drag, limits, view, now);
-  const panned = shift && panBy(limits, view, shift);
-  if (panned && !sameView(panned, view)) {
-    moveView(scene, panned, now);
-    reshape(scene, drag);
+  const isScrolling = scrollDrag(drag, now);
+  if (isScrolling) {
+    reshape(scene, drag, now);
   }
-  return Boolean(shift);
-}
-
-function up(scene, drag) {
-  const {limits, view, tool} = scene;
-  if (!sameRect(limits.subject, drag.box)) {
-    scene.outbox.push({box: limits.subject, revision: tool.revision});
-    scene.glide = glideTo(view, viewAfterDrag(limits, view, drag.seen));
-  }
+  return isScrolling;
 }
 
 function cancel(scene, drag) {
-  setBox(scene, drag.box);
+  setBox(scene, drag.subject);
+}
+
+function up(scene, drag) {
+  const box = boxOf(scene);
+  if (sameRect(box, drag.box)) {
+    cancel(scene, drag);
+  } else {
+    scene.outbox.push({box, revision: scene.tool.revision});
+    glideToBox(scene);
+  }
 }
 
 /** The store has set the box: by a ratio, a reset or an undo. */
 function revise(scene) {
-  const near = toImage(scene.view, centreOf(scene.limits.area));
-  setBox(scene, scene.tool.subject);
-  scene.glide = glideTo(scene.view, viewOfBox(scene.limits, near));
+  setBox(scene, scene.tool.box);
+  glideToBox(scene);
 }
 
-/** The store centres a ratio on the part of the box in view. */
-function rest(scene) {
-  const part = boxInView(scene.limits, restingView(scene));
-  scene.outbox.push({middleInView: centreOf(part)});
+/** The store takes the offer on Apply, and centres a ratio on the part in view. */
+function rest(scene, view) {
+  const {limits, tool} = scene;
+  const box = boxOf({...scene, view});
+  scene.outbox.push({
+    offer: limits.subject ? null : box,
+    middleInView: middleInView(limits, view, box),
+    revision: tool.revision,
+  });
 }
 
-/** A bracket at a corner, or a bar on a side. */
-function drawHandle(canvas, paint, box, handle) {
-  const {x, y} = handlePoint(box, handle);
-  const {across, down: vertical} = handle;
-  const w = Math.min(HANDLE_LENGTH_PX, box.w / 4);
-  const h = Math.min(HANDLE_LENGTH_PX, box.h / 4);
-  if (vertical !== 0) {
-    canvas.drawLine(
-      x - (w * (1 + across)) / 2,
-      y,
-      x + (w * (1 - across)) / 2,
-      y,
-      paint,
-    );
-  }
-  if (across !== 0) {
-    canvas.drawLine(
-      x,
-      y - (h * (1 + vertical)) / 2,
-      x,
-      y + (h * (1 - vertical)) / 2,
-      paint,
-    );
-  }
-}
-
-function draw(canvas, {brush, limits, view}) {
-  const {paint} = brush;
-  const box = rectToScreen(view, limits.subject);
-  const shown = shownBox(limits, view);
-  canvas.save();
-  clipOut(canvas, box);
-  canvas.drawColor(Skia.Color('#00000088'));
-  canvas.restore();
-  outline(paint, 'white', 1, () => canvas.drawRect(toSkiaRect(box), paint));
-  const frame = inflate(handleFrame(shown), HANDLE_WIDTH_PX / 2);
-  outline(paint, HANDLE_COLOR, HANDLE_WIDTH_PX, () =>
-    HANDLES.forEach(handle => drawHandle(canvas, paint, frame, handle)),
-  );
+function draw(canvas, scene) {
+  const box = rectToScreen(scene.view, boxOf(scene));
+  drawBox(canvas, scene.brush.paint, box, scene.limits.area);
 }
 
 export const crop = {
   label: 'Crop',
   margin: MARGIN_PX,
-  ownView: openingView,
+  ownView,
   revise,
   rest,
   down,

@@ -1,6 +1,6 @@
 'worklet';
 
-import {offsetOf, shifted} from '../geometry/rect';
+import {distance, offsetOf, shifted} from '../geometry/rect';
 import {confine, isTall, sameView, zoomTo} from '../geometry/viewport';
 
 // A glide carries the view on after the fingers have left. It eases `from` one
@@ -18,6 +18,10 @@ const DOUBLE_TAP_ZOOM = 3;
 const UNZOOMED = 1.01;
 // Two fingers that scroll a long page never keep their spread exactly.
 const SCROLL_WOBBLE = 1.15;
+// Any other pinch that ends this near 1× was meant to end there.
+const PINCH_WOBBLE = 1.05;
+// A fling with less than this to go looks as if it had stopped.
+const FLING_END_PX = 3;
 
 const STILL = {x: 0, y: 0};
 
@@ -35,11 +39,7 @@ export function moveView(scene, view, now) {
 
 /** Null if there is nowhere to go. Its clock starts with its first frame. */
 export const glideTo = (from, to) =>
-  sameView(from, to) ? null : {from, to, drift: STILL};
-
-/** Back within the limits. */
-export const springBack = ({limits, view}, focus) =>
-  glideTo(view, confine(limits, view, focus));
+  sameView(from, to) ? null : {from, to, drift: STILL, isFling: false};
 
 export function toggleZoom({limits, view}, tap) {
   const {oneX} = limits;
@@ -60,12 +60,13 @@ export function speedOf(trail, now) {
 }
 
 /** What the image does once `gesture` lets go of it. */
-export function letGo({limits, view}, {focus, pinchFocus, trail}, now) {
-  const wasScrolling =
-    pinchFocus &&
-    isTall(limits.frame) &&
-    !differsBy(SCROLL_WOBBLE, view.scale, limits.oneX);
-  const scale = wasScrolling ? limits.oneX : view.scale;
+export function letGo({limits, view}, gesture, now) {
+  const {focus, pinchFocus, restingScale, trail} = gesture;
+  const wobble = isTall(limits.frame) ? SCROLL_WOBBLE : PINCH_WOBBLE;
+  const pinched = differsBy(wobble, view.scale, limits.oneX)
+    ? view.scale
+    : limits.oneX;
+  const scale = pinchFocus ? pinched : (restingScale ?? view.scale);
   const to = zoomTo(limits, view, pinchFocus ?? focus, scale);
   const {x, y} = speedOf(trail, now);
   if (Math.hypot(x, y) < LEAST_FLING_PX_PER_MS) {
@@ -73,7 +74,7 @@ export function letGo({limits, view}, {focus, pinchFocus, trail}, now) {
   }
   // A cubic ease-out starts at three times its mean speed.
   const drift = {x: (x * FLING_MS) / 3, y: (y * FLING_MS) / 3};
-  return {from: view, to, drift, startedAt: now};
+  return {from: view, to, drift, isFling: true, startedAt: now};
 }
 
 const shareLeft = (elapsed, ms) => Math.max(0, 1 - elapsed / ms) ** 3;
@@ -93,6 +94,11 @@ function viewAfter({from, to, drift}, limits, elapsed) {
 /** The view at which the scene will come to rest, if no finger stops it. */
 export const restingView = ({glide, limits, view}) =>
   glide ? viewAfter(glide, limits, Infinity) : view;
+
+export const isFlinging = scene =>
+  Boolean(scene.glide) &&
+  scene.glide.isFling &&
+  distance(scene.view, restingView(scene)) > FLING_END_PX;
 
 /** Moves the view to where its glide has come by `now`. */
 export function glideOn(scene, now) {

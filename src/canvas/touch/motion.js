@@ -1,7 +1,7 @@
 'worklet';
 
 import {placeOf} from '../geometry/place';
-import {sameView} from '../geometry/viewport';
+import {endSlide} from '../scene/pages';
 import {takeDueSteps} from '../scene/steps';
 import {TOOLS} from '../tools/tools';
 import {glideOn, restingView} from './glide';
@@ -10,9 +10,10 @@ import {reportLoneTap} from './taps';
 /** Lets the store and the tool know where the view will come to rest. */
 export function announceRest(scene) {
   const view = restingView(scene);
-  if (!scene.announcedView || !sameView(view, scene.announcedView)) {
-    scene.announcedView = view;
-    scene.outbox.push({place: placeOf(scene.limits, view)});
+  const place = placeOf(scene.limits, view);
+  if (['x', 'y', 'zoom'].some(key => place[key] !== scene.place?.[key])) {
+    scene.place = place;
+    scene.outbox.push({place});
   }
   TOOLS[scene.tool?.name]?.rest?.(scene, view);
 }
@@ -26,7 +27,7 @@ export function followMotion(scene, now) {
   if (scene.glide) {
     glideOn(scene, now);
   }
-  scene.isSliding = scene.isSliding && Boolean(scene.glide || gesture);
+  endSlide(scene);
   reportLoneTap(scene, now);
   const action = gesture?.action;
   const isHolding =

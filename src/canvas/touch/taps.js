@@ -14,7 +14,8 @@ export const isTap = ({pinchFocus, travelled, startedAt}, now) =>
   !pinchFocus && travelled <= TAP_SLOP_PX && now - startedAt <= TAP_MS;
 
 /** Returns the glide that a double tap asks for, if this completes one. */
-export function takeTap(scene, {focus, startedAt, earlierTap, stopped}, now) {
+export function takeTap(scene, gesture, now) {
+  const {focus, startedAt, earlierTap, stoppedFling} = gesture;
   if (
     earlierTap &&
     startedAt - earlierTap.at <= DOUBLE_TAP_GAP_MS &&
@@ -22,7 +23,7 @@ export function takeTap(scene, {focus, startedAt, earlierTap, stopped}, now) {
   ) {
     return toggleZoom(scene, focus);
   }
-  scene.lastTap = {...focus, at: now, onlyStopped: stopped};
+  scene.lastTap = {...focus, at: now, stoppedFling};
   return null;
 }
 
@@ -31,7 +32,7 @@ export function reportLoneTap(scene, now) {
   const tap = scene.lastTap;
   if (tap && now - tap.at > DOUBLE_TAP_GAP_MS) {
     scene.lastTap = null;
-    if (!tap.onlyStopped) {
+    if (!tap.stoppedFling) {
       scene.outbox.push({tap: true});
     }
   }

@@ -16,21 +16,9 @@ const KEPT = '\nYour edit is kept, and you can still save it.';
  *
  * If a frame fails, the canvas gives way to a notice, which frees its memory.
  */
-export default function PhotoCanvas({
-  children: given = canvas => canvas,
-  ...props
-}) {
+export default function PhotoCanvas({children = canvas => canvas, ...props}) {
   const {background} = usePalette();
   const [failure, setFailure] = useState(null);
-  const children = canvas =>
-    given.call ? (
-      given(canvas)
-    ) : (
-      <>
-        {canvas}
-        {given}
-      </>
-    );
 
   if (!failure) {
     return (

@@ -27,10 +27,20 @@ export default function useTouches(stage) {
       });
     }
 
+    // Only then does the gesture activate, which cancels the press of a button
+    // that the finger happens to rest on.
+    function spansBar() {
+      'worklet';
+      return stage.value?.scene.gesture?.spansBar;
+    }
+
     return {
       onTouchesDown(event) {
         'worklet';
         forward(touchDown, event);
+        if (spansBar()) {
+          GestureStateManager.activate(event.handlerTag);
+        }
       },
       onTouchesMove(event) {
         'worklet';
@@ -38,10 +48,11 @@ export default function useTouches(stage) {
       },
       onTouchesUp(event) {
         'worklet';
+        const end = spansBar() ? 'deactivate' : 'fail';
         forward(touchUp, event);
-        // The gesture never activates, and is reset only when told so.
+        // A manual gesture is reset only when told so.
         if (event.numberOfTouches === 0) {
-          GestureStateManager.fail(event.handlerTag);
+          GestureStateManager[end](event.handlerTag);
         }
       },
       onTouchesCancel(event) {

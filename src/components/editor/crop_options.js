@@ -6,50 +6,7 @@ import Button from '../controls/button';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
 import usePalette from '../controls/use_palette';
-import Pill from '../controls/pill';
 import IconButton from '../header/icon_button';
-
-export const RatioOptions = observer(function RatioOptions({markup}) {
-  const {cropping} = markup;
-  return (
-    <View style={styles.row}>
-      <View role="radiogroup" aria-label="Ratio" style={styles.ratios}>
-        {Object.keys(RATIOS).map(ratio => (
-          <Pill
-            key={ratio}
-            label={RATIOS[ratio] ? ratio : 'Free'}
-            testID={`crop-${ratio}`}
-            selected={cropping.ratio === ratio}
-            canRepeat
-            onPress={() => cropping.chooseRatio(ratio)}
-          />
-        ))}
-      </View>
-      <IconButton
-        icon="reset"
-        label="Reset crop"
-        testID="crop-reset"
-        disabled={!cropping.can_reset}
-        canRepeat
-        onPress={cropping.reset}
-      />
-    </View>
-  );
-});
-
-export function ApplyCrop({markup}) {
-  return (
-    <Button
-      label="Apply"
-      icon="check"
-      kind="plain"
-      inBar
-      testID="crop-apply"
-      style={styles.apply}
-      onPress={markup.finishTool}
-    />
-  );
-}
 
 function Ratio({ratio, isChosen, ...props}) {
   const {accent, input} = usePalette();
@@ -129,13 +86,4 @@ const styles = StyleSheet.create({
     borderRadius: 16,
   },
   button: {paddingHorizontal: 10, paddingVertical: 0},
-  row: {
-    flex: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingLeft: SIZES.gutter,
-    paddingRight: 4,
-  },
-  ratios: {flexDirection: 'row', flexShrink: 1, gap: 8},
-  apply: {flexShrink: 1, marginRight: SIZES.gutter, paddingHorizontal: 12},
 });

@@ -1,67 +1,23 @@
 import {observer} from 'mobx-react-lite';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
-import Editor from '../../stores/Editor';
-import BottomBar from '../canvas/bottom_bar';
-import Button from '../controls/button';
-import BackArrow from '../header/back_arrow';
-import HeaderBar from '../header/header_bar';
-import IconButton from '../header/icon_button';
-import {confirmDeleteItem} from '../sheets/confirm_delete';
-import Caption from './caption';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {VIEWER_PALETTE} from '../../utils/theme';
+import ViewerFooter from './viewer_footer';
+import ViewerHeader from './viewer_header';
 
 const FADE = {duration: 150};
 // With no GPU, Chromium blanks a canvas at the mirror image of an opaque layer.
 const SHOWN_OPACITY = 0.999;
+const SIDE_PADDING = 4;
 
-const TURNS = {
-  previous: {icon: 'back', label: 'Previous image'},
-  next: {icon: 'forward', label: 'Next image'},
-};
-
-/** What a swipe does, for those who cannot swipe. */
-const TurnButton = observer(function TurnButton({viewing, side}) {
-  const item = viewing.beside[side];
-  function turn() {
-    viewing.turn(side);
-    AccessibilityInfo.announceForAccessibility(viewing.item.title);
-  }
-  return (
-    <IconButton
-      {...TURNS[side]}
-      testID={`viewer-${side}`}
-      disabled={!item}
-      canRepeat
-      onPress={turn}
-    />
-  );
-});
-
-function ItemButtons({item}) {
-  return (
-    <>
-      <IconButton
-        icon="details"
-        label="Details"
-        testID="details"
-        onPress={() => Editor.showDetails(item)}
-      />
-      <IconButton
-        icon="delete"
-        label="Delete"
-        testID="viewer-delete"
-        onPress={() => confirmDeleteItem(item)}
-      />
-    </>
-  );
-}
-
-/** Lies over the picture, which therefore stays put as the bar comes and goes. */
+/** Lies over the canvas, so the picture stays put as the bar comes and goes. */
 function Bar({isShown, style, children}) {
+  const {left, right} = useSafeAreaInsets();
   const opacity = useDerivedValue(
     () => withTiming(isShown ? SHOWN_OPACITY : 0, FADE),
     [isShown],
@@ -70,44 +26,29 @@ function Bar({isShown, style, children}) {
     opacity: opacity.value,
     display: opacity.value > 0 ? 'flex' : 'none',
   }));
+  const sides = {
+    paddingLeft: left + SIDE_PADDING,
+    paddingRight: right + SIDE_PADDING,
+  };
   return (
-    <Animated.View style={[styles.bar, style, fading]}>
+    <Animated.View style={[styles.bar, sides, style, fading]}>
       {children}
     </Animated.View>
   );
 }
 
 export default observer(function ViewerBars({viewing}) {
-  const {item, viewed} = viewing;
-  const isShown = viewing.has_bars || Boolean(viewed?.failure);
+  const {top, bottom} = useSafeAreaInsets();
+  const isShown = viewing.has_bars || Boolean(viewing.viewed?.failure);
 
   return (
     <>
-      <Bar isShown={isShown} style={styles.top}>
-        <HeaderBar
-          left={<BackArrow />}
-          right={item && <ItemButtons item={item} />}
-        />
+      <Bar isShown={isShown} style={[styles.top, {paddingTop: top}]}>
+        <ViewerHeader viewing={viewing} />
       </Bar>
-      {item && (
-        <Bar isShown={isShown} style={styles.bottom}>
-          <BottomBar>
-            <Caption viewing={viewing} />
-            <View style={styles.actions}>
-              <TurnButton viewing={viewing} side="previous" />
-              <Button
-                label="Edit again"
-                icon="pen"
-                kind="plain"
-                inBar
-                testID="edit-again"
-                disabled={Boolean(viewed.failure)}
-                style={styles.edit}
-                onPress={() => Editor.editAgain(item)}
-              />
-              <TurnButton viewing={viewing} side="next" />
-            </View>
-          </BottomBar>
+      {viewing.item && (
+        <Bar isShown={isShown} style={[styles.bottom, {paddingBottom: bottom}]}>
+          <ViewerFooter viewing={viewing} />
         </Bar>
       )}
     </>
@@ -115,9 +56,12 @@ export default observer(function ViewerBars({viewing}) {
 });
 
 const styles = StyleSheet.create({
-  bar: {position: 'absolute', left: 0, right: 0},
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    backgroundColor: VIEWER_PALETTE.bar,
+  },
   top: {top: 0},
   bottom: {bottom: 0},
-  actions: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  edit: {flex: 1},
 });

@@ -7,10 +7,14 @@ import Button from '../controls/button';
 import Notice from '../controls/notice';
 import usePalette from '../controls/use_palette';
 import {confirmDeleteItem} from '../sheets/confirm_delete';
+import {barsOf, useIsWide} from './bar_sizes';
+
+const STILL_HERE = 'Its title and note are still here, under Details.';
 
 /** Deleting is offered only when the file itself is missing or damaged. */
 function Failure({viewed, item}) {
-  const {message, isRetryable} = viewed.failure;
+  const {kind, message, isRetryable} = viewed.failure;
+  const isMissing = kind === 'file-missing';
   return isRetryable ? (
     <Notice icon="warning" title="This image did not open" message={message}>
       <Button
@@ -22,8 +26,8 @@ function Failure({viewed, item}) {
   ) : (
     <Notice
       icon="missingImage"
-      title={message}
-      message="Its title and note are still here, under Details.">
+      title={isMissing ? message : 'This image cannot be shown'}
+      message={isMissing ? STILL_HERE : `${message} ${STILL_HERE}`}>
       <Button
         label="Delete record"
         kind="danger"
@@ -38,23 +42,24 @@ function Failure({viewed, item}) {
 export default observer(function ViewerPicture({viewing}) {
   const {accent} = usePalette();
   const insets = useSafeAreaInsets();
-  const {item, viewed, setup} = viewing;
+  const isWide = useIsWide();
+  const {item, viewed} = viewing;
+  const pages = viewing.pages(shown => barsOf(shown, isWide));
   // After the canvas's own effects, which make it let go of those images.
-  useEffect(() => viewing.releasePassed(), [viewing, setup]);
+  useEffect(() => viewing.releasePassed(pages.list), [viewing, pages]);
 
   return (
     <View style={[styles.picture, insets]}>
-      {viewed.photo && (
-        <PhotoCanvas
-          photo={viewed.photo}
-          setup={setup}
-          label={item.title}
-          testID="viewer-canvas"
-          cutTile={viewing.cutTile}
-          onAction={viewing.accept}
-        />
-      )}
-      {!viewed.photo?.overview && (
+      <PhotoCanvas
+        photo={viewed.photo}
+        setup={{pages}}
+        viewpoint={viewing.viewpoint}
+        label={item.title}
+        testID="viewer-canvas"
+        cutTile={viewing.cutTile}
+        onAction={viewing.accept}
+      />
+      {!viewed.photo.overview && (
         <View style={styles.over}>
           <View>
             {viewed.failure ? (

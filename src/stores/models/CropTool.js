@@ -10,23 +10,31 @@ const CropTool = types
     ratio: types.optional(types.enumeration(Object.keys(RATIOS)), 'free'),
     /** Rises when the box is set here, and not by a finger on the canvas. */
     revision: 0,
+    /** The box only frames the part in view, and counts once it is confirmed. */
+    is_offer: false,
+    /** Until the box of a ratio is moved or applied, Free goes back to the room. */
+    is_only_trying: false,
   })
   .volatile(() => ({
     /** The whole image, and the part of it that is kept so far. */
     frame: null,
     kept: null,
     box: null,
-    is_offer: false,
+    /** The box last sized by hand. Ratios are fitted into it, so they never shrink. */
+    room: null,
+    middle_in_view: null,
+    /** The {ratio, room} of each crop in the history, for when Crop reopens on it. */
+    shapes: new WeakMap(),
   }))
   .views(self => ({
     get options() {
-      const {box: subject, ratio, revision} = self;
-      return {subject, ratio: RATIOS[ratio], revision};
+      const {box, ratio, revision} = self;
+      return {box, ratio: RATIOS[ratio], revision};
     },
     /** The step that the box would make, if it differs from what is kept. */
     get change() {
       const {box, frame, kept} = self;
-      return sameRect(box, kept)
+      return self.is_offer || sameRect(box, kept)
         ? null
         : {crop: sameRect(box, frame) ? null : box};
     },
@@ -35,64 +43,84 @@ const CropTool = types
     },
   }))
   .actions(self => {
-    // The {ratio, room} of each crop in the history, for when Crop reopens on it.
-    const shapes = new WeakMap();
-    // The box last sized by hand. Ratios are fitted into it, so they never shrink.
-    let room;
-    // Until the box of a ratio is moved or applied, Free goes back to the room.
-    let isOnlyTrying;
-    let middleInView;
-
-    function place(box, ratio) {
+    function setBox(box, ratio) {
       self.box = box;
       self.ratio = ratio;
+      self.is_offer = false;
       self.revision++;
+    }
+
+    function setRoom(room) {
+      self.room = room;
+      self.is_only_trying = true;
+    }
+
+    function takeOffer(box) {
+      if (!sameRect(box, self.box)) {
+        setRoom(box);
+        Object.assign(self, {box, ratio: 'free', is_offer: true});
+      }
+    }
+
+    function takeDragged(box) {
+      if (sameSize(box, self.box) && !sameSize(box, self.room)) {
+        self.is_only_trying = false;
+      } else {
+        setRoom(box);
+      }
+      Object.assign(self, {box, is_offer: false});
     }
 
     return {
       pickUp({bounds, frame}) {
-        const shape = shapes.get(frame) ?? {ratio: 'free', room: frame};
+        const shape = self.shapes.get(frame) ?? {ratio: 'free', room: frame};
         self.frame = bounds;
         self.kept = frame;
-        room = shape.room;
-        isOnlyTrying = sameRect(room, frame);
-        middleInView = centreOf(frame);
-        place(frame, shape.ratio);
+        self.room = shape.room;
+        self.is_only_trying = sameRect(shape.room, frame);
+        self.middle_in_view = centreOf(frame);
+        setBox(frame, shape.ratio);
       },
 
       putDown({frame}) {
-        shapes.set(frame, {ratio: self.ratio, room});
-      },
-
-      accept({box, revision, ...report}) {
-        middleInView = report.middleInView ?? middleInView;
-        if (revision === self.revision) {
-          isOnlyTrying = !sameSize(box, self.box) || sameSize(box, room);
-          room = isOnlyTrying ? box : room;
-          self.box = box;
+        if (!self.is_offer) {
+          self.shapes.set(frame, {ratio: self.ratio, room: self.room});
         }
       },
 
-      chooseRatio(ratio) {
-        if (ratio === self.ratio) {
+      /** What the canvas said before it had the last revision is out of date. */
+      accept({box, offer, middleInView, revision}) {
+        if (revision !== self.revision) {
           return;
         }
-        const free = isOnlyTrying ? room : self.box;
-        const shape = RATIOS[ratio];
-        place(
-          shape ? fitRatio(room, shape, middleInView, self.frame) : free,
-          ratio,
-        );
+        self.middle_in_view = middleInView ?? self.middle_in_view;
+        if (box) {
+          takeDragged(box);
+        } else if (offer) {
+          takeOffer(offer);
+        }
       },
 
       confirm() {
         self.is_offer = false;
       },
 
+      chooseRatio(ratio) {
+        if (ratio === self.ratio) {
+          return;
+        }
+        const {room, middle_in_view, frame} = self;
+        const free = self.is_only_trying ? room : self.box;
+        const shape = RATIOS[ratio];
+        setBox(
+          shape ? fitRatio(room, shape, middle_in_view, frame) : free,
+          ratio,
+        );
+      },
+
       reset() {
-        room = self.frame;
-        isOnlyTrying = true;
-        place(self.frame, 'free');
+        setRoom(self.frame);
+        setBox(self.frame, 'free');
       },
     };
   });

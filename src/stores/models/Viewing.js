@@ -1,62 +1,59 @@
 import {observable} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import Pixels from '../../api/pixels/Pixels';
-import {rectOf} from '../../canvas/geometry/rect';
+import {createQueue} from '../../utils/queue';
 import Archive from '../Archive';
 import ViewedImage from './ViewedImage';
+import Viewpoint from './Viewpoint';
 
-const OPPOSITE = {previous: 'next', next: 'previous'};
-
-// Editing an item again gives it a new file, and so makes it another page.
-const pageIdOf = item => item?.image.filePath;
+// Editing an item again gives it a new thumbnail, and so makes it another page.
+const pageIdOf = item => item?.image.thumbPath;
 
 /** A visit to the Viewer: the item on show, and the images on each side of it. */
 const Viewing = types
   .model('Viewing', {
     item_id: types.string,
-    /** How many pages the canvas has turned, so that it can tell old news. */
-    turns: 0,
+    viewpoint: types.optional(Viewpoint, {}),
+    /** How many swipes have been followed, so that the canvas can tell old news. */
+    swipes: 0,
     has_bars: true,
     is_note_open: false,
   })
   .volatile(() => ({
+    /** Null before the first is read, and once the Viewer has closed. */
     item: null,
     beside: {},
     cutTile: Pixels.cutTile,
     images: observable.map({}, {deep: false}),
+    open_timer: null,
   }))
   .views(self => ({
     get viewed() {
       return self.images.get(pageIdOf(self.item));
     },
-    /** What the canvas shows. A neighbour joins once it has a picture. */
-    get setup() {
-      function pageAt(side) {
-        const id = pageIdOf(self.beside[side]);
-        const photo = self.images.get(id)?.photo;
-        return photo ? {id, photo} : null;
-      }
-      return {
-        frame: rectOf(self.item.image),
-        tool: null,
-        pages: {
-          id: pageIdOf(self.item),
-          previous: pageAt('previous'),
-          next: pageAt('next'),
-          turns: self.turns,
-        },
-      };
+    get items_in_reach() {
+      const {previous, next} = self.beside;
+      return [previous, self.item, next].filter(Boolean);
     },
+    /** What the canvas shows. `barsOf(item)` is how much of it the bars cover. */
+    pages: barsOf => ({
+      id: pageIdOf(self.item),
+      swipes: self.swipes,
+      list: self.items_in_reach.map(item => ({
+        id: pageIdOf(item),
+        photo: self.images.get(pageIdOf(item)).photo,
+        bars: barsOf(item),
+      })),
+    }),
   }))
   .actions(self => {
-    let openTimer;
+    // Each move starts from where the last one ended, however slow the list is.
+    const enqueue = createQueue();
 
-    const itemsInReach = () =>
-      [self.item, self.beside.next, self.beside.previous].filter(Boolean);
-
-    function openThumbnails() {
-      for (const item of itemsInReach()) {
-        if (!self.images.has(pageIdOf(item))) {
+    function openThumbnails(beside) {
+      self.beside = beside;
+      for (const item of [self.item, beside.next, beside.previous]) {
+        if (item && !self.images.has(pageIdOf(item))) {
           const viewed = ViewedImage.create({image: item.image});
           self.images.set(pageIdOf(item), viewed);
           viewed.openThumbnail();
@@ -64,15 +61,13 @@ const Viewing = types
       }
     }
 
-    function turnTo(side) {
-      const {item, beside, viewed} = self;
-      viewed.stopOpening();
-      self.item_id = beside[side].id;
-      self.beside = {[OPPOSITE[side]]: item};
-      self.is_note_open = false;
-      Archive.noteSeen(self.item_id);
-      self.show(beside[side]);
-    }
+    /** Resolves to whether `choose({previous, next})` gave an image to go to. */
+    const move = (choose, swipes = 0) =>
+      enqueue(async () => {
+        const item = choose(await Archive.findNeighbours(self.item_id));
+        self.arriveAt(item, swipes);
+        return Boolean(item);
+      });
 
     return {
       /** Takes the item that `item_id` names, whenever it has been read. */
@@ -81,37 +76,42 @@ const Viewing = types
           return;
         }
         self.item = item;
-        openThumbnails();
-        // Images are decoded in turn, and the neighbours' thumbnails go first.
-        clearTimeout(openTimer);
+        openThumbnails(Archive.neighboursOf(item.id));
+        // Images are decoded in order, and the neighbours' thumbnails go first.
+        clearTimeout(self.open_timer);
         if (!self.viewed.failure) {
-          openTimer = setTimeout(self.viewed.openInFull, 0);
+          self.open_timer = setTimeout(self.viewed.openInFull, 0);
         }
         const beside = yield Archive.findNeighbours(item.id);
         if (item === self.item) {
-          self.beside = beside;
-          openThumbnails();
+          openThumbnails(beside);
         }
       }),
 
-      turn(side) {
-        if (self.beside[side]) {
-          turnTo(side);
+      arriveAt(item, swipes) {
+        self.swipes += swipes;
+        if (item && self.item) {
+          self.viewed.stopOpening();
+          self.item_id = item.id;
+          self.is_note_open = false;
+          Archive.noteSeen(item.id);
+          self.show(item);
         }
       },
 
+      /** `side` is 'previous' or 'next'. */
+      goTo: side => move(beside => beside[side]),
+
+      /** Resolves to whether any image is left to show. */
+      leaveDeleted: () => move(({next, previous}) => next ?? previous),
+
       /** Takes in a tap or a swipe from the canvas. */
-      accept({tap, turnedTo}) {
-        if (tap) {
+      accept({swipedTo}) {
+        if (swipedTo) {
+          move(beside => beside[swipedTo], 1);
+        } else {
           self.has_bars = self.is_note_open || !self.has_bars;
           self.is_note_open = false;
-        } else {
-          self.turns++;
-          self.turn(
-            Object.keys(OPPOSITE).find(
-              side => pageIdOf(self.beside[side]) === turnedTo,
-            ),
-          );
         }
       },
 
@@ -119,11 +119,14 @@ const Viewing = types
         self.is_note_open = !self.is_note_open;
       },
 
-      /** Frees the images out of reach. Call it once the canvas has the setup. */
-      releasePassed() {
-        const inReach = itemsInReach().map(pageIdOf);
+      /** Frees the images that are out of reach, and not among the canvas's pages. */
+      releasePassed(pages = []) {
+        const kept = [
+          ...self.items_in_reach.map(pageIdOf),
+          ...pages.map(({id}) => id),
+        ];
         for (const [id, viewed] of Array.from(self.images)) {
-          if (!inReach.includes(id)) {
+          if (!kept.includes(id)) {
             viewed.close();
             self.images.delete(id);
           }
@@ -131,7 +134,7 @@ const Viewing = types
       },
 
       close() {
-        clearTimeout(openTimer);
+        clearTimeout(self.open_timer);
         self.item = null;
         self.beside = {};
         self.releasePassed();

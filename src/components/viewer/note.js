@@ -1,27 +1,33 @@
 import {observer} from 'mobx-react-lite';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import Categories from '../../stores/Categories';
-import {isolate} from '../../utils/isolate';
 import {SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
 import IconButton from '../header/icon_button';
+import {NOTE_HEIGHT} from './bar_sizes';
 
 // An open note takes no more of the screen's height, and scrolls.
 const NOTE_MAX_SHARE = 0.4;
 // More than two lines hold, so that a long note is not laid out in vain.
 const START_LENGTH = 400;
+// Larger text has room for one line only.
+const TWO_LINE_TEXT_SCALE = 1.3;
 
-function NoteStart({note, onOpen}) {
-  const start = note.slice(0, START_LENGTH).replace(/\s+/g, ' ').trim();
+function NoteStart({note, onOpen, style}) {
+  const {fontScale} = useWindowDimensions();
+  const start = note.trim().slice(0, START_LENGTH).replace(/\s+/g, ' ');
   return (
     <Tappable
       aria-expanded={false}
       testID="viewer-note"
-      style={styles.start}
+      style={[styles.start, style]}
       onPress={onOpen}>
-      <Label numberOfLines={2} inBar style={styles.text}>
+      <Label
+        size="small"
+        numberOfLines={fontScale > TWO_LINE_TEXT_SCALE ? 1 : 2}
+        inBar
+        style={styles.text}>
         {start}
       </Label>
       <View style={styles.chevron}>
@@ -31,10 +37,10 @@ function NoteStart({note, onOpen}) {
   );
 }
 
-function WholeNote({note, onClose}) {
+function WholeNote({note, onClose, style}) {
   const maxHeight = useWindowDimensions().height * NOTE_MAX_SHARE;
   return (
-    <View style={styles.whole}>
+    <View style={[styles.whole, style]}>
       <ScrollView
         testID="viewer-note"
         indicatorStyle="white"
@@ -55,55 +61,21 @@ function WholeNote({note, onClose}) {
   );
 }
 
-/** What the item is, where it is filed, and why it was kept. */
-export default observer(function Caption({viewing}) {
+/** Why the image was kept: the note's start, or after a tap all of it. */
+export default observer(function Note({viewing, style}) {
   const {item, is_note_open, toggleNote} = viewing;
-  const {note} = item;
-  return (
-    <View>
-      <Label
-        bold
-        role="heading"
-        numberOfLines={is_note_open ? undefined : 2}
-        inBar
-        style={styles.title}>
-        {isolate(item.title)}
-      </Label>
-      <View style={styles.path}>
-        <Icon name="category" size={14} tone="muted" />
-        <Label
-          size="small"
-          tone="muted"
-          numberOfLines={is_note_open ? undefined : 1}
-          ellipsizeMode="head"
-          inBar
-          testID="viewer-path"
-          style={styles.text}>
-          {Categories.fullName(item.categoryId)}
-        </Label>
-      </View>
-      {note.trim() !== '' &&
-        (is_note_open ? (
-          <WholeNote note={note} onClose={toggleNote} />
-        ) : (
-          <NoteStart note={note} onOpen={toggleNote} />
-        ))}
-    </View>
+  return is_note_open ? (
+    <WholeNote note={item.note} style={style} onClose={toggleNote} />
+  ) : (
+    <NoteStart note={item.note} style={style} onOpen={toggleNote} />
   );
 });
 
 const styles = StyleSheet.create({
-  path: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingVertical: 4,
-  },
-  start: {flexDirection: 'row'},
+  start: {flexDirection: 'row', height: NOTE_HEIGHT},
   whole: {flexDirection: 'row', alignItems: 'flex-start'},
   note: {lineHeight: 21},
-  title: {paddingTop: 4},
   scrolled: {paddingVertical: 10},
-  text: {flex: 1},
+  text: {flex: 1, marginLeft: SIZES.gutter},
   chevron: {width: SIZES.target, alignItems: 'center'},
 });
