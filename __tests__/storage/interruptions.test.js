@@ -7,14 +7,27 @@ import {
   addParts,
   addPath,
   imageOf,
+  partOf,
   relaunch,
 } from './support';
+
+const withNewEnd = ({image}) => ({
+  ...imageOf(7, 2),
+  parts: [image.parts[0], partOf(9)],
+});
 
 const CHANGES = {
   'saving an image': ({b}) => addImage(b, {title: 'New'}),
   'saving a page in parts': ({b}) => addParts(b, 3),
   'saving a link': ({b}) => addLink(b, {title: 'New'}),
   'Edit again': ({a, id}) => addImage(a, {id, image: imageOf(2)}),
+  'Edit again of one part': ({page}) =>
+    Repository.saveItem({id: page.id, image: withNewEnd(page)}),
+  'saving a copy': ({a, page}) => addImage(a, {image: withNewEnd(page)}),
+  'moving several items': ({a, id, page}) =>
+    Repository.moveItems([id, page.id], a),
+  'deleting several items': ({id, page}) =>
+    Repository.deleteItems([id, page.id]),
   'deleting an item': ({id}) => Repository.deleteItem(id),
   'moving a category': ({b}) => Repository.moveCategory(b, null),
   'moving contents to the parent': ({b}) => Repository.dissolveCategory(b),
@@ -28,9 +41,9 @@ async function furnish() {
   await Repository.createCategory({name: 'c', parentId: a});
   await Repository.createCategory({name: 'D', parentId: b});
   const {id} = await addImage(b, {title: 'In B'});
-  await addImage(c, {title: 'In C'});
+  const page = await addParts(c, 2);
   await addLink(c);
-  return {a, b, id};
+  return {a, b, id, page};
 }
 
 describe.each(Object.entries(CHANGES))('%s', (_, change) =>

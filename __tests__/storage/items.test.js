@@ -133,7 +133,7 @@ test('a link is stored in full, and opening it changes only lastOpenedAt', async
   });
 });
 
-test('a changed address has never been opened', async () => {
+test('a changed address has not been opened, unless the form says when', async () => {
   const {id} = await addLink(inbox, {url: 'example.org/page'});
   setClock(77);
   await Repository.markOpened(id);
@@ -142,6 +142,7 @@ test('a changed address has never been opened', async () => {
   expect(await openedAfter({title: 'Renamed'})).toBe(77);
   expect(await openedAfter({url: ' EXAMPLE.org/page'})).toBe(77);
   expect(await openedAfter({url: 'example.org/other'})).toBeNull();
+  expect(await openedAfter({url: 'example.org/3', lastOpenedAt: 88})).toBe(88);
 });
 
 test('two forms of one item each write only what they changed', async () => {

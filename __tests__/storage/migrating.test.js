@@ -1,4 +1,4 @@
-// From version 1, with all that the first release would store.
+// From each old version straight to the newest, with all that it would store.
 import fs from 'node:fs';
 import {device, query, quit, reinstall} from '../support/phone';
 import Database from '../../src/api/archive/Database';
@@ -14,6 +14,8 @@ import {
 } from './support';
 import {categories} from './version_1/contents.json';
 
+const OLD_VERSIONS = [1, 2];
+const NEWEST = 3;
 const ROOT = categories[0].id;
 const CLASHING = [
   'My notes',
@@ -47,10 +49,10 @@ function addOldLink(id, [url, domain], {title = id, note = ''} = {}) {
   query('INSERT INTO LinkData VALUES (?, ?, ?, ?)', [id, url, url, domain]);
 }
 
-/** Leaves an archive as the first release would, after `change` to the fixture. */
-async function installVersion1(change) {
+/** Leaves an archive as that version would, after `change` to the fixture. */
+async function install(version, change) {
   reinstall();
-  installFixture('version_1');
+  installFixture(`version_${version}`);
   await Database.close();
   await Database.open();
   query('PRAGMA journal_mode = PERSIST');
@@ -80,7 +82,7 @@ function addOddities() {
 const addPlenty = count => () => {
   query('BEGIN');
   for (let index = 0; index < count; index++) {
-    addOldLink(`p${index}`, [`https://www.p.test/${index}`, 'p.test'], {
+    addOldLink(`p${index}`, [`https://www.p.test/recipes/${index}`, 'p.test'], {
       title: `Café ${index}`,
     });
   }
@@ -89,7 +91,7 @@ const addPlenty = count => () => {
 
 describe('an archive that the new rules would not allow', () => {
   beforeEach(async () => {
-    await installVersion1(addOddities);
+    await install(1, addOddities);
     await relaunch();
   });
 
@@ -134,7 +136,7 @@ describe('an archive that the new rules would not allow', () => {
 });
 
 test('what the first release deleted can no longer be read, and takes no room', async () => {
-  await installVersion1(() => {
+  await install(1, () => {
     const note = 'secret '.repeat(700);
     for (let index = 0; index < 100; index++) {
       addOldLink(`s${index}`, DUPLICATES[0], {note});
@@ -150,95 +152,122 @@ test('what the first release deleted can no longer be read, and takes no room', 
 });
 
 test('a large archive reports its progress, and every item gets its keys', async () => {
-  await installVersion1(addPlenty(997));
+  await install(1, addPlenty(997));
   const onProgress = jest.fn();
   await Repository.open({onProgress});
   expect(onProgress.mock.calls.flat()).toEqual([0, 0.2, 0.4, 0.6, 0.8, 0.9]);
   expect(await titlesOf({search: 'cafe', sort: 'title', limit: 1000})).toEqual(
     Array.from({length: 997}, (_, index) => `Café ${index}`),
   );
-  expect(await Repository.findDuplicates('p.test/996')).toHaveLength(1);
+  expect(await Repository.findDuplicates('p.test/recipes/996')).toHaveLength(1);
 
   onProgress.mockClear();
   await Repository.open({onProgress});
-  await installVersion1(addPlenty(10));
+  await install(1, addPlenty(10));
   await Repository.open({onProgress});
   expect(onProgress).not.toHaveBeenCalled();
 });
 
-describe('a migration that is stopped', () => {
-  const DATABASE = () => archivePath('archive.sqlite');
-  const allRows = () =>
-    ['Category', 'Item', 'ImageAsset', 'LinkData'].map(table =>
-      query(`SELECT * FROM ${table}`),
+test.each(OLD_VERSIONS)(
+  'in version %d, items after gaps in `serial` get their keys too',
+  async version => {
+    await install(version, () => {
+      addPlenty(900)();
+      query(
+        'DELETE FROM Item WHERE serial BETWEEN 20 AND 320 OR serial % 7 = 0',
+      );
+    });
+    await Repository.open();
+    const kept = query(
+      "SELECT title FROM Item WHERE id GLOB 'p*' ORDER BY serial",
+    ).map(({title}) => title);
+    expect(kept.length).toBeGreaterThan(500);
+    expect(
+      await titlesOf({search: 'cafe recipes', sort: 'title', limit: 1000}),
+    ).toEqual(kept);
+  },
+);
+
+describe.each(OLD_VERSIONS)(
+  'a migration from version %d that is stopped',
+  old => {
+    const DATABASE = () => archivePath('archive.sqlite');
+    const allRows = () =>
+      ['Category', 'Item', 'ImageAsset', 'ImagePart', 'LinkData'].map(table =>
+        query(`SELECT * FROM ${table}`),
+      );
+
+    let original, migrated;
+    function restore() {
+      reinstall();
+      installFixture(`version_${old}`);
+      fs.writeFileSync(DATABASE(), original);
+    }
+
+    beforeEach(async () => {
+      await install(old, () => [addOddities(), addPlenty(260)()]);
+      original = fs.readFileSync(DATABASE());
+      await relaunch();
+      migrated = allRows();
+      restore();
+    });
+
+    /** Gives the version that was left, and checks that the next launch mends it. */
+    async function versionLeft() {
+      quit();
+      device.freeBytes = Infinity;
+      await Database.close();
+      await Database.open();
+      const [{user_version: version}] = query('PRAGMA user_version');
+      quit();
+      expect(fs.readFileSync(DATABASE()).equals(original)).toBe(
+        version === old,
+      );
+      await relaunch();
+      expect(JSON.stringify(allRows()) === JSON.stringify(migrated)).toBe(true);
+      expect(
+        query('SELECT * FROM pragma_integrity_check, pragma_auto_vacuum'),
+      ).toEqual([{integrity_check: 'ok', auto_vacuum: 1}]);
+      restore();
+      return version;
+    }
+
+    test.each([
+      ['a failure', at => index => index === at],
+      ['a kill', at => index => index >= at],
+    ])(
+      'by %s at any step leaves that version untouched, or is whole',
+      async (_, stopAt) => {
+        const {steps} = await attempt(Repository.open);
+        restore();
+        for (const at of steps.keys()) {
+          await attempt(Repository.open, stopAt(at));
+          expect(await versionLeft()).toBe(
+            at <= steps.indexOf('COMMIT') ? old : NEWEST,
+          );
+        }
+      },
     );
 
-  let original, migrated;
-  function restore() {
-    reinstall();
-    installFixture('version_1');
-    fs.writeFileSync(DATABASE(), original);
-  }
-
-  beforeEach(async () => {
-    await installVersion1(() => [addOddities(), addPlenty(260)()]);
-    original = fs.readFileSync(DATABASE());
-    await relaunch();
-    migrated = allRows();
-    restore();
-  });
-
-  /** Gives the version that was left, and checks that the next launch mends it. */
-  async function versionLeft() {
-    quit();
-    device.freeBytes = Infinity;
-    await Database.close();
-    await Database.open();
-    const [{user_version: version}] = query('PRAGMA user_version');
-    quit();
-    expect(fs.readFileSync(DATABASE()).equals(original)).toBe(version === 1);
-    await relaunch();
-    expect(JSON.stringify(allRows()) === JSON.stringify(migrated)).toBe(true);
-    expect(
-      query('SELECT * FROM pragma_integrity_check, pragma_auto_vacuum'),
-    ).toEqual([{integrity_check: 'ok', auto_vacuum: 1}]);
-    restore();
-    return version;
-  }
-
-  test.each([
-    ['a failure', at => index => index === at],
-    ['a kill', at => index => index >= at],
-  ])(
-    'by %s at any step leaves version 1 untouched, or is whole',
-    async (_, stopAt) => {
-      const {steps} = await attempt(Repository.open);
-      restore();
-      for (const at of steps.keys()) {
-        await attempt(Repository.open, stopAt(at));
-        expect(await versionLeft()).toBe(at <= steps.indexOf('COMMIT') ? 1 : 3);
+    test('by a kill in the middle of writing is undone by the journal', async () => {
+      const versions = new Set();
+      for (let writes = 0; writes < 330; writes += 7) {
+        device.beforeStep = step =>
+          step === 'BEGIN IMMEDIATE' && dieAfterWrites(writes);
+        await Repository.open().catch(() => {});
+        versions.add(await versionLeft());
       }
-    },
-  );
+      expect([...versions]).toEqual([old, NEWEST]);
+    });
 
-  test('by a kill in the middle of writing is undone by the journal', async () => {
-    const versions = new Set();
-    for (let writes = 0; writes < 330; writes += 7) {
-      device.beforeStep = step =>
-        step === 'BEGIN IMMEDIATE' && dieAfterWrites(writes);
-      await Repository.open().catch(() => {});
-      versions.add(await versionLeft());
-    }
-    expect([...versions]).toEqual([1, 3]);
-  });
-
-  test('by a full disk says so, and opens if only the rebuild found no room', async () => {
-    const outcomes = new Set();
-    for (let room = 0; room < 1e6; room += 40e3) {
-      device.freeBytes = room;
-      const problem = await Repository.open().catch(error => error);
-      outcomes.add(`${problem?.kind ?? 'open'} ${await versionLeft()}`);
-    }
-    expect([...outcomes]).toEqual(['no-space 1', 'open 3']);
-  });
-});
+    test('by a full disk says so, and changes nothing', async () => {
+      const outcomes = new Set();
+      for (let room = 0; room < 1e6; room += 40e3) {
+        device.freeBytes = room;
+        const problem = await Repository.open().catch(error => error);
+        outcomes.add(`${problem?.kind ?? 'open'} ${await versionLeft()}`);
+      }
+      expect([...outcomes]).toEqual([`no-space ${old}`, `open ${NEWEST}`]);
+    });
+  },
+);
