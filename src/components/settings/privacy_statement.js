@@ -19,9 +19,12 @@ export default function PrivacyStatement() {
         the images that you choose, and links open in your browser.
       </Label>
       <Label>
-        The archive leaves the app only in a backup that you make. Without one,
-        uninstalling the app or losing the phone loses it. To move to a new
-        phone, back up here and restore the file there.
+        Nothing leaves the app unless you share an item or make a backup, and
+        then only to the app or place that you choose.
+      </Label>
+      <Label>
+        Without a backup, uninstalling the app or losing the phone loses the
+        archive. To move to a new phone, back up here and restore the file there.
       </Label>
     </View>
   );
