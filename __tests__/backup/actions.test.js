@@ -1,75 +1,46 @@
-// From a tap to what the user is told, with the sheets played by the test.
+// From a tap to what the user is told.
 import fs from 'node:fs';
-import {when} from 'mobx';
-import {device} from '../support/phone';
+import {device, quit} from '../support/phone';
 import {launch, shownTitles} from '../support/stores';
+import {CANCEL, playSheets, tapRestore} from './sheets';
 import * as actions from '../../src/components/settings/backup_actions';
-import {describeOffer} from '../../src/components/settings/backup_words';
 import {present} from '../../src/components/sheets/present';
+import Archive from '../../src/stores/Archive';
 import Backup from '../../src/stores/Backup';
-import Launch from '../../src/stores/Launch';
 import Settings from '../../src/stores/Settings';
+import Upkeep from '../../src/stores/Upkeep';
 import {addImage, addPath, archivePath} from '../storage/support';
 import {dialog} from '../support/fakes/document_picker';
-import {
-  backUp,
-  furnish,
-  install,
-  offerFile,
-  strays,
-  userFiles,
-} from './support';
-
-jest.mock('../../src/components/sheets/present');
-
-let told;
-
-/** `act(job)` is what the user does in the backup's sheet. */
-function playSheets(act = () => {}) {
-  told = [];
-  present.mockImplementation(async (sheetId, payload) => {
-    if (sheetId === 'backup') {
-      await Promise.all([payload.run(), act(payload.job)]);
-    } else {
-      told.push(`${payload.title}: ${payload.message}`);
-    }
-  });
-}
-
-const answering = answer => async job => {
-  await when(() => job.stage === 'asking');
-  const {title, message} = describeOffer(job.offer);
-  told.push(`${title} ${message}`);
-  job[answer]();
-};
+import {backUp, furnish, install, strays, userFiles} from './support';
 
 async function moveToNewPhone() {
   await furnish();
   const zip = await backUp();
   await install();
   await launch();
-  offerFile(zip);
+  return zip;
 }
 
-test('a backup names the images that it had to go without', async () => {
+test('a long list of images is named in part, and counted', async () => {
   const [inbox] = await addPath('Inbox');
-  for (const title of 'ABCDE') {
+  for (const title of 'ABCDEFGHIJKL') {
     fs.rmSync(archivePath((await addImage(inbox, {title})).image.filePath));
   }
-  playSheets();
+  const told = playSheets();
   await actions.backUp();
   expect(told).toEqual([
-    expect.stringMatching(/without 5 images: .*“A”, “B”, “C” and 2 more\./),
+    expect.stringMatching(
+      /12 images not whole: .*“A”, “B”, .*“J” and 2 more\./,
+    ),
   ]);
-  expect(userFiles()).toHaveLength(1);
 });
 
 test('a cancelled backup says nothing, and a failed one says why', async () => {
-  playSheets(job => job.cancel());
+  let told = playSheets(CANCEL);
   await actions.backUp();
   expect([told, Backup.saved, userFiles()]).toEqual([[], null, []]);
 
-  playSheets();
+  told = playSheets();
   device.beforeStep = step => {
     if (step === 'save document') {
       throw new Error('write failed: ENOSPC (No space left on device)');
@@ -81,58 +52,70 @@ test('a cancelled backup says nothing, and a failed one says why', async () => {
   ]);
 });
 
+test('a backup counts the room that iOS can make', async () => {
+  await furnish();
+  Object.assign(device, {freeBytes: 10e6, purgeableBytes: 5e9});
+  const told = playSheets();
+  await actions.backUp();
+  expect([told, userFiles().length]).toEqual([[], 1]);
+});
+
 test('a restore asks, then shows the items with the backup’s settings', async () => {
-  await moveToNewPhone();
-  playSheets(answering('confirm'));
-  await actions.restoreBackup();
-  expect(told).toEqual([
-    expect.stringMatching(/^Add 3 items and 2 categories\? .*settings/),
-  ]);
+  const {question} = await tapRestore(await moveToNewPhone());
+  expect(question).toMatch(/^Add 3 items and 2 categories\? .*settings/);
   expect(shownTitles()).toEqual(['Chart 📈', '../Photo', 'Link']);
   await launch();
   expect(Settings.webpQuality).toBe(65);
 });
 
 test('a second tap while the dialog opens does nothing', async () => {
-  await moveToNewPhone();
-  playSheets(answering('confirm'));
-  await Promise.all([actions.restoreBackup(), actions.restoreBackup()]);
-  expect(told).toEqual([expect.stringMatching(/^Add 3 items/)]);
+  const zip = await moveToNewPhone();
+  present.mockClear();
+  await Promise.all([tapRestore(zip), actions.restoreBackup()]);
+  expect(present).toHaveBeenCalledTimes(1);
 });
 
-test('an archive with an item keeps its own settings', async () => {
-  await moveToNewPhone();
-  await addImage(...(await addPath('Mine')));
-  playSheets(answering('confirm'));
-  await actions.restoreBackup();
+test('an archive with an item keeps its settings, and no filter hides what came', async () => {
+  const zip = await moveToNewPhone();
+  const [mine] = await addPath('Mine');
+  await addImage(mine);
+  await Archive.show({category_id: mine, type: 'image', search: 'image'});
+  await tapRestore(zip);
   expect([shownTitles().length, Settings.webpQuality]).toEqual([4, 80]);
 });
 
-test('settings that cannot be stored do not pass for a failed restore', async () => {
-  await moveToNewPhone();
+test('settings that could not be stored come with the rows, until they are changed', async () => {
+  const zip = await moveToNewPhone();
   device.beforeStep = step => {
     if (step === 'write settings') {
       throw new Error('I/O error');
     }
   };
-  playSheets(answering('confirm'));
-  await actions.restoreBackup();
-  expect(told[1]).toMatch(/^Restored, without the settings: .*I\/O error/);
-  expect(shownTitles()).toHaveLength(3);
+  expect((await tapRestore(zip)).told).toEqual([]);
+  await launch();
+  expect([shownTitles().length, Settings.webpQuality]).toEqual([3, 65]);
+
+  device.beforeStep = () => {};
+  await Settings.change({webpQuality: 90});
+  quit();
+  await launch();
+  expect(Settings).toMatchObject({webpQuality: 90, sort: 'old'});
 });
 
 test('declining the question, or the dialog, adds nothing', async () => {
-  await moveToNewPhone();
-  playSheets(answering('cancel'));
-  await actions.restoreBackup();
+  const zip = await moveToNewPhone();
+  expect(await tapRestore(zip, CANCEL)).toMatchObject({result: null, told: []});
   dialog.backsOut = true;
-  await actions.restoreBackup();
-  expect([told.length, shownTitles(), Backup.added]).toEqual([1, [], null]);
+  expect(await tapRestore(zip)).toEqual({result: null, told: []});
+  expect(shownTitles()).toEqual([]);
 });
 
-test('a launch removes what a killed job left', async () => {
-  fs.mkdirSync(archivePath('staging'));
-  fs.writeFileSync(archivePath('staging', 'backup.json'), 'A note');
-  await Launch.sweep();
-  expect(strays()).toEqual([]);
-});
+test.each(['staging', 'archive/staging'])(
+  'the sweep removes what a killed job left in %s',
+  async folder => {
+    fs.mkdirSync(`${device.documents}/${folder}`);
+    fs.writeFileSync(`${device.documents}/${folder}/backup.json`, 'A note');
+    await Upkeep.tidy();
+    expect(strays()).toEqual([]);
+  },
+);

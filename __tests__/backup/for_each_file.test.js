@@ -1,7 +1,4 @@
-import {
-  FILES_AT_ONCE,
-  forEachFile,
-} from '../../src/api/backup/for_each_file.web';
+import {FILES_AT_ONCE, forEachFile} from '../../src/api/backup/for_each_file';
 
 test('after a failure no file is started, and those under way are awaited', async () => {
   const finished = [];

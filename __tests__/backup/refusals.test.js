@@ -1,6 +1,5 @@
 import {Buffer} from 'node:buffer';
 import {randomBytes, randomUUID} from 'node:crypto';
-import {deflateRawSync} from 'node:zlib';
 import '../support/phone';
 import Repository from '../../src/api/archive/Repository';
 import {addImage, addPath} from '../storage/support';
@@ -12,6 +11,7 @@ import {
   everything,
   furnish,
   install,
+  lyingEntry,
   restore,
   strays,
 } from './support';
@@ -28,24 +28,33 @@ const plus = (...more) => writeZip([...files, ...more]);
 const replacing = (index, ...file) =>
   writeZip(files.with(index, [files[index][0], ...file]));
 
-/** Millions of zeros, under a header that gives `uncompressedSize`. */
-const lyingAbout = (index, uncompressedSize, level) =>
-  replacing(index, deflateRawSync(Buffer.alloc(5e6), {level}), {
-    passThrough: true,
-    compressionMethod: 8,
-    crc32: 0,
-    uncompressedSize,
-  });
+const lyingManifest = (...claims) =>
+  writeZip(files.with(0, lyingEntry('backup.json', ...claims)));
 
-function withFlippedBit() {
-  const bytes = Buffer.from(zip);
-  bytes[bytes.indexOf(files[3][1]) + 500]++;
-  return bytes;
-}
+const inUtf16 = start => Buffer.from(`${start}${files[0][1]}`, 'utf16le');
+
+/** The files from `first` on claim to be compressed by this method. */
+const compressedBy = (compressionMethod, first) =>
+  writeZip(
+    files.map(([name, bytes], index) => [
+      name,
+      bytes,
+      index < first
+        ? {}
+        : {
+            passThrough: true,
+            compressionMethod,
+            crc32: 0,
+            uncompressedSize: bytes.length,
+          },
+    ]),
+  );
 
 const NO_BACKUP = /not a backup from this app/;
 const OUTSIDE = /names a path outside its own folder/;
-const LARGER = /unpacks to more than it declares/;
+const UNREADABLE = /damaged: its list of items cannot be read/;
+const ENCODING = /not in UTF-8.*Save it as UTF-8/;
+const COMPRESSION = /compression that the app cannot read.*zip it again/;
 
 const FILES = [
   ['an empty file', () => '', NO_BACKUP],
@@ -58,15 +67,31 @@ const FILES = [
   [
     'half a manifest',
     () => replacing(0, files[0][1].subarray(0, 200)),
-    /damaged: its list of items cannot be read/,
+    UNREADABLE,
+  ],
+  ['a manifest in UTF-16', () => replacing(0, inUtf16('\ufeff')), ENCODING],
+  [
+    'UTF-16 the other way round',
+    () => replacing(0, inUtf16('\ufeff').swap16()),
+    ENCODING,
   ],
   [
-    'a manifest that is not UTF-8',
-    () => replacing(0, Buffer.from([0x7b, 0xff, 0x7d])),
-    /damaged/,
+    'plain letters in UTF-16',
+    () => replacing(0, Buffer.from('{"format": 1}', 'utf16le')),
+    ENCODING,
   ],
-  ['half an image', () => replacing(1, 'RIFF'), /image in it is cut short/],
-  ['a changed bit', withFlippedBit, /damaged: a file in it cannot be unpacked/],
+  [
+    'a manifest in Latin-1',
+    () => replacing(0, Buffer.from('{"é": 1}', 'latin1')),
+    ENCODING,
+  ],
+  [
+    'a changed bit in the manifest',
+    () => Buffer.from(zip).fill('!', 200, 201),
+    UNREADABLE,
+  ],
+  ['BZip2', () => compressedBy(12, 0), COMPRESSION],
+  ['images in LZMA', () => compressedBy(14, 1), COMPRESSION],
   ['two backups', () => plus(['old/backup.json', '{}']), /more than one/],
   ['a password', () => writeZip(files, {password: 'a'}), /has a password/],
   ...['../a', 'a/../../b', '/a', 'a\\..\\..\\b', 'C:\\a'].map(name => [
@@ -75,17 +100,13 @@ const FILES = [
     OUTSIDE,
   ]),
   ['a folder outside', () => plus(['../a/']), OUTSIDE],
-  ['an image beyond its header', () => lyingAbout(1, 1000), LARGER],
-  ['a manifest beyond its header', () => lyingAbout(0, 1000), LARGER],
-  ['an image beyond its manifest', () => lyingAbout(1, 5e6), LARGER],
-  ['a huge thumbnail', () => lyingAbout(2, 5e6), LARGER],
-  ['a manifest of padding', () => lyingAbout(0, 5e6), LARGER],
+  ['a manifest beyond its header', () => lyingManifest(1000), UNREADABLE],
+  ['a manifest of padding', () => lyingManifest(5e6), /far more than a backup/],
   [
     'a manifest too long to read',
-    () => lyingAbout(0, 3e8, 0),
+    () => lyingManifest(3e8, 0),
     /at most 200 MB/,
   ],
-  ['a huge stray file', () => plus(['a', Buffer.alloc(20e6)]), LARGER],
 ];
 
 describe.each(['ios', 'android'])('on %s, a restore refuses', os => {
@@ -112,7 +133,7 @@ const setting = (path, value) => manifest => {
 const NOT_HTTP = /item 3 .*no http or https address/;
 
 test.each([
-  ['version', 2, /newer version/],
+  ['version', 3, /newer version/],
   ['version', '1', /no known version/],
   ['items', {}, /list of items or of categories is missing/],
   ['settings', null, /no settings data/],
@@ -139,8 +160,13 @@ test.each([
   ['items.0.createdAt', '2027', /“createdAt”/],
   ['items.0.lastOpenedAt', 1e16, /“lastOpenedAt”/],
   ['items.0.image.width', 4097, /“width”/],
+  ['categories.0.aliases', ['a'], /“aliases”/],
+  ['items.0.image.parts', [], /“parts”/],
+  ['items.0.image.parts.0', null, /no part data/],
+  ['items.0.image.parts.0.height', 4097, /“height”/],
+  ['items.0.image.parts.0.width', 5, /not all as wide/],
   ['items.0.image.format', 'png', /“format”/],
-  ['items.0.image.filePath', '../archive.sqlite', OUTSIDE],
+  ['items.0.image.parts.0.filePath', '../archive.sqlite', OUTSIDE],
   ['items.0.image.thumbPath', '/data/a.webp', OUTSIDE],
   ['items.0.image.thumbPath', 'backup.json', /one file twice/],
   ['items.1.image', ({items}) => items[0].image, /one file twice/],

@@ -1,6 +1,10 @@
+import {Buffer} from 'node:buffer';
 import fs from 'node:fs';
-import {device, query, reinstall} from '../support/phone';
+import {basename, join} from 'node:path';
+import {deflateRawSync} from 'node:zlib';
+import {device, query, quit, reinstall} from '../support/phone';
 import Repository from '../../src/api/archive/Repository';
+import {pathsOf} from '../../src/api/archive/fields';
 import Backups from '../../src/api/backup/Backups';
 import {
   addImage,
@@ -11,7 +15,8 @@ import {
   storedFiles,
 } from '../storage/support';
 import {dialog, inUserFiles} from '../support/fakes/document_picker';
-import {readZip, writeZip} from '../support/zip_files';
+import {attempt} from '../support/interruptions';
+import {listZip, readZip, writeZip} from '../support/zip_files';
 
 export const SETTINGS = {webpQuality: 65, defaultCategoryId: null, sort: 'old'};
 
@@ -23,9 +28,18 @@ global.setTimeout = (then, ms) => wait(then, ms === 500 ? 0 : ms);
 export const watcher = overrides => ({
   signal: new AbortController().signal,
   onProgress() {},
-  confirm: () => true,
+  confirm: () => ({takesNewer: true}),
   ...overrides,
 });
+
+/** Runs `job(watcher)`, and taps Cancel during step number `at`. */
+export function cancelledAt(at, job) {
+  const controller = new AbortController();
+  return attempt(
+    () => job({signal: controller.signal}),
+    index => index === at && controller.abort(),
+  );
+}
 
 export async function install(os) {
   reinstall(os);
@@ -86,6 +100,8 @@ export const everything = () => ({
     serial: null,
   })),
   images: query('SELECT * FROM ImageAsset ORDER BY itemId'),
+  parts: query('SELECT * FROM ImagePart ORDER BY itemId, position'),
+  aliases: query('SELECT * FROM CategoryAlias ORDER BY id'),
   links: query('SELECT * FROM LinkData ORDER BY itemId'),
   files: storedFiles().map(path => [
     path,
@@ -93,11 +109,87 @@ export const everything = () => ({
   ]),
 });
 
+/** The items, each with its files' bytes in place of their names. */
+export async function holdings() {
+  const read = path =>
+    fs.existsSync(path) ? fs.readFileSync(path, 'base64') : null;
+  const {items} = await Repository.withAllRows(rows => rows);
+  return items.map(({image, ...item}) => ({
+    ...item,
+    files: pathsOf(image).map(path => read(archivePath(path))),
+  }));
+}
+
+/** Each item as "Root/Child/Title". */
+export function outline() {
+  const {categories, items} = everything();
+  const pathOf = id => {
+    const {parentId, name} = categories.find(each => each.id === id);
+    return parentId ? `${pathOf(parentId)}/${name}` : name;
+  };
+  return items.map(item => `${pathOf(item.categoryId)}/${item.title}`).sort();
+}
+
+/** Gives a function that puts the phone back as it is now. */
+export async function keepPhone() {
+  quit();
+  const {os} = device;
+  const copy = fs.mkdtempSync(join(device.appFolder, '../../kept-'));
+  fs.cpSync(device.documents, copy, {recursive: true});
+  await Repository.open();
+  return async () => {
+    reinstall(os);
+    fs.cpSync(copy, device.documents, {recursive: true});
+    await Repository.open();
+  };
+}
+
+export const HARMS = {
+  removed: path => fs.rmSync(path),
+  emptied: path => fs.truncateSync(path),
+  halved: path => fs.truncateSync(path, Math.floor(fs.statSync(path).size / 2)),
+  zeroed: path => fs.writeFileSync(path, fs.readFileSync(path).fill(0)),
+};
+
+/** Spoils an index that no launch reads. */
+export async function zeroOnePage() {
+  await Repository.open();
+  const [{rootpage: page, page_size: size}] = query(
+    `SELECT rootpage, page_size FROM sqlite_schema, pragma_page_size
+    WHERE name = 'LinkData_urlKey'`,
+  );
+  quit();
+  const path = archivePath('archive.sqlite');
+  fs.writeFileSync(
+    path,
+    fs.readFileSync(path).fill(0, (page - 1) * size, page * size),
+  );
+}
+
+/** The backup with one bit changed in the middle of each of these stored files. */
+export async function withFlippedBit(zip, ...paths) {
+  const bytes = Buffer.from(zip);
+  for (const {filename, offset} of await listZip(zip)) {
+    if (paths.some(path => basename(path) === filename)) {
+      const at = bytes.indexOf('RIFF', offset) + 50;
+      bytes[at] += bytes[at] % 2 ? -1 : 1;
+    }
+  }
+  return bytes;
+}
+
+/** A file for `writeZip`: millions of zeros, under a header that gives this size. */
+export const lyingEntry = (name, uncompressedSize, level) => [
+  name,
+  deflateRawSync(Buffer.alloc(5e6), {level}),
+  {passThrough: true, compressionMethod: 8, crc32: 0, uncompressedSize},
+];
+
 /** Whatever the app keeps on the phone besides the archive's own files. */
 export const strays = () =>
   fs
     .readdirSync(device.appFolder, {recursive: true, withFileTypes: true})
     .filter(entry => entry.isFile())
     .filter(({name}) => !/^(archive\.sqlite|reserve$)/.test(name))
-    .filter(({parentPath}) => parentPath !== archivePath('images'))
+    .filter(({parentPath}) => !/archive[-\d]*\/images$/.test(parentPath))
     .map(({name}) => name);

@@ -1,15 +1,16 @@
 import {flow, getSnapshot, types} from 'mobx-state-tree';
 import Backups from '../api/backup/Backups';
 import Archive from './Archive';
+import Launch from './Launch';
 import Settings from './Settings';
 
 /** Backs up and restores under a BackupJob. Each gives null if cancelled. */
 const Backup = types
   .model('Backup')
   .volatile(() => ({
-    /** What the last backup saved, and what the last restore added. */
+    /** What the last backup saved, and what the last restore did. */
     saved: null,
-    added: null,
+    restored: null,
   }))
   .actions(self => ({
     backUp: flow(function* (job) {
@@ -23,27 +24,27 @@ const Backup = types
 
     pickFile: Backups.pickFile,
 
-    /** The result has a `settingsProblem` if only the settings failed. */
     restore: flow(function* (job, file) {
-      self.added = null;
-      const added = yield job.watch(watcher => Backups.restore(file, watcher));
-      if (!added) {
+      self.forgetResults();
+      const restored = yield job.watch(watcher =>
+        Backups.restore(file, watcher),
+      );
+      if (!restored) {
         return null;
       }
-      const settingsProblem =
-        added.settings &&
-        (yield Settings.change(added.settings).catch(problem => problem));
-      yield Archive.refresh();
-      self.added = {...added, settingsProblem};
-      return self.added;
+      yield Settings.takeRestored(restored.settings);
+      yield Archive.showAll();
+      if (!Launch.is_open) {
+        yield Launch.open();
+      }
+      self.restored = restored;
+      return restored;
     }),
 
     forgetResults() {
       self.saved = null;
-      self.added = null;
+      self.restored = null;
     },
-
-    sweep: Backups.sweep,
   }));
 
 export default Backup.create();

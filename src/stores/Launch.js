@@ -1,11 +1,11 @@
 import {flow, types} from 'mobx-state-tree';
 import Repository from '../api/archive/Repository';
+import Backups from '../api/backup/Backups';
 import Archive from './Archive';
-import Backup from './Backup';
 import Categories from './Categories';
 import Settings from './Settings';
 
-/** Opens the archive, and holds the reason when it cannot be opened. */
+/** Opens the archive, and holds the reason when it cannot be used. */
 const Launch = types
   .model('Launch', {is_open: false})
   .volatile(() => ({
@@ -13,33 +13,36 @@ const Launch = types
     /** The share of a long migration that is done, or null. */
     progress: null,
   }))
+  .views(self => ({
+    get needs_restore() {
+      return Boolean(self.problem) && Backups.needsSettingAside(self.problem);
+    },
+  }))
   .actions(self => ({
     open: flow(function* () {
       self.problem = null;
       try {
         yield Promise.all([
-          Repository.open({onProgress: self.showProgress}),
+          Repository.open({onProgress: self.showProgress, onDamage: self.fail}),
           Settings.load(),
         ]);
+        yield Settings.takeRestored(yield Repository.restoredSettings());
         yield Promise.all([Categories.load(), Archive.show()]);
-        self.is_open = true;
+        self.is_open = !self.problem;
       } catch (error) {
-        self.problem = error;
+        self.fail(error);
       }
       self.progress = null;
     }),
 
+    fail(problem) {
+      self.problem = problem;
+      self.is_open = false;
+    },
+
     showProgress(share) {
       self.progress = share;
     },
-
-    // Neither loses anything by failing, and the next launch tries again.
-    sweep: () =>
-      Promise.all([
-        Backup.sweep(),
-        Repository.sweep().then(self.rebuildIfNeeded, () => {}),
-      ]),
-    rebuildIfNeeded: () => Repository.rebuildIfNeeded().catch(() => {}),
   }));
 
 export default Launch.create();

@@ -3,17 +3,14 @@
 import {createQueue} from '../../utils/queue';
 import {toProblem} from '../archive/Repository';
 import Dialogs from './Dialogs';
-import Disk from './Disk';
 import {packArchive} from './back_up';
 import {trackProgress} from './progress';
 import {readBackup} from './read_backup';
-import {addBackup, previewBackup} from './restore';
+import {needsSettingAside, previewRestore, restore} from './restore';
+import {clearStaging} from './staging';
 
 // Jobs and the sweep share the staging folder.
 const enqueue = createQueue();
-
-// What stays behind goes at the next launch.
-const clearStaging = () => Disk.clearStaging().catch(() => {});
 
 /** Runs `job(begin)`, where `begin(stage)` gives that stage's progress. */
 const runJob = ({signal, onProgress}, job) =>
@@ -24,7 +21,7 @@ const runJob = ({signal, onProgress}, job) =>
       return progress;
     }
     try {
-      await Disk.prepareStaging();
+      await clearStaging();
       return await job(begin);
     } catch (error) {
       // Clearing frees space, which would hide a full disk.
@@ -47,15 +44,20 @@ export default {
   pickFile: () => Dialogs.pickFile(),
 
   /**
-   * Adds a backup if `watcher.confirm(whatItWouldAdd)` agrees. Resolves to what was
-   * added, with the `settings` to take, if any, or else to null.
+   * `watcher.confirm(summary)` answers with `{takesNewer}`, or with null to change
+   * nothing. Resolves to the summary of what was done, or else to null.
    */
   restore: (file, watcher) =>
     runJob(watcher, async begin => {
-      const backup = await readBackup(file, begin('reading'));
-      const isWanted = await watcher.confirm(await previewBackup(backup));
-      return isWanted ? addBackup(backup, begin('adding')) : null;
+      const reading = begin('reading');
+      const backup = await readBackup(file, reading.part(0, 0.3));
+      const offer = await previewRestore(backup, reading.part(0.3, 1));
+      const choice = await watcher.confirm(offer);
+      const {setsAside} = offer;
+      return choice && restore(backup, {...choice, setsAside}, begin('restoring'));
     }).finally(() => Dialogs.releaseFile(file)),
+
+  needsSettingAside,
 
   /** Removes what a killed job left. Never rejects. */
   sweep: () => enqueue(clearStaging),

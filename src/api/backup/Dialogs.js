@@ -5,6 +5,7 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import {Problem} from '../../utils/problem';
+import {uriOf} from '../disk/Disk';
 
 // iOS may answer while its dialog is still sliding away. A sheet that closed
 // under it then would stay on the screen for good.
@@ -46,7 +47,7 @@ export default {
   /** Resolves to whether the zip was saved. */
   async saveZip(path, fileName) {
     const saving = saveDocuments({
-      sourceUris: [`file://${encodeURI(path)}`],
+      sourceUris: [uriOf(path)],
       mimeType: 'application/zip',
       fileName,
       copy: true,

@@ -1,5 +1,4 @@
-// A download that has started keeps its Blob.
-const DOWNLOAD_START_MS = 60000;
+import {download} from '../disk/Disk';
 
 export default {
   pickFile: () =>
@@ -14,11 +13,7 @@ export default {
   async releaseFile() {},
 
   async saveZip(blob, fileName) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(blob);
-    link.download = fileName;
-    link.click();
-    setTimeout(URL.revokeObjectURL, DOWNLOAD_START_MS, link.href);
+    download(blob, fileName);
     return true;
   },
 };

@@ -1,12 +1,15 @@
 // Zips on a phone. No byte of an image passes through JavaScript.
-import RNFS from 'react-native-fs';
 import * as Native from 'react-native-zip-archive';
-import {inArchive, staged} from './Disk';
+import Disk, {absolutePath} from '../disk/Disk';
+import {forEachFile} from './for_each_file';
 import {MANIFEST_NAME} from './format';
-import {largerThanDeclared, unlistable, unreadableEntry} from './refusals';
-import {totalSize} from './room';
-import {readText, writeText} from './text_files';
 import {localPathOf} from './local_copy';
+import {unknownCompression, unlistable} from './refusals';
+import {totalSize} from './room';
+import {makeStagingFolder} from './staging';
+import {readText, writeText} from './text_files';
+
+const [STORED, DEFLATED] = [0, 8];
 
 /**
  * Runs a call of the library's. Its own `signal` option would answer before
@@ -29,72 +32,87 @@ async function run(call, progress) {
 }
 
 async function pack({fileName, manifest, files}, progress) {
-  const path = staged(fileName);
-  await writeText(staged(MANIFEST_NAME), manifest, progress.part(0, 0.1));
-  const sources = [staged(MANIFEST_NAME), ...files.map(file => file.source)];
+  const folder = absolutePath(await makeStagingFolder());
+  const [path, manifestPath] = [fileName, MANIFEST_NAME].map(
+    name => `${folder}/${name}`,
+  );
+  await writeText(manifestPath, manifest, progress.part(0, 0.1));
+  const sources = [manifestPath, ...files.map(({file}) => file)];
   await run(
     () => Native.zip(sources, path, Native.NO_COMPRESSION),
     progress.part(0.1, 1),
   );
 
   // On iOS, a read or write that fails only leaves its file short.
-  const expected = [await RNFS.stat(staged(MANIFEST_NAME)), ...files];
-  if (totalSize(await Native.listContents(path)) !== totalSize(expected)) {
+  const expected = totalSize(files) + (await Disk.sizeOf(manifestPath));
+  if (totalSize(await Native.listContents(path)) !== expected) {
     throw new Error('Part of the zip was not written');
   }
   return path;
 }
 
-/** Unpacks each `{entry, to}`. The library keeps the zip's own folders. */
-async function unpack(path, targets, progress) {
-  const folder = staged('unpacked');
-  const entries = targets.map(({entry}) => entry.name);
-  await run(
-    () => Native.unzip(path, folder, {entries}),
-    progress.part(0, 0.8),
-  ).catch(error => {
+/**
+ * The file of each entry, or null for a corrupt one. The library stops at the
+ * first of those and does not name it, so each half is then tried on its own.
+ */
+async function unpack(path, folder, entries, progress) {
+  const names = entries.map(({name}) => name);
+  try {
+    await run(() => Native.unzip(path, folder, {entries: names}), progress);
+    return names.map(name => `${folder}/${name}`);
+  } catch (error) {
     if (error.code !== Native.ErrorCodes.CORRUPT_ARCHIVE) {
       throw error;
     }
-    throw /larger than declared/.test(error.message)
-      ? largerThanDeclared(error)
-      : unreadableEntry(error);
-  });
-  for (const [index, {entry, to}] of targets.entries()) {
-    progress.part(0.8, 1).reach(index / targets.length);
-    await RNFS.moveFile(`${folder}/${entry.name}`, to);
   }
+  if (entries.length === 1) {
+    return [null];
+  }
+  const half = Math.ceil(entries.length / 2);
+  return [
+    await unpack(path, folder, entries.slice(0, half), progress.part(0, 0.5)),
+    await unpack(path, folder, entries.slice(half), progress.part(0.5, 1)),
+  ].flat();
 }
 
-async function open(file, progress) {
-  const path = await localPathOf(file, progress);
-  const listed = await Native.listContents(path).catch(async cause => {
+const list = path =>
+  Native.listContents(path).catch(async cause => {
     if (/I\/O error/.test(cause.message)) {
       throw cause;
     }
-    const {size} = await RNFS.stat(path);
-    throw unlistable(size ? await RNFS.read(path, 4, 0, 'ascii') : '', cause);
+    // Android lists no zip that has such an entry.
+    if (/Unknown compression method/.test(cause.message)) {
+      throw unknownCompression(cause);
+    }
+    const isEmpty = (await Disk.sizeOf(path)) === 0;
+    throw unlistable(isEmpty ? '' : await Disk.readRange(path, 0, 4), cause);
   });
 
+async function open(picked, progress) {
+  const folder = await makeStagingFolder();
+  const path = await localPathOf(picked, `${folder}/picked.zip`, progress);
+  const entries = (await list(path)).map(
+    ({path: name, compressionMethod = STORED, ...entry}) => ({
+      ...entry,
+      name,
+      isReadable: [STORED, DEFLATED].includes(compressionMethod),
+    }),
+  );
+  let count = 0;
+
   return {
-    entries: listed.map(({path: name, ...entry}) => ({name, ...entry})),
-
-    async readText(entry, reading) {
-      const to = staged(MANIFEST_NAME);
-      await unpack(path, [{entry, to}], reading.part(0, 0.2));
-      return readText(to, entry.size, reading.part(0.2, 1)).catch(error => {
-        throw error instanceof URIError ? unreadableEntry(error) : error;
+    entries,
+    async unpack(wanted, unpacking) {
+      const into = absolutePath(`${folder}/unpacked`);
+      const files = await unpack(path, into, wanted, unpacking.part(0, 0.9));
+      // Android reads a path as an address, which a folder's # or % would spoil.
+      await forEachFile(files, async (file, index) => {
+        unpacking.part(0.9, 1).reach(index / files.length);
+        files[index] = file && (await Disk.moveIn(file, `${folder}/${count++}`));
       });
+      return files;
     },
-
-    /** Puts each `{entry, path}` at that path in the archive's folder. */
-    extract: (files, extracting) =>
-      unpack(
-        path,
-        files.map(each => ({entry: each.entry, to: inArchive(each.path)})),
-        extracting,
-      ),
   };
 }
 
-export default {pack, open};
+export default {pack, open, readText, place: Disk.moveIn};

@@ -2,17 +2,19 @@ import {
   BlobReader,
   BlobWriter,
   configure,
-  ERR_INVALID_UNCOMPRESSED_SIZE,
   Uint8ArrayReader,
   Uint8ArrayWriter,
   ZipReader,
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
-import {openImageFolder} from './Disk';
+import Disk from '../disk/Disk';
 import BlockReader from './block_reader';
 import {FILES_AT_ONCE, forEachFile} from './for_each_file';
 import {MANIFEST_NAME} from './format';
-import {largerThanDeclared, unlistable, unreadableEntry} from './refusals';
+import {notUtf8, unlistable} from './refusals';
+
+// Stored, Deflate and Deflate64.
+const READABLE_METHODS = [0, 8, 9];
 
 configure({useWebWorkers: false, maxWorkers: FILES_AT_ONCE});
 
@@ -23,52 +25,41 @@ async function pack({manifest, files}, progress) {
     dataDescriptor: false,
   });
   await writer.add(MANIFEST_NAME, new BlobReader(new Blob(manifest)));
-  await forEachFile(files, async ({name, source}, index) => {
+  await forEachFile(files, async ({name, file}, index) => {
     progress.reach(index / files.length);
-    const bytes = new Uint8Array(await source.arrayBuffer());
+    const bytes = new Uint8Array(await file.arrayBuffer());
     await writer.add(name, new Uint8ArrayReader(bytes));
   });
   return writer.close();
 }
 
 /** A DOMException comes from the disk, and any other error from the zip. */
-const unpack = ({source}, writer) =>
-  source.getData(writer, {checkCrc32: true}).catch(cause => {
-    if (cause instanceof DOMException) {
-      throw cause;
-    }
-    throw cause.message === ERR_INVALID_UNCOMPRESSED_SIZE
-      ? largerThanDeclared(cause)
-      : unreadableEntry(cause);
-  });
+const blobOf = ({source}) =>
+  source.getData(new Uint8ArrayWriter(), {checkCrc32: true}).then(
+    bytes => new Blob([bytes]),
+    error => (error instanceof DOMException ? Promise.reject(error) : null),
+  );
 
-async function readText(entry) {
-  const bytes = await unpack(entry, new Uint8ArrayWriter());
+/** The file of each entry, or null for a corrupt one. */
+async function unpack(entries, progress) {
+  const blobs = new Map();
+  const inZipOrder = entries.toSorted(
+    (a, b) => a.source.offset - b.source.offset,
+  );
+  await forEachFile(inZipOrder, async (entry, index) => {
+    progress.reach(index / entries.length);
+    blobs.set(entry, await blobOf(entry));
+  });
+  return entries.map(entry => blobs.get(entry));
+}
+
+async function readText(file) {
+  const bytes = await file.arrayBuffer();
   try {
     return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
   } catch (cause) {
-    throw unreadableEntry(cause);
+    throw notUtf8(cause);
   }
-}
-
-async function extract(files, progress) {
-  const folder = await openImageFolder();
-  const inZipOrder = files.toSorted(
-    (a, b) => a.entry.source.offset - b.entry.source.offset,
-  );
-  await forEachFile(inZipOrder, async ({entry, path}, index) => {
-    progress.reach(index / files.length);
-    const name = path.split('/').pop();
-    const handle = await folder.getFileHandle(name, {create: true});
-    const writable = await handle.createWritable();
-    try {
-      await unpack(entry, writable);
-    } catch (error) {
-      // An open file could not be removed.
-      await writable.abort().catch(() => {});
-      throw error;
-    }
-  });
 }
 
 async function open(file) {
@@ -84,9 +75,10 @@ async function open(file) {
     size: entry.uncompressedSize,
     compressedSize: entry.compressedSize,
     isEncrypted: entry.encrypted,
+    isReadable: READABLE_METHODS.includes(entry.compressionMethod),
     source: entry,
   }));
-  return {entries, readText, extract};
+  return {entries, unpack};
 }
 
-export default {pack, open};
+export default {pack, open, readText, place: Disk.copyIn};

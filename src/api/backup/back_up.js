@@ -1,39 +1,38 @@
 /* global TextEncoder */
 import dayjs from 'dayjs';
 import Repository from '../archive/Repository';
-import Disk from './Disk';
+import {filesOf, pathsOf} from '../archive/fields';
 import Zip from './Zip';
 import {MAX_MANIFEST_BYTES, writeManifest} from './format';
+import {checkStoredFiles, nameOf} from './images';
 import {tooMuchText} from './refusals';
 import {assertRoom, totalSize} from './room';
 
 // Its two headers, each with its name.
 const ZIP_BYTES_PER_FILE = 300;
 
-const nameOf = path => path.split('/').pop();
-
-/** In a backup the files lie beside the manifest, which gives their real size. */
-const describeItem = ({image, ...item}, stored) => ({
-  ...item,
-  image: image && {
-    ...image,
-    filePath: nameOf(image.filePath),
-    thumbPath: nameOf(image.thumbPath),
-    bytes: stored.get(image.filePath)?.size ?? image.bytes,
-  },
-});
+function findLosses(items, wholePaths) {
+  const isWhole = ({filePath}) => wholePaths.has(filePath);
+  const losses = {lost: [], lostPreviews: []};
+  for (const {title, image} of items) {
+    if (!filesOf(image).every(isWhole)) {
+      losses[image.parts.every(isWhole) ? 'lostPreviews' : 'lost'].push({title});
+    }
+  }
+  return losses;
+}
 
 async function pack({settings, categories, items}, fileName, progress) {
-  const stored = await Disk.listImages();
-  const images = items.filter(item => item.image);
-  const files = images
-    .flatMap(({image}) => [image.filePath, image.thumbPath])
-    .filter(path => stored.has(path))
-    .map(path => ({name: nameOf(path), ...stored.get(path)}));
+  const {listed, wholePaths} = await checkStoredFiles(items, progress.part(0, 0.15));
+  // What is left of a damaged file goes in too, for tools that can read some of it.
+  const files = items
+    .flatMap(({image}) => pathsOf(image))
+    .filter(path => listed.has(path))
+    .map(path => ({name: nameOf(path), ...listed.get(path)}));
 
   const manifest = await writeManifest(
-    {settings, categories, items: items.map(it => describeItem(it, stored))},
-    progress.part(0, 0.05),
+    {settings, categories, items},
+    progress.part(0.15, 0.2),
   );
   const encoder = new TextEncoder();
   const manifestBytes = manifest.reduce(
@@ -49,18 +48,17 @@ async function pack({settings, categories, items}, fileName, progress) {
   );
 
   return {
-    zip: await Zip.pack({fileName, manifest, files}, progress.part(0.05, 1)),
+    zip: await Zip.pack({fileName, manifest, files}, progress.part(0.2, 1)),
     itemCount: items.length,
     categoryCount: categories.length,
-    missingTitles: images
-      .filter(({image}) => !stored.has(image.filePath))
-      .map(({title}) => title),
+    ...findLosses(items, wholePaths),
   };
 }
 
-/** Zips the archive in one turn of the repository, so nothing changes meanwhile. */
+/** Zips the archive under the repository's lock, so nothing changes meanwhile. */
 export async function packArchive(settings, progress) {
   const fileName = `screenshot-notes-${dayjs().format('YYYY-MM-DD-HHmm')}.zip`;
+  await Repository.checkDatabase();
   const packed = await Repository.withAllRows(rows =>
     pack({settings, ...rows}, fileName, progress),
   );

@@ -1,53 +1,31 @@
 // The JSON file of a backup. docs/backup.md is its reference.
+import {FIELDS as STORED} from '../archive/fields';
+import {mapFiles, nameOf} from './images';
 import {inBatches} from './progress';
 
 export const MANIFEST_NAME = 'backup.json';
 export const FORMAT = 'web-screenshot-notes-backup';
-export const VERSION = 1;
+export const VERSION = 2;
 
 // A restore holds it as one string, and Hermes has none much longer.
 export const MAX_MANIFEST_BYTES = 200e6;
 
 export const FIELDS = {
+  ...STORED,
   settings: ['webpQuality', 'defaultCategoryId', 'sort'],
-  category: [
-    'id',
-    'name',
-    'parentId',
-    'depth',
-    'sortOrder',
-    'createdAt',
-    'updatedAt',
-  ],
-  item: [
-    'id',
-    'type',
-    'title',
-    'note',
-    'categoryId',
-    'createdAt',
-    'updatedAt',
-    'lastOpenedAt',
-  ],
-  image: [
-    'filePath',
-    'thumbPath',
-    'width',
-    'height',
-    'bytes',
-    'format',
-    'quality',
-  ],
-  link: ['url', 'domain'],
+  category: [...STORED.category, 'aliases'],
+  image: [...STORED.image, 'parts'],
 };
 
 /** Only what the format names, so that nothing derived goes out or comes in. */
 export const fieldsOf = (kind, record) =>
   record && Object.fromEntries(FIELDS[kind].map(name => [name, record[name]]));
 
+const besideManifest = file => ({...file, filePath: nameOf(file.filePath)});
+
 const itemFields = item => ({
   ...fieldsOf('item', item),
-  image: fieldsOf('image', item.image),
+  image: fieldsOf('image', item.image && mapFiles(item.image, besideManifest)),
   link: fieldsOf('link', item.link),
 });
 

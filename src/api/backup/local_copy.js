@@ -1,30 +1,28 @@
-import RNFS from 'react-native-fs';
-import {staged} from './Disk';
+import Disk, {absolutePath, pathAt} from '../disk/Disk';
 import {assertRoom} from './room';
 
 const POLL_MS = 250;
 
 /**
- * react-native-fs neither reports on a copy nor stops one. So the copy is
- * watched, and after Cancel it runs out into a file that has been removed.
+ * react-native-fs does not report on a copy, so it is watched. After Cancel the
+ * staging folder is removed, and that stops the patched library's copy.
  */
 async function copy({uri, size}, path, progress) {
-  const copying = RNFS.copyFile(uri, path).then(() => true);
+  const copying = Disk.copyIn(uri, path).then(() => true);
   const pause = () => new Promise(resolve => setTimeout(resolve, POLL_MS));
   while (!(await Promise.race([copying, pause()]))) {
     // A cloud drive may fetch all of the file before the copy starts.
-    const copied = await RNFS.stat(path).catch(() => ({size: 0}));
+    const copied = await Disk.locate(path).catch(() => ({size: 0}));
     progress.reach(size ? copied.size / size : 0);
   }
 }
 
-/** A path to a picked file. Android lends only a stream, which is copied. */
-export async function localPathOf(file, progress) {
+/** A path to a picked file. Android lends only a stream, which is copied to `path`. */
+export async function localPathOf(file, path, progress) {
   if (file.uri.startsWith('file://')) {
-    return decodeURIComponent(file.uri.slice('file://'.length));
+    return pathAt(file.uri);
   }
-  const path = staged('picked.zip');
   await assertRoom(file.size ?? 0);
   await copy(file, path, progress);
-  return path;
+  return absolutePath(path);
 }

@@ -1,19 +1,27 @@
-// Finds a backup in a zip, and checks all of it before anything changes.
+// Finds a backup in a zip, and checks it before anything changes.
+import {filesOf} from '../archive/fields';
+import {isWhole} from '../archive/image_check';
 import Zip from './Zip';
+import {forEachFile} from './for_each_file';
 import {MANIFEST_NAME, MAX_MANIFEST_BYTES} from './format';
-import {assertInside, readManifest} from './read_manifest';
+import {readManifest} from './read_manifest';
 import * as refusals from './refusals';
-import {totalSize} from './room';
+import {assertInside} from './rules';
 
 // Ids keep the most repetitive real manifest far from this. Deflate ends at 1,032.
 const MAX_MANIFEST_RATIO = 500;
-// Twice what a lossless thumbnail could take.
-const MAX_THUMBNAIL_BYTES = 1e6;
-// Stray files, such as .DS_Store and Thumbs.db, may add this and as much again.
-const STRAY_BYTES = 16e6;
 
 // Some Windows tools write backslashes.
 const pathOf = entry => entry.name.replace(/\\/g, '/');
+
+function assertReadable({isEncrypted, isReadable}) {
+  if (isEncrypted) {
+    throw refusals.locked();
+  }
+  if (!isReadable) {
+    throw refusals.unknownCompression();
+  }
+}
 
 function findManifest(entries) {
   const [entry, another] = entries.filter(
@@ -25,11 +33,9 @@ function findManifest(entries) {
   if (another) {
     throw refusals.severalBackups();
   }
-  if (entries.some(each => each.isEncrypted)) {
-    throw refusals.locked();
-  }
+  assertReadable(entry);
   if (entry.size > entry.compressedSize * MAX_MANIFEST_RATIO) {
-    throw refusals.largerThanDeclared();
+    throw refusals.padded();
   }
   if (entry.size > MAX_MANIFEST_BYTES) {
     throw refusals.tooMuchText(MAX_MANIFEST_BYTES);
@@ -37,55 +43,74 @@ function findManifest(entries) {
   return entry;
 }
 
-/** The entries of an image and its thumbnail. Either may have been missing. */
-function findFiles({filePath, thumbPath, bytes}, entryAt) {
-  const [file, thumb] = [filePath, thumbPath].map(entryAt);
-  if (file?.size > bytes || thumb?.size > MAX_THUMBNAIL_BYTES) {
-    throw refusals.largerThanDeclared();
+/** By path, the entry of each of the items' files that the zip lists at the right size. */
+function findFiles(items, entryAt) {
+  const entries = new Map();
+  for (const file of items.flatMap(({image}) => filesOf(image))) {
+    const entry = entryAt(file.filePath);
+    if (entry?.size === file.bytes) {
+      assertReadable(entry);
+      entries.set(file.filePath, entry);
+    }
   }
-  if (file?.size < bytes) {
-    throw refusals.damaged('an image in it is cut short');
-  }
-  return {file, thumb};
+  return entries;
 }
 
-/** `{settings, categories, items, manifestBytes, extract}`. An image has `entries`. */
+/** Each call takes one of `filesOf(image)`. Nothing else is ever unpacked. */
+function accessFiles(zip, entries) {
+  const unpacked = new Map();
+  return {
+    /** True until unpacking shows that the file is damaged. */
+    holds: file => entries.has(file.filePath),
+    isPacked: file => !unpacked.has(file.filePath),
+
+    async unpack(files, progress) {
+      if (files.length === 0) {
+        return;
+      }
+      const wanted = files.map(file => entries.get(file.filePath));
+      const copies = await zip.unpack(wanted, progress.part(0, 0.8));
+      await forEachFile(files, async (row, index) => {
+        progress.part(0.8, 1).reach(index / files.length);
+        const file = copies[index];
+        if (file && (await isWhole({file, size: row.bytes}, row))) {
+          unpacked.set(row.filePath, file);
+        } else {
+          entries.delete(row.filePath);
+        }
+      });
+    },
+
+    place: (file, path) => Zip.place(unpacked.get(file.filePath), path),
+  };
+}
+
+/** `{settings, categories, items, manifestBytes}`, and the calls of `accessFiles`. */
 export async function readBackup(picked, progress) {
   const zip = await Zip.open(picked, progress.part(0, 0.6));
   zip.entries.forEach(entry => assertInside(entry.name));
   const manifest = findManifest(zip.entries);
-  const {items, ...rest} = await readManifest(
-    await zip.readText(manifest, progress.part(0.6, 0.8)),
-    progress.part(0.8, 1),
-  );
+  const [file] = await zip.unpack([manifest], progress.part(0.6, 0.65));
+  if (!file) {
+    throw refusals.unreadableManifest();
+  }
 
   const folder = pathOf(manifest).slice(0, -MANIFEST_NAME.length);
-  const byPath = new Map(
-    zip.entries
-      .filter(entry => !pathOf(entry).endsWith('/'))
-      .map(entry => [pathOf(entry), entry]),
-  );
-  const declared = new Set([manifest]);
-  function claim(path) {
-    const entry = byPath.get(folder + path);
-    if (declared.has(entry)) {
-      throw refusals.damaged('it names one file twice');
-    }
-    if (entry) {
-      declared.add(entry);
-    }
-    return entry;
+  const byPath = new Map();
+  for (const entry of zip.entries.filter(each => !pathOf(each).endsWith('/'))) {
+    // A phone would unpack both of two with one name, whatever their size.
+    byPath.set(pathOf(entry), byPath.has(pathOf(entry)) ? null : entry);
   }
-  const located = items.map(item =>
-    item.image ? {...item, entries: findFiles(item.image, claim)} : item,
+  const entryAt = path => byPath.get(folder + path);
+
+  const records = await readManifest(
+    await Zip.readText(file, manifest.size, progress.part(0.65, 0.8)),
+    path => entryAt(path)?.size ?? 0,
+    progress.part(0.8, 1),
   );
-  if (totalSize(zip.entries) > 2 * totalSize([...declared]) + STRAY_BYTES) {
-    throw refusals.largerThanDeclared();
-  }
   return {
-    ...rest,
-    items: located,
+    ...records,
     manifestBytes: manifest.size,
-    extract: zip.extract,
+    ...accessFiles(zip, findFiles(records.items, entryAt)),
   };
 }

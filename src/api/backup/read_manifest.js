@@ -2,77 +2,15 @@
 import {storedNameRefusal} from '../../utils/category_tree';
 import {storedTextRefusal} from '../../utils/item_rules';
 import {describeLink} from '../../utils/links';
-import {isValidSetting} from '../Preferences';
-import {FIELDS, fieldsOf, FORMAT, VERSION} from './format';
+import {pathsOf} from '../archive/fields';
+import {FORMAT, MANIFEST_NAME, VERSION} from './format';
+import {mapFiles} from './images';
 import {inBatches} from './progress';
-import {damaged, fromNewerVersion, notABackup, outsideFolder} from './refusals';
+import * as refusals from './refusals';
+import {assertInside, readFields, refuse} from './rules';
 
-const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
-const OUTSIDE = /^[\\/]|^[a-z]:|(^|[\\/])\.\.([\\/]|$)/i;
 // No release has stored an address with no host, a space or a control character.
 const ADDRESS = /^https?:\/\/(?![/\\?#])[!-~\x80-\uffff]+$/;
-
-// As far as a Date reaches.
-const LATEST = 8.64e15;
-// More than a lossless image of the largest size takes.
-const MAX_IMAGE_BYTES = 100e6;
-
-const isText = value => typeof value === 'string';
-const isId = value => isText(value) && UUID.test(value);
-const isRecord = value => value?.constructor === Object;
-const between = (least, most) => value =>
-  Number.isInteger(value) && value >= least && value <= most;
-const isTime = between(-LATEST, LATEST);
-const isSide = between(1, 4096);
-const orNull = accepts => value => value === null || accepts(value);
-const setting = name => value => isValidSetting(name, value);
-
-const RULES = {
-  id: isId,
-  name: isText,
-  parentId: orNull(isId),
-  depth: between(0, 2),
-  sortOrder: between(0, 2 ** 31),
-  createdAt: isTime,
-  updatedAt: isTime,
-  type: value => value === 'image' || value === 'link',
-  title: isText,
-  note: isText,
-  categoryId: isId,
-  lastOpenedAt: orNull(isTime),
-  filePath: isText,
-  thumbPath: isText,
-  width: isSide,
-  height: isSide,
-  bytes: between(0, MAX_IMAGE_BYTES),
-  format: value => value === 'webp',
-  quality: setting('webpQuality'),
-  url: isText,
-  domain: isText,
-  webpQuality: setting('webpQuality'),
-  defaultCategoryId: setting('defaultCategoryId'),
-  sort: setting('sort'),
-};
-
-export function assertInside(path) {
-  if (OUTSIDE.test(path)) {
-    throw outsideFolder(path);
-  }
-}
-
-/** `place` names the record, and `fault` is a sentence about it, if any. */
-function refuse(place, fault) {
-  if (fault) {
-    throw damaged(`${place} is refused. ${fault}`);
-  }
-}
-
-function readFields(kind, record, place) {
-  refuse(place, !isRecord(record) && `It has no ${kind} data`);
-  const wrong = FIELDS[kind].find(name => !RULES[name](record[name]));
-  refuse(place, wrong && `Its “${wrong}” is missing or not valid`);
-  return fieldsOf(kind, record);
-}
 
 function claimId(ids, {id}, place) {
   refuse(place, ids.has(id) && 'Its id is used twice');
@@ -98,10 +36,18 @@ function readCategories(records) {
   return {categories, ids};
 }
 
-function readImage(record, place) {
+function readImage(record, place, paths) {
   const image = readFields('image', record, place);
-  [image.filePath, image.thumbPath].forEach(assertInside);
-  return image;
+  image.parts = image.parts.map(part => readFields('part', part, place));
+  const isUneven = image.parts.some(({width}) => width !== image.width);
+  refuse(place, isUneven && 'Its parts are not all as wide as it is');
+  for (const path of pathsOf(image)) {
+    assertInside(path);
+    refuse(place, paths.has(path) && 'The backup names one file twice');
+    paths.add(path);
+  }
+  // This works out the whole image's size from its parts.
+  return mapFiles(image, file => file);
 }
 
 function readLink(record, place) {
@@ -110,14 +56,14 @@ function readLink(record, place) {
   return describeLink(url);
 }
 
-function readItem(record, place, {categoryIds, itemIds}) {
+function readItem(record, place, {categoryIds, itemIds, paths}) {
   const item = readFields('item', record, place);
   claimId(itemIds, item, place);
   refuse(place, storedTextRefusal(item));
   refuse(place, !categoryIds.has(item.categoryId) && 'Its category is missing');
   return {
     ...item,
-    image: item.type === 'image' ? readImage(record.image, place) : null,
+    image: item.type === 'image' ? readImage(record.image, place, paths) : null,
     link: item.type === 'link' ? readLink(record.link, place) : null,
   };
 }
@@ -127,32 +73,59 @@ function parse(text) {
     // Notepad may have put a byte order mark first.
     return JSON.parse(text.replace(/^\ufeff/, ''));
   } catch (cause) {
+    // Plain letters in UTF-16 are also valid UTF-8, with a zero beside each.
+    if (text.slice(0, 2).replace('\0', '') === '{' && text.length > 1) {
+      throw refusals.notUtf8(cause);
+    }
     throw text.includes(FORMAT)
-      ? damaged('its list of items cannot be read', cause)
-      : notABackup(cause);
+      ? refusals.unreadableManifest(cause)
+      : refusals.notABackup(cause);
   }
 }
 
-/** The `{settings, categories, items}` of a manifest's text, or a refusal. */
-export async function readManifest(text, progress) {
+/** Version 1 had one file to an image, no thumbnail sizes and no aliases. */
+function fromVersion1({settings, categories, items}, sizeOf) {
+  const imageOf = image => ({
+    ...image,
+    thumbBytes: sizeOf(image.thumbPath),
+    thumbStart: null,
+    overviewPath: null,
+    overviewBytes: null,
+    parts: [image],
+  });
+  return {
+    settings,
+    categories: categories.map(category => ({...category, aliases: []})),
+    items: items.map(item =>
+      item?.image ? {...item, image: imageOf(item.image)} : item,
+    ),
+  };
+}
+
+/**
+ * The `{settings, categories, items}` of a manifest's text, or a refusal.
+ * `sizeOf(path)` is the size of a file beside it.
+ */
+export async function readManifest(text, sizeOf, progress) {
   const manifest = parse(text);
   if (manifest?.format !== FORMAT) {
-    throw notABackup();
+    throw refusals.notABackup();
   }
   if (manifest.version > VERSION) {
-    throw fromNewerVersion();
+    throw refusals.fromNewerVersion();
   }
-  if (manifest.version !== VERSION) {
-    throw damaged('it gives no known version');
+  if (![1, VERSION].includes(manifest.version)) {
+    throw refusals.damaged('it gives no known version');
   }
   if (![manifest.categories, manifest.items].every(Array.isArray)) {
-    throw damaged('its list of items or of categories is missing');
+    throw refusals.damaged('its list of items or of categories is missing');
   }
 
-  const settings = readFields('settings', manifest.settings, 'a setting');
-  const {categories, ids: categoryIds} = readCategories(manifest.categories);
-  const known = {categoryIds, itemIds: new Set()};
-  const batches = await inBatches(manifest.items, progress, (batch, first) =>
+  const records = manifest.version === 1 ? fromVersion1(manifest, sizeOf) : manifest;
+  const settings = readFields('settings', records.settings, 'a setting');
+  const {categories, ids: categoryIds} = readCategories(records.categories);
+  const known = {categoryIds, itemIds: new Set(), paths: new Set([MANIFEST_NAME])};
+  const batches = await inBatches(records.items, progress, (batch, first) =>
     batch.map((record, index) =>
       readItem(record, `item ${first + index + 1}`, known),
     ),

@@ -39,14 +39,26 @@ export const outsideFolder = path =>
     )}.`,
   );
 
-export const largerThanDeclared = cause =>
-  refusal('This file unpacks to more than it declares.', cause);
+export const unknownCompression = cause =>
+  refusal(
+    'This zip uses a kind of compression that the app cannot read, such as BZip2, LZMA or Deflate64. Unpack it, and zip it again with Deflate or no compression.',
+    cause,
+  );
+
+export const notUtf8 = cause =>
+  refusal(
+    'The backup.json in this zip is not in UTF-8, but in another encoding such as UTF-16. Save it as UTF-8 and zip it again, or choose the file that Back up made.',
+    cause,
+  );
+
+export const padded = () =>
+  refusal('The backup.json in this zip unpacks to far more than a backup’s could.');
 
 export const damaged = (fault, cause) =>
   refusal(`This backup is damaged: ${fault}.`, cause);
 
-export const unreadableEntry = cause =>
-  damaged('a file in it cannot be unpacked', cause);
+export const unreadableManifest = cause =>
+  damaged('its list of items cannot be read', cause);
 
 export const tooMuchText = limit =>
   refusal(

@@ -1,63 +1,96 @@
 import Repository from '../archive/Repository';
-import Disk from './Disk';
-import {planMerge} from './merge';
-import {assertRoom, totalSize} from './room';
+import {inArchive} from '../archive/layout';
+import {forEachFile} from './for_each_file';
+import {checkStoredFiles} from './images';
+import {planMerge} from './merge/plan';
+import {assertRoom} from './room';
 
 // A row, its indexes and the journal, against the same item in the manifest.
 const ROW_BYTES_PER_MANIFEST_BYTE = 6;
 
-async function planFor(backup, here) {
-  const stored = await Disk.listImages();
-  const isTaken = path => here.imagePaths.has(path) || stored.has(path);
-  return planMerge(backup, {...here, isTaken});
+const EMPTY_ARCHIVE = {
+  categories: [],
+  items: [],
+  listed: new Map(),
+  wholePaths: new Set(),
+};
+
+/** Whether a restore has to set the archive aside, given why it cannot be used. */
+export const needsSettingAside = ({kind}) =>
+  kind === 'damaged' || kind === 'missing';
+
+async function withCheckedFiles(rows, backup, progress) {
+  const ids = new Set(backup.items.map(({id}) => id));
+  const shared = rows.items.filter(({id}) => ids.has(id));
+  return {...rows, ...(await checkStoredFiles(shared, progress))};
 }
 
-const summaryOf = ({items, categories, missingTitles, settings}, backup) => ({
-  itemCount: items.length,
-  categoryCount: categories.length,
-  presentCount: backup.items.length - items.length,
-  missingTitles,
-  settings,
-});
-
-const bytesOf = ({items, files}, backup) => ({
-  files: totalSize(files.map(({entry}) => entry)),
-  rows:
-    (ROW_BYTES_PER_MANIFEST_BYTE * backup.manifestBytes * items.length) /
-    Math.max(1, backup.items.length),
-});
-
-/** What `addBackup` would add. Rejects if that would not fit. */
-export async function previewBackup(backup) {
-  const plan = await planFor(backup, await Repository.inventory());
-  const {files, rows} = bytesOf(plan, backup);
-  if (files + rows > 0) {
-    await assertRoom(files + rows);
+async function readArchive(backup, progress) {
+  try {
+    await Repository.checkDatabase();
+    return await Repository.withAllRows(rows =>
+      withCheckedFiles(rows, backup, progress),
+    );
+  } catch (problem) {
+    if (needsSettingAside(problem)) {
+      return EMPTY_ARCHIVE;
+    }
+    throw problem;
   }
-  return summaryOf(plan, backup);
+}
+
+const rowBytesOf = ({items}, backup) =>
+  (ROW_BYTES_PER_MANIFEST_BYTE * backup.manifestBytes * items.length) /
+  Math.max(1, backup.items.length);
+
+/** A plan whose files are all unpacked and whole. Rejects if it would not fit. */
+async function prepare(backup, here, choice, progress) {
+  const plan = await planMerge(backup, here, choice, progress.part(0, 0.1));
+  const files = plan.files.map(({file}) => file).filter(backup.isPacked);
+  await assertRoom(
+    files.reduce((sum, {bytes}) => sum + bytes, rowBytesOf(plan, backup)),
+  );
+  await backup.unpack(files, progress.part(0.1, 1));
+  return files.every(backup.holds)
+    ? plan
+    : prepare(backup, here, choice, progress.part(1, 1));
+}
+
+/** What a restore that takes the newer versions would do, and if it `setsAside`. */
+export async function previewRestore(backup, progress) {
+  const here = await readArchive(backup, progress.part(0, 0.2));
+  const choice = {takesNewer: true};
+  const {summary} = await prepare(backup, here, choice, progress.part(0.2, 1));
+  return {...summary, setsAside: here === EMPTY_ARCHIVE};
 }
 
 /**
- * Files, then all rows in one transaction, in one turn of the repository.
+ * New files under new names, then all rows in one transaction, under one lock.
  * Wherever it stops, all that is left over is files that no row names.
  */
-export async function addBackup(backup, progress) {
+async function merge(backup, choice, progress) {
   let plan;
   try {
-    await Repository.addRows(async here => {
-      plan = await planFor(backup, here);
-      const {files, rows} = bytesOf(plan, backup);
-      const filesEnd = files / Math.max(1, files + rows);
-      if (plan.files.length > 0) {
-        await backup.extract(plan.files, progress.part(0, filesEnd));
-      }
-      const {categories, items} = plan;
-      return {categories, items, onProgress: progress.part(filesEnd, 1).reach};
+    await Repository.restoreRows(async rows => {
+      const here = await withCheckedFiles(rows, backup, progress.part(0, 0.05));
+      plan = await prepare(backup, here, choice, progress.part(0.05, 0.1));
+      const {files, categories, items, summary} = plan;
+      await forEachFile(files, ({file, path}, index) => {
+        progress.part(0.1, 0.6).reach(index / files.length);
+        return backup.place(file, inArchive(path));
+      });
+      const onProgress = progress.part(0.6, 1).reach;
+      return {categories, items, settings: summary.settings, onProgress};
     });
   } catch (problem) {
     // If this fails too, the next launch sweeps.
     await Repository.sweep().catch(() => {});
     throw problem;
   }
-  return summaryOf(plan, backup);
+  return plan.summary;
+}
+
+export async function restore(backup, {setsAside, ...choice}, progress) {
+  const run = () => merge(backup, choice, progress);
+  return {...(await (setsAside ? Repository.setAside(run) : run())), setsAside};
 }

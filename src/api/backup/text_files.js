@@ -1,7 +1,9 @@
 // Long UTF-8 text on a phone. react-native-fs converts it in JavaScript loops,
 // which take seconds a megabyte on Hermes. These built-ins are native.
-/* global atob, btoa */
+/* global btoa */
 import RNFS from 'react-native-fs';
+import Disk from '../disk/Disk';
+import {notUtf8} from './refusals';
 
 const BYTES_AT_ONCE = 1e6;
 
@@ -13,14 +15,20 @@ export async function writeText(path, pieces, progress) {
   }
 }
 
-/** Throws a URIError if the file is not UTF-8. */
+function decode(bytes) {
+  try {
+    return decodeURIComponent(escape(bytes));
+  } catch (cause) {
+    throw notUtf8(cause);
+  }
+}
+
 export async function readText(path, size, progress) {
-  const decode = bytes => decodeURIComponent(escape(bytes));
   const pieces = [];
   let rest = '';
   for (let start = 0; start < size; start += BYTES_AT_ONCE) {
     progress.reach(start / size);
-    rest += atob(await RNFS.read(path, BYTES_AT_ONCE, start, 'base64'));
+    rest += await Disk.readRange(path, start, BYTES_AT_ONCE);
     // A comma is never part of another character.
     const end = rest.lastIndexOf(',') + 1;
     pieces.push(decode(rest.slice(0, end)));

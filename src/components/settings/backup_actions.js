@@ -1,10 +1,8 @@
 import Backup from '../../stores/Backup';
 import BackupJob from '../../stores/models/BackupJob';
-import {countOf} from '../../utils/format';
-import {explain} from '../../utils/problem';
 import {ask, attempt} from '../sheets/ask';
 import {present} from '../sheets/present';
-import {listMissing} from './backup_words';
+import {describeUnsaved} from './backup_words';
 
 /** Runs `work(job)` under the sheet that shows how far it is. */
 function runInSheet(stage, failureTitle, work) {
@@ -14,25 +12,17 @@ function runInSheet(stage, failureTitle, work) {
 
 export const backUp = () =>
   runInSheet('packing', 'No backup was saved', async job => {
-    const titles = (await Backup.backUp(job))?.missingTitles ?? [];
-    if (titles.length > 0) {
-      ask({
-        title: `Backed up, without ${countOf(titles.length, 'image')}`,
-        message: `Image file not found for ${listMissing(titles)}. Everything else is in the backup, titles and notes included.`,
-      });
+    const saved = await Backup.backUp(job);
+    const warning = saved && describeUnsaved(saved);
+    if (warning) {
+      ask(warning);
     }
   });
 
 const NOT_RESTORED = 'Nothing was restored';
 
 const restoreFile = file =>
-  runInSheet('reading', NOT_RESTORED, async job => {
-    const added = await Backup.restore(job, file);
-    if (added?.settingsProblem) {
-      const message = explain(added.settingsProblem);
-      ask({title: 'Restored, without the settings', message});
-    }
-  });
+  runInSheet('reading', NOT_RESTORED, job => Backup.restore(job, file));
 
 export const restoreBackup = () =>
   attempt(

@@ -9,12 +9,15 @@ import usePalette from '../controls/use_palette';
 import {boxStyle} from '../forms/box_style';
 import Field from '../forms/field';
 import {backUp, restoreBackup} from './backup_actions';
-import {describeCounts} from './backup_words';
+import {describeRestored, describeSaved, describeUnsaved} from './backup_words';
+
+const iconOf = isWhole => (isWhole ? 'check' : 'warning');
 
 /** Each row says what it does, and afterwards what it did. */
 export default observer(function BackupRows() {
   const palette = usePalette();
-  const {saved, added} = Backup;
+  const {saved} = Backup;
+  const restored = Backup.restored && describeRestored(Backup.restored);
   // A tick that stayed would vouch for items saved since.
   useFocusEffect(useCallback(() => () => Backup.forgetResults(), []));
 
@@ -22,23 +25,21 @@ export default observer(function BackupRows() {
     <Field label="Backup">
       <View aria-live="polite" style={[boxStyle(palette, {}), styles.box]}>
         <MenuRow
-          icon={saved ? 'check' : 'backUp'}
+          icon={saved ? iconOf(!describeUnsaved(saved)) : 'backUp'}
           label="Back up"
           hint={
             saved
-              ? `Backed up ${describeCounts(saved)}`
+              ? describeSaved(saved)
               : 'Save everything as one zip file'
           }
           testID="back-up"
           onPress={backUp}
         />
         <MenuRow
-          icon={added ? 'check' : 'restore'}
+          icon={restored ? iconOf(restored.isWhole) : 'restore'}
           label="Restore"
           hint={
-            added
-              ? `Added ${describeCounts(added)}`
-              : 'Add the items from a backup file'
+restored?.text ?? 'Add, update and mend from a backup file'
           }
           testID="restore"
           style={[styles.second, {borderColor: palette.divider}]}

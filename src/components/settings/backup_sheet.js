@@ -15,8 +15,8 @@ const KEEP_OPEN = 'Keep the app open until it is done.';
 const WORDS = {
   packing: {title: 'Backing up', message: KEEP_OPEN},
   saving: {title: 'Saving the backup', message: KEEP_OPEN},
-  reading: {title: 'Checking the backup', message: 'Nothing is added yet.'},
-  adding: {title: 'Restoring', message: KEEP_OPEN},
+  reading: {title: 'Checking the backup', message: 'Nothing is changed yet.'},
+  restoring: {title: 'Restoring', message: KEEP_OPEN},
 };
 
 const Progress = observer(function Progress({job, label}) {
@@ -33,6 +33,27 @@ const Progress = observer(function Progress({job, label}) {
   );
 });
 
+function Answers({job}) {
+  const hasChoice = job.offer.newerThere.length > 0;
+  return (
+    <>
+      <Button
+        label={hasChoice ? 'Restore and take newer' : 'Restore'}
+        testID="restore-confirm"
+        onPress={() => job.confirm({takesNewer: true})}
+      />
+      {hasChoice && (
+        <Button
+          kind="plain"
+          label="Restore but keep mine"
+          testID="restore-keep-mine"
+          onPress={() => job.confirm({takesNewer: false})}
+        />
+      )}
+    </>
+  );
+}
+
 /** Shows a BackupJob from its start to its end, and then closes. */
 export default observer(function BackupSheet({payload: {job, run}}) {
   const sheet = useSheet();
@@ -45,7 +66,7 @@ export default observer(function BackupSheet({payload: {job, run}}) {
   }, [sheet.isShown]);
 
   const isAsking = job.stage === 'asking';
-  const {canAdd, ...words} = isAsking
+  const {canRestore, ...words} = isAsking
     ? describeOffer(job.offer)
     : WORDS[job.stage];
 
@@ -63,16 +84,10 @@ export default observer(function BackupSheet({payload: {job, run}}) {
         <SheetHeading {...words} />
         <View style={styles.controls}>
           {!isAsking && <Progress job={job} label={words.title} />}
-          {canAdd && (
-            <Button
-              label="Restore"
-              testID="restore-confirm"
-              onPress={() => job.confirm()}
-            />
-          )}
+          {canRestore && <Answers job={job} />}
           <Button
             kind="plain"
-            label={isAsking && !canAdd ? 'OK' : 'Cancel'}
+            label={isAsking && !canRestore ? 'OK' : 'Cancel'}
             busy={job.is_cancelled && !isAsking}
             disabled={job.stage === 'saving'}
             testID="sheet-cancel"

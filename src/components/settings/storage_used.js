@@ -10,6 +10,7 @@ import usePalette from '../controls/use_palette';
 import {boxStyle} from '../forms/box_style';
 import Field from '../forms/field';
 import {attempt} from '../sheets/ask';
+import SetAsideRow from './set_aside_row';
 
 export default observer(function StorageUsed() {
   const palette = usePalette();
@@ -33,6 +34,7 @@ export default observer(function StorageUsed() {
           </>
         )}
       </View>
+      {usage && usage.setAsideBytes !== null && <SetAsideRow bytes={usage.setAsideBytes} />}
     </Field>
   );
 });

@@ -4,6 +4,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import Button from '../../components/controls/button';
 import ProgressBar from '../../components/controls/progress_bar';
 import FullNotice from '../../components/frame/full_notice';
+import {restoreBackup} from '../../components/settings/backup_actions';
 import Launch from '../../stores/Launch';
 import {explain} from '../../utils/problem';
 
@@ -27,12 +28,27 @@ const Migration = ({progress}) => (
   </FullNotice>
 );
 
-const Failure = ({problem}) => (
+const WAY_OUT =
+  'If you have a backup, restore it. This archive is then set aside, not deleted.';
+
+const Failure = ({problem, canRestore}) => (
   <FullNotice
     icon="warning"
     title={TITLES[problem.kind] ?? 'The archive could not be opened'}
-    message={explain(problem)}>
-    <Button label="Try again" onPress={() => Launch.open()} />
+    message={canRestore ? `${explain(problem)} ${WAY_OUT}` : explain(problem)}>
+    {canRestore && (
+      <Button
+        icon="restore"
+        label="Restore a backup"
+        testID="restore"
+        onPress={() => restoreBackup()}
+      />
+    )}
+    <Button
+      kind={canRestore ? 'plain' : 'primary'}
+      label="Try again"
+      onPress={() => Launch.open()}
+    />
   </FullNotice>
 );
 
@@ -41,7 +57,7 @@ export default observer(function Opening() {
   const {problem, progress} = Launch;
   return (
     <SafeAreaView style={styles.fill}>
-      {problem && <Failure problem={problem} />}
+      {problem && <Failure problem={problem} canRestore={Launch.needs_restore} />}
       {progress !== null && <Migration progress={progress} />}
     </SafeAreaView>
   );

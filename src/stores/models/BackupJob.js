@@ -1,6 +1,6 @@
 import {types} from 'mobx-state-tree';
 
-const STAGES = ['packing', 'saving', 'reading', 'asking', 'adding'];
+const STAGES = ['packing', 'saving', 'reading', 'asking', 'restoring'];
 
 /** One backup or restore: how far it is, what it asks, and a way to stop it. */
 export default types
@@ -10,51 +10,49 @@ export default types
     is_cancelled: false,
   })
   .volatile(() => ({
-    /** What a restore would add. */
+    controller: new AbortController(),
+    /** What a restore would do, and the function that takes the answer. */
     offer: null,
+    answer: null,
   }))
-  .actions(self => {
-    const controller = new AbortController();
-    let answer;
-
-    return {
-      /** The result of `work(watcher)`, or null if it is cancelled. */
-      watch: work =>
-        work({
-          signal: controller.signal,
-          onProgress: self.advance,
-          confirm: self.ask,
-        }).catch(problem => {
-          if (problem.kind === 'cancelled') {
-            return null;
-          }
-          throw problem;
-        }),
-
-      /** Within a stage, it never goes back. */
-      advance(stage, share) {
-        const least = stage === self.stage ? self.percent : 0;
-        self.stage = stage;
-        self.percent = Math.max(least, Math.floor(share * 100));
-      },
-
-      ask(offer) {
-        if (self.is_cancelled) {
-          return false;
+  .actions(self => ({
+    /** The result of `work(watcher)`, or null if it is cancelled. */
+    watch: work =>
+      work({
+        signal: self.controller.signal,
+        onProgress: self.advance,
+        confirm: self.ask,
+      }).catch(problem => {
+        if (problem.kind === 'cancelled') {
+          return null;
         }
-        self.stage = 'asking';
-        self.offer = offer;
-        return new Promise(resolve => {
-          answer = resolve;
-        });
-      },
+        throw problem;
+      }),
 
-      confirm: () => answer(true),
+    /** Within a stage, it never goes back. */
+    advance(stage, share) {
+      const least = stage === self.stage ? self.percent : 0;
+      self.stage = stage;
+      self.percent = Math.max(least, Math.floor(share * 100));
+    },
 
-      cancel() {
-        self.is_cancelled = true;
-        controller.abort();
-        answer?.(false);
-      },
-    };
-  });
+    ask(offer) {
+      if (self.is_cancelled) {
+        return null;
+      }
+      self.stage = 'asking';
+      self.offer = offer;
+      return new Promise(resolve => {
+        self.answer = resolve;
+      });
+    },
+
+    /** `choice` is `{takesNewer}`. */
+    confirm: choice => self.answer(choice),
+
+    cancel() {
+      self.is_cancelled = true;
+      self.controller.abort();
+      self.answer?.(null);
+    },
+  }));

@@ -1,4 +1,4 @@
-// Each file is several round trips to the browser's storage process.
+// Each file is several round trips to native code.
 export const FILES_AT_ONCE = 8;
 
 function* shared(files) {
