@@ -9,6 +9,7 @@ import {AppState, BackHandler} from 'react-native';
 import Repository from '../../src/api/archive/Repository';
 import {currentSheet} from '../../src/components/sheets/present';
 import Root from '../../src/screens/Root';
+import Archive from '../../src/stores/Archive';
 import {restartEditor} from '../../src/stores/Editor';
 import Launch from '../../src/stores/Launch';
 import Settings from '../../src/stores/Settings';
@@ -36,7 +37,7 @@ jest.mock('../../src/api/Haptics', () => ({tap() {}}));
 jest.mock('../../src/components/canvas/photo_canvas', () => 'Canvas');
 jest.mock('../../src/components/editor/toolbar', () => 'Toolbar');
 jest.mock('../../src/components/editor/history_button', () => 'History');
-jest.mock('../../src/components/items/output_summary', () => 'Summary');
+jest.mock('../../src/components/items/encoding_summary', () => 'Summary');
 jest.mock('../../src/components/archive/item_list', () => {
   const {useNavigation} = require('@react-navigation/native');
   const {View} = require('react-native');
@@ -93,6 +94,7 @@ export async function wait(ms = CALM_MS) {
 }
 
 export const find = id => screen.queryByTestId(id);
+export const valueOf = id => find(id).props.value;
 export const isSheetOpen = () => Boolean(currentSheet());
 
 /** Images are told apart by a number, which shows in their width. */
@@ -109,6 +111,9 @@ export function openImage() {
 
 export const savedImages = () =>
   query('SELECT width FROM ImageAsset').map(({width}) => width - FIRST_WIDTH);
+
+export const savedItems = async () =>
+  (await Repository.listItems({sort: 'old'})).items;
 
 /** The unmarked originals, wherever on the device they are. */
 export const keptImages = () =>
@@ -162,10 +167,14 @@ export async function pressBack(ms) {
   await wait(ms);
 }
 
-export async function share(...numbers) {
-  leaveShare(...numbers.map(image));
+export async function returnToApp() {
   act(() => listeners.change.forEach(listener => listener('active')));
   await wait();
+}
+
+export function share(...numbers) {
+  leaveShare(...numbers.map(image));
+  return returnToApp();
 }
 
 export async function pick(...photos) {
@@ -190,6 +199,7 @@ export async function launch() {
     .mockImplementation(listenTo(listeners.back));
   AppState.addEventListener.mockImplementation(listenTo(listeners.change));
   restartEditor();
+  applySnapshot(Archive, {});
   applySnapshot(Launch, {});
   render(<Root />);
   await wait();

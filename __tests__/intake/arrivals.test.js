@@ -10,22 +10,30 @@ import {leaveShare} from '../support/fakes/share_menu';
 // The fakes never wait for the disk, so one turn of the event loop drains them.
 const settle = () => new Promise(resolve => setTimeout(resolve));
 
-const contentsOf = ({originals, problems = []}) => [
-  ...originals.map(({file}) => fs.readFileSync(file, 'utf8')),
-  ...problems.map(({kind}) => kind),
+const contentsOf = records => [
+  ...records
+    .filter(({file}) => file)
+    .map(({file}) => fs.readFileSync(file, 'utf8')),
+  ...records
+    .filter(({file}) => !file)
+    .map(({problem}) => problem?.kind ?? 'lost'),
 ];
 
-const restored = async () => contentsOf({originals: await Intake.restore()});
+const restored = async () => contentsOf(await Intake.restore());
+
+const keepTyped = (record, typed) => Intake.keep({...record, typed});
 
 function pick(...photos) {
-  const arrival = Intake.pick();
+  const sources = Intake.pick();
   device.picker.choose(...photos);
-  return arrival;
+  return sources.then(Intake.receive);
 }
 
 function listen() {
   const received = [];
-  Intake.listen(arrival => received.push(...contentsOf(arrival)));
+  Intake.listen(async sources =>
+    received.push(...contentsOf(await Intake.receive(sources))),
+  );
   const [, onChange] = AppState.addEventListener.mock.lastCall;
   return {
     returnToApp: () => onChange('active'),
@@ -86,40 +94,32 @@ describe.each(['ios', 'android'])('on %s', os => {
   });
 
   test('the latest typed text is kept, until a discard removes all of it', async () => {
-    const {
-      originals: [first],
-    } = await pick('first image', 'second image');
-    Intake.keepTyped(first, {note: 'A draft'});
+    const [first] = await pick('first image', 'second image');
+    keepTyped(first, {note: 'A draft'});
     await settle();
-    ['Ü', 'Üb', 'Über 🙂'].forEach(note => Intake.keepTyped(first, {note}));
+    ['Ü', 'Üb', 'Über 🙂'].forEach(note => keepTyped(first, {note}));
     const typed = (await Intake.restore()).map(original => original.typed);
-    expect(typed).toEqual([{note: 'Über 🙂'}, {}]);
+    expect(typed).toEqual([{note: 'Über 🙂'}, undefined]);
     expect(isOnDevice('A draft')).toBe(false);
 
-    Intake.keepTyped(first, {note: 'Über all'});
+    keepTyped(first, {note: 'Über all'});
     await Intake.discard(first);
     expect(['Über', 'first image'].some(isOnDevice)).toBe(false);
     expect(await restored()).toEqual(['second image']);
   });
 
   test('a write that stops halfway keeps the text before it', async () => {
-    const {
-      originals: [original],
-    } = await pick('image');
-    Intake.keepTyped(original, {note: 'Whole'});
+    const [original] = await pick('image');
+    keepTyped(original, {note: 'Whole'});
     await settle();
     failOnce('finish file');
-    Intake.keepTyped(original, {note: 'Whole, and more'});
+    keepTyped(original, {note: 'Whole, and more'});
     expect(await Intake.restore()).toMatchObject([{typed: {note: 'Whole'}}]);
   });
 
-  test('text that outlived its image goes at the next launch', async () => {
-    const {
-      originals: [original],
-    } = await pick('image');
-    Intake.keepTyped(original, {note: 'Secret'});
-    await settle();
-    fs.rmSync(original.file);
+  test('text that outlived its image in the first release goes', async () => {
+    const name = `${randomUUID()}.1790000000000.json`;
+    leaveFile(`${device.documents}/waiting`, name, '{"note":"Secret"}');
     expect(await restored()).toEqual([]);
     expect(isOnDevice('Secret')).toBe(false);
   });
@@ -147,15 +147,13 @@ test.each([
   [{didCancel: true}, []],
   [{errorCode: 'others'}, ['import-failed']],
 ])('the picker’s answer %j gives %j', async (answer, contents) => {
-  const arrival = Intake.pick();
+  const arrival = Intake.pick().then(Intake.receive);
   device.picker.answer(answer);
   expect(contentsOf(await arrival)).toEqual(contents);
 });
 
 test('on iOS, waiting images stay out of backups, and follow the app’s folder', async () => {
-  const {
-    originals: [{file}],
-  } = await pick('1');
+  const [{file}] = await pick('1');
   expect(device.excludedFromBackup.some(path => file.startsWith(path))).toBe(
     true,
   );

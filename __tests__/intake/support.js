@@ -18,7 +18,10 @@ jest.mock('../../src/api/intake/ShareInbox', () => {
   const inbox = () =>
     jest.requireActual(`../../src/api/intake/ShareInbox.${phone.os}.js`)
       .default;
-  return {locate: () => inbox().locate(), fill: () => inbox().fill()};
+  return {
+    locate: () => inbox().locate(),
+    takeIntent: () => inbox().takeIntent(),
+  };
 });
 
 export {device};

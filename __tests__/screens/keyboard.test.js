@@ -11,11 +11,7 @@ import {
 import {addCategory} from '../../src/components/categories/category_menu';
 import Field from '../../src/components/forms/field';
 import Editor from '../../src/stores/Editor';
-import ItemDraft, {draftSnapshot} from '../../src/stores/models/ItemDraft';
 import {addImage, addLink, addPath} from '../storage/support';
-
-jest.mock('../../src/stores/Editor', () => ({}));
-jest.mock('../../src/components/items/output_summary', () => 'Summary');
 
 const KEYBOARD_HEIGHT = 336;
 const FORM_HEIGHT = {whole: 650, withKeyboard: 300};
@@ -59,8 +55,8 @@ const raiseKeyboard = () =>
   });
 
 /** Opens a form, with its note 400 px down and being typed in. */
-async function typeInNote(route) {
-  await showApp(route);
+async function typeInNote(openForm) {
+  await showApp(openForm);
   const note = await find('field-note');
   await layOut(page(), PHONE.frame);
   await layOut(form(), {height: FORM_HEIGHT.whole});
@@ -73,15 +69,9 @@ async function makeRoomForKeyboard() {
   await layOut(form(), {height: FORM_HEIGHT.withKeyboard});
 }
 
-const NEW_LINK = {name: 'Save', params: {type: 'link'}};
-function newImage() {
-  Editor.session = {draft: ItemDraft.create(draftSnapshot({type: 'image'}))};
-  return {name: 'Save', params: {type: 'image'}};
-}
-const detailsOf = add => async () => {
-  const {id} = await add((await addPath('Inbox'))[0]);
-  return {name: 'Detail', params: {itemId: id}};
-};
+const newImage = () => Editor.queue.add([{form: 'image', file: 'image.png'}]);
+const detailsOf = add => async () =>
+  Editor.showDetails(await add((await addPath('Inbox'))[0]));
 
 beforeEach(() => {
   scrollTo.mockClear();
@@ -94,20 +84,23 @@ describe.each(['ios', 'android'])('on %s', os => {
   });
 
   test.each([
-    ['a new link', () => NEW_LINK],
+    ['a new link', Editor.addLink],
     ['a new image', newImage],
     ['a link’s details', detailsOf(addLink)],
     ['an image’s details', detailsOf(addImage)],
-  ])('in %s, the field and Save stay above the keyboard', async (_, route) => {
-    await typeInNote(await route());
-    expect(scrollTo).not.toHaveBeenCalled();
+  ])(
+    'in %s, the field and Save stay above the keyboard',
+    async (_, openForm) => {
+      await typeInNote(openForm);
+      expect(scrollTo).not.toHaveBeenCalled();
 
-    await makeRoomForKeyboard();
-    const {paddingBottom} = StyleSheet.flatten(page().props.style);
-    expect(paddingBottom + PHONE.insets.bottom).toBe(KEYBOARD_HEIGHT);
-    expect(scrolledTo()).toBe(212);
-    expect(form().props.keyboardShouldPersistTaps).toBe('handled');
-  });
+      await makeRoomForKeyboard();
+      const {paddingBottom} = StyleSheet.flatten(page().props.style);
+      expect(paddingBottom + PHONE.insets.bottom).toBe(KEYBOARD_HEIGHT);
+      expect(scrolledTo()).toBe(212);
+      expect(form().props.keyboardShouldPersistTaps).toBe('handled');
+    },
+  );
 
   test('a name is focused once its sheet is up, which then makes room for the keyboard', async () => {
     await showApp();
@@ -126,7 +119,7 @@ describe.each(['ios', 'android'])('on %s', os => {
 });
 
 test('a name asked for in the open picker is focused at once', async () => {
-  await showApp(NEW_LINK);
+  await showApp(Editor.addLink);
   await press('field-category');
   showModal();
   await press('category-new');
@@ -134,7 +127,7 @@ test('a name asked for in the open picker is focused at once', async () => {
 });
 
 test('a growing note stays in view, until the system has to follow its caret', async () => {
-  await typeInNote(NEW_LINK);
+  await typeInNote(Editor.addLink);
   await makeRoomForKeyboard();
   await layOut(fieldNamed('Note'), {y: 400, height: 200});
   expect(scrolledTo()).toBe(312);
@@ -145,7 +138,7 @@ test('a growing note stays in view, until the system has to follow its caret', a
 });
 
 test('the refusal under a long note is brought into view', async () => {
-  await typeInNote(await detailsOf(addLink)());
+  await typeInNote(detailsOf(addLink));
   await layOut(fieldNamed('Note'), {y: 400, height: 3000});
   fireEvent.changeText(await find('field-note'), 'n'.repeat(5001));
   await press('save');
@@ -153,7 +146,7 @@ test('the refusal under a long note is brought into view', async () => {
 });
 
 test('each refused Save shows its field, and not the one being typed in', async () => {
-  await typeInNote(NEW_LINK);
+  await typeInNote(Editor.addLink);
   await layOut(fieldNamed('URL'), {y: 12, height: FIELD_HEIGHT});
   for (const y of [200, 300]) {
     fireEvent.scroll(form(), {nativeEvent: {contentOffset: {y}}});
@@ -165,7 +158,7 @@ test('each refused Save shows its field, and not the one being typed in', async 
 });
 
 test('Next goes from the address to the title, and then to the note', async () => {
-  await showApp(NEW_LINK);
+  await showApp(Editor.addLink);
   fireEvent(await find('field-url'), 'submitEditing');
   fireEvent(await find('field-title'), 'submitEditing');
   expect(focus.mock.contexts.map(({props}) => props.testID)).toEqual([

@@ -1,132 +1,160 @@
-import {reaction} from 'mobx';
-import {types} from 'mobx-state-tree';
+import {reaction, when} from 'mobx';
+import {flow, types} from 'mobx-state-tree';
 import Intake from '../api/intake/Intake';
-import {importFailed} from '../utils/import_problems';
-import Categories from './Categories';
-import EditSession from './models/EditSession';
-import ImageQueue from './models/ImageQueue';
-import {draftSnapshot} from './models/ItemDraft';
+import {explain} from '../utils/problem';
+import {notBroughtIn, notSaved} from '../utils/unsaved_words';
+import Archive from './Archive';
+import BatchSave from './models/BatchSave';
+import {createEdit} from './models/create_edit';
+import {startingCategory} from './models/draft_snapshot';
+import EditQueue from './models/EditQueue';
+import Offer from './models/Offer';
 
-const FIELDS = ['title', 'note', 'category'];
-
-const typedIn = draft =>
-  Object.fromEntries(
-    FIELDS.filter(draft.isChanged).map(field => [field, draft[field]]),
-  );
-
-function retype(draft, typed) {
-  Object.entries(typed)
-    .filter(([field, value]) => field !== 'category' || Categories.find(value))
-    .forEach(([field, value]) => draft.change(field, value));
-}
-
-/** The one edit that is open, and the images that wait for their turn. */
+/** Every edit, whether shown, waiting or offered. Navigation follows `shown`. */
 export default types
-  .model('Editor', {queue: types.optional(ImageQueue, {})})
+  .model('Editor', {
+    queue: types.optional(EditQueue, {}),
+    offer: types.optional(Offer, {}),
+    is_restored: false,
+  })
   .volatile(() => ({
-    session: null,
-    /** The last form that was asked for, as a route's name and params. */
-    form: null,
-    /** Why images did not arrive, until the user has been told. */
-    problems: [],
+    /** The edits that have a screen, the lowest first. */
+    shown: [],
+    /** "Save the rest", while it runs. */
+    batch: null,
+    /** What the user has yet to be told, as `{title, message, kind}`. */
+    notices: [],
   }))
   .views(self => ({
-    get has_next() {
-      return !self.session && self.queue.in_line.length > 0;
+    /** The edit of the image that is shown. */
+    get session() {
+      return self.shown.find(({form}) => form === 'image') ?? null;
     },
 
-    /** Where the open image stands among several, and those behind it. */
-    get turn() {
-      const {in_line, done_count} = self.queue;
-      const total = done_count + in_line.length;
-      return self.session?.original && total > 1
-        ? {number: done_count + 1, total, rest: in_line.slice(1)}
-        : null;
+    /** A waiting edit opens over no form but Details that are only being read. */
+    get can_open_next() {
+      const isFree = self.shown.every(
+        ({form, state, has_changes}) =>
+          form === 'details' && state === 'open' && !has_changes,
+      );
+      return isFree && !self.batch && self.queue.waiting.length > 0;
+    },
+
+    /** Where a new image stands among several, and those behind it. */
+    get position() {
+      const {done_count, waiting_images: rest} = self.queue;
+      const number = done_count + 1;
+      const total = number + rest.length;
+      return self.session?.original && total > 1 ? {number, total, rest} : null;
     },
   }))
   .actions(self => {
-    let isRestored = false;
-    let isDiscarded = false;
-    let stopKeepingTyped = () => {};
-
-    function start(source, item) {
-      isDiscarded = false;
-      self.session = EditSession.create({
-        ...source,
-        draft: draftSnapshot({type: 'image', item}),
-      });
-      self.session.open();
+    function show(edit) {
+      self.shown = [...self.shown, edit];
+      edit.open();
     }
 
-    const report = problem => self.receive({problems: [problem]});
+    function tell(...notices) {
+      self.notices = [...self.notices, ...notices];
+    }
 
     return {
       /** Finds what a kill left, and takes in shares. Returns how to stop. */
       listen() {
-        if (!isRestored) {
-          isRestored = true;
-          self.queue.restore().catch(cause => report(importFailed(cause)));
+        if (!self.is_restored) {
+          self.restore();
         }
-        return Intake.listen(self.receive);
+        const stops = [
+          Intake.listen(self.receive),
+          reaction(() => Archive.revision, self.offer.refresh),
+        ];
+        return () => stops.forEach(stop => stop());
       },
 
-      importImage: () => Intake.pick().then(self.receive, report),
-
-      receive({originals = [], problems}) {
-        self.queue.add(originals);
-        self.problems = [...self.problems, ...problems];
-      },
-
-      takeProblems() {
-        const {problems} = self;
-        self.problems = [];
-        return problems;
-      },
-
-      openNext() {
-        if (self.has_next) {
-          const [original] = self.queue.in_line;
-          start({original});
-          const {draft} = self.session;
-          retype(draft, original.typed);
-          stopKeepingTyped = reaction(
-            () => typedIn(draft),
-            typed => Intake.keepTyped(original, typed),
-          );
+      restore: flow(function* () {
+        self.is_restored = true;
+        try {
+          tell(...notBroughtIn(yield self.offer.restore()));
+        } catch (error) {
+          const title = 'Unsaved work could not be read';
+          tell({title, message: explain(error)});
         }
+      }),
+
+      receive: flow(function* (sources) {
+        if (sources.length > 0) {
+          const records = yield Intake.receive(sources, startingCategory());
+          self.queue.add(records.filter(({problem}) => !problem));
+          tell(...notBroughtIn(records.filter(({problem}) => problem)));
+        }
+      }),
+
+      importImage: flow(function* () {
+        try {
+          yield self.receive(yield Intake.pick());
+        } catch (error) {
+          const title = 'The picker did not open';
+          tell({title, message: explain(error), kind: error.kind});
+        }
+      }),
+
+      takeNotice() {
+        const [first, ...others] = self.notices;
+        self.notices = others;
+        return first;
       },
+
+      resume: () => self.queue.add(self.offer.takeAll()),
+
+      openNext: () => show(self.queue.waiting[0]),
 
       addLink() {
-        self.form = ['Save', {type: 'link'}];
+        if (self.shown.length === 0) {
+          show(createEdit({form: 'link'}));
+        }
       },
 
       showDetails(item) {
-        self.form = ['Detail', {itemId: item.id}];
-      },
-
-      editAgain(item, place) {
-        if (!self.session) {
-          start({item, stored_path: item.image.filePath}, item);
-          self.session.setPlace(place);
+        if (!self.session && self.shown.at(-1)?.item?.id !== item.id) {
+          show(createEdit({form: 'details', item}));
         }
       },
 
-      /** The user has given up the open edit, which is about to close. */
-      discard() {
-        isDiscarded = true;
+      editAgain(item, viewer) {
+        if (self.shown.length === 0) {
+          show(createEdit({form: 'image', item}));
+          self.session.comeFrom(viewer);
+        }
       },
 
-      /** An image that was neither saved nor discarded is offered again. */
-      close() {
-        const {session, queue} = self;
-        const {original} = session;
-        stopKeepingTyped();
-        session.close();
-        self.session = null;
-        if (original && (isDiscarded || session.draft.is_saved)) {
-          queue.remove([original]);
-        } else if (original) {
-          queue.interrupt({...original, typed: typedIn(session.draft)});
+      /** Saves the open image, and then those behind it as they are. */
+      saveWithRest: flow(function* () {
+        const {session, position} = self;
+        const item = yield session.save();
+        if (item) {
+          self.batch = BatchSave.create();
+          self.batch.fileBeside(item, position.rest, position.number + 1);
+          // Only then are its pixels freed, and two images may not fit in memory.
+          yield when(() => !self.shown.includes(session));
+          tell(...notSaved(yield self.batch.run()));
+          self.batch.edits
+            .filter(({outcome}) => outcome)
+            .forEach(self.queue.remove);
+          self.batch = null;
+        }
+        return item;
+      }),
+
+      /** Its screen has gone. What was neither saved nor discarded is offered. */
+      release(edit) {
+        edit.close(edit.outcome ?? 'put off');
+        edit.dispose();
+        self.shown = self.shown.filter(other => other !== edit);
+        self.queue.remove(edit);
+        if (edit.record) {
+          self.offer.add({...edit.record, item: edit.item});
+        } else if (edit.outcome === 'saved' && !edit.item) {
+          self.queue.followCategory(edit);
         }
       },
     };

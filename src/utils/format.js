@@ -14,6 +14,10 @@ export const formatNumber = number =>
 export const countOf = (count, one, many = `${one}s`) =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;
 
+/** "A, B and C". */
+export const listOf = names =>
+  [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+
 /** In powers of 1,000, as phones count their storage. */
 export function formatBytes(bytes) {
   if (bytes < 1000) {

@@ -23,11 +23,17 @@ export const cutShortImage = () =>
     'This image is incomplete: the file was cut short. Download or share it again.',
   );
 
-export const cannotDecode = (type, host, cause) =>
-  unreadable(
-    `This ${host} cannot decode this ${type.toUpperCase()} image. Try a copy in another format.`,
-    cause,
-  );
+/** A decoder does not say why it failed, so only a known gap is a refusal. */
+export function cannotDecode(type, host, cause) {
+  const fact = `This ${host} cannot decode this ${type.toUpperCase()} image.`;
+  return host === 'browser' && type === 'heic'
+    ? unreadable(`${fact} Try a copy in another format.`, cause)
+    : new Problem(
+        'import-failed',
+        `${fact} Memory may be short. If it fails again, try a copy in another format.`,
+        {cause},
+      );
+}
 
 export const tooLarge = (amount, limit, unit) =>
   new Problem(
@@ -40,6 +46,12 @@ export const importFailed = cause =>
     'import-failed',
     'The image could not be read. It may not be on this device, or storage may be full.',
     {cause},
+  );
+
+export const lostOnTheWay = () =>
+  new Problem(
+    'import-failed',
+    'The app was closed before it had a copy. Pick or share again.',
   );
 
 export const photoAccessDenied = cause =>

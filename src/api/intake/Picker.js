@@ -1,16 +1,17 @@
 import {Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {photoAccessDenied} from '../../utils/import_problems';
-import {pathAt} from './Disk';
+import {pathAt} from '../disk/Disk';
 
 const NO_LIMIT = 0;
 
 // A copy that failed is handed over like any other, but has no size.
-const fileOf = ({uri, fileSize, errorMessage}) =>
-  fileSize ? pathAt(uri) : new Error(errorMessage);
+const sourceOf = ({uri, fileSize, errorMessage}) => ({
+  load: () =>
+    fileSize ? pathAt(uri) : Promise.reject(new Error(errorMessage)),
+});
 
 export default {
-  /** The chosen files, with an Error in place of each that did not load. */
   async choose() {
     const answer = await launchImageLibrary({
       mediaType: 'photo',
@@ -21,6 +22,6 @@ export default {
     if (answer.errorCode === 'permission') {
       throw photoAccessDenied();
     }
-    return answer.didCancel ? [] : (answer.assets ?? [answer]).map(fileOf);
+    return answer.didCancel ? [] : (answer.assets ?? [answer]).map(sourceOf);
   },
 };

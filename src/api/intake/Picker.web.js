@@ -1,5 +1,7 @@
 import {photoAccessDenied} from '../../utils/import_problems';
 
+export const sourceOf = file => ({name: file.name, load: () => file});
+
 export default {
   choose: () =>
     new Promise(resolve => {
@@ -7,7 +9,8 @@ export default {
       input.type = 'file';
       input.multiple = true;
       input.accept = 'image/*,.heic,.heif';
-      input.onchange = input.oncancel = () => resolve([...input.files]);
+      input.onchange = input.oncancel = () =>
+        resolve([...input.files].map(sourceOf));
       // Unlike click(), this throws when the browser refuses.
       input.showPicker();
     }).catch(cause => {

@@ -6,21 +6,27 @@ import ShareInbox from './ShareInbox';
 // One collection at a time, or two would list the same file.
 const enqueue = createQueue();
 
-async function collect() {
-  const failures = await ShareInbox.fill();
+async function listInbox() {
   const folder = await ShareInbox.locate();
   const files = (await RNFS.exists(folder)) ? await RNFS.readDir(folder) : [];
-  return [...files.map(({path}) => path).sort(), ...failures];
+  return files
+    .map(({path}) => path)
+    .sort()
+    .map(file => ({file, isLink: file.endsWith('.json')}));
 }
+
+const collect = async () => [
+  ...(await listInbox().catch(error => [{load: () => Promise.reject(error)}])),
+  ...(await ShareInbox.takeIntent()),
+];
 
 export default {
   /**
-   * Gives `take` the shared files in order, and an Error for each that failed.
-   * What it does not move away is given again next time. Returns how to stop.
+   * Gives `take` the shared sources in order. A file that it leaves in the
+   * inbox is given again next time. Returns how to stop.
    */
   subscribe(take) {
-    const deliver = () =>
-      enqueue(async () => take(await collect().catch(error => [error])));
+    const deliver = () => enqueue(async () => take(await collect()));
 
     // Sharing happens in another app, so a share always precedes a return.
     const subscription = AppState.addEventListener(

@@ -1,15 +1,28 @@
-/** A browser has no share sheet: dropping or pasting files stands for it. */
+import {sourceOf} from './Picker.web';
+
+const isInField = ({target}) => target.matches?.('input, textarea');
+
+function sourcesOf(event) {
+  const data = event.dataTransfer ?? event.clipboardData;
+  if (data.files.length > 0) {
+    return [...data.files].map(sourceOf);
+  }
+  const text = data.getData('text/plain') || data.getData('url');
+  return text && !isInField(event) ? [{share: {text}}] : [];
+}
+
+/** A browser has no share sheet: a drop or a paste stands for it. */
 export default {
   subscribe(take) {
     const receive = event => {
-      const {files} = event.dataTransfer ?? event.clipboardData;
-      if (files.length > 0) {
+      const sources = sourcesOf(event);
+      if (sources.length > 0) {
         event.preventDefault();
-        take([...files]);
+        take(sources);
       }
     };
     const allowDrop = event => {
-      if (event.dataTransfer.types.includes('Files')) {
+      if (event.dataTransfer.types.includes('Files') || !isInField(event)) {
         event.preventDefault();
       }
     };

@@ -1,10 +1,10 @@
 import RNFS from 'react-native-fs';
 import {appGroup} from '../../../app.json';
 
-/** The folder where shared images land. Its names sort by time. */
 export default {
+  /** Where the share extension leaves images and links. Names sort by time. */
   locate: async () => `${await RNFS.pathForGroup(appGroup)}/SharedImages`,
 
-  /** The share extension has done this already. */
-  fill: async () => [],
+  /** Only Android has intents. */
+  takeIntent: async () => [],
 };

@@ -3,7 +3,7 @@ import {
   importFailed,
   tooLarge,
 } from '../../utils/import_problems';
-import Disk from './Disk';
+import Disk from '../disk/Disk';
 import SystemDecoder from './SystemDecoder';
 import {inspect} from './formats/inspect';
 import {createReader} from './formats/reader';
@@ -19,7 +19,7 @@ function failToRead(cause) {
 }
 
 /** What the file holds, provided that it is a whole image within the limits. */
-async function check(file) {
+export async function check(file) {
   const size = await Disk.sizeOf(file).catch(failToRead);
   if (size > MAX_MEGABYTES * MILLION) {
     throw tooLarge(size / MILLION, MAX_MEGABYTES, 'MB');
@@ -54,9 +54,7 @@ export async function prepare({file}) {
   const image = await check(file);
   const divisor = divisorFor(image);
   const needsSystem =
-    divisor > 1 ||
-    !SKIA_TYPES.includes(image.type) ||
-    (image.hasProfile && SystemDecoder.convertsProfiles);
+    divisor > 1 || !SKIA_TYPES.includes(image.type) || image.hasProfile;
   if (!needsSystem) {
     return {file, orientation: image.orientation, divisor, release() {}};
   }

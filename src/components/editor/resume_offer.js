@@ -1,20 +1,43 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Editor from '../../stores/Editor';
-import {SIZES} from '../../utils/theme';
+import {quoted} from '../../utils/isolate';
 import Button from '../controls/button';
-import Label from '../controls/label';
-import usePalette from '../controls/use_palette';
 import {ask} from '../sheets/ask';
+import Banner from './banner';
+import BatchProgress from './batch_progress';
 
 const danger = (id, label) => ({id, label, kind: 'danger', testID: id});
 
+function subjectOf(records) {
+  const [{form, item}] = records;
+  if (records.length > 1) {
+    const isOneKind = records.every(each => each.form === form && !each.item);
+    return `${records.length} ${isOneKind ? form : 'edit'}s were`;
+  }
+  if (item) {
+    return `Changes to ${quoted(item.title)} were`;
+  }
+  return form === 'image' ? 'An image was' : 'A link was';
+}
+
+function whatWasKept(records) {
+  if (!records.some(({form}) => form === 'image')) {
+    return 'You can go on where you left off.';
+  }
+  return records.some(({typed}) => typed?.title || typed?.note)
+    ? 'What you typed was kept. Strokes and crop were not.'
+    : 'You can go on. Strokes and crop were not kept.';
+}
+
 // The first can go alone, since it may be what ran the app out of memory.
-async function offerToDiscard(originals) {
-  const count = originals.length;
+async function offerToDiscard(records) {
+  const count = records.length;
   const answer = await ask({
-    title: count > 1 ? 'Discard unsaved images?' : 'Discard the unsaved image?',
-    message: 'Only this app’s copy goes, with anything that you typed for it.',
+    title: 'Discard unsaved work?',
+    message: records.some(({file}) => file)
+      ? 'Only this app’s copy goes, with anything that you typed.'
+      : 'Your saved items stay as they are.',
     choices:
       count > 1
         ? [
@@ -24,42 +47,29 @@ async function offerToDiscard(originals) {
         : [danger('discard', 'Discard')],
   });
   if (answer) {
-    Editor.queue.remove(answer === 'discard' ? originals : [originals[0]]);
+    Editor.offer.discard(answer === 'discard' ? records : [records[0]]);
   }
 }
 
-/** Offers to go on with the images that a kill or a crash left unsaved. */
+/** Offers to go on with the work that a kill or a failure left unsaved. */
 export default observer(function ResumeOffer() {
-  const palette = usePalette();
-  const {interrupted, resume} = Editor.queue;
-  if (interrupted.length === 0) {
-    return null;
+  const {batch, offer, resume} = Editor;
+  const {records} = offer;
+  // Nothing can be resumed until a batch is done, so that takes its place.
+  if (batch) {
+    return <BatchProgress batch={batch} />;
   }
-  const count = interrupted.length;
-  const hasTyped = interrupted.some(({typed}) => typed.title || typed.note);
   return (
-    <View
-      style={[
-        styles.offer,
-        {backgroundColor: palette.note, borderColor: palette.divider},
-      ]}>
-      <Label bold inBar role="heading">
-        {count > 1
-          ? `${count} images were not saved`
-          : 'An image was not saved'}
-      </Label>
-      <Label tone="muted" inBar>
-        {hasTyped
-          ? 'What you typed was kept. Strokes and crop were not.'
-          : 'You can go on. Strokes and crop were not kept.'}
-      </Label>
-      <View style={styles.buttons}>
+    records.length > 0 && (
+      <Banner
+        title={`${subjectOf(records)} not saved`}
+        message={whatWasKept(records)}>
         <Button
           kind="plain"
           label="Discard…"
           testID="resume-discard"
           style={styles.button}
-          onPress={() => offerToDiscard(interrupted)}
+          onPress={() => offerToDiscard(records)}
         />
         <Button
           label="Continue"
@@ -67,17 +77,9 @@ export default observer(function ResumeOffer() {
           style={styles.button}
           onPress={() => resume()}
         />
-      </View>
-    </View>
+      </Banner>
+    )
   );
 });
 
-const styles = StyleSheet.create({
-  offer: {
-    gap: 4,
-    padding: SIZES.gutter,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 6},
-  button: {flexGrow: 1},
-});
+const styles = StyleSheet.create({button: {flexGrow: 1}});

@@ -11,6 +11,7 @@ export default function TextField({
   error,
   refusal,
   fill,
+  minHeight,
   ref,
   onBlur,
   ...props
@@ -36,7 +37,7 @@ export default function TextField({
         aria-invalid={Boolean(error)}
         style={[
           boxStyle(palette, {fill, error, isFocused}),
-          props.multiline && styles.multiline,
+          minHeight && [styles.tall, {minHeight}],
         ]}
         onFocus={onFocus}
         onBlur={() => {
@@ -50,5 +51,5 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  multiline: {minHeight: 110, textAlignVertical: 'top'},
+  tall: {textAlignVertical: 'top'},
 });

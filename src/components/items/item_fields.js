@@ -4,13 +4,17 @@ import {MAX_PASTE_LENGTH} from '../../utils/links';
 import CategoryField from '../forms/category_field';
 import TextField from '../forms/text_field';
 
-/** The fields of an `ItemDraft`. A new item starts with its first one focused. */
-export default observer(function ItemFields({draft}) {
+/** An edit's fields. A new item starts with the first that needs typing focused. */
+export default observer(function ItemFields({edit}) {
+  const {draft} = edit;
   const title = useRef(null);
   const note = useRef(null);
   const isNew = !draft.item_id;
   const isLink = draft.type === 'link';
 
+  // What is being saved is frozen, so a later change would be shown and lost.
+  const change = (name, value) =>
+    edit.state === 'open' && draft.change(name, value);
   const field = name => ({
     value: draft[name],
     error: draft.errors[name],
@@ -19,7 +23,7 @@ export default observer(function ItemFields({draft}) {
   });
   const textField = (name, next) => ({
     ...field(name),
-    onChangeText: text => draft.change(name, text),
+    onChangeText: text => change(name, text),
     ...(next && {
       returnKeyType: 'next',
       submitBehavior: 'submit',
@@ -36,9 +40,12 @@ export default observer(function ItemFields({draft}) {
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          autoFocus={isNew}
+          autoFocus={isNew && !draft.url}
           // Laying out a whole pasted document would freeze the screen.
           maxLength={Math.max(MAX_PASTE_LENGTH + 1, draft.initial.url.length)}
+          // A field of one line would turn a paste's line breaks into spaces.
+          multiline
+          blurOnSubmit
           onBlur={draft.tidyUrl}
           {...textField('url', title)}
         />
@@ -53,7 +60,7 @@ export default observer(function ItemFields({draft}) {
       <CategoryField
         label="Category"
         {...field('category')}
-        onChange={id => draft.change('category', id)}
+        onChange={id => change('category', id)}
       />
       <TextField
         ref={note}
@@ -61,6 +68,7 @@ export default observer(function ItemFields({draft}) {
         placeholder="Optional"
         fill="note"
         multiline
+        minHeight={110}
         // It grows instead, so the form is what scrolls to the caret.
         scrollEnabled={false}
         {...textField('note')}

@@ -1,6 +1,6 @@
 import Archive from '../../stores/Archive';
 import {attempt} from '../sheets/ask';
 
-/** Opens `url`, or else the item's own address, and reports a refusal. */
-export const openLink = (item, url) =>
-  attempt('The link could not be opened', Archive.openLink(item, url));
+/** Opens the address in `draft`, or else the item's own, and reports a refusal. */
+export const openLink = (item, draft) =>
+  attempt('The link could not be opened', (draft ?? Archive).openLink(item));

@@ -1,15 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {StyleSheet, View} from 'react-native';
 import Categories from '../../stores/Categories';
-import {countOf} from '../../utils/format';
+import Editor from '../../stores/Editor';
+import {countOf, listOf} from '../../utils/format';
 import {quoted} from '../../utils/isolate';
 import Button from '../controls/button';
-import ProgressBar from '../controls/progress_bar';
 import ErrorText from '../forms/error_text';
 import {ask} from '../sheets/ask';
-
-const listed = names =>
-  [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 
 function askAboutDuplicates(duplicates) {
   const [{title}, ...others] = duplicates;
@@ -19,7 +16,7 @@ function askAboutDuplicates(duplicates) {
       ? `${quoted(title)} and ${countOf(others.length, 'other link')} lead`
       : `${quoted(title)} leads`;
   return ask({
-    title: `Already saved in ${listed([...categoryIds].map(Categories.fullName))}`,
+    title: `Already saved in ${listOf([...categoryIds].map(Categories.fullName))}`,
     message: `${subject} to the same page.`,
     choices: [
       {
@@ -33,53 +30,48 @@ function askAboutDuplicates(duplicates) {
   });
 }
 
-const partUnderWay = ({done, total}) =>
-  `Saving part ${Math.min(done + 1, total)} of ${total}…`;
-
-/**
- * Runs `save(options)` for a draft, and deals with whatever stops it.
- * `progress` is `{done, total}` of a long page's parts.
- */
+/** Saves an edit, and deals with whatever stops that. `children` stand beside it. */
 export default observer(function SaveButton({
-  draft,
+  edit,
+  save = edit.save,
   label = 'Save',
-  progress,
-  save,
-  onSaved,
+  busyLabel,
+  children,
 }) {
-  const navigation = useNavigation();
-
-  const busyLabel = progress ? partUnderWay(progress) : 'Saving…';
+  const {draft} = edit;
+  // It stays so while a saved edit's screen leaves.
+  const isBusy = edit.is_saving || edit.outcome === 'saved';
 
   async function submit(options) {
-    if (await save(options)) {
-      onSaved();
-    } else if (draft.duplicates.length > 0) {
-      const {duplicates} = draft;
-      const answer = await askAboutDuplicates(duplicates);
-      if (answer === 'save') {
-        await submit({allowDuplicate: true});
-      } else if (answer === 'open') {
-        navigation.push('Detail', {itemId: duplicates[0].id});
-      }
+    await save(options);
+    const {duplicates} = draft;
+    const answer =
+      duplicates.length > 0 && (await askAboutDuplicates(duplicates));
+    if (answer === 'save') {
+      await submit({allowDuplicate: true});
+    } else if (answer === 'open') {
+      Editor.showDetails(duplicates[0]);
     }
   }
 
   return (
     <>
       <ErrorText message={draft.failure} />
-      {progress && (
-        <ProgressBar
-          share={progress.done / progress.total}
-          label="Parts saved"
+      <View style={styles.row}>
+        {children}
+        <Button
+          label={isBusy ? (busyLabel ?? 'Saving…') : label}
+          busy={isBusy && !busyLabel}
+          testID="save"
+          style={styles.save}
+          onPress={() => submit()}
         />
-      )}
-      <Button
-        label={draft.is_saving ? busyLabel : label}
-        busy={draft.is_saving && !progress}
-        testID="save"
-        onPress={() => submit()}
-      />
+      </View>
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 8},
+  save: {flex: 1},
 });

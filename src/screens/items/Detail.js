@@ -1,14 +1,79 @@
+import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
+import {useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+import ItemPicture from '../../components/cells/item_picture';
+import Button from '../../components/controls/button';
+import FormScroll from '../../components/forms/form_scroll';
 import Page from '../../components/frame/page';
 import BackArrow from '../../components/header/back_arrow';
-import DetailForm from '../../components/items/detail_form';
+import IconButton from '../../components/header/icon_button';
+import ItemFacts from '../../components/items/item_facts';
+import ItemFields from '../../components/items/item_fields';
+import {openLink} from '../../components/items/open_link';
+import SaveButton from '../../components/items/save_button';
+import {useEdit} from '../../components/items/use_edit';
 import {useItem} from '../../components/items/use_item';
+import ShareButton from '../../components/sharing/share_button';
+import {confirmDeleteItem} from '../../components/sheets/confirm_delete';
 
-export default observer(function Detail({route}) {
-  const item = useItem(route.params.itemId);
-  return item ? (
-    <DetailForm item={item} />
-  ) : (
-    <Page title="Details" left={<BackArrow />} />
+export default observer(function Detail() {
+  const edit = useEdit();
+  const stored = useItem(edit.item.id);
+  const item = stored ?? edit.item;
+  // Sharing sends the address on show, as opening does.
+  const link = item.link && edit.draft.link;
+  // Only from the top: closing would take the forms above along.
+  const isGone = useIsFocused() && stored === null;
+
+  useEffect(() => {
+    if (isGone) {
+      edit.cancel();
+    } else if (stored) {
+      edit.draft.catchUp(stored);
+    }
+  }, [edit, stored, isGone]);
+
+  return (
+    <Page
+      title="Details"
+      left={<BackArrow />}
+      right={
+        <>
+          <ShareButton
+            item={{...item, link}}
+            disabled={item.type === 'link' && !link}
+          />
+          <IconButton
+            icon="delete"
+            tone="danger"
+            label="Delete"
+            testID="delete"
+            onPress={() => confirmDeleteItem(item)}
+          />
+        </>
+      }
+      footer={<SaveButton edit={edit} />}>
+      <FormScroll>
+        <View style={styles.summary}>
+          <ItemPicture item={item} />
+          <ItemFacts item={item} draft={edit.draft} />
+        </View>
+        {item.link && (
+          <Button
+            kind="plain"
+            icon="open"
+            label="Open in browser"
+            testID="open-link"
+            onPress={() => openLink(item, edit.draft)}
+          />
+        )}
+        <ItemFields edit={edit} />
+      </FormScroll>
+    </Page>
   );
+});
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
 });

@@ -1,16 +1,20 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {raiseShield} from '../../components/controls/tap_shield';
+import {raiseShield, useBackShield} from '../../components/controls/tap_shield';
 import usePalette from '../../components/controls/use_palette';
-import EditorLauncher from '../../components/editor/editor_launcher';
 import ErrorBoundary from '../../components/frame/error_boundary';
 import {navigationTheme} from '../../utils/theme';
 import Editor from '../editor/Editor';
 import Detail from '../items/Detail';
 import Save from '../items/Save';
+import SaveLink from '../items/SaveLink';
 import useUpkeep from '../launch/use_upkeep';
 import Viewer from '../viewer/Viewer';
 import Tabs from './Tabs';
+import useEditRoutes from './use_edit_routes';
 
 const Stack = createNativeStackNavigator();
 
@@ -21,30 +25,26 @@ const guardScreen = ({children, navigation}) => (
   <ErrorBoundary onLeave={() => navigation.goBack()}>{children}</ErrorBoundary>
 );
 
-const withLauncher = ({children, state, navigation}) => (
-  <>
-    {children}
-    <EditorLauncher routes={state.routes} navigation={navigation} />
-  </>
-);
-
 export default function RootStack() {
   const theme = navigationTheme(usePalette());
+  const navigation = useNavigationContainerRef();
+  useEditRoutes(navigation);
+  useBackShield();
   useUpkeep();
 
   return (
     <NavigationContainer
+      ref={navigation}
       theme={theme}
       documentTitle={{enabled: false}}
       onStateChange={raiseShield}>
-      <Stack.Navigator
-        layout={withLauncher}
-        screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Group screenLayout={guardScreen}>
           <Stack.Screen name="Editor" component={Editor} options={CANVAS} />
           <Stack.Screen name="Viewer" component={Viewer} options={CANVAS} />
           <Stack.Screen name="Save" component={Save} />
+          <Stack.Screen name="SaveLink" component={SaveLink} />
           <Stack.Screen name="Detail" component={Detail} />
         </Stack.Group>
       </Stack.Navigator>

@@ -1,49 +1,18 @@
 import {flow, types} from 'mobx-state-tree';
-import Repository from '../../api/archive/Repository';
-import {formatMoment} from '../../utils/format';
-import {checkItem, suggestTitle} from '../../utils/item_rules';
+import {checkItem} from '../../utils/item_rules';
+import {
+  hasAddressTitle,
+  withAddressAlone,
+  withUrlText,
+} from '../../utils/link_fields';
 import {describeLink, MAX_PASTE_LENGTH, readLink} from '../../utils/links';
 import {explain} from '../../utils/problem';
 import Archive from '../Archive';
-import Categories from '../Categories';
-import Settings from '../Settings';
+import {fieldsOf} from './draft_snapshot';
 
 const FIELDS = ['url', 'title', 'category', 'note'];
 
-const fieldsOf = ({link, title, categoryId, note}) => ({
-  url: link?.url ?? '',
-  title,
-  category: categoryId,
-  note,
-});
-
-const newItem = type => ({
-  title: type === 'image' ? formatMoment(Date.now()) : '',
-  categoryId:
-    [
-      Settings.defaultCategoryId,
-      Archive.category_id,
-      Categories.newest_item_in,
-    ].find(Categories.find) ?? null,
-  note: '',
-});
-
-const hasSuggestedTitle = ({link, title}) =>
-  Boolean(link) && [suggestTitle(link), link.domain].includes(title);
-
-/** The starting snapshot of a draft: of `item`, or else of a new one. */
-export function draftSnapshot({type, item}) {
-  const fields = fieldsOf(item ?? newItem(type));
-  return {
-    item_id: item?.id,
-    type,
-    ...fields,
-    initial: fields,
-    is_title_suggested: !item || hasSuggestedTitle(item),
-  };
-}
-
-/** What is typed into an item's form, until it is stored. */
+/** What is typed into an item's form, and why it was not stored. */
 const ItemDraft = types
   .model('ItemDraft', {
     item_id: types.maybe(types.string),
@@ -53,7 +22,6 @@ const ItemDraft = types
     category: types.maybeNull(types.string),
     note: types.string,
     initial: types.frozen(),
-    is_title_suggested: types.boolean,
   })
   .volatile(() => ({
     /** Messages by field. */
@@ -64,41 +32,66 @@ const ItemDraft = types
     failure: null,
     /** The saved links that stopped the last save. */
     duplicates: [],
-    is_saving: false,
-    is_saved: false,
+    /** When each address was last opened from this form. */
+    opened_at: {},
   }))
-  .views(self => ({
-    isChanged: field => self[field] !== self.initial[field],
+  .views(self => {
+    const valuesOf = ({url, title, category, note}) => ({
+      type: self.type,
+      url: self.type === 'link' ? url : undefined,
+      title,
+      categoryId: category,
+      note,
+      lastOpenedAt: self.last_opened_at,
+    });
 
-    get has_changes() {
-      return !self.is_saved && FIELDS.some(self.isChanged);
-    },
+    return {
+      isChanged: field => self[field] !== self.initial[field],
 
-    /** The address on show, if it is one. A stored one stands under any rules. */
-    get link() {
-      return self.url && !self.isChanged('url')
-        ? describeLink(self.url)
-        : readLink(self.url).link;
-    },
-
-    /** Of a stored item, only what changed: another form may have saved the rest. */
-    get values() {
-      const given = field =>
-        !self.item_id || self.isChanged(field) ? self[field] : undefined;
-      return {
-        id: self.item_id,
-        type: self.type,
-        url: self.type === 'link' ? given('url') : undefined,
-        title: given('title'),
-        categoryId: given('category'),
-        note: given('note'),
-      };
-    },
-  }))
+      /** The fields that were changed. */
+      get typed() {
+        return Object.fromEntries(
+          FIELDS.filter(self.isChanged).map(field => [field, self[field]]),
+        );
+      },
+      get has_changes() {
+        return FIELDS.some(self.isChanged);
+      },
+      /** The app made the title, so typing may replace it. */
+      get is_title_suggested() {
+        return self.type === 'link'
+          ? hasAddressTitle(self)
+          : !self.item_id && !self.isChanged('title');
+      },
+      /** The address on show, if it is one. A stored one stands under any rules. */
+      get link() {
+        return self.url && !self.isChanged('url')
+          ? describeLink(self.url)
+          : readLink(self.url).link;
+      },
+      get last_opened_at() {
+        return self.opened_at[self.link?.url];
+      },
+      /** What a new item is made of. */
+      get all_values() {
+        return valuesOf(self);
+      },
+      /** Of a stored item, only what changed: another form may have saved the rest. */
+      get values() {
+        return self.item_id
+          ? {id: self.item_id, ...valuesOf(self.typed)}
+          : self.all_values;
+      },
+    };
+  })
   .actions(self => {
-    function set(field, value) {
-      self[field] = value;
-      self.errors = {...self.errors, [field]: undefined};
+    function set(fields) {
+      for (const field of FIELDS) {
+        if (field in fields && fields[field] !== self[field]) {
+          self[field] = fields[field];
+          self.errors = {...self.errors, [field]: undefined};
+        }
+      }
     }
 
     function refuse(errors) {
@@ -107,105 +100,76 @@ const ItemDraft = types
       self.refusal = field ? {field} : null;
     }
 
-    function followUrl() {
-      if (self.is_title_suggested || !self.title) {
-        const link = self.isChanged('url') && self.link;
-        set('title', link ? suggestTitle(link) : self.initial.title);
-        self.is_title_suggested = true;
+    const checkUrl = () => refuse({url: checkItem(self.values).url});
+
+    function changeUrl(text) {
+      set(withUrlText(self, text));
+      if (!self.isChanged('url') && self.is_title_suggested) {
+        set({title: self.initial.title});
       }
       // The field has kept only the start of such text, which must be said.
       if (self.url.length > MAX_PASTE_LENGTH) {
-        self.checkUrl();
+        checkUrl();
       }
     }
 
-    function* findDuplicates() {
-      const {id, url} = self.values;
-      return url ? yield Repository.findDuplicates(url, {exceptId: id}) : [];
-    }
-
     return {
-      change(field, value) {
-        set(field, value);
-        if (field === 'title') {
-          self.is_title_suggested = false;
-        } else if (field === 'url') {
-          followUrl();
-        }
-      },
+      change: (field, value) =>
+        field === 'url' ? changeUrl(value) : set({[field]: value}),
 
-      /** Leaves the address alone in its field, without the words pasted with it. */
+      /** Moves the words that were typed around the address out of its field. */
       tidyUrl() {
-        if (self.link?.words) {
-          self.url = self.link.url;
+        if (self.isChanged('url')) {
+          set(withAddressAlone(self));
         }
       },
 
-      /** Shows what has been stored elsewhere since, in the fields not typed in. */
+      /** Changes what the form starts with. Fields that were typed in stay. */
+      startWith(fields) {
+        const {typed} = self;
+        self.initial = {...self.initial, ...fields};
+        set({...fields, ...typed});
+      },
+
+      /** Shows what another form has stored since. */
       catchUp(item) {
-        const stored = fieldsOf(item);
-        const isTitleTyped =
-          self.isChanged('title') && !self.is_title_suggested;
-        if (!isTitleTyped && stored.title !== self.initial.title) {
-          self.title = stored.title;
-          self.is_title_suggested = hasSuggestedTitle(item);
+        if (item.title !== self.initial.title && self.is_title_suggested) {
+          self.title = self.initial.title;
         }
-        for (const field of FIELDS.filter(each => !self.isChanged(each))) {
-          self[field] = stored[field];
-        }
-        self.initial = stored;
+        self.startWith(fieldsOf(item));
       },
 
-      /** The address on show, or null with its refusal in `errors`. */
-      checkUrl() {
-        refuse({url: checkItem(self.values).url});
-        return self.link?.url ?? null;
-      },
-
-      /**
-       * Resolves to what `write(values)` stored, an item or a page's parts, or to
-       * null with `errors`, `failure` or `duplicates` set. Archive then shows
-       * it, or with `keepView` stays where it is.
-       */
-      save: flow(function* ({
-        write = Repository.saveItem,
-        partCount,
-        allowDuplicate,
-        keepView,
-      } = {}) {
-        if (self.is_saving || self.is_saved) {
-          return null;
-        }
-        self.failure = null;
-        self.duplicates = [];
-        refuse(checkItem(self.values, {partCount}));
-        if (self.refusal) {
-          return null;
-        }
-
-        self.is_saving = true;
-        try {
-          self.duplicates = allowDuplicate ? [] : yield* findDuplicates();
-          if (self.duplicates.length > 0) {
-            return null;
-          }
-          const stored = yield write(self.values);
-          yield keepView
-            ? Archive.itemChanged(stored)
-            : Archive.reveal(...[stored].flat());
-          self.is_saved = true;
-          return stored;
-        } catch (error) {
-          if (FIELDS.includes(error.field)) {
-            refuse({[error.field]: error.message});
-          } else {
-            self.failure = explain(error);
-          }
-          return null;
-        } finally {
-          self.is_saving = false;
+      /** Opens the address on show, or puts its refusal in `errors`. */
+      openLink: flow(function* (item) {
+        self.tidyUrl();
+        checkUrl();
+        const url = self.link?.url;
+        if (url) {
+          yield Archive.openLink(item, url);
+          self.opened_at = {...self.opened_at, [url]: Date.now()};
         }
       }),
+
+      /** Whether the fields can be saved. If not, `errors` says why. */
+      check() {
+        self.tidyUrl();
+        self.failure = null;
+        self.duplicates = [];
+        refuse(checkItem(self.values));
+        return !self.refusal;
+      },
+
+      showDuplicates(items) {
+        self.duplicates = items;
+      },
+
+      showFailure(error) {
+        if (FIELDS.includes(error.field)) {
+          refuse({[error.field]: error.message});
+        } else if (error.kind !== 'cancelled') {
+          self.failure = explain(error);
+        }
+      },
     };
   });
 

@@ -1,0 +1,54 @@
+// What a form starts with.
+import {formatMoment} from '../../utils/format';
+import Archive from '../Archive';
+import Categories from '../Categories';
+import Settings from '../Settings';
+
+export const fieldsOf = ({link, title, categoryId, note}) => ({
+  url: link?.url ?? '',
+  title,
+  category: categoryId,
+  note,
+});
+
+/** A new item's category: the first of these that exists. */
+export const startingCategory = kept =>
+  [
+    kept,
+    Settings.defaultCategoryId,
+    Archive.category_id,
+    Categories.newest_item_in,
+  ].find(Categories.find) ?? null;
+
+const initialFields = ({form, item, category}) =>
+  fieldsOf(
+    item ?? {
+      title: form === 'image' ? formatMoment(Date.now()) : '',
+      categoryId: startingCategory(category),
+      note: '',
+    },
+  );
+
+/** A record's typed fields, less what has been saved or deleted since. */
+export function unsavedFields(record) {
+  const initial = initialFields(record);
+  const isUnsaved = ([field, value]) =>
+    (field === 'title' ? value.trim() : value) !== initial[field] &&
+    (field !== 'category' || Categories.find(value));
+  return Object.fromEntries(
+    Object.entries(record.typed ?? {}).filter(isUnsaved),
+  );
+}
+
+/** The snapshot of an `ItemDraft`, from a record and its stored `item`, if any. */
+export function draftSnapshot(record) {
+  const {form, item} = record;
+  const initial = initialFields(record);
+  return {
+    item_id: item?.id,
+    type: item?.type ?? form,
+    initial,
+    ...initial,
+    ...unsavedFields(record),
+  };
+}
