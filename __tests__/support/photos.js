@@ -1,6 +1,7 @@
 import {Skia} from '@shopify/react-native-skia';
-import {flatten} from '../../src/canvas/output/flatten';
-import {sizeOf} from '../../src/canvas/skia/raster';
+import {drawFlattened} from '../../src/canvas/output/flatten';
+import {savedSize} from '../../src/canvas/output/sizes';
+import {placed, render, sizeOf} from '../../src/canvas/skia/raster';
 import {rectOf} from '../../src/canvas/geometry/rect';
 import {pixelsOf} from './pixels';
 
@@ -12,5 +13,11 @@ export function photoOf(image) {
 }
 
 /** The pixels that would be saved, before they are encoded. */
-export const flattened = (source, strokes, frame) =>
-  pixelsOf(flatten(Skia, source, strokes, frame));
+export function flattened(source, strokes, frame) {
+  const piece = {area: frame, ...savedSize(frame)};
+  return pixelsOf(
+    render(Skia, piece, canvas =>
+      drawFlattened(Skia, canvas, placed(source), strokes, piece, piece.scale),
+    ),
+  );
+}
