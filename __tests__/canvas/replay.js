@@ -15,6 +15,7 @@ import {jsThreadQueue} from '../editor/thread_fakes';
 import {photoOf} from '../support/photos';
 import {makeImage, pixelsOf} from '../support/pixels';
 import {native, toUi} from '../support/ui_runtime';
+import {inkThread} from './ink_thread';
 
 jest.mock(
   'react-native-worklets',
@@ -28,6 +29,7 @@ jest.mock(
   'react-native-gesture-handler',
   () => require('../editor/thread_fakes').gestureHandler,
 );
+jest.mock('../../src/api/pixels/ink_painter', () => require('./ink_thread'));
 jest.mock('../../src/api/Haptics', () => ({tap: jest.fn()}));
 jest.mock('../../src/components/canvas/use_wheel', () => jest.fn());
 jest.mock('../../src/components/controls/icon', () => () => null);
@@ -68,6 +70,7 @@ export function openCanvas({
   isViewer = false,
   setup = isViewer ? {frame: rectOf(photo), tool: null} : undefined,
   keepsPens = false,
+  warmsUp = false,
   ...props
 } = {}) {
   if (!keepsPens) {
@@ -78,6 +81,7 @@ export function openCanvas({
     act(() => Dimensions.set({window}));
   }
   jsThreadQueue.length = 0;
+  inkThread.reset();
   const markup = setup ? undefined : Markup.create({bounds: rectOf(photo)});
   const actions = [];
   const held = new Set();
@@ -140,6 +144,7 @@ export function openCanvas({
         'worklet';
         keep(scene);
       });
+      canvas.scene.ink.warmedUp = warmsUp ? 0 : Infinity;
       if (screen) {
         canvas.resize(screen);
       }
@@ -158,13 +163,22 @@ export function openCanvas({
       runStore();
     },
 
-    /** Runs the frame that is due, if one is. Returns whether it asks for more. */
+    /**
+     * Runs the frame that is due, if one is, and those that the ink's thread
+     * answers in. Returns whether it asks for more.
+     */
     frame() {
+      const {answered} = inkThread;
       const due = [...frameRequests];
       frameRequests.clear();
       due.forEach(callback => callback());
       runStore();
-      return frameRequests.size > 0;
+      const isDue = frameRequests.size > 0;
+      const isRepainting =
+        inkThread.answered > answered || canvas.scene.uploads.length > 0;
+      return isDue && isRepainting && !inkThread.isSlow
+        ? canvas.frame()
+        : isDue;
     },
 
     wait(ms) {

@@ -1,6 +1,7 @@
 import {Skia} from '@shopify/react-native-skia';
 import {createWorkletRuntime, runOnRuntimeAsync} from 'react-native-worklets';
 import {makeSurface, sizeOf, withDisposal} from '../../canvas/skia/raster';
+import {INK_JOBS} from './ink_jobs';
 import {JOBS} from './jobs';
 
 function decode(path) {
@@ -40,7 +41,7 @@ function runJob(name, id, input) {
   // What a worklet captures is copied, so its state lives on the runtime.
   globalThis.pixelSources = globalThis.pixelSources ?? new Map();
   const host = {Skia, sources: globalThis.pixelSources, decode, encode};
-  return JOBS[name](host, id, input);
+  return (JOBS[name] ?? INK_JOBS[name])(host, id, input);
 }
 
 function freeAll() {
@@ -49,11 +50,8 @@ function freeAll() {
 }
 
 /** A thread apart from those that take the user's input: a worklet runtime. */
-export function startThread() {
-  const runtime = createWorkletRuntime({
-    name: 'pixels',
-    enableEventLoop: false,
-  });
+export function startThread(name) {
+  const runtime = createWorkletRuntime({name, enableEventLoop: false});
   return {
     ready: Promise.resolve(),
     run: (...job) => runOnRuntimeAsync(runtime, runJob, ...job),

@@ -1,28 +1,21 @@
-import {AlphaType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ImageFactory';
-import {ColorType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ColorType';
 import {JsiSkApi} from '@shopify/react-native-skia/lib/module/skia/web';
 import {wrap} from 'comlink';
+import {mapImages, PIXEL_FORMAT} from './images.web';
 
-// A worker has a heap of its own, so an image comes back as its pixels.
 function toImage({pixels, width, height}) {
   // Not the package's root, which needs Skia loaded before this file is.
   const {Data, Image} = JsiSkApi(globalThis.CanvasKit);
   return Image.MakeImage(
-    {
-      width,
-      height,
-      alphaType: AlphaType.Opaque,
-      colorType: ColorType.RGBA_8888,
-    },
+    {width, height, ...PIXEL_FORMAT},
     Data.fromBytes(pixels),
     pixels.length / height,
   );
 }
 
-export function startThread() {
+export function startThread(name) {
   const worker = new Worker(
     new URL('./Background.worker.js', import.meta.url),
-    {type: 'module'},
+    {name, type: 'module'},
   );
   const remote = wrap(worker);
   let abort;
@@ -38,8 +31,7 @@ export function startThread() {
     ready,
     async run(...job) {
       await ready;
-      const result = await orAbort(remote.run(...job));
-      return result?.pixels ? toImage(result) : result;
+      return mapImages(await orAbort(remote.run(...job)), toImage);
     },
     stop: async () => worker.terminate(),
   };

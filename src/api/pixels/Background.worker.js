@@ -4,6 +4,8 @@ import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import {expose, transfer} from 'comlink';
 import {withDisposal, sizeOf} from '../../canvas/skia/raster';
+import {mapImages, PIXEL_FORMAT} from './images.web';
+import {INK_JOBS} from './ink_jobs';
 import {JOBS} from './jobs';
 
 const host = {
@@ -19,18 +21,23 @@ const host = {
   encode: (image, format, quality) => image.encodeToBytes(format, quality),
 };
 
-function toPixels(image) {
-  const pixels = image.readPixels();
-  return transfer({pixels, ...sizeOf(image)}, [pixels.buffer]);
-}
-
 expose({
   async load() {
     host.Skia = JsiSkApi(await loadCanvasKit({locateFile: () => canvasKitUrl}));
   },
 
   run(name, id, input) {
-    const result = JOBS[name](host, id, input);
-    return result?.readPixels ? withDisposal(result, toPixels) : result;
+    const job = JOBS[name] ?? INK_JOBS[name];
+    const buffers = [];
+    function toPixels(image) {
+      const size = sizeOf(image);
+      const pixels = image.readPixels(0, 0, {...size, ...PIXEL_FORMAT});
+      buffers.push(pixels.buffer);
+      return {pixels, ...size};
+    }
+    const result = mapImages(job(host, id, input), image =>
+      withDisposal(image, toPixels),
+    );
+    return buffers.length > 0 ? transfer(result, buffers) : result;
   },
 });

@@ -1,52 +1,127 @@
 'worklet';
 
-import {PENS} from '../../utils/pen';
-import {clipOut} from '../skia/drawing';
-import {covers} from './layers';
-import {drawPiece, layInk} from '../marks/paint';
-import {drawTier, hasInk} from './tiles';
+import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
+import {inflate, intersection, overlaps, union} from '../geometry/rect';
+import {rectToImage, rectToScreen} from '../geometry/viewport';
+import {drawPiece, isTint, layerOf, LAYERS} from '../marks/kinds';
+import {layInk} from '../marks/paint';
+import {clipOut, clipTo} from '../skia/drawing';
+import {cutoutOf, piecesIn, piecesOnTop} from './direct';
+import {gridsFor} from './grids';
+import {FRINGE_PX} from './paint_tile';
 
-/** The layers that best show `visible` at `scale`, each filling in around the last. */
-function layersFor(board, scale, visible) {
-  // A shrunk layer shimmers, which is worse than the blur of an enlarged one.
-  const misfit = ({view}) =>
-    Math.max((view.scale / scale) ** 2, scale / view.scale);
-  const layers = board.layers
-    .filter(layer => layer.isReady)
-    .sort((a, b) => misfit(a) - misfit(b));
-  const last = layers.findIndex(layer => covers(layer, visible));
-  return last < 0 ? layers : layers.slice(0, last + 1);
+/** Draws those of the grids' images that `isDue` picks, within `part`. */
+function drawTiles(canvas, grids, part, isDue) {
+  grids.forEach(({view, shown}, index) => {
+    const pixels = rectToScreen(view, part);
+    const due = shown.filter(one => isDue(one) && overlaps(one.rect, pixels));
+    if (due.length > 0) {
+      canvas.save();
+      grids.slice(0, index).forEach(({area}) => clipOut(canvas, area));
+      canvas.scale(1 / view.scale, 1 / view.scale);
+      canvas.translate(-view.x, -view.y);
+      for (const {image, rect} of due) {
+        const {x, y} = rect;
+        canvas.drawImageOptions(
+          image,
+          x,
+          y,
+          FilterMode.Linear,
+          MipmapMode.None,
+        );
+      }
+      canvas.restore();
+    }
+  });
 }
 
-function drawDryInk(canvas, layers, tool, visible) {
-  canvas.save();
-  layers.forEach(({tiers}, index) => {
-    if (index > 0) {
-      clipOut(canvas, layers[index - 1].shown);
-    }
-    tiers
-      .filter(tier => tier.tool === tool)
-      .forEach(tier => drawTier(canvas, tier, visible));
-  });
-  canvas.restore();
+function drawLayer(
+  canvas,
+  {ink, brush},
+  {layer, grids, inCutout, onTop},
+  part,
+) {
+  const cutout = cutoutOf(ink);
+  const drawImages = isNewest =>
+    drawTiles(
+      canvas,
+      grids,
+      part,
+      one => one.layer === layer && one.isNewest === isNewest,
+    );
+  const drawPieces = pieces =>
+    pieces
+      .filter(({bounds}) => overlaps(inflate(bounds, ink.leastWidth), part))
+      .forEach(piece => drawPiece(canvas, piece, brush, ink.leastWidth));
+
+  if (cutout) {
+    canvas.save();
+    clipOut(canvas, cutout);
+    drawImages(false);
+    canvas.restore();
+    canvas.save();
+    clipTo(canvas, cutout);
+    drawPieces(inCutout);
+    canvas.restore();
+  } else {
+    drawImages(false);
+  }
+  if (ink.newest?.isShown) {
+    drawImages(true);
+  }
+  drawPieces(onTop);
+}
+
+/** Rects that hold all of `rects`, and of which no two share a row. */
+function bandsAround(rects) {
+  const bands = [];
+  for (const rect of rects.sort((a, b) => a.y - b.y)) {
+    const last = bands[bands.length - 1];
+    const joins = last && rect.y <= last.y + last.h;
+    bands.push(joins ? union(bands.pop(), rect) : rect);
+  }
+  return bands;
+}
+
+/** A tint costs the GPU by area, so it is kept to where the layer has ink. */
+function inkedParts(ink, {layer, grids, inCutout, onTop}, scale, visible) {
+  const images = grids.flatMap(({view, shown}) =>
+    shown
+      .filter(one => one.layer === layer)
+      .map(({rect}) => rectToImage(view, rect)),
+  );
+  const pieces = [...inCutout, ...onTop].map(({bounds}) =>
+    inflate(bounds, ink.leastWidth / 2),
+  );
+  return bandsAround(
+    [...images, ...pieces]
+      .map(rect => inflate(rect, FRINGE_PX / scale))
+      .filter(rect => overlaps(rect, visible))
+      .map(rect => intersection(rect, visible)),
+  );
 }
 
 /** Draws the ink within `visible` on a canvas in image coordinates. */
-export function drawInk(canvas, board, scale, visible) {
-  const {brush, leastWidth, wet, tip} = board;
-  const layers = layersFor(board, scale, visible);
-  for (const tool of Object.keys(PENS)) {
-    const pieces = [...wet, ...tip].filter(piece => piece.stroke.tool === tool);
-    const isDue =
-      pieces.length > 0 ||
-      layers.some(({tiers}) =>
-        tiers.some(tier => tier.tool === tool && hasInk(tier)),
+export function drawInk(canvas, scene, scale, visible) {
+  const {ink, brush} = scene;
+  const grids = gridsFor(ink, scale, visible);
+  const cutout = cutoutOf(ink);
+  const direct = [cutout ? piecesIn(scene, cutout) : [], piecesOnTop(ink)];
+  LAYERS.forEach(layer => {
+    const [inCutout, onTop] = direct.map(pieces =>
+      pieces.filter(({stroke}) => layerOf(stroke) === layer),
+    );
+    const hasTiles = ({shown}) => shown.some(one => one.layer === layer);
+    if (inCutout.length + onTop.length > 0 || grids.some(hasTiles)) {
+      const contents = {layer, grids, inCutout, onTop};
+      const parts = isTint(layer)
+        ? inkedParts(ink, contents, scale, visible)
+        : [visible];
+      parts.forEach(part =>
+        layInk(canvas, layer, brush, part, () =>
+          drawLayer(canvas, scene, contents, part),
+        ),
       );
-    if (isDue) {
-      layInk(canvas, tool, brush, visible, () => {
-        drawDryInk(canvas, layers, tool, visible);
-        pieces.forEach(piece => drawPiece(canvas, piece, brush, leastWidth));
-      });
     }
-  }
+  });
 }

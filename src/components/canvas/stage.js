@@ -2,11 +2,16 @@
 
 import {Skia} from '@shopify/react-native-skia';
 import {scheduleOnRN} from 'react-native-worklets';
+import {takeInkJob} from '../../canvas/ink/repaint';
+import {isInkShown} from '../../canvas/ink/swap';
+import {needsWarmUp} from '../../canvas/ink/warm_up';
 import {advance} from '../../canvas/scene/advance';
 import {paintScene} from '../../canvas/scene/paint_scene';
+import {takeMovedGaps} from '../../canvas/photo/gaps';
 import {isPhotoSharp, takeTileRequest} from '../../canvas/photo/tiles';
 import {releaseScene} from '../../canvas/scene/scene';
 import {interrupt} from '../../canvas/touch/fingers';
+import {pack} from './packing';
 
 // A stage runs a scene on the UI thread. It paints at most once a frame, hands
 // the picture straight to a Skia view, and tells the JS thread what happened.
@@ -16,7 +21,7 @@ import {interrupt} from '../../canvas/touch/fingers';
 const ZOOM_STEP = 0.1;
 const ZOOM_PAUSE_MS = 150;
 
-/** `onEvent(name, detail)` belongs to the JS thread. */
+/** `onEvent(name, detail)` belongs to the JS thread, and gets each detail packed. */
 export const createStage = (scene, showPicture, onEvent) => ({
   scene,
   showPicture,
@@ -29,7 +34,8 @@ export const createStage = (scene, showPicture, onEvent) => ({
   hasFailed: false,
 });
 
-const tell = (stage, name, detail) => scheduleOnRN(stage.onEvent, name, detail);
+const tell = (stage, name, detail) =>
+  scheduleOnRN(stage.onEvent, name, pack(detail));
 
 const emptyOutbox = stage =>
   stage.scene.outbox.splice(0).forEach(action => tell(stage, 'action', action));
@@ -40,9 +46,13 @@ function present(stage) {
   stage.picture = recorder.finishRecordingAsPicture();
   stage.showPicture(stage.picture);
   previous?.dispose();
-  if (!stage.isShown && isPhotoSharp(scene)) {
+  if (!stage.isShown && isPhotoSharp(scene) && isInkShown(scene)) {
     stage.isShown = true;
     tell(stage, 'shown');
+  }
+  const gaps = takeMovedGaps(scene);
+  if (gaps) {
+    tell(stage, 'gapsMoved', gaps);
   }
 }
 
@@ -59,17 +69,25 @@ function askForDetail(stage, now) {
   }
 }
 
+function askForInk(stage) {
+  const job = takeInkJob(stage.scene);
+  if (job) {
+    tell(stage, 'inkWanted', job);
+  }
+}
+
 /** Returns whether another frame is due. */
 function runFrame(stage) {
   try {
     const now = Date.now();
     const wantsAnother = advance(stage.scene, now);
-    if (stage.scene.needsPaint) {
+    if (stage.scene.needsPaint || needsWarmUp(stage.scene)) {
       present(stage);
     }
     askForDetail(stage, now);
+    askForInk(stage);
     emptyOutbox(stage);
-    return wantsAnother;
+    return wantsAnother || needsWarmUp(stage.scene);
   } catch (error) {
     // Uncaught, it would end the app. What a finger is doing is kept too.
     stage.hasFailed = true;
@@ -93,10 +111,11 @@ function requestFrame(stage) {
 export function perform(stage, change) {
   if (stage) {
     change(stage.scene, Date.now());
-    emptyOutbox(stage);
     if (stage.scene.view && !stage.hasFailed) {
+      askForInk(stage);
       requestFrame(stage);
     }
+    emptyOutbox(stage);
   }
 }
 

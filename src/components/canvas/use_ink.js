@@ -1,31 +1,63 @@
-import {useEffect} from 'react';
-import {changeInk} from '../../canvas/scene/advance';
+import {useEffect, useRef} from 'react';
+import {changeInk} from '../../canvas/ink/ink';
+import {receiveInk} from '../../canvas/ink/repaint';
 import {showStep, spotsOf} from '../../canvas/scene/steps';
 
 const idsOf = strokes => strokes.map(({id}) => id);
 
-/** Points cross to the UI thread only once, and never those that it drew itself. */
-export default function useInk(markup, firstOwn, changeScene) {
+/**
+ * Shows the store's marks in a scene, and returns how to stop. Points cross to
+ * the UI thread only once, and never those that it drew itself.
+ */
+export function followMarkup(markup, firstOwnId, changeScene) {
+  const sent = new Set();
+  function follow(step) {
+    const {added, removed, mustBeSeen} = step;
+    const spots = mustBeSeen ? spotsOf(step) : [];
+    const unknown = added.filter(
+      stroke => stroke.id < firstOwnId && !sent.has(stroke),
+    );
+    unknown.forEach(stroke => sent.add(stroke));
+    const change = {unknown, added: idsOf(added), removed: idsOf(removed)};
+    changeScene(scene => {
+      'worklet';
+      showStep(scene, spots, () => changeInk(scene, change));
+    });
+  }
+  follow({added: markup.strokes, removed: []});
+  return markup.followHistory(follow);
+}
+
+const deliver = (changeScene, results) =>
+  changeScene(
+    scene => {
+      'worklet';
+      receiveInk(scene, results);
+    },
+    () => {
+      'worklet';
+      results.flat().forEach(({image}) => image?.dispose());
+    },
+  );
+
+/** Joins a scene's ink to its store. Gives a function that has a job painted. */
+export default function useInk(markup, firstOwnId, changeScene, onFailure) {
+  const painter = useRef(null);
+
   useEffect(() => {
-    const sent = new Set();
-    function follow(step) {
-      const {added, removed} = step;
-      const spots = step.mustBeSeen ? spotsOf(step) : [];
-      const unknown = added.filter(
-        stroke => stroke.id < firstOwn && !sent.has(stroke),
-      );
-      unknown.forEach(stroke => sent.add(stroke));
-      const change = {
-        unknown,
-        added: idsOf(added),
-        removed: idsOf(removed),
+    if (markup) {
+      painter.current = markup.openInkPainter();
+      const stop = followMarkup(markup, firstOwnId, changeScene);
+      return () => {
+        stop();
+        painter.current.close();
+        painter.current = null;
       };
-      changeScene(scene => {
-        'worklet';
-        showStep(scene, spots, () => changeInk(scene, change));
-      });
     }
-    follow({added: markup?.strokes ?? [], removed: []});
-    return markup?.followHistory(follow);
-  }, [markup, firstOwn, changeScene]);
+  }, [markup, firstOwnId, changeScene]);
+
+  return job =>
+    painter.current
+      ?.paint(job)
+      .then(results => deliver(changeScene, results), onFailure);
 }

@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
+import {unpack} from './packing';
 import {closeStage, createStage, perform} from './stage';
 
 // Skia numbers its own views from 1,000.
@@ -21,7 +22,7 @@ export default function useStage(makeScene, listeners) {
   const [viewId] = useState(() => nextViewId++);
   const [open] = useState(() => {
     const {SkiaViewApi} = globalThis;
-    const onEvent = (name, detail) => latest.current[name]?.(detail);
+    const onEvent = (name, detail) => latest.current[name]?.(unpack(detail));
     // A <Picture> in a <Canvas> would record each frame a second time.
     function showPicture(picture) {
       'worklet';

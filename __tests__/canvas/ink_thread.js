@@ -1,0 +1,43 @@
+// Stands in for api/pixels/ink_painter.js. It runs the real jobs under a phone's
+// rules for worklets, at once, or else when the test says.
+import {Skia} from '@shopify/react-native-skia';
+import {INK_JOBS} from '../../src/api/pixels/ink_jobs';
+import {toUi} from '../support/ui_runtime';
+
+export const inkThread = {
+  /** While set, each job waits in `waiting` for its `answer()` or `fail(error)`. */
+  isSlow: false,
+  waiting: [],
+  answered: 0,
+  isRunning: false,
+  reset: () => Object.assign(inkThread, {isSlow: false, waiting: []}),
+};
+
+export function openInkPainter() {
+  const host = {Skia, sources: new Map()};
+
+  function run(name, input) {
+    inkThread.isRunning = true;
+    const result = toUi(INK_JOBS[name])(host, 1, toUi(input));
+    inkThread.isRunning = false;
+    return toUi(result);
+  }
+
+  return {
+    // Not a promise, which a test could only wait for.
+    paint: job => ({
+      then(resolve, fail) {
+        function answer() {
+          inkThread.answered++;
+          resolve(run('paintInk', job));
+        }
+        if (inkThread.isSlow) {
+          inkThread.waiting.push({job, answer, fail});
+        } else {
+          answer();
+        }
+      },
+    }),
+    close: () => host.sources.size > 0 && run('freeInk'),
+  };
+}
