@@ -34,6 +34,8 @@ jest.mock('../../src/api/Haptics', () => ({tap: jest.fn()}));
 jest.mock('../../src/components/canvas/use_wheel', () => jest.fn());
 jest.mock('../../src/components/controls/icon', () => () => null);
 
+export {inkThread};
+
 const FRAME_MS = 16;
 const FIRST_PENS = getSnapshot(Pens);
 
@@ -179,6 +181,16 @@ export function openCanvas({
       return isDue && isRepainting && !inkThread.isSlow
         ? canvas.frame()
         : isDue;
+    },
+
+    /** Has a slow background answer a job a frame, until none is left. */
+    finishInk(runFrame = canvas.frame) {
+      runFrame();
+      while (inkThread.waiting.length > 0 || frameRequests.size > 0) {
+        clock.now += FRAME_MS;
+        inkThread.waiting.shift()?.answer();
+        runFrame();
+      }
     },
 
     wait(ms) {

@@ -4,7 +4,6 @@ import {Skia} from '@shopify/react-native-skia';
 import {viewAt} from '../geometry/place';
 import {intersection} from '../geometry/rect';
 import {rectToImage} from '../geometry/viewport';
-import {createBoard, releaseBoard} from '../ink/board';
 import {createInk, releaseInk} from '../ink/ink';
 import {makeBrush, releaseBrush} from '../marks/paint';
 import {createPhotoTiles, releasePhotoTiles} from '../photo/tiles';
@@ -22,7 +21,6 @@ import {takePages} from './pages';
 export const createScene = (photo, nextId, place) => ({
   photo,
   photoTiles: createPhotoTiles(),
-  board: createBoard(nextId),
   ink: createInk(nextId),
   brush: makeBrush(Skia),
   uploads: [],
@@ -109,7 +107,6 @@ export function glideToPlace(scene, place) {
 
 export function releaseScene(scene) {
   releasePhotoTiles(scene);
-  releaseBoard(scene.board);
   releaseInk(scene);
   releaseBrush(scene.brush);
 }

@@ -1,5 +1,0 @@
-'worklet';
-
-export const createBoard = () => null;
-
-export function releaseBoard() {}
