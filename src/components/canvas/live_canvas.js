@@ -37,7 +37,6 @@ export default function LiveCanvas(props) {
 
   const canvas = (
     <View style={styles.fill} onLayout={onLayout}>
-      {' '}
       <View
         ref={viewRef}
         accessible
