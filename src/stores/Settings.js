@@ -35,7 +35,8 @@ const Settings = types
       return Promise.resolve(values && self.change(values).catch(() => {}));
     },
 
-    removeSetAside: () => Repository.removeSetAside().finally(self.measureUsage),
+    removeSetAside: () =>
+      Repository.removeSetAside().finally(self.measureUsage),
 
     measureUsage: flow(function* () {
       self.usage = yield Repository.usage();

@@ -54,7 +54,9 @@ export default {
       const offer = await previewRestore(backup, reading.part(0.3, 1));
       const choice = await watcher.confirm(offer);
       const {setsAside} = offer;
-      return choice && restore(backup, {...choice, setsAside}, begin('restoring'));
+      return (
+        choice && restore(backup, {...choice, setsAside}, begin('restoring'))
+      );
     }).finally(() => Dialogs.releaseFile(file)),
 
   needsSettingAside,

@@ -108,7 +108,8 @@ async function open(picked, progress) {
       // Android reads a path as an address, which a folder's # or % would spoil.
       await forEachFile(files, async (file, index) => {
         unpacking.part(0.9, 1).reach(index / files.length);
-        files[index] = file && (await Disk.moveIn(file, `${folder}/${count++}`));
+        files[index] =
+          file && (await Disk.moveIn(file, `${folder}/${count++}`));
       });
       return files;
     },

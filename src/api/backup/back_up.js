@@ -16,14 +16,19 @@ function findLosses(items, wholePaths) {
   const losses = {lost: [], lostPreviews: []};
   for (const {title, image} of items) {
     if (!filesOf(image).every(isWhole)) {
-      losses[image.parts.every(isWhole) ? 'lostPreviews' : 'lost'].push({title});
+      losses[image.parts.every(isWhole) ? 'lostPreviews' : 'lost'].push({
+        title,
+      });
     }
   }
   return losses;
 }
 
 async function pack({settings, categories, items}, fileName, progress) {
-  const {listed, wholePaths} = await checkStoredFiles(items, progress.part(0, 0.15));
+  const {listed, wholePaths} = await checkStoredFiles(
+    items,
+    progress.part(0, 0.15),
+  );
   // What is left of a damaged file goes in too, for tools that can read some of it.
   const files = items
     .flatMap(({image}) => pathsOf(image))

@@ -121,10 +121,15 @@ export async function readManifest(text, sizeOf, progress) {
     throw refusals.damaged('its list of items or of categories is missing');
   }
 
-  const records = manifest.version === 1 ? fromVersion1(manifest, sizeOf) : manifest;
+  const records =
+    manifest.version === 1 ? fromVersion1(manifest, sizeOf) : manifest;
   const settings = readFields('settings', records.settings, 'a setting');
   const {categories, ids: categoryIds} = readCategories(records.categories);
-  const known = {categoryIds, itemIds: new Set(), paths: new Set([MANIFEST_NAME])};
+  const known = {
+    categoryIds,
+    itemIds: new Set(),
+    paths: new Set([MANIFEST_NAME]),
+  };
   const batches = await inBatches(records.items, progress, (batch, first) =>
     batch.map((record, index) =>
       readItem(record, `item ${first + index + 1}`, known),

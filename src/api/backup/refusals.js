@@ -52,7 +52,9 @@ export const notUtf8 = cause =>
   );
 
 export const padded = () =>
-  refusal('The backup.json in this zip unpacks to far more than a backup’s could.');
+  refusal(
+    'The backup.json in this zip unpacks to far more than a backup’s could.',
+  );
 
 export const damaged = (fault, cause) =>
   refusal(`This backup is damaged: ${fault}.`, cause);

@@ -75,4 +75,3 @@ export function readFields(kind, record, place) {
   refuse(place, wrong && `Its “${wrong}” is missing or not valid`);
   return fieldsOf(kind, record);
 }
-

@@ -28,9 +28,7 @@ export default observer(function BackupRows() {
           icon={saved ? iconOf(!describeUnsaved(saved)) : 'backUp'}
           label="Back up"
           hint={
-            saved
-              ? describeSaved(saved)
-              : 'Save everything as one zip file'
+            saved ? describeSaved(saved) : 'Save everything as one zip file'
           }
           testID="back-up"
           onPress={backUp}
@@ -38,9 +36,7 @@ export default observer(function BackupRows() {
         <MenuRow
           icon={restored ? iconOf(restored.isWhole) : 'restore'}
           label="Restore"
-          hint={
-restored?.text ?? 'Add, update and mend from a backup file'
-          }
+          hint={restored?.text ?? 'Add, update and mend from a backup file'}
           testID="restore"
           style={[styles.second, {borderColor: palette.divider}]}
           onPress={restoreBackup}

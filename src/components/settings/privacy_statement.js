@@ -24,7 +24,8 @@ export default function PrivacyStatement() {
       </Label>
       <Label>
         Without a backup, uninstalling the app or losing the phone loses the
-        archive. To move to a new phone, back up here and restore the file there.
+        archive. To move to a new phone, back up here and restore the file
+        there.
       </Label>
     </View>
   );

@@ -34,7 +34,9 @@ export default observer(function StorageUsed() {
           </>
         )}
       </View>
-      {usage && usage.setAsideBytes !== null && <SetAsideRow bytes={usage.setAsideBytes} />}
+      {usage && usage.setAsideBytes !== null && (
+        <SetAsideRow bytes={usage.setAsideBytes} />
+      )}
     </Field>
   );
 });

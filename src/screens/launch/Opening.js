@@ -57,7 +57,9 @@ export default observer(function Opening() {
   const {problem, progress} = Launch;
   return (
     <SafeAreaView style={styles.fill}>
-      {problem && <Failure problem={problem} canRestore={Launch.needs_restore} />}
+      {problem && (
+        <Failure problem={problem} canRestore={Launch.needs_restore} />
+      )}
       {progress !== null && <Migration progress={progress} />}
     </SafeAreaView>
   );
