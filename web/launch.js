@@ -1,6 +1,6 @@
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
-import {currentThread} from '../src/api/pixels/thread';
+import {currentThread, inkThread} from '../src/api/pixels/thread';
 import './canvas_touches';
 import './long_press';
 
@@ -8,8 +8,11 @@ import './long_press';
 export const loadRuntime = () =>
   Promise.all([
     LoadSkiaWeb({locateFile: () => canvasKitUrl}),
-    // Now, so that the running app requests nothing. Its first job reports a failure.
-    currentThread().ready.catch(() => {}),
+    // Now, so that the running app requests nothing. A first job reports a failure.
+    Promise.allSettled([
+      currentThread().ready,
+      inkThread.currentThread().ready,
+    ]),
     ...[...document.fonts].map(font => font.load()),
   ]);
 

@@ -8,7 +8,8 @@ function installFrameWatch() {
     });
   };
 
-  const seen = {frames: 0, blank: 0};
+  /** `redLines` has each new count of the red lines that cross that row. */
+  const seen = {frames: 0, blank: 0, redLines: []};
   const canvas = () => [...document.querySelectorAll('canvas')].at(-1);
 
   function inspect() {
@@ -27,6 +28,14 @@ function installFrameWatch() {
     const isBlack = pixels.every((value, at) => at % 4 === 3 || value < 16);
     seen.frames++;
     seen.blank += hasGap || isBlack ? 1 : 0;
+
+    const isRed = at => pixels[at] > 200 && pixels[at + 1] < 150;
+    const {length} = pixels.filter(
+      (_, at) => at % 4 === 0 && isRed(at) && !isRed(at - 4),
+    );
+    if (length !== seen.redLines.at(-1)) {
+      seen.redLines.push(length);
+    }
   }
 
   // A message runs after all the frame's callbacks, whatever their order.

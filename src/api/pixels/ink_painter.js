@@ -1,8 +1,7 @@
 import {createQueue} from '../../utils/queue';
-import {createThread} from './thread';
+import {inkThread} from './thread';
 
-// Ink has a thread of its own, since a decode or an encode can take seconds.
-const {currentThread, runJob, isCurrent} = createThread('ink');
+const {currentThread, runJob, isCurrent} = inkThread;
 const enqueue = createQueue();
 let lastId = 0;
 
@@ -13,13 +12,11 @@ export function openInkPainter() {
   const told = [];
   let holder = null;
 
-  function attempt(job) {
+  async function attempt(job) {
     const changes = isCurrent(holder) ? job.changes : told.flat();
-    const painted = runJob('paintInk', id, {...job, changes});
-    return painted.then(images => {
-      holder = currentThread();
-      return images;
-    });
+    const images = await runJob('paintInk', id, {...job, changes});
+    holder = currentThread();
+    return images;
   }
 
   return {

@@ -2,7 +2,7 @@ import {Problem} from '../../utils/problem';
 import {startThread} from './Background';
 
 /** A background thread, which starts with its first job and after a failure. */
-export function createThread(threadName) {
+function createThread(threadName) {
   let current = null;
   const currentThread = () => (current ??= startThread(threadName));
 
@@ -24,3 +24,6 @@ export function createThread(threadName) {
 
 /** The thread that holds the sources, and runs jobs.js. */
 export const {currentThread, runJob, isCurrent} = createThread('pixels');
+
+/** Runs ink_jobs.js, which could not wait seconds for a decode or an encode. */
+export const inkThread = createThread('ink');
