@@ -4,9 +4,6 @@ import {pathAt} from '../disk/Disk';
 export default {
   host: 'phone',
 
-  // Skia's surfaces have no colour space here, so Display P3 would turn dull.
-  convertsProfiles: true,
-
   /** A temporary file: upright, sRGB, and no longer than `longestSide`. */
   async redraw(file, {longestSide, lossless}) {
     // A square fits the image whichever way its orientation turns it.

@@ -3,9 +3,6 @@ import {wrap} from 'comlink';
 export default {
   host: 'browser',
 
-  // Skia's surfaces are sRGB here, so it converts colours as it draws.
-  convertsProfiles: false,
-
   /** In a worker of its own, whose memory is given back as it ends. */
   redraw(file, options) {
     const worker = new Worker(

@@ -24,19 +24,19 @@ async function offerToDiscard({number, total, rest}) {
     cancelLabel: 'Keep editing',
   });
   if (answer) {
-    Editor.queue.remove(rest);
+    Editor.queue.discard(rest);
   }
 }
 
 /** "2 of 5", while the open image is one of several. It leads to discarding the rest. */
 export default observer(function QueueButton() {
   const {input} = usePalette();
-  const {turn} = Editor;
-  if (!turn) {
+  const {position} = Editor;
+  if (!position) {
     return null;
   }
-  const place = `${turn.number} of ${turn.total}`;
-  const hasRest = turn.rest.length > 0;
+  const place = `${position.number} of ${position.total}`;
+  const hasRest = position.rest.length > 0;
   return (
     <Tappable
       aria-label={`Image ${place}${hasRest ? '. Discard the rest' : ''}`}
@@ -44,7 +44,7 @@ export default observer(function QueueButton() {
       disabled={!hasRest}
       disabledStyle={null}
       style={styles.button}
-      onPress={() => offerToDiscard(turn)}>
+      onPress={() => offerToDiscard(position)}>
       <View style={[styles.pill, hasRest && {backgroundColor: input}]}>
         <Label size="small" bold inBar style={styles.place}>
           {place}
