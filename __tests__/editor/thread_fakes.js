@@ -66,7 +66,11 @@ export const reanimated = {
 
 export const gestureHandler = {
   GestureDetector: ({children}) => children,
-  GestureStateManager: {fail: native(() => {})},
+  GestureStateManager: {
+    activate: native(jest.fn()),
+    deactivate: native(jest.fn()),
+    fail: native(jest.fn()),
+  },
   useManualGesture: jest.fn(),
   useTapGesture: jest.fn(),
 };

@@ -86,7 +86,11 @@ function tryCutout(scene, entries) {
 /** Decides which of the marks that were just shown or hidden need not wait. */
 export function planDirect(scene) {
   const {ink} = scene;
-  const toggled = ink.toggled.splice(0).filter(({bounds}) => bounds);
+  // One that went and returned between two frames stays as it was.
+  const toggled = Array.from(new Set(ink.toggled.splice(0))).filter(
+    ({bounds, isDirect, isShown}) => bounds && !(isDirect && isShown),
+  );
+  setDirect(toggled, false);
   const shown = toggled.filter(({isShown}) => isShown);
   if (shown.length > 0) {
     // Dense ink may have returned to a cutout. The tiles then still have it.

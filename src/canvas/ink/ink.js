@@ -66,7 +66,6 @@ export function flagMarks({ink}, ids, flags) {
     const entry = Object.assign(ink.entries[id], flags);
     const isShown = entry.isKept && !entry.isUnderEraser;
     if (isShown !== entry.isShown && isCached(entry.layer)) {
-      entry.isDirect = false;
       ink.changed.add(entry);
       ink.toggled.push(entry);
     }
