@@ -63,7 +63,9 @@ module.exports = {
       ...OUTER,
       ...ours(...JOBS),
       ...entriesOf('archive'),
-      ...['fields', 'image_check', 'layout'].map(file => `!../archive/${file}`),
+      ...['fields', 'image_check', 'layout'].map(
+        file => `!../**/archive/${file}`,
+      ),
     ]),
     layer('api/sharing', [
       ...OUTER,

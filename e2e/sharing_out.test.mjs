@@ -3,9 +3,10 @@ import {readFileSync} from 'node:fs';
 import {test} from 'node:test';
 import {createCanvas, loadImage} from '@napi-rs/canvas';
 import {openApp} from './support/app.mjs';
-import {importImage, saveEdit} from './support/editor.mjs';
+import {importImage, saveEdit, storedFiles} from './support/editor.mjs';
 import {addLink, answer, openDetails} from './support/filing.mjs';
 import {isNear, makeImage} from './support/images.mjs';
+import {spoilFile} from './support/stored.mjs';
 
 const COLOR = '#2060c0';
 
@@ -62,15 +63,9 @@ test('Details uses the browser’s share sheet, and reports only real failures',
     {},
   ]);
 
-  await app.page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory();
-    const archive = await root.getDirectoryHandle('archive');
-    for await (const file of (
-      await archive.getDirectoryHandle('images')
-    ).values()) {
-      await (await file.createWritable()).close();
-    }
-  });
+  for (const name of (await storedFiles(app)).keys()) {
+    await spoilFile(app, name);
+  }
   await app.tap('share');
   await app.byText('file is damaged').waitFor();
   await answer(app, 'sheet-cancel');

@@ -13,9 +13,8 @@ import {
   openDetails,
 } from './support/filing.mjs';
 import {makeImage} from './support/images.mjs';
+import {database, quit} from './support/stored.mjs';
 
-// The browser's SQLite keeps its own 4,096-byte header before each file.
-const DATABASE_START = 4096;
 const VERSION_BYTE = 63;
 
 async function startSaving(app) {
@@ -28,45 +27,6 @@ async function openWithImage(t) {
   await startSaving(app);
   await fileAs(app, {title: 'Chart', note: 'Текст', path: ['Inbox']});
   return app;
-}
-
-/** Leaves the app for a blank page of its origin, and returns the way back. */
-async function quit({page}) {
-  const home = page.url();
-  const blank = new URL('blank', home).href;
-  await page.route(blank, route => route.fulfill({contentType: 'text/html'}));
-  await page.goto(blank);
-  await page.evaluate(() =>
-    navigator.locks.request('archive.sqlite', () => {}),
-  );
-  return () => page.goto(home);
-}
-
-/** The database's bytes, after writing `patch` into it if one is given. */
-async function database({page}, patch) {
-  const bytes = await page.evaluate(
-    async ([start, change]) => {
-      let folder = await navigator.storage.getDirectory();
-      for (const name of ['archive', 'database', '.opaque']) {
-        folder = await folder.getDirectoryHandle(name);
-      }
-      for await (const handle of folder.values()) {
-        const header = await (await handle.getFile()).slice(0, 16).text();
-        if (header === '/archive.sqlite\0') {
-          if (change) {
-            const file = await handle.createWritable({keepExistingData: true});
-            await file.seek(start + change.at);
-            await file.write(Uint8Array.from(change.bytes));
-            await file.close();
-          }
-          const file = (await handle.getFile()).slice(start);
-          return new Uint8Array(await file.arrayBuffer());
-        }
-      }
-    },
-    [DATABASE_START, patch],
-  );
-  return Buffer.from(bytes);
 }
 
 /** Every file of the app's, end to end. Call it after `quit`. */

@@ -18,6 +18,8 @@ test.each([
   ['src/api/backup/any.js', '../archive/Repository', true],
   ['src/api/backup/any.js', '../archive/connection', false],
   ['src/api/backup/any.js', '../archive/fields', true],
+  ['src/api/backup/merge/any.js', '../../archive/fields', true],
+  ['src/api/backup/merge/any.js', '../../archive/items', false],
   ['src/api/intake/any.js', '../disk/Disk', true],
   ['src/api/disk/any.js', '../archive/layout', false],
   ['src/stores/Any.js', '../api/disk/Disk', false],

@@ -13,7 +13,6 @@ import {
 import * as imageFiles from './image_files';
 import {countItems, findItems, listItemIds, listItems} from './item_pages';
 import * as items from './items';
-import oldCalls from './old_calls';
 import {saveItem} from './saving';
 import {assertIntact} from './schema';
 import {deleteItems, moveItems} from './many_items';
@@ -88,7 +87,6 @@ export default {
   findItems: locked(findItems),
   getItem: locked(items.getItem),
   lastSavedCategoryId: locked(items.lastSavedCategoryId),
-  newestCategoryId: locked(items.lastSavedCategoryId),
   findDuplicates: locked(items.findDuplicates),
   saveItem,
   markOpened: locked(items.markOpened),
@@ -109,5 +107,4 @@ export default {
   openImageUri,
   listImageFiles: imageFiles.listImageFiles,
   onFilesRemoved: imageFiles.onFilesRemoved,
-  ...oldCalls,
 };

@@ -56,3 +56,22 @@ export const filesOf = image =>
     : [];
 
 export const pathsOf = image => filesOf(image).map(({filePath}) => filePath);
+
+const sumOf = (parts, field) =>
+  parts.reduce((sum, part) => sum + part[field], 0);
+
+/** An item's `image`, from the rows of its files. */
+export const describeImage = ({parts, thumbnail, overview, quality}) => ({
+  filePath: parts[0].filePath,
+  thumbPath: thumbnail.filePath,
+  width: parts[0].width,
+  height: sumOf(parts, 'height'),
+  bytes: sumOf(parts, 'bytes'),
+  thumbBytes: thumbnail.bytes,
+  thumbStart: thumbnail.start ?? null,
+  overviewPath: overview?.filePath ?? null,
+  overviewBytes: overview?.bytes ?? null,
+  format: 'webp',
+  quality,
+  parts: parts.map(part => fieldsOf('part', part)),
+});

@@ -59,9 +59,7 @@ async function putImages(sql, items) {
     items.map(({id, image}) => ({itemId: id, ...fieldsOf('image', image)})),
   );
   const parts = JSON.stringify(
-    Object.fromEntries(
-      items.map(({id, image}) => [id, image.parts ?? [image]]),
-    ),
+    Object.fromEntries(items.map(({id, image}) => [id, image.parts])),
   );
   await sql(
     'DELETE FROM ImagePart WHERE itemId IN (SELECT key FROM json_each(?))',

@@ -1,6 +1,7 @@
 // A save writes new files, then the rows in one short transaction, and then
 // removes the old files. Wherever it stops, every row has its files.
 import uuid from 'react-native-uuid';
+import {stopIfCancelled} from '../../utils/cancelling';
 import {checkItem} from '../../utils/item_rules';
 import {parseLink} from '../../utils/links';
 import {Problem} from '../../utils/problem';
@@ -10,7 +11,7 @@ import {pathsOf} from './fields';
 import {removeFiles, withNewFiles} from './image_files';
 import {getItem, putItems} from './items';
 import {nextUpdatedAt} from './rows';
-import {stopIfCancelled, writeImage} from './write_image';
+import {writeImage} from './write_image';
 
 const invalid = (message, field) => new Problem('invalid', message, {field});
 
@@ -81,7 +82,7 @@ async function writeRows(sql, input) {
   return {stored, saved: await getItem(sql, item.id)};
 }
 
-/** The database is free for others while the files are encoded and written. */
+/** The database is free for others while the files are written. */
 async function writeFilesAndRows(input, signal) {
   const {stored} = await withLock(sql => check(sql, input));
   const ownPaths = pathsOf(stored?.image);

@@ -1,33 +1,8 @@
-import {Problem} from '../../utils/problem';
+import {stopIfCancelled} from '../../utils/cancelling';
 import Disk from '../disk/Disk';
-import {fieldsOf} from './fields';
+import {describeImage} from './fields';
 import {locatePart} from './image_check';
 import {inArchive} from './layout';
-
-export function stopIfCancelled(signal) {
-  if (signal?.aborted) {
-    throw new Problem('cancelled', 'Saving was cancelled.');
-  }
-}
-
-const sumOf = (parts, field) =>
-  parts.reduce((sum, part) => sum + part[field], 0);
-
-/** An item's `image`, from the rows of its files. */
-export const describeImage = ({parts, thumbnail, overview, quality}) => ({
-  filePath: parts[0].filePath,
-  thumbPath: thumbnail.filePath,
-  width: parts[0].width,
-  height: sumOf(parts, 'height'),
-  bytes: sumOf(parts, 'bytes'),
-  thumbBytes: thumbnail.bytes,
-  thumbStart: thumbnail.start ?? null,
-  overviewPath: overview?.filePath ?? null,
-  overviewBytes: overview?.bytes ?? null,
-  format: 'webp',
-  quality,
-  parts: parts.map(part => fieldsOf('part', part)),
-});
 
 /** A failure waits for the rest, so that no write outlives the clean-up. */
 const sideBySide = writes =>

@@ -1,8 +1,7 @@
 // An image as the list of its files: its parts, its thumbnail and any overview.
 import Repository from '../archive/Repository';
-import {filesOf} from '../archive/fields';
+import {describeImage, filesOf} from '../archive/fields';
 import {isWhole} from '../archive/image_check';
-import {describeImage} from '../archive/write_image';
 import {forEachFile} from './for_each_file';
 
 export const nameOf = path => path.split('/').pop();
