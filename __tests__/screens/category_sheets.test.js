@@ -5,7 +5,7 @@ import {currentSheet} from '../../src/components/sheets/present';
 import Categories from '../../src/stores/Categories';
 import Organiser from '../../src/stores/Organiser';
 import Settings from '../../src/stores/Settings';
-import {draftSnapshot} from '../../src/stores/models/ItemDraft';
+import {startingCategory} from '../../src/stores/models/draft_snapshot';
 import {addLink, addPath} from '../storage/support';
 import {device} from '../support/phone';
 
@@ -88,7 +88,7 @@ test('the default category is reported deleted, also when the setting cannot be 
 
   await Settings.load();
   expect(Settings.defaultCategoryId).toBe(work);
-  expect(draftSnapshot({type: 'link'}).category).toBeNull();
+  expect(startingCategory()).toBeNull();
 });
 
 describe('a category that no longer exists', () => {

@@ -146,7 +146,7 @@ describe('opening a link', () => {
 
   test('at another address opens that one, and leaves the stored one unopened', async () => {
     const item = await addLink(ai);
-    await openLink(item, 'https://example.net/');
+    await Archive.openLink(item, 'https://example.net/');
     expect(Linking.openURL.mock.calls).toEqual([['https://example.net/']]);
     expect(await lastOpened(item)).toBeNull();
   });

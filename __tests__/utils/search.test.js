@@ -46,7 +46,7 @@ test('a word is marked where it stands, whatever comes before it', () => {
 });
 
 test('among signs that are ignored, any passage finds its note and is marked', () => {
-  const text = fc.string({unit: fc.constantFrom(..."ab1𠮷😀  --'.,!。")});
+  const text = fc.string({unit: fc.constantFrom(..."ab1𠮷😀  --'.,!。(・)—")});
   fc.assert(
     fc.property(text, text, text, (before, passage, after) => {
       fc.pre(passage.trim());

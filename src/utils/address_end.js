@@ -4,16 +4,24 @@ import {fold, unescaped} from './text';
 const OPENING_BRACKET = /[([{<“«（【「『《〈]/;
 const CLOSING_BRACKET = /[)\]}>”»）】」』》〉]/;
 
-// What more often belongs to a sentence than to an address: last punctuation,
-// an emoji, or Chinese and Japanese going on with no space.
-const SENTENCE =
-  /(?=[.,;:!?…'’*、]{0,40}(?:$|["<“«。，；！？]|\p{Extended_Pictographic}|\p{Regional_Indicator})|(?<=[!-~])、|[：（【「『《ぁ-ゖ](?<=^[!-~]*\w.))/gu;
+// What more often belongs to a sentence than to an address.
+const SENTENCE_STARTS = [
+  // Last punctuation, a quote, an emoji, or the end of a Chinese clause.
+  /[\p{Terminal_Punctuation}\p{So}…～'’*]{0,40}(?:$|["`<“«。，；！？]|\p{Extended_Pictographic}|\p{Regional_Indicator})/u,
+  // What goes on from an ASCII word with no space.
+  /[：（【「『《—ぁ-ゖ](?<=^[!-~]*\w.)|(?<=[!-~])、/,
+];
+const SENTENCE = new RegExp(
+  `(?=${SENTENCE_STARTS.map(({source}) => source).join('|')})`,
+  `g${SENTENCE_STARTS[0].flags}`,
+);
 // Wherever it stands, no address that is all ASCII goes on with one of these.
 const PLAIN_SENTENCE = /^[!-~]+(?=[。，])/;
 
 const LINE_BREAK = /[\r\n]/;
 const HAS_PATH = /[^/:][/?#]/;
-const NEVER_LAST = /^[,'"’*]*$/;
+const NEVER_LAST = /^[,،'"`’“*]*$/;
+const INITIALS = /[A-Z]\.[A-Z]\.$/;
 // Nothing shows where a word ends in these scripts.
 const UNSPACED_END = /[\u0e00-\u0eff\u3040-\u9fff\uac00-\ud7af]$/;
 
@@ -44,7 +52,8 @@ function isNamedBy(words, address) {
 
 function lengthInSentence(word, words) {
   for (const {index} of word.matchAll(SENTENCE)) {
-    if (index === word.length || !isNamedBy(words, word.slice(0, index + 1))) {
+    const longer = word.slice(0, index + 1);
+    if (!INITIALS.test(longer) && !isNamedBy(words, longer)) {
       return index;
     }
   }
@@ -52,8 +61,8 @@ function lengthInSentence(word, words) {
 }
 
 /**
- * `{address, isInDoubt}` for the address that `word` starts with. One that has
- * a line or a pair of brackets to itself is taken whole.
+ * `{address, isInDoubt}` for the address that `word` starts with. A page's
+ * address with a line or a pair of brackets to itself is taken whole.
  */
 export function addressIn(word, {before, after}) {
   const hasOwnLine =
@@ -61,7 +70,8 @@ export function addressIn(word, {before, after}) {
     !after.split(LINE_BREAK)[0].trim();
   const longest = hasOwnLine ? word : withinBrackets(word);
   const isSetApart =
-    hasOwnLine || (longest !== word && /[([<（【「『《]$/.test(before));
+    HAS_PATH.test(longest) &&
+    (hasOwnLine || (longest !== word && /[([<（【「『《]$/.test(before)));
   const address = isSetApart
     ? (PLAIN_SENTENCE.exec(longest)?.[0] ?? longest)
     : longest.slice(0, lengthInSentence(longest, `${before} ${after}`));

@@ -5,7 +5,7 @@ import {withoutInvisibles} from './text';
 
 // An address can start after any of these: Chinese and Japanese put no space there.
 const WORD = /[^\s<>“”«»，。、；！？【】「」『』《》]+/g;
-const OPENERS = /^[(（["'‘*]+/;
+const OPENERS = /^[(（["'`‘„*]+/;
 
 const WITH_WEB_SCHEME = /^https?:\/*[^/]/i;
 const WITH_SCHEME = /^[a-z][a-z\d+-]*:\/\/./i;
@@ -16,9 +16,10 @@ const HAS_PAGE = /^[^.:]*[.:].*[/?#]/;
 // An address may carry another in its query, or after a slash or a sign.
 const NEXT_ADDRESS = /^([^?#]*?[^/=:?#])(?=https?:\/\/)/i;
 
-const TO_ADDRESS = /[(（["'‘“«<【「『《*]{1,4}$/;
-const FROM_ADDRESS = /^[)）\]"'’”»>】」』》*.,;!?，。、；！？]+/;
+const TO_ADDRESS = /[(（["'`‘„“«<【「『《*]{1,4}$/;
+const FROM_ADDRESS = /^[\p{Pe}"'’“”»\p{Terminal_Punctuation}`>*]+/u;
 const SEPARATOR = /[\s:：,，|·•–—-]/;
+const NEGATIVE = /^[–-]\d/;
 
 const MARKDOWN_LABEL = /\[([^[\]]*)\](?=\(https?:)/gi;
 
@@ -63,7 +64,8 @@ function wordsOf(text) {
 
 function withoutSeparators(text) {
   const letters = [...text];
-  const isKept = letter => !SEPARATOR.test(letter);
+  const isKept = (letter, at) =>
+    !SEPARATOR.test(letter) || NEGATIVE.test(letter + letters[at + 1]);
   return letters
     .slice(letters.findIndex(isKept), letters.findLastIndex(isKept) + 1)
     .join('');

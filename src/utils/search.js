@@ -10,9 +10,9 @@ const MAX_PARTS = 8;
 // A quote at the start of a word opens a phrase, which need not be closed yet.
 const TERM = /["“”„«»＂「]([^"“”„«»＂「」]+)["“”„«»＂」]?|\S+/g;
 
-// In folded text: a hyphen or an apostrophe inside a word, and a sentence's
-// punctuation after one.
-const JOINER = /[-'](?<=[\p{L}\p{M}\p{N}].)(?=[\p{L}\p{N}])/u;
+// In folded text: a hyphen, a middle dot or an apostrophe inside a word, and a
+// sentence's punctuation after one.
+const JOINER = /[-·・'](?<=[\p{L}\p{M}\p{N}].)(?=[\p{L}\p{N}])/u;
 const PUNCTUATION =
   /\p{Terminal_Punctuation}(?<=[^\s\p{Terminal_Punctuation}].)\p{Terminal_Punctuation}*(?!\S)/gu;
 export const IGNORED_SIGNS = new RegExp(
@@ -22,8 +22,13 @@ export const IGNORED_SIGNS = new RegExp(
 
 // Between two words with no space, as in "lentil,barley" and "東京、大阪".
 const UNSPACED =
-  /(?<=[\p{L}\p{M}])(?![.:!?])\p{Terminal_Punctuation}(?=\p{L})/u;
-const ONLY_PUNCTUATION = /^\p{Terminal_Punctuation}+$/u;
+  /(?<=[\p{L}\p{M}])(?![.:!?])[\p{Terminal_Punctuation}—](?=\p{L})/u;
+const ONLY_PUNCTUATION = /^[\p{Terminal_Punctuation}\p{Dash}…]+$/u;
+// What a sentence puts around a word, as in "(bakers')," and "¿qué".
+const AROUND_WORD =
+  /^[\p{Ps}'¿¡]+(?=\p{L})|(?<=[\p{L}\p{M}])[\p{Pe}'\p{Terminal_Punctuation}]+$/gu;
+// A score or a range: "2-0" is not 20.
+const NUMBER_PAIR = /^\d\d?-\d\d?$/;
 
 const unique = list => [...new Set(list)];
 
@@ -53,10 +58,13 @@ const shortened = text =>
 function searchSpellingsOf(term) {
   const spellings = spellingsOf(term).flatMap(spelling => {
     const typed = shortened(spelling).trim().replace(PUNCTUATION, '');
+    if (NUMBER_PAIR.test(typed)) {
+      return typed;
+    }
     // A phrase may start or end in the middle of a word, at a sign inside it.
     return typed.includes(' ')
       ? [`a${typed}a`.replace(IGNORED_SIGNS, '').slice(1, -1).trim()]
-      : [typed, typed.replace(IGNORED_SIGNS, '')];
+      : [typed, typed.replace(AROUND_WORD, '').replace(IGNORED_SIGNS, '')];
   });
   return unique(spellings).filter(Boolean);
 }

@@ -39,6 +39,10 @@ const SPELLED = {
   '\u06c3': 'ه',
   '\u06d5': 'ه',
   '\u0671': 'ا',
+  // The signs of a number on those keyboards.
+  '\u066a': '%',
+  '\u066b': '.',
+  '\u066c': ',',
   // Bengali and Malayalam letters that older keyboards type in two parts.
   ৎ: 'ত্',
   ൺ: 'ണ്',
