@@ -144,6 +144,13 @@ describe('a pause loses nothing:', () => {
     expectInkAlong(canvas.lift(), pairs(50, 200, ...ink));
   });
 
+  test('a small arrowhead is kept', () => {
+    const arrow = pairs(50, 200, 250, 200, 237, 192.5, 250, 200, 237, 207.5);
+    const head = arrow.slice(2).flatMap((to, at) => line(arrow[at + 1], to, 2));
+    const canvas = draw([thumb(arrow.slice(0, 2), 5), PAUSE, head]);
+    expectInkAlong(canvas.lift(), arrow, 1.5);
+  });
+
   test('a gentle turn is drawn too', () => {
     const [start, corner, end] = pairs(50, 200, 200, 200, 350, 255);
     const canvas = draw([

@@ -7,7 +7,9 @@ import {distance} from '../geometry/rect';
 // drift is no turn, however far it goes.
 
 const ALONG_SLOPE = Math.tan((12 * Math.PI) / 180);
-// A turn began where the finger was last within this share of its leeway.
+// Shares of the leeway. A turn goes this far off course, as the short barb of an
+// arrow does, and it began where the finger was last this near.
+const TURN_SHARE = 2 / 3;
 const CORNER_SHARE = 0.15;
 
 /** `points` are the line's x, y pairs, and the finger is at `heldAt`. */
@@ -37,21 +39,22 @@ function endFor(leg, finger) {
 }
 
 /**
- * Gives the leg's new `end`. Once the finger is `leeway` off its course, it also
- * gives the `turn`: the finger's places from the corner on.
+ * Gives the leg's new `end`. Once the finger has gone `leeway` another way, it
+ * also gives the `turn`: the finger's places from the corner on.
  */
 export function followLeg(leg, finger, leeway) {
   const {stretch} = leg;
   const offCourse = point => across(leg, stretch[0], point);
   stretch.push(finger);
-  if (offCourse(finger) >= leeway) {
+  const hasLeft = distance(stretch[0], finger) >= leeway;
+  if (hasLeft && offCourse(finger) >= TURN_SHARE * leeway) {
     const corner = stretch
       .map(point => offCourse(point) <= CORNER_SHARE * leeway)
       .lastIndexOf(true);
     return {end: endFor(leg, stretch[corner]), turn: stretch.slice(corner)};
   }
   const gone = Math.abs(along(leg, stretch[0], finger));
-  if (gone >= leeway && offCourse(finger) <= gone * ALONG_SLOPE) {
+  if (hasLeft && offCourse(finger) <= gone * ALONG_SLOPE) {
     leg.stretch = [finger];
   }
   return {end: endFor(leg, finger), turn: null};
