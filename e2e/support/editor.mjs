@@ -73,6 +73,12 @@ export const pinch = ([x, y], from, to, steps) =>
     line([x + (side * from) / 2, y], [x + (side * to) / 2, y], steps),
   );
 
+/** `size` is one of the pen's widths. */
+export async function chooseWidth(app, size) {
+  await app.tap('pen-widths');
+  await app.tap(`width-${size}`);
+}
+
 export const isEnabled = async (app, id) =>
   (await app.byId(id).getAttribute('aria-disabled')) !== 'true';
 
@@ -96,19 +102,25 @@ export async function storedFiles({page}) {
   return new Map(entries.map(([name, bytes]) => [name, Buffer.from(bytes)]));
 }
 
-/** Saves the open edit, and gives the image and the thumbnail that it wrote. */
-export async function saveEdit(app, fields = {path: ['Inbox']}) {
+/**
+ * Saves the open edit, and gives the files that it wrote: the `image`, or a long
+ * page's `parts` in no order and its `overview`, and the `thumbnail`.
+ */
+export async function saveEdit(app, {asOne, ...fields} = {path: ['Inbox']}) {
   const before = await storedFiles(app);
   await app.tap('editor-save');
+  if (asOne) {
+    await app.tap('save-as-one');
+  }
   await fileAs(app, fields);
   const written = [...(await storedFiles(app))].filter(
     ([name]) => !before.has(name),
   );
-  const file = isThumbnail => {
-    const [, bytes] = written.find(
-      ([name]) => name.includes('thumb') === isThumbnail,
-    );
-    return {bytes, ...readPixels(bytes)};
-  };
-  return {image: file(false), thumbnail: file(true)};
+  const [parts, [thumbnail], [overview]] = ['webp', 'thumb', 'overview'].map(
+    ending =>
+      written
+        .filter(([name]) => name.split('.')[1] === ending)
+        .map(([, bytes]) => ({bytes, ...readPixels(bytes)})),
+  );
+  return {image: parts[0], parts, thumbnail, overview};
 }

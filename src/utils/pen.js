@@ -21,5 +21,3 @@ export const HIGHLIGHTER_COLORS = {
 
 /** The pen's widths, in screen px at the moment of drawing. */
 export const PEN_WIDTHS = [2, 4, 8, 16];
-
-export const PENS = {highlighter: {}, cover: {}, pen: {}};

@@ -1,6 +1,6 @@
 'worklet';
 
-import {fromEdges, inflate, union} from '../geometry/rect';
+import {fromEdges, inflate} from '../geometry/rect';
 
 // The one path builder. A stroke's curve passes through all its points, in a
 // cubic span from each to the next. It is smooth at a point unless it turns
@@ -88,7 +88,7 @@ export function pieceOf(stroke, first, end) {
     addSpan(curve, stroke.points, index);
   }
   const bounds = inflate(hullOf(curve, 0, curve.length), stroke.width / 2);
-  return {stroke, curve, bounds, path: null, isDry: false};
+  return {stroke, curve, bounds};
 }
 
 export function piecesOf(stroke) {
@@ -101,9 +101,3 @@ export function piecesOf(stroke) {
   }
   return pieces;
 }
-
-export const boundsAround = pieces =>
-  pieces.map(({bounds}) => bounds).reduce(union);
-
-/** A rect that holds all of a stroke's ink. */
-export const boundsOf = stroke => boundsAround(piecesOf(stroke));

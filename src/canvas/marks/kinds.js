@@ -20,8 +20,11 @@ export const layerOf = ({tool}) => tool;
 /** Whether the screen keeps a layer as pixels, or draws it in every frame. */
 export const isCached = layer => KINDS[layer].isCached;
 
-/** Whether a layer tints the image, or hides it. */
+/** Whether a layer tints the image, or is painted over it. */
 export const isTint = layer => Boolean(KINDS[layer].isTint);
+
+/** Whether no pixel under a stroke may have any effect on what is saved. */
+export const isCover = ({tool}) => tool === 'cover';
 
 export const piecesOf = stroke => KINDS[stroke.tool].piecesOf(stroke);
 
@@ -34,11 +37,6 @@ export const boundsOf = stroke => boundsAround(piecesOf(stroke));
 /** Draws for the screen and the file alike. */
 export const drawPiece = (canvas, piece, brush, leastWidth) =>
   KINDS[piece.stroke.tool].draw(canvas, piece, brush, leastWidth);
-
-export function releasePiece(piece) {
-  piece.path?.dispose();
-  piece.path = null;
-}
 
 /**
  * Whether the eraser takes a piece. A swipe began at `start`, goes `from` one

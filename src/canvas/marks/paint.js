@@ -15,11 +15,8 @@ import {
   layerOf,
   LAYERS,
   piecesOf,
-  releasePiece,
 } from './kinds';
 import {applyTint, makeTint, releaseTint} from './tint';
-
-export {drawPiece, releasePiece};
 
 // In px of the saved image. Thinner ink would fade away in the file.
 const LEAST_WIDTH_PX = 2;

@@ -24,8 +24,8 @@ function boxOf(scene, start, finger) {
 }
 
 function down(scene, finger) {
-  const {name, color} = scene.tool;
-  const stroke = startMark(scene, {tool: name, color, width: 0, points: []});
+  const {color} = scene.tool;
+  const stroke = startMark(scene, {tool: 'cover', color, width: 0, points: []});
   return {stroke, start: finger, pieces: []};
 }
 
@@ -55,7 +55,7 @@ function up(scene, drag) {
 
 export const cover = {
   label: 'Cover',
-  hint: 'Drag over what you want to hide',
+  hint: 'Drag over text to hide it',
   ink: {colors: PEN_COLORS, initial: {color: PEN_COLORS.black}},
   down,
   move,

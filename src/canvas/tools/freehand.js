@@ -40,11 +40,11 @@ function move(scene, drawing, finger, now) {
   }
 }
 
-function down(scene, finger, now) {
+function start(scene, kind, finger, now) {
   const {view, tool} = scene;
   const drawing = {
     stroke: startMark(scene, {
-      tool: tool.name,
+      tool: kind,
       color: tool.color,
       width: tool.width / view.scale,
       points: [],
@@ -93,5 +93,11 @@ function up(scene, drawing) {
   }
 }
 
-/** What a finger does with a tool whose ink follows it. */
-export const freehand = {down, move, hold, up, cancel};
+/** What a finger does with a tool whose ink follows it, as marks of a `kind`. */
+export function freehand(kind) {
+  function down(scene, finger, now) {
+    'worklet';
+    return start(scene, kind, finger, now);
+  }
+  return {down, move, hold, up, cancel};
+}

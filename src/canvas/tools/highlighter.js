@@ -2,10 +2,10 @@ import {HIGHLIGHTER_COLORS, PEN_WIDTHS} from '../../utils/pen';
 import {freehand} from './freehand';
 
 export const highlighter = {
-  ...freehand,
+  ...freehand('highlighter'),
   label: 'Highlighter',
   shortLabel: 'Highlight',
-  hint: 'Draw and hold for a straight line',
+  hint: 'Draw and hold for a line',
   ink: {
     colors: HIGHLIGHTER_COLORS,
     sizes: PEN_WIDTHS,

@@ -2,9 +2,9 @@ import {PEN_COLORS, PEN_WIDTHS} from '../../utils/pen';
 import {freehand} from './freehand';
 
 export const pen = {
-  ...freehand,
+  ...freehand('pen'),
   label: 'Pen',
-  hint: 'Draw and hold for a neat shape',
+  hint: 'Draw and hold for shapes',
   ink: {
     colors: PEN_COLORS,
     sizes: PEN_WIDTHS,

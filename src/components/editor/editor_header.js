@@ -17,7 +17,7 @@ export function SaveButton({session}) {
   function showSaveSheet() {
     session.prepareToSave();
     // The image goes to the encoder first, which then works while the sheet renders.
-    setTimeout(() => navigation.navigate('Save', {type: 'image'}), 0);
+    setTimeout(() => navigation.navigate('Save'), 0);
   }
 
   return (
@@ -77,8 +77,6 @@ export const TopHeader = observer(function TopHeader({session}) {
     />
   );
 });
-
-export default () => null;
 
 const styles = StyleSheet.create({
   side: {width: 56},

@@ -28,8 +28,9 @@ const Markup = types
     /** Above the id of every stroke that this image has had. */
     next_id: 0,
     /**
-     * The tools that keep state here. Each may have `options` for the canvas, a `frame` to show in place of the
-     * crop, a `change` that is not yet a step, and pickUp, putDown and accept.
+     * The tools that keep state here. Each may have `options` for the canvas, a
+     * `frame` to show in place of the crop, a `change` that is not yet a step,
+     * and pickUp, putDown and accept.
      */
     tools: {
       ...Object.fromEntries(PEN_NAMES.map(name => [name, penTool(name)])),
@@ -37,9 +38,6 @@ const Markup = types
     },
   }))
   .views(self => ({
-    get next_order() {
-      return self.next_id;
-    },
     get strokes() {
       return self.edit.strokes;
     },
