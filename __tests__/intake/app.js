@@ -34,9 +34,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('../../src/api/Haptics', () => ({tap() {}}));
-jest.mock('../../src/components/canvas/photo_canvas', () => 'Canvas');
+jest.mock('../../src/components/canvas/photo_canvas', () => {
+  const {View} = require('react-native');
+  return ({children, photo, testID}) =>
+    children(<View testID={testID} photo={photo} />);
+});
 jest.mock('../../src/components/editor/toolbar', () => 'Toolbar');
-jest.mock('../../src/components/editor/history_button', () => 'History');
+jest.mock('../../src/components/editor/history_buttons', () => 'History');
 jest.mock('../../src/components/items/encoding_summary', () => 'Summary');
 jest.mock('../../src/components/archive/item_list', () => {
   const {useNavigation} = require('@react-navigation/native');

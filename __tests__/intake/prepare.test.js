@@ -256,6 +256,8 @@ test.each(['HEIC', 'AVIF'])('a system that lacks %s says so', async name => {
     }
     expect(unusual).toEqual({
       'display-p3.png': 'PNG 600x600',
+      'p3-cicp.png': 'PNG 400x400',
+      'hdr-pq.png': 'PNG 400x400',
       'photo.heic': 'JPEG 600x600',
       'plain.bmp': 'PNG 600x600',
       'turned.png': 'as is, turned 6',

@@ -4,7 +4,7 @@ import {useEffect, useState} from 'react';
 import FormScroll from '../../components/forms/form_scroll';
 import Page from '../../components/frame/page';
 import BackArrow from '../../components/header/back_arrow';
-import OutputSummary from '../../components/items/encoding_summary';
+import EncodingSummary from '../../components/items/encoding_summary';
 import ImageActions from '../../components/items/image_actions';
 import ItemFields from '../../components/items/item_fields';
 import Editor from '../../stores/Editor';
@@ -28,7 +28,7 @@ export default observer(function Save({navigation}) {
       footer={<ImageActions session={session} />}>
       <FormScroll>
         <ItemFields edit={session} />
-        <OutputSummary encoding={encoding} disabled={is_saving} />
+        <EncodingSummary encoding={encoding} disabled={is_saving} />
       </FormScroll>
     </Page>
   );

@@ -33,7 +33,9 @@ const EditSession = Edit.named('EditSession')
     },
     /** An unchanged image keeps its files, since every encode dulls the ink. */
     get replaces_image() {
-      return Boolean(self.item) && self.has_marked_up;
+      const {item, encoding} = self;
+      const isReduced = item?.image.parts.length > 1 && !encoding.wants_parts;
+      return Boolean(item) && (self.has_marked_up || isReduced);
     },
   }))
   .actions(self => {
