@@ -83,12 +83,12 @@ test('a backup names each image that it could not save whole', async () => {
   await actions.backUp();
   expect(told).toEqual([
     expect.stringMatching(
-      /3 images not whole: .*“Chart 📈” and “Page”\.\s+Only a small preview .*“..\/Photo”/,
+      /3 images not whole: .*“Chart 📈” and “Page”\.\s+Only the preview .*“..\/Photo”/,
     ),
   ]);
   expect(userFiles()).toHaveLength(1);
   expect((await tapRestore(await backUp())).question).toMatch(
-    /^Nothing to restore The backup lacks .*“Chart 📈” and “Page”/,
+    /^Nothing to restore Image .* in the backup: “Chart 📈” and “Page”/,
   );
 });
 
@@ -99,7 +99,7 @@ describe.each(['ios', 'android'])('on %s, damage in a backup', os => {
       items.push(
         await addImage(saved.ai, {
           title: `No. ${number}`,
-          image: imageOf(number),
+          image: imageOf(number + 1),
         }),
       );
     }
@@ -108,7 +108,7 @@ describe.each(['ios', 'android'])('on %s, damage in a backup', os => {
     await install(os);
     const {question} = await tapRestore(await withFlippedBit(good, ...paths));
     expect(question).toMatch(
-      /^Add 200 items .* image of: “No. 70” and “No. 195”\./,
+      /^Add 200 items .* damaged in the backup: “No. 70” and “No. 195”\./,
     );
     expect(namedFiles().filter(path => !storedFiles().includes(path))).toEqual(
       paths.sort(),
@@ -128,7 +128,9 @@ describe.each(['ios', 'android'])('on %s, damage in a backup', os => {
     const {question} = await tapRestore(
       await writeZip(files.with(1, spoil(files[1]))),
     );
-    expect(question).toMatch(/^Add 4 items .* image of: “Chart 📈”\./);
+    expect(question).toMatch(
+      /^Add 4 items .* damaged in the backup: “Chart 📈”\./,
+    );
     const [chart, ...others] = await holdings();
     expect([chart.files[0], others]).toEqual([null, whole.slice(1)]);
   });

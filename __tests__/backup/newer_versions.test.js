@@ -110,7 +110,7 @@ test('a newer image that is damaged replaces no whole one, and a good copy still
     path = (await markChart()).image.parts[1].filePath;
   });
   const {question} = await tapRestore(await withFlippedBit(zip, path));
-  expect(question).toContain('lacks all or part of the image of: “Chart 📈”.');
+  expect(question).toContain('damaged in the backup: “Chart 📈”.');
   expect(await chart()).toMatchObject({
     note: 'Later',
     image: saved.chart.image,

@@ -6,9 +6,10 @@ import Backups from '../../src/api/backup/Backups';
 import {
   addImage,
   addMany,
-  addParts,
   addPath,
   archivePath,
+  imageOf,
+  thumbnailOf,
   titlesOf,
 } from '../storage/support';
 import {dialog, inUserFiles} from '../support/fakes/document_picker';
@@ -32,7 +33,8 @@ test.each([
 ])('every row and file goes from %s to %s', async (from, to) => {
   await install(from);
   const {ai} = await furnish();
-  await addParts(ai, 3);
+  const thumbnail = {...thumbnailOf(), start: 250};
+  await addImage(ai, {image: {...imageOf(1, 3), thumbnail}});
   const [before, order] = [everything(), await titlesOf()];
   const settings = {...SETTINGS, defaultCategoryId: ai};
   const zip = await backUp(settings);

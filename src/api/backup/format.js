@@ -1,5 +1,5 @@
 // The JSON file of a backup. docs/backup.md is its reference.
-import {FIELDS as STORED} from '../archive/fields';
+import {FIELDS} from '../archive/fields';
 import {mapFiles, nameOf} from './images';
 import {inBatches} from './progress';
 
@@ -10,23 +10,27 @@ export const VERSION = 2;
 // A restore holds it as one string, and Hermes has none much longer.
 export const MAX_MANIFEST_BYTES = 200e6;
 
-export const FIELDS = {
-  ...STORED,
+export const MANIFEST_FIELDS = {
+  ...FIELDS,
   settings: ['webpQuality', 'defaultCategoryId', 'sort'],
-  category: [...STORED.category, 'aliases'],
-  image: [...STORED.image, 'parts'],
+  category: [...FIELDS.category, 'aliases'],
+  image: [...FIELDS.image, 'parts'],
 };
 
 /** Only what the format names, so that nothing derived goes out or comes in. */
-export const fieldsOf = (kind, record) =>
-  record && Object.fromEntries(FIELDS[kind].map(name => [name, record[name]]));
+export const manifestFields = (kind, record) =>
+  record &&
+  Object.fromEntries(MANIFEST_FIELDS[kind].map(name => [name, record[name]]));
 
 const besideManifest = file => ({...file, filePath: nameOf(file.filePath)});
 
 const itemFields = item => ({
-  ...fieldsOf('item', item),
-  image: fieldsOf('image', item.image && mapFiles(item.image, besideManifest)),
-  link: fieldsOf('link', item.link),
+  ...manifestFields('item', item),
+  image: manifestFields(
+    'image',
+    item.image && mapFiles(item.image, besideManifest),
+  ),
+  link: manifestFields('link', item.link),
 });
 
 const linesOf = (records, toFields) =>
@@ -38,8 +42,8 @@ export async function writeManifest({settings, categories, items}, progress) {
 "format": "${FORMAT}",
 "version": ${VERSION},
 "createdAt": ${Date.now()},
-"settings": ${JSON.stringify(fieldsOf('settings', settings))},
-"categories": [${linesOf(categories, each => fieldsOf('category', each))}
+"settings": ${JSON.stringify(manifestFields('settings', settings))},
+"categories": [${linesOf(categories, each => manifestFields('category', each))}
 ],
 "items": [`;
   const body = await inBatches(

@@ -11,7 +11,12 @@ export function mapFiles(image, change) {
   const files = filesOf(image).map(change);
   const parts = files.slice(0, image.parts.length);
   const [thumbnail, overview] = files.slice(parts.length);
-  return describeImage({parts, thumbnail, overview, quality: image.quality});
+  return describeImage({
+    parts,
+    thumbnail: {...thumbnail, start: image.thumbStart},
+    overview,
+    quality: image.quality,
+  });
 }
 
 /**

@@ -1,6 +1,6 @@
 // What each field of a manifest may hold.
 import {isValidSetting} from '../Preferences';
-import {FIELDS, fieldsOf} from './format';
+import {MANIFEST_FIELDS, manifestFields} from './format';
 import {damaged, outsideFolder} from './refusals';
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
@@ -71,7 +71,9 @@ export function refuse(place, fault) {
 
 export function readFields(kind, record, place) {
   refuse(place, !isRecord(record) && `It has no ${kind} data`);
-  const wrong = FIELDS[kind].find(name => !RULES[name](record[name], kind));
+  const wrong = MANIFEST_FIELDS[kind].find(
+    name => !RULES[name](record[name], kind),
+  );
   refuse(place, wrong && `Its “${wrong}” is missing or not valid`);
-  return fieldsOf(kind, record);
+  return manifestFields(kind, record);
 }

@@ -27,9 +27,10 @@ const nameEach = (summary, headings) =>
     .map(([list, heading]) => `${heading}: ${namesOf(summary[list])}.`);
 
 const LEFT_BEHIND = {
-  lost: 'The backup lacks all or part of the image of',
-  lostPreviews: 'The backup lacks only a small preview of',
-  unmended: 'Still damaged here, since the backup has another version’s image',
+  lost: 'Image missing or damaged in the backup',
+  lostPreviews: 'Only the preview is missing or damaged in the backup',
+  unmended:
+    'Still damaged here, as the backup has another version of the image',
   newerHere: 'Newer here, and so kept',
   differing: 'Different in the backup but no newer, and so kept',
   unmovable: 'Moved in the backup to a place that cannot take it here',
@@ -53,8 +54,8 @@ export function describeSaved(saved) {
 /** The `{title, message}` after a backup that is not whole, or else null. */
 export function describeUnsaved(saved) {
   const sentences = nameEach(saved, {
-    lost: 'The image is missing or damaged on this device for',
-    lostPreviews: 'Only a small preview is missing or damaged for',
+    lost: 'Image missing or damaged on this device',
+    lostPreviews: 'Only the preview is missing or damaged',
   });
   const count = saved.lost.length + saved.lostPreviews.length;
   const advice =

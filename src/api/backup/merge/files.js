@@ -56,7 +56,8 @@ export function createFilePlan(backup, {items, listed, wholePaths}) {
     const mendFor = own =>
       !isWholeHere(own) &&
       filesOf(theirs).find(
-        (file, index) => ownCopies[index] === own && backup.holds(file),
+        (file, index) =>
+          ownCopies[index]?.filePath === own.filePath && backup.holds(file),
       );
     const [theirParts, myParts] = [theirs?.parts ?? [], mine?.parts ?? []];
 
