@@ -1,7 +1,7 @@
 // The canvas's components. Everything bound for the UI thread passes through
 // `toUi`, which throws on any function that it reaches and that is no worklet.
 import {Skia} from '@shopify/react-native-skia';
-import {act, fireEvent, render} from '@testing-library/react-native';
+import {act, fireEvent, renderHook} from '@testing-library/react-native';
 import {photoOf} from '../support/photos';
 import {isRed, makeImage} from '../support/pixels';
 import {toUi} from '../support/ui_runtime';
@@ -10,16 +10,14 @@ import {line, openCanvas} from './replay';
 // After the replay, which puts the thread fakes in place.
 const {useTapGesture} = require('react-native-gesture-handler');
 const {jsThreadQueue} = require('../editor/thread_fakes');
-const HistoryButton =
-  require('../../src/components/editor/history_button').default;
+const useRepeatingPress =
+  require('../../src/components/editor/use_repeating_press').default;
 
 const upright = x => line([x, 10], [x, 390], 60);
 const startsOf = ({markup}) => markup.strokes.map(({points}) => points[0]);
 
 function tapperOf(onPress) {
-  render(
-    <HistoryButton name="undo" isEnabled={() => true} onPress={onPress} />,
-  );
+  renderHook(() => useRepeatingPress(onPress));
   const tap = toUi(useTapGesture.mock.lastCall[0]);
   return () => [tap.onBegin(), tap.onActivate(), tap.onFinalize()];
 }
