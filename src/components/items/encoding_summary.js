@@ -47,7 +47,7 @@ const Choices = observer(function Choices({encoding, disabled}) {
     <View role="radiogroup" testID="output-size" style={styles.choices}>
       <Choice
         testID="save-in-parts"
-        label={`One page, ${parts_on_offer} parts`}
+        label={`In ${parts_on_offer} parts`}
         size={formatSize({width: edit.frame.w, height: edit.frame.h})}
         hint={describeScale(imported)}
         selected={wants_parts}
@@ -56,7 +56,7 @@ const Choices = observer(function Choices({encoding, disabled}) {
       />
       <Choice
         testID="save-as-one"
-        label="One small image"
+        label="As one image"
         size={formatSize(asOne)}
         hint={describeScale(imported * asOne.scale)}
         selected={!wants_parts}
