@@ -94,6 +94,31 @@ test('a box drawn around the part in view is off screen, and is shown whole', ()
   expect(canvas.markup.viewpoint.zoom).toBe(1.3);
 });
 
+test('an erase of strokes that lie screens apart is shown whole', () => {
+  const canvas = openLongPage();
+  canvas.underline();
+  canvas.scrollBy(800);
+  canvas.underline();
+  canvas.press('accept', {erasedIds: ['0', '1']});
+  canvas.scrollBy(3000);
+  canvas.press('undo');
+  canvas.wait(600);
+  expect([200, 1000].map(canvas.shownAt)).toEqual(['ink', 'ink']);
+});
+
+test('a stroke that is undone while Crop is open comes into view too', () => {
+  const canvas = openLongPage();
+  canvas.underline();
+  canvas.scrollBy(3000);
+  canvas.press('chooseTool', 'crop');
+  // A phone paints a frame before React has passed on Crop's new box.
+  canvas.press(() => {
+    canvas.markup.undo();
+    canvas.frame();
+  });
+  expect(canvas.watch(600, 200)).toEqual([['ink', 'bare']]);
+});
+
 test('a finger that lands on the way finds the step already made', () => {
   const canvas = openLongPage();
   canvas.underline();

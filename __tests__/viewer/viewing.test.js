@@ -20,7 +20,7 @@ async function saveImages(count) {
     await session.save();
     session.close();
   }
-  await Archive.clearFilters();
+  await Archive.showCategory(null);
   return Archive.rows;
 }
 

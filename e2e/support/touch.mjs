@@ -24,6 +24,26 @@ export const nextFrames = page =>
       ),
   );
 
+/** Stops the clock that times gestures, so that a busy machine cannot slow one. */
+export async function stopClock(page) {
+  const clock = await page.evaluateHandle(() => {
+    const stopped = {at: Date.now(), real: Date.now};
+    Date.now = () => stopped.at;
+    return stopped;
+  });
+  return {
+    async pass(ms) {
+      await nextFrames(page);
+      await clock.evaluate((stopped, by) => (stopped.at += by), ms);
+    },
+    start: () =>
+      clock.evaluate(({at, real}) => {
+        const lag = real() - at;
+        Date.now = () => real() - lag;
+      }),
+  };
+}
+
 const isUncovered = points =>
   points.every(
     at => document.elementFromPoint(...at)?.dataset.testid !== 'touch-cover',
@@ -55,13 +75,18 @@ export async function makeFingers(page) {
     },
 
     /** One finger per path, all moving in step, once no tap's cover is there. */
-    async swipe(...paths) {
+    async slide(...paths) {
       const at = step => paths.map(path => path[step]);
       await page.waitForFunction(isUncovered, at(0));
       await fingers.down(...at(0));
       for (let step = 1; step < paths[0].length; step++) {
         await fingers.move(...at(step));
       }
+    },
+
+    /** The same, and then they lift. */
+    async swipe(...paths) {
+      await fingers.slide(...paths);
       await fingers.up();
       await nextFrames(page);
     },
