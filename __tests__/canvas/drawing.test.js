@@ -81,6 +81,7 @@ describe('the pen', () => {
     canvas.zoomBy({x: 200, y: 200}, 3);
     canvas.swipe(wave(120));
     canvas.press('chooseTool', 'crop');
+    canvas.press(canvas.markup.cropping.reset);
     canvas.press(canvas.markup.cropping.chooseRatio, '1:1');
     canvas.press('finishTool');
     canvas.resize({width: 700, height: 300});

@@ -18,9 +18,11 @@ export function openInkPainter() {
 
   function run(name, input) {
     inkThread.isRunning = true;
-    const result = toUi(INK_JOBS[name])(host, 1, toUi(input));
-    inkThread.isRunning = false;
-    return toUi(result);
+    try {
+      return toUi(toUi(INK_JOBS[name])(host, 1, toUi(input)));
+    } finally {
+      inkThread.isRunning = false;
+    }
   }
 
   return {
@@ -29,7 +31,13 @@ export function openInkPainter() {
       then(resolve, fail) {
         function answer() {
           inkThread.answered++;
-          resolve(run('paintInk', job));
+          let images;
+          try {
+            images = run('paintInk', job);
+          } catch (error) {
+            return fail(error);
+          }
+          resolve(images);
         }
         if (inkThread.isSlow) {
           inkThread.waiting.push({job, answer, fail});

@@ -9,7 +9,6 @@ import {line, openCanvas} from './replay';
 
 // After the replay, which puts the thread fakes in place.
 const {useTapGesture} = require('react-native-gesture-handler');
-const {jsThreadQueue} = require('../editor/thread_fakes');
 const useRepeatingPress =
   require('../../src/components/editor/use_repeating_press').default;
 
@@ -44,15 +43,14 @@ test('the canvas has its test id once it shows, and then asks for no frames', ()
   expect(canvas.tree.getByTestId('canvas')).toBeTruthy();
 });
 
-test('a stroke calls the JS thread once, as it lifts', () => {
+test('a stroke reaches the store once, as it lifts', () => {
   const canvas = openCanvas();
   canvas.frame();
-  canvas.isStoreBusy = true;
   canvas.down([100, 10]);
   upright(100).forEach(point => [canvas.move(point), canvas.wait(16)]);
-  expect(jsThreadQueue).toHaveLength(0);
+  expect(canvas.actions).toHaveLength(0);
   canvas.up([100, 390]);
-  expect(jsThreadQueue).toHaveLength(1);
+  expect(canvas.actions).toHaveLength(1);
 });
 
 test('while the JS thread is busy, undo still takes the stroke just before it', () => {
@@ -103,7 +101,7 @@ test('closing frees every surface, snapshot, path and picture', () => {
   expect([...alive].filter(ref => !ref.isDeleted())).toHaveLength(0);
 });
 
-test('running out of memory in a frame gives a message, and keeps the edit', () => {
+test('running out of memory for ink gives a message, and keeps the edit', () => {
   const canvas = openCanvas();
   canvas.swipe(upright(100));
   canvas.frame();
@@ -149,7 +147,7 @@ test('a pinch asks for no tiles of the scales that it passes, and a pan does', (
     canvas.move([120, y], [280, y]);
     canvas.wait(32);
   }
-  expect(cutTile.mock.calls).toMatchObject([[{scale: 1}]]);
+  expect(cutTile.mock.calls.map(([tile]) => tile.scale)).toEqual([1]);
 });
 
 test('a failed tile keeps the stroke under the finger', async () => {

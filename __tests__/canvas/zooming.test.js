@@ -229,6 +229,7 @@ describe('the Editor', () => {
   test('has sharp ink once the fingers rest, before they lift', () => {
     const canvas = openCanvas();
     canvas.swipe(line([200, 100], [200, 300]));
+    canvas.frame();
     canvas.down([180, 200], [220, 200]);
     canvas.move([40, 200], [360, 200]);
     const greenAcrossEdge = () =>

@@ -64,9 +64,9 @@ test('ink is as thick on a large photo as on a screenshot, and is in the file', 
     const across = ({width: count, height: rows, at}) =>
       Array.from({length: count}, (_, x) => at(x, rows / 2)).filter(isRed)
         .length;
-    return [canvas.look(), flattened(canvas.source, strokes, frame)].map(
-      across,
-    );
+    const shown = canvas.look();
+    canvas.close();
+    return [shown, flattened(canvas.source, strokes, frame)].map(across);
   }
   expect(thicknessOn(1170, 2532)).toEqual([12, 14]);
   expect(thicknessOn(6000, 4000)).toEqual([12, 42]);

@@ -1,18 +1,19 @@
 // The phone's whole app on the fakes, as a user meets it. The canvas, the
 // list and a sheet's native modal are stood in for. Import this first.
 import {device, filesIn} from './support';
+import '@testing-library/react-native/dont-cleanup-after-each';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {applySnapshot} from 'mobx-state-tree';
 import {Buffer} from 'node:buffer';
 import fs from 'node:fs';
 import {AppState, BackHandler} from 'react-native';
+import Preferences from '../../src/api/Preferences';
 import Repository from '../../src/api/archive/Repository';
 import {currentSheet} from '../../src/components/sheets/present';
 import Root from '../../src/screens/Root';
 import Archive from '../../src/stores/Archive';
 import {restartEditor} from '../../src/stores/Editor';
 import Launch from '../../src/stores/Launch';
-import Settings from '../../src/stores/Settings';
 import {leaveShare} from '../support/fakes/share_menu';
 import {query, quit} from '../support/phone';
 import {makeImage} from '../support/pixels';
@@ -193,7 +194,7 @@ export async function pick(...photos) {
 export async function withCategory() {
   await Repository.open();
   const {id} = await Repository.createCategory({name: 'Inbox', parentId: null});
-  await Settings.change({defaultCategoryId: id});
+  await Preferences.store({defaultCategoryId: id});
   quit();
 }
 

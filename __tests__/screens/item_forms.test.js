@@ -107,6 +107,10 @@ test.each([
     await showApp(detailsOf(item));
     await type('field-url', 'example.net/new');
     await press('open-link');
+    await waitFor(
+      () => expect(screen.queryByText('Never')).toBeNull(),
+      PATIENCE,
+    );
     await type('field-url', url);
     expect(Boolean(screen.queryByText('Never'))).toBe(!lastOpenedAt);
     await press('save');

@@ -61,7 +61,7 @@ describe.each(['version_1', 'version_2'])('%s', version => {
     const rows = await Repository.withAllRows(all => all);
     reinstall();
     await Repository.open();
-    await Repository.addRows(() => rows);
+    await Repository.restoreRows(() => rows);
     expect(keys()).toEqual(stored);
   });
 

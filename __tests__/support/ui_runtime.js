@@ -37,8 +37,11 @@ function copyWorklet({__initData: source, __closure: captured = []}, path) {
       ? remoteTo(value, name)
       : toUi(value, `${path} > ${name}`);
   });
+  const self = {__closure: closure};
+  // As in valueUnpacker, a worklet calls itself by way of `_recur`.
   // eslint-disable-next-line no-eval
-  return (0, eval)(shareLoopVariables(source.code)).bind({__closure: closure});
+  self._recur = (0, eval)(shareLoopVariables(source.code)).bind(self);
+  return self._recur;
 }
 
 function copy(value, path) {

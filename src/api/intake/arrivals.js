@@ -17,9 +17,17 @@ import {
 
 async function takeImage(id, source) {
   const given = source.file ?? (await source.load());
-  const file = await Disk.moveIn(given, await newPath(id, 'image'));
-  // A browser with no room for a copy goes on with the file that it was lent.
-  return {file, isLent: file === given};
+  try {
+    const file = await Disk.moveIn(given, await newPath(id, 'image'));
+    // A browser with no room for a copy goes on with the file that it was lent.
+    return {file, isLent: file === given};
+  } catch (error) {
+    // What is in the inbox stays there, for another try.
+    if (!source.file) {
+      await Disk.release(given);
+    }
+    throw error;
+  }
 }
 
 async function takeLink(id, {share, file}) {

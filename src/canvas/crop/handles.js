@@ -1,6 +1,13 @@
 'worklet';
 
-import {ACROSS, centreOf, clamp, DOWN, overlaps} from '../geometry/rect';
+import {
+  ACROSS,
+  centreOf,
+  clamp,
+  distance,
+  DOWN,
+  overlaps,
+} from '../geometry/rect';
 
 // Where the crop box can be held, in screen px. A handle is only ever on the
 // box's true edge. A side that is off screen has a sign at the area's edge.
@@ -59,6 +66,13 @@ export function controlsOf(box, area) {
     signs: all.filter(handle => goesOn(handle) && !isCorner(handle)),
   };
 }
+
+export const isOnHandle = (box, area, finger) =>
+  controlsOf(box, area).handles.some(
+    handle =>
+      distance(handlePoint(shownBox(box, area), handle), finger) <=
+      TARGET_PX / 2,
+  );
 
 function sideAt(fromMiddle, length) {
   const handle = Math.min(TARGET_PX / 2, length * HANDLE_SHARE);

@@ -13,6 +13,7 @@ import {glideTo} from '../touch/glide';
 import {announceRest} from '../touch/motion';
 import {layOut} from './layout';
 import {takePages} from './pages';
+import {aimAgain} from './steps';
 
 // A scene is all that the Editor or the Viewer shows. It lives on the UI
 // thread, where touches change it in place, and it knows nothing of React.
@@ -88,6 +89,7 @@ export function configure(scene, {pages, photo, frame, tool, ...display}) {
     scene.photo = photo;
     layOut(scene, frame, tool);
     takeTool(scene, tool);
+    aimAgain(scene);
   } else if (takePages(scene, pages)) {
     holdNewPage(scene);
   }

@@ -14,6 +14,8 @@ const MOST_STROKES = 4;
 const MARGIN_PX = 24;
 // The glide, and a moment to see what is about to change.
 const WAIT_MS = 350;
+// A moment to see that it has changed, before the view moves on.
+const LINGER_MS = 150;
 
 function spotsAlong({points, clip}) {
   const spans = points.length / 2 - 1;
@@ -46,31 +48,37 @@ function glideToSpots(scene, spots) {
   }
   const bounds = spots.map(spot => ({...spot, w: 0, h: 0})).reduce(union);
   const fit = scaleToFit(bounds, inflate(limits.area, -MARGIN_PX));
-  const scale = Math.min(rest.scale, Math.max(fit, limits.oneX));
+  const scale = Math.min(rest.scale, Math.max(fit, limits.least));
   return glideTo(view, centreOn(limits, centreOf(bounds), scale));
 }
 
 /** Makes the changes that are due. Returns whether it has set the view gliding. */
 export function takeDueSteps(scene, now) {
-  while (scene.steps.length > 0) {
-    const [step] = scene.steps;
-    const glide = step.dueAt ? null : glideToSpots(scene, step.spots);
+  while (now >= scene.steps[0]?.dueAt) {
+    const [step, next] = scene.steps;
+    const glide = step.isAimedAt ? null : glideToSpots(scene, step.spots);
     if (glide) {
       scene.glide = glide;
-      step.dueAt = now + WAIT_MS;
-    }
-    if (now < step.dueAt) {
-      return Boolean(glide);
+      Object.assign(step, {isAimedAt: true, dueAt: now + WAIT_MS});
+      return true;
     }
     scene.steps.shift().change();
+    if (next && step.isAimedAt) {
+      next.dueAt = now + LINGER_MS;
+    }
   }
   return false;
+}
+
+/** For when a new layout or crop box may have sent the view elsewhere. */
+export function aimAgain({steps}) {
+  steps.forEach(step => Object.assign(step, {isAimedAt: false, dueAt: 0}));
 }
 
 /** Calls `change` once some of `spots` are in view, after any step before it. */
 export function showStep(scene, spots, change) {
   if (scene.steps.length > 0 || glideToSpots(scene, spots)) {
-    scene.steps.push({spots, change, dueAt: 0});
+    scene.steps.push({spots, change, isAimedAt: false, dueAt: 0});
   } else {
     change();
   }

@@ -8,7 +8,7 @@ import {
   viewDuringDrag,
 } from '../crop/drag';
 import {drawBox} from '../crop/draw_box';
-import {shownBox} from '../crop/handles';
+import {isOnHandle, shownBox} from '../crop/handles';
 import {boxAroundView, carriedBy, viewOfBox} from '../crop/view';
 import {centreOf, sameRect} from '../geometry/rect';
 import {rectToScreen, sameView, toImage} from '../geometry/viewport';
@@ -58,6 +58,12 @@ function glideToBox(scene) {
     viewOfBox(limits, limits.subject, near, view.scale),
   );
 }
+
+const boxOnScreen = scene => rectToScreen(scene.view, boxOf(scene));
+
+/** A handle wins over the scroll mark beside it. */
+const claims = (scene, finger) =>
+  isOnHandle(boxOnScreen(scene), scene.limits.area, finger);
 
 function down(scene, finger, now) {
   const {limits, view, tool} = scene;
@@ -120,8 +126,7 @@ function rest(scene, view) {
 }
 
 function draw(canvas, scene) {
-  const box = rectToScreen(scene.view, boxOf(scene));
-  drawBox(canvas, scene.brush.paint, box, scene.limits.area);
+  drawBox(canvas, scene.brush.paint, boxOnScreen(scene), scene.limits.area);
 }
 
 export const crop = {
@@ -130,6 +135,7 @@ export const crop = {
   ownView,
   revise,
   rest,
+  claims,
   down,
   move,
   hold,

@@ -51,6 +51,10 @@ function startOneFinger(scene, now) {
   }
 }
 
+const takesScrollMark = (scene, finger) =>
+  isOnScrollMark(scene, finger) &&
+  !TOOLS[scene.tool?.name]?.claims?.(scene, finger);
+
 export function beginGesture(scene, {id, x, y}, now) {
   const finger = {x, y};
   const gesture = {
@@ -82,7 +86,10 @@ export function beginGesture(scene, {id, x, y}, now) {
   scene.lastTap = null;
   if (contains(scene.screen, finger)) {
     takeOver(scene);
-    if ((scene.tool && gesture.stoppedFling) || isOnScrollMark(scene, finger)) {
+    if (
+      (scene.tool && gesture.stoppedFling) ||
+      takesScrollMark(scene, finger)
+    ) {
       gesture.isUndecided = true;
     } else {
       startOneFinger(scene, now);
@@ -102,7 +109,7 @@ export function decideGesture(scene, point, now) {
     return false;
   }
   gesture.isUndecided = false;
-  if (Math.abs(y) > Math.abs(x) && isOnScrollMark(scene, gesture.focus)) {
+  if (Math.abs(y) > Math.abs(x) && takesScrollMark(scene, gesture.focus)) {
     gesture.scrollMark = takeScrollMark(scene, gesture.focus);
   } else {
     startOneFinger(scene, now);

@@ -59,7 +59,7 @@ function takeSecondTap(event) {
 /** The same for Android's Back. Call it above the navigator, to hear Back first. */
 export function useBackShield() {
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS === 'web') {
       return undefined;
     }
     let firstAt = -Infinity;

@@ -8,7 +8,8 @@ import FactRow from '../cells/fact_row';
 export default observer(function ItemFacts({item, draft}) {
   const {image, link, createdAt} = item;
   const shown = draft.link;
-  const lastOpenedAt = shown?.url === link?.url && item.lastOpenedAt;
+  const lastOpenedAt =
+    draft.last_opened_at ?? (shown?.url === link?.url && item.lastOpenedAt);
   return (
     <View style={styles.facts}>
       {image && (
