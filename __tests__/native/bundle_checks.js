@@ -13,9 +13,7 @@ const GLOBAL_ACCESS =
   /(?<![.\w])(window|document|navigator|globalThis|global|process)(\.\w|\[)/;
 
 // Only the UI thread's runtime has these, and only components are sure to run there.
-const isOnUiThread = ({file, name}) =>
-  file.startsWith('src/components/') &&
-  /^((request|cancel)AnimationFrame|(set|clear)(Timeout|Interval))$/.test(name);
+const UI_GLOBALS = ['requestAnimationFrame', 'cancelAnimationFrame'];
 
 /** Each platform calls this from its own file, so that both build at once. */
 export function checkBundle(platform) {
@@ -49,14 +47,14 @@ export function checkBundle(platform) {
 
   test("compiles each worklet, and ours use only their runtime's globals", () => {
     const worklets = workletsIn(bundle);
-    const globals = compileWorklets(worklets, `${bundle}.worklets.js`).filter(
-      ({file}) => ours.includes(file),
-    );
-    expect(globals).toContainEqual({
-      file: 'src/components/canvas/stage.js',
-      name: 'requestAnimationFrame',
-    });
-    expect(globals.filter(used => !isOnUiThread(used))).toEqual([]);
+    const globalsIn = files =>
+      compileWorklets(
+        worklets.filter(({file}) => files.test(file)),
+        `${bundle}.worklets.js`,
+      );
+    expect(globalsIn(/^node_modules\//)).toContain('console');
+    expect(globalsIn(/^src\/components\//)).toEqual(UI_GLOBALS);
+    expect(globalsIn(/^src\/(?!components)/)).toEqual([]);
   });
 
   test("holds this system's share-in, and no browser-only module", () => {

@@ -15,7 +15,7 @@ export const HERMESC = `node_modules/hermes-compiler/hermesc/${
 }`;
 
 const SOURCE = /^\s*code: ("\(?(async )?function.*"),?$/;
-const UNKNOWN_GLOBAL = /:(\d+):\d+: warning: the variable "(.+?)" was not/g;
+const UNKNOWN_GLOBAL = /warning: the variable "(.+?)" was not/g;
 
 /** The {code, file} of each worklet in a bundle that is not minified. */
 export function workletsIn(bundle) {
@@ -40,11 +40,11 @@ export function workletsIn(bundle) {
 
 /**
  * Compiles worklets by way of the file `path`, and throws if one is refused. Gives
- * the {file, name} of each global that they use and that Hermes itself lacks.
+ * the name of each global that they use and that Hermes itself lacks.
  */
 export function compileWorklets(worklets, path) {
-  // One a line. The compiler reports unknown globals only in strict code.
-  const lines = worklets.map(({code}) => `(${code.replaceAll('\n', ' ')});`);
+  // The compiler reports unknown globals only in strict code.
+  const lines = worklets.map(({code}) => `(${code});`);
   writeFileSync(path, `'use strict';${lines.join('\n')}`);
   const {status, stderr} = spawnSync(
     HERMESC,
@@ -54,8 +54,5 @@ export function compileWorklets(worklets, path) {
   if (status !== 0) {
     throw new Error(stderr.slice(stderr.indexOf('error:')));
   }
-  return Array.from(stderr.matchAll(UNKNOWN_GLOBAL), ([, line, name]) => ({
-    file: worklets[line - 1].file,
-    name,
-  }));
+  return Array.from(stderr.matchAll(UNKNOWN_GLOBAL), ([, name]) => name);
 }

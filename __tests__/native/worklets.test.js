@@ -6,18 +6,16 @@ import {compileWorklets} from './worklets';
 
 const path = `${scratchFolder()}/worklets.js`;
 
-test('a global that Hermes lacks is found, with its file', () => {
+test('a global that Hermes lacks is found', () => {
   const worklets = [
-    {file: 'a.js', code: 'function a(){return new Map([[Math.PI,1]]);}'},
-    {file: 'b.js', code: 'function b(x){return structuredClone(x);}'},
+    {code: 'function a(){return new Map([[Math.PI,1]]);}'},
+    {code: 'function b(x){return structuredClone(x);}'},
   ];
-  expect(compileWorklets(worklets, path)).toEqual([
-    {file: 'b.js', name: 'structuredClone'},
-  ]);
+  expect(compileWorklets(worklets, path)).toEqual(['structuredClone']);
 });
 
 test('a worklet that Hermes cannot compile is found', () => {
-  const worklets = [{file: 'a.js', code: 'function a(){return /(/;}'}];
+  const worklets = [{code: 'function a(){return /(/;}'}];
   expect(() => compileWorklets(worklets, path)).toThrow('regular expression');
 });
 
