@@ -22,9 +22,6 @@ const isOlder = ({newest}, entry) => entry.order < newest?.order;
 
 const differsFromTiles = entry => entry.isShown !== entry.cached > 0;
 
-/** Each of the `cutouts` holds the one before it, and the last one counts. */
-export const cutoutOf = ({cutouts}) => cutouts[cutouts.length - 1];
-
 function cutoutAround({grids, leastWidth}, entries) {
   const scale = Math.min(...grids.map(({view}) => view.scale));
   return inflate(boundsAround(entries), leastWidth / 2 + BLUR_PX / scale);
@@ -49,7 +46,7 @@ export function piecesIn(scene, cutout, most = Infinity) {
 
 /** The pieces to draw over the tiles. */
 export function piecesOnTop(ink) {
-  const cutout = cutoutOf(ink);
+  const {cutout} = ink;
   const isInCutout = entry =>
     cutout && isOlder(ink, entry) && contains(cutout, entry.bounds);
   return Array.from(ink.changed)
@@ -74,13 +71,25 @@ function tryOnTop(ink, entries) {
 function tryCutout(scene, entries) {
   const {ink} = scene;
   const around = cutoutAround(ink, entries);
-  const cutout = union(cutoutOf(ink) ?? around, around);
+  const cutout = union(ink.cutout ?? around, around);
   setDirect(entries, true);
   if (piecesIn(scene, cutout, MOST_PIECES)) {
-    ink.cutouts.push(cutout);
+    ink.cutout = cutout;
   } else {
     setDirect(entries, false);
   }
+}
+
+/** Keeps the cutout only around what the tiles still have wrong. */
+export function shrinkCutout(ink) {
+  const left = Array.from(ink.changed).filter(
+    entry =>
+      ink.cutout &&
+      isOlder(ink, entry) &&
+      differsFromTiles(entry) &&
+      contains(ink.cutout, entry.bounds),
+  );
+  ink.cutout = left.length > 0 ? cutoutAround(ink, left) : null;
 }
 
 /** Decides which of the marks that were just shown or hidden need not wait. */
@@ -93,10 +102,8 @@ export function planDirect(scene) {
   setDirect(toggled, false);
   const shown = toggled.filter(({isShown}) => isShown);
   if (shown.length > 0) {
-    // Dense ink may have returned to a cutout. The tiles then still have it.
-    while (cutoutOf(ink) && !piecesIn(scene, cutoutOf(ink), MOST_PIECES)) {
-      ink.cutouts.pop();
-    }
+    // Dense ink may have returned to the cutout. The tiles then still have it.
+    shrinkCutout(ink);
     tryOnTop(
       ink,
       shown.filter(entry => !isOlder(ink, entry)),
@@ -108,17 +115,4 @@ export function planDirect(scene) {
   if (older.length > 0) {
     tryCutout(scene, older);
   }
-}
-
-/** After an update, keeps the cutout only around what the tiles still lack. */
-export function shrinkCutout({ink}) {
-  const cutout = cutoutOf(ink);
-  const left = Array.from(ink.changed).filter(
-    entry =>
-      cutout &&
-      isOlder(ink, entry) &&
-      differsFromTiles(entry) &&
-      contains(cutout, entry.bounds),
-  );
-  ink.cutouts = left.length > 0 ? [cutoutAround(ink, left)] : [];
 }

@@ -6,7 +6,7 @@ import {rectToImage, rectToScreen} from '../geometry/viewport';
 import {drawPiece, isTint, layerOf, LAYERS} from '../marks/kinds';
 import {layInk} from '../marks/paint';
 import {clipOut, clipTo} from '../skia/drawing';
-import {cutoutOf, piecesIn, piecesOnTop} from './direct';
+import {piecesIn, piecesOnTop} from './direct';
 import {gridsFor} from './grids';
 import {FRINGE_PX} from './paint_tile';
 
@@ -41,7 +41,7 @@ function drawLayer(
   {layer, grids, inCutout, onTop},
   part,
 ) {
-  const cutout = cutoutOf(ink);
+  const {cutout} = ink;
   const drawImages = isNewest =>
     drawTiles(
       canvas,
@@ -105,7 +105,7 @@ function inkedParts(ink, {layer, grids, inCutout, onTop}, scale, visible) {
 export function drawInk(canvas, scene, scale, visible) {
   const {ink, brush} = scene;
   const grids = gridsFor(ink, scale, visible);
-  const cutout = cutoutOf(ink);
+  const {cutout} = ink;
   const direct = [cutout ? piecesIn(scene, cutout) : [], piecesOnTop(ink)];
   LAYERS.forEach(layer => {
     const [inCutout, onTop] = direct.map(pieces =>

@@ -25,7 +25,7 @@ export const createInk = nextId => ({
   grids: [],
   gridCount: 0,
   /** See direct.js. */
-  cutouts: [],
+  cutout: null,
   /** The newest entry in the tiles, which has images of its own there. */
   newest: null,
   /** What the background was last told: the newest entry, and where any ink lies. */

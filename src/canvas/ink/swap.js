@@ -34,7 +34,7 @@ function swapInUpdate(scene) {
   });
   ink.newest = ink.asked.newest;
   ink.job = null;
-  shrinkCutout(scene);
+  shrinkCutout(ink);
   scene.needsPaint = true;
 }
 
