@@ -18,11 +18,11 @@ async function inPixelWorker({page}, change) {
   await eventually(async () => {
     for (const worker of page.workers()) {
       if ((await worker.evaluate(() => globalThis.name)) === 'pixels') {
-        await worker.evaluate(change);
-        return true;
+        return worker.evaluate(change);
       }
     }
-  }, 'the worker has started');
+    assert.fail('The worker has not started');
+  });
 }
 
 async function storedSizes(app) {
@@ -75,8 +75,11 @@ test('an 8640×675 panorama shows in the Editor, the preview and the saved file'
   assert.equal(await app.byId('save-in-parts').count(), 0);
   await eventually(async () => {
     const {at, width} = readPixels(await app.byId('preview-part').screenshot());
-    return isNear(at(9, 20), '#3C5AC8') && isNear(at(width - 9, 20), '#C83C3C');
-  }, 'the preview shows both ends');
+    assert.ok(
+      isNear(at(9, 20), '#3C5AC8') && isNear(at(width - 9, 20), '#C83C3C'),
+      'the preview shows both ends',
+    );
+  });
   await app.page.getByRole('button', {name: 'Back'}).tap();
   const {image} = await saveEdit(app);
   assert.deepEqual([image.width, image.height], [4096, 320]);

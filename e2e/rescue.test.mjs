@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
 import {backUp, chooseBackup, fixture} from './support/backups.mjs';
-import {storedFiles} from './support/editor.mjs';
+import {allImageFiles, storedFiles} from './support/editor.mjs';
 import {
   answer,
   expectRows,
@@ -114,12 +114,12 @@ test('an archive that does not open is set aside by a restore, until it is remov
   await expectRows(app, 'remove-set-aside', [/takes another [\d.]+ KB/]);
   await app.tap('remove-set-aside');
   await answer(app, 'sheet-cancel');
-  assert.equal((await storedFiles(app)).size, 4);
+  assert.equal((await allImageFiles(app)).length, 4);
 
   await app.tap('remove-set-aside');
   await answer(app, 'confirm-delete');
   await app.byId('remove-set-aside').waitFor({state: 'hidden'});
-  assert.equal((await storedFiles(app)).size, 2);
+  assert.equal((await allImageFiles(app)).length, 2);
   await expectChartToOpen(app);
 });
 

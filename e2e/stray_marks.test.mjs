@@ -2,14 +2,9 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
 import {importImage, isEnabled, saveEdit} from './support/editor.mjs';
+import {eventually} from './support/eventually.mjs';
 import {isRed, makeImage, runsOf} from './support/images.mjs';
-import {
-  assertNear,
-  bandsOf,
-  drag,
-  eventually,
-  untilStill,
-} from './support/looking.mjs';
+import {assertNear, bandsOf, drag, untilStill} from './support/looking.mjs';
 import {line, stopClock} from './support/touch.mjs';
 
 const BLUE = '#3C5AC8';

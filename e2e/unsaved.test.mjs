@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
-import {chooseImage, importImage, saveEdit} from './support/editor.mjs';
+import {chooseImage, importImage, saveEdit, share} from './support/editor.mjs';
 import {
   addLink,
   answer,
@@ -53,20 +53,17 @@ test('a batch keeps its category through a kill, and the rest are saved with the
   await addLink(app, {url: 'example.net', path: ['Work']});
   await named(app, 'crumb', 'All categories').tap();
   await named(app, 'category-chip', 'Recipes').tap();
-  const notes = {
-    name: 'notes.png',
-    mimeType: 'image/png',
-    buffer: Buffer.from('<html>'),
-  };
-  await chooseImage(app, [...filesOf(3), notes]);
+  await chooseImage(app, filesOf(3));
   await app.tap('editor-save');
   await typeAndKill(app, 'Less salt');
+  await share(app, 'drop', {buffer: Buffer.from('<html>')});
+  await app.byText('1 of 4').waitFor();
 
   await app.tap('editor-save');
   await fillIn(app, {title: 'Soup'});
   await app.tap('save-rest');
   await app.tap('save');
-  await app.byText('Still waiting: “Soup (4)” from “notes.png”').waitFor();
+  await app.byText('Still waiting: “Soup (4)” from “shared.png”').waitFor();
   await answer(app, 'sheet-cancel');
   await app.tap('editor-close');
   await expectRows(app, 'crumb', [/All/, /Recipes/]);

@@ -8,8 +8,9 @@ import {
   saveEdit,
   storedFiles,
 } from './support/editor.mjs';
+import {eventually} from './support/eventually.mjs';
 import {isNear, makeImage, readPixels} from './support/images.mjs';
-import {assertNear, bandsOf, drag, eventually} from './support/looking.mjs';
+import {assertNear, bandsOf, drag} from './support/looking.mjs';
 import {spoilFile} from './support/stored.mjs';
 import {line} from './support/touch.mjs';
 

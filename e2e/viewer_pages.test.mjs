@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
 import {canvasOf, importImage, pinch, saveEdit} from './support/editor.mjs';
+import {eventually} from './support/eventually.mjs';
 import {addLink, answer, fillIn, named} from './support/filing.mjs';
 import {isNear, makeImage} from './support/images.mjs';
-import {eventually} from './support/looking.mjs';
+import {untilStill} from './support/looking.mjs';
 import {line, nextFrames} from './support/touch.mjs';
 
 const COLORS = {Red: '#C83C3C', Green: '#3CA050', Blue: '#3C5AC8'};
@@ -31,7 +32,7 @@ test('the picture is on black, under bars that a tap hides and a note that a tap
 
   // What lies between the bars.
   const picture = async () => {
-    const column = (await viewer.look()).column(100).slice(120, 1300);
+    const column = (await viewer.look()).column(100).slice(104, 1300);
     assert.deepEqual(column[0], [0, 0, 0]);
     return String(column.map(pixel => isNear(pixel, COLORS.Green)));
   };
@@ -96,6 +97,8 @@ test('swipes and buttons go through the images in the list’s order, and Back s
   await until('Red', 'Red');
   await app.page.getByRole('button', {name: 'Next image'}).tap();
   await until('Green', 'Green');
+  await viewer.swipe(...pinch(viewer.middle, 200, 80, 3));
+  await untilStill(viewer);
   await viewer.swipe(high(LEFTWARD));
   await titled(app, 'Blue');
 

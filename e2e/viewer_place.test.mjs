@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
 import {canvasOf, importImage, pinch, saveEdit} from './support/editor.mjs';
+import {eventually} from './support/eventually.mjs';
 import {named} from './support/filing.mjs';
 import {makeImage} from './support/images.mjs';
-import {assertNear, bandsOf, drag, eventually} from './support/looking.mjs';
+import {assertNear, bandsOf, drag} from './support/looking.mjs';
 import {line} from './support/touch.mjs';
 
 const BLUE = '#3C5AC8';

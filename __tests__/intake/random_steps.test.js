@@ -45,6 +45,9 @@ const inOrder = numbers => [...numbers].sort((a, b) => a - b);
 const controls = () =>
   (isSheetOpen() ? SHEET_CONTROLS : SCREEN_CONTROLS).filter(find);
 
+// What a kill does to a link is in links.test.js and unsaved.test.js.
+const isOnLink = () => Boolean(find('field-url'));
+
 /** A user who does whatever is possible, and remembers what they gave up. */
 function createUser() {
   const user = {arrived: [], discarded: [], noted: new Set(), offered: []};
@@ -101,7 +104,7 @@ function createUser() {
     tapTwice: tapWith(tapTwice),
     share: roll => share(...newImages(roll)),
     pick: roll => controls().includes('add') && pick(...newImages(roll)),
-    kill: restart,
+    kill: () => !isOnLink() && restart(),
 
     async back(roll) {
       const isOnEditor = controls().includes('editor-cancel');
@@ -135,7 +138,7 @@ function createUser() {
     },
 
     async killWhileSaving(roll) {
-      if (controls().includes('save')) {
+      if (controls().includes('save') && !isOnLink()) {
         dieAfter(roll % 30);
         await tap('save');
         await restart();

@@ -104,6 +104,7 @@ test.each([
   'an address that is opened and then %s has its own time',
   async (_, url, lastOpenedAt) => {
     const item = await addLink((await addPath('Inbox'))[0]);
+    jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await showApp(detailsOf(item));
     await type('field-url', 'example.net/new');
     await press('open-link');

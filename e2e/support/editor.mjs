@@ -82,8 +82,8 @@ export async function chooseWidth(app, size) {
 export const isEnabled = async (app, id) =>
   (await app.byId(id).getAttribute('aria-disabled')) !== 'true';
 
-/** The bytes of each stored image file, by name. */
-export async function storedFiles({page}) {
+/** The `[name, bytes]` of every image file, also in an archive that is set aside. */
+export async function allImageFiles({page}) {
   const entries = await page.evaluate(async () => {
     const found = [];
     async function walk(folder) {
@@ -99,8 +99,11 @@ export async function storedFiles({page}) {
     await walk(await navigator.storage.getDirectory());
     return found;
   });
-  return new Map(entries.map(([name, bytes]) => [name, Buffer.from(bytes)]));
+  return entries.map(([name, bytes]) => [name, Buffer.from(bytes)]);
 }
+
+/** The bytes of each stored image file, by name. */
+export const storedFiles = async app => new Map(await allImageFiles(app));
 
 /**
  * Saves the open edit, and gives the files that it wrote: the `image`, or a long

@@ -1,12 +1,15 @@
-import assert from 'node:assert/strict';
 import {setTimeout} from 'node:timers/promises';
 
-const MOST_TRIES = 100;
+const PATIENCE_MS = 30000;
 
-/** Asks until the answer is yes, since detail comes a few frames after a gesture. */
-export async function eventually(isMet, message) {
-  for (let tries = 1; !(await isMet()); tries++) {
-    assert.ok(tries < MOST_TRIES, message);
-    await setTimeout(200);
+/** Runs `check` until it no longer throws. */
+export async function eventually(check) {
+  for (const end = Date.now() + PATIENCE_MS; Date.now() < end;) {
+    try {
+      return await check();
+    } catch {
+      await setTimeout(100);
+    }
   }
+  return check();
 }

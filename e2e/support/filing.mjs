@@ -1,5 +1,6 @@
 // What a user does to file an item, for the tests of every screen.
 import assert from 'node:assert/strict';
+import {eventually} from './eventually.mjs';
 
 /** The elements with a test id that show exactly this text somewhere inside. */
 export const named = (app, id, text) =>
@@ -102,11 +103,10 @@ export async function expectRows(app, id, patterns) {
     texts.length === patterns.length &&
     texts.every((text, index) => patterns[index].test(text));
 
-  for (let tries = 0; tries < 200 && !matches(await read()); tries++) {
-    await app.page.waitForTimeout(100);
-  }
-  const texts = await read();
-  assert.ok(matches(texts), `[${texts.join(' | ')}] is not [${patterns}]`);
+  await eventually(async () => {
+    const texts = await read();
+    assert.ok(matches(texts), `[${texts.join(' | ')}] is not [${patterns}]`);
+  });
 }
 
 /** Taps a choice in the open sheet, and waits for it to go. */

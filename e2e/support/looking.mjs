@@ -3,20 +3,8 @@ import assert from 'node:assert/strict';
 import {isNear, runsOf} from './images.mjs';
 import {nextFrames, PHONE_DENSITY} from './touch.mjs';
 
-const PATIENCE_MS = 30000;
-
 export function assertNear(actual, expected, within) {
   assert.ok(Math.abs(actual - expected) <= within, `${actual} for ${expected}`);
-}
-
-/** Runs `check` until it no longer throws. */
-export async function eventually(check) {
-  for (const end = Date.now() + PATIENCE_MS; Date.now() < end;) {
-    try {
-      return await check();
-    } catch {}
-  }
-  return check();
 }
 
 /** The stretches of one colour down a column of the canvas, in its points. */

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {eventually} from './eventually.mjs';
 
 async function readFolder() {
   const root = await navigator.storage.getDirectory();
@@ -10,14 +11,10 @@ async function readFolder() {
 }
 
 /** Waits until the files of unsaved work, as `{name, text}`, pass `isReady`. */
-export async function untilWaiting({page}, isReady) {
-  for (let tries = 0; tries < 300; tries++) {
-    // A file can go while it is being read.
-    const files = await page.evaluate(readFolder).catch(() => null);
-    if (files && isReady(files)) {
-      return;
-    }
-    await page.waitForTimeout(100);
-  }
-  assert.fail(`The waiting files never passed ${isReady}`);
-}
+export const untilWaiting = ({page}, isReady) =>
+  eventually(async () =>
+    assert.ok(
+      isReady(await page.evaluate(readFolder)),
+      `The waiting files never passed ${isReady}`,
+    ),
+  );

@@ -1,8 +1,13 @@
 /** @jest-environment node */
 import fc from 'fast-check';
-import {recogniseShape} from '../../../src/canvas/shapes/recognise';
+import {
+  recogniseShape,
+  sampleStroke,
+} from '../../../src/canvas/shapes/recognise';
 import {OTHERS, pairsOf, SHAPES} from './figures';
 import {curveOf, densely, diceOf, rotated, strokeOf, touchesOf} from './thumb';
+
+const shapeOf = (points, px) => recogniseShape(sampleStroke(points, px));
 
 // The thresholds were tuned on seeds below this one.
 const FIRST_SEED = 100000;
@@ -17,15 +22,14 @@ const touchesFor = (draw, seed) => {
 function shareOf(draw, kind) {
   const kinds = Array.from(
     {length: STROKES},
-    (_, at) =>
-      recogniseShape(strokeOf(touchesFor(draw, FIRST_SEED + at)), 1)?.kind,
+    (_, at) => shapeOf(strokeOf(touchesFor(draw, FIRST_SEED + at)), 1)?.kind,
   );
   return kinds.filter(found => found === kind).length / STROKES;
 }
 
 /** What a steady hand's figure becomes, with each point once and in whole px. */
 function tidied(figure) {
-  const shape = recogniseShape(strokeOf(densely(figure)), 1);
+  const shape = shapeOf(strokeOf(densely(figure)), 1);
   const points = pairsOf(
     shape?.points.map(value => Math.round(value) + 0) ?? [],
   );
@@ -77,9 +81,9 @@ test('a stroke gives the same shape at every zoom', () => {
       fc.constantFrom(0.25, 16),
       (draw, seed, px) => {
         const touches = touchesFor(draw, seed);
-        const shape = recogniseShape(strokeOf(touches, px), px);
+        const shape = shapeOf(strokeOf(touches, px), px);
         expect(shape?.points.map(value => value / px)).toEqual(
-          recogniseShape(strokeOf(touches), 1)?.points,
+          shapeOf(strokeOf(touches), 1)?.points,
         );
       },
     ),

@@ -27,17 +27,18 @@ const MOST_STEPS = 4 * STEPS_A_DIAGONAL;
 const withSharpCorners = corners =>
   corners.flatMap(corner => [corner, corner]).slice(1, -1);
 
-/**
- * The `{kind, points}` that a stroke nearly is, or null if it is none or in
- * doubt. Points are x, y pairs, and `px` is a screen px in their units.
- */
-export function recogniseShape(points, px) {
+/** Points are x, y pairs, and `px` is a screen px in their units. */
+export function sampleStroke(points, px) {
   const {w, h} = hullOf(points, 0, points.length);
   const step = Math.max(
     Math.hypot(w, h) / px / STEPS_A_DIAGONAL,
     LEAST_STEP_PX,
   );
-  const path = resample(points, px, step, MOST_STEPS);
+  return {path: resample(points, px, step, MOST_STEPS), w, h, px};
+}
+
+/** The `{kind, points}` that a sampled stroke nearly is, or null if in doubt. */
+export function recogniseShape({path, w, h, px}) {
   if (!path) {
     return null;
   }

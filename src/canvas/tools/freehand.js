@@ -4,8 +4,16 @@ import {distance, overlaps} from '../geometry/rect';
 import {toImage} from '../geometry/viewport';
 import {addPiece, clearMark, setTip, startMark} from '../ink/ink';
 import {pieceOf, spanCount, SPANS_PER_PIECE} from '../marks/curve';
+import {recogniseShape} from '../shapes/recognise';
 import {areaInSight} from './in_sight';
-import {addPoint, createSketch, pointsOf, settledCount, tidy} from './sketch';
+import {
+  addPoint,
+  createSketch,
+  pointsOf,
+  sampleSketch,
+  settledCount,
+  takeShape,
+} from './sketch';
 
 // A finger that stays this near for this long tidies its stroke.
 const HOLD_SLOP_PX = 5;
@@ -60,20 +68,30 @@ function start(scene, kind, finger, now) {
   return drawing;
 }
 
+function showShape(scene, drawing, shape) {
+  takeShape(drawing.sketch, shape);
+  clearMark(scene, drawing.stroke);
+  Object.assign(drawing, {added: 0, shows: false});
+  show(scene, drawing);
+  scene.outbox.push({tidied: true});
+  scene.needsPaint = true;
+}
+
+/** Tidying a long stroke is too much for one frame, so it takes three. */
 function hold(scene, drawing, now) {
-  const {stroke, sketch, rest} = drawing;
-  if (!rest.isTimed || now - rest.since < HOLD_MS) {
-    return rest.isTimed;
+  const {sketch, rest} = drawing;
+  if (rest.isTimed && now - rest.since >= HOLD_MS) {
+    if (!rest.sampled) {
+      rest.sampled = sampleSketch(sketch, rest.drawn);
+    } else if (!rest.shape) {
+      rest.shape = recogniseShape(rest.sampled);
+      rest.isTimed = Boolean(rest.shape);
+    } else {
+      showShape(scene, drawing, rest.shape);
+      rest.isTimed = false;
+    }
   }
-  rest.isTimed = false;
-  if (tidy(sketch, rest.drawn)) {
-    clearMark(scene, stroke);
-    Object.assign(drawing, {added: 0, shows: false});
-    show(scene, drawing);
-    scene.outbox.push({tidied: true});
-    scene.needsPaint = true;
-  }
-  return false;
+  return rest.isTimed;
 }
 
 function cancel(scene, {stroke}) {

@@ -1,7 +1,7 @@
 'worklet';
 
 import {distance, offsetOf, shifted} from '../geometry/rect';
-import {recogniseShape} from '../shapes/recognise';
+import {sampleStroke} from '../shapes/recognise';
 import {followLeg, lastLegOf} from './last_leg';
 import {addSample, createTrace} from './smoothing';
 
@@ -66,20 +66,19 @@ export function addPoint(sketch, point) {
   }
 }
 
-/**
- * Returns whether the sketch became a shape. Past its first `drawn` numbers, the
- * trace is only how the finger trembled as it rested.
- */
-export function tidy(sketch, drawn) {
-  const {trace, finger, px} = sketch;
+/** Past its first `drawn` numbers, the trace is only how the resting finger trembled. */
+export function sampleSketch({trace, finger, px}, drawn) {
   const points = trace.points.slice(0, drawn);
   points.push(finger.x, finger.y);
-  const found = recogniseShape(points, px);
-  const isLine = found?.kind === 'line' || found?.kind === 'polyline';
-  sketch.shape = found && {
-    points: found.points,
+  return sampleStroke(points, px);
+}
+
+export function takeShape(sketch, {kind, points}) {
+  const {finger} = sketch;
+  const isLine = kind === 'line' || kind === 'polyline';
+  sketch.shape = {
+    points,
     heldAt: finger,
-    leg: isLine ? lastLegOf(found.points, finger) : null,
+    leg: isLine ? lastLegOf(points, finger) : null,
   };
-  return Boolean(found);
 }

@@ -22,7 +22,7 @@ export default observer(function ItemList() {
   const navigation = useNavigation();
   const {listing, rows, problem} = Archive;
   const {search} = listing.query;
-  const list = useListScrolling(listing.key);
+  const list = useListScrolling(listing.key, rows[0]?.id);
   // The list keeps its first visible row in place, but not into another listing.
   const keyOf = useCallback(({id}) => `${listing.key} ${id}`, [listing.key]);
 

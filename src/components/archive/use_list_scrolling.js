@@ -1,5 +1,5 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
 import Archive from '../../stores/Archive';
 
 const centre = (list, index) =>
@@ -15,7 +15,7 @@ function isInView(list, index) {
  * The ref of Archive's list. It goes to the top for a new listing and for its
  * tab, and to the item that was saved or viewed last.
  */
-export function useListScrolling(listingKey) {
+export function useListScrolling(listingKey, firstId) {
   const navigation = useNavigation();
   const list = useRef(null);
   const shownKey = useRef(listingKey);
@@ -34,6 +34,15 @@ export function useListScrolling(listingKey) {
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
   }, [listingKey]);
+
+  // The list keeps its rows in place, which would hide those that arrive above.
+  const isAtTop = !(list.current?.getAbsoluteLastScrollOffset() > 0);
+  const stayAtTop = useEffectEvent(
+    () => isAtTop && list.current?.scrollToTop({animated: false}),
+  );
+  useEffect(() => {
+    stayAtTop();
+  }, [firstId]);
 
   useFocusEffect(
     useCallback(() => {

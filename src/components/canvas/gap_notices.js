@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {HOW_TO_MEND} from '../../utils/stored_problems';
 import Label from '../controls/label';
 
 const TITLES = {
@@ -23,8 +24,7 @@ export default function GapNotices({gaps}) {
         {TITLES[kind]}
       </Label>
       <Label inBar size="small" style={styles.words}>
-        This part of the page cannot be shown. Restoring a backup that holds it
-        will mend it.
+        This part of the page cannot be shown. {HOW_TO_MEND}
       </Label>
     </View>
   ));

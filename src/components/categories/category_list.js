@@ -21,7 +21,7 @@ export default observer(function CategoryList({placed, onPress}) {
     // The rows at either end may be mostly hidden.
     const {startIndex, endIndex} = list.current.computeVisibleIndices();
     if (index <= startIndex || index >= endIndex) {
-      list.current.scrollToIndex({index, viewPosition: 0.5});
+      list.current.scrollToIndex({index, viewPosition: 0.5, animated: false});
     }
   }, [placed]);
 

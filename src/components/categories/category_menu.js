@@ -7,12 +7,19 @@ import {pickCategory} from '../sheets/pick_category';
 import {present} from '../sheets/present';
 import {deleteCategory} from './delete_category';
 
-/** `onPlaced(id)` hears of the new category once it is in the tree. */
-export const addCategory = (parentId, onPlaced) =>
-  present('name', {parentId, onPlaced});
+/**
+ * `onPlaced(id)` hears of the new category once the sheet has gone. Until then
+ * a browser would scroll back to the row that it gives the focus to.
+ */
+export async function addCategory(parentId, onPlaced) {
+  const created = await present('name', {parentId});
+  if (created) {
+    onPlaced(created.id);
+  }
+}
 
-const move = ({id, name, parentId}, onPlaced) =>
-  pickCategory({
+async function move({id, name, parentId}, onPlaced) {
+  await pickCategory({
     title: `Move ${quoted(name)} to`,
     selectedId: parentId,
     noneLabel: 'Top level',
@@ -20,11 +27,12 @@ const move = ({id, name, parentId}, onPlaced) =>
     refusalFor: targetId => moveRefusal(Categories.tree, id, targetId),
     onChoose: targetId =>
       targetId !== parentId &&
-      attempt(
-        'The category was not moved',
-        Organiser.move(id, targetId).then(() => onPlaced(id)),
-      ),
+      attempt('The category was not moved', Organiser.move(id, targetId)),
   });
+  if (Categories.find(id)?.parentId !== parentId) {
+    onPlaced(id);
+  }
+}
 
 function askForAction(id) {
   const tooDeep = nestingRefusal(Categories.tree, id);

@@ -3,13 +3,13 @@ import NameForm from '../categories/name_form';
 import SheetFrame from './sheet_frame';
 import useSheet from './use_sheet';
 
-/** Names a new category under `parentId`, or renames `category`. */
-export default function NameSheet({payload: {category, parentId, onPlaced}}) {
+/** Renames `category`, or else creates one under `parentId` and answers with it. */
+export default function NameSheet({payload: {category, parentId}}) {
   const sheet = useSheet();
   const store = name =>
     category
       ? Organiser.rename(category.id, name)
-      : Organiser.create(name, parentId).then(({id}) => onPlaced(id));
+      : Organiser.create(name, parentId);
 
   return (
     <SheetFrame {...sheet.frameProps}>

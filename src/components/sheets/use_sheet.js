@@ -11,19 +11,22 @@ export default function useSheet() {
   const {ref, isShown, onOpen, onClose} = useContext(SheetContext);
   const isAnswered = useRef(false);
 
-  /** If `work()` fails, this rejects and the sheet takes another answer. */
+  /**
+   * Closes with `answer`, or else with what `work()` gives. If that fails, this
+   * rejects and the sheet takes another answer.
+   */
   async function closeAfter(work, answer) {
     if (isAnswered.current) {
       return;
     }
     isAnswered.current = true;
     try {
-      await work?.();
+      const result = await work?.();
+      ref.current?.hide(answer ?? result);
     } catch (error) {
       isAnswered.current = false;
       throw error;
     }
-    ref.current?.hide(answer);
   }
 
   return {

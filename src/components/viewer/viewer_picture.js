@@ -2,6 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {HOW_TO_MEND} from '../../utils/stored_problems';
 import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
 import Notice from '../controls/notice';
@@ -27,7 +28,7 @@ function Failure({viewed, item}) {
     <Notice
       icon="missingImage"
       title={isMissing ? message : 'This image cannot be shown'}
-      message={isMissing ? STILL_HERE : `${message} ${STILL_HERE}`}>
+      message={`${isMissing ? HOW_TO_MEND : message} ${STILL_HERE}`}>
       <Button
         label="Delete record"
         kind="danger"
