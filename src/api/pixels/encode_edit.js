@@ -1,5 +1,5 @@
 import {intersection, overlaps} from '../../canvas/geometry/rect';
-import {layerOf} from '../../canvas/marks/kinds';
+import {isCover} from '../../canvas/marks/kinds';
 import {
   cutIntoParts,
   longAxisOf,
@@ -55,7 +55,7 @@ export function encodeEdit(
     );
 
   function findCut(range) {
-    const covers = strokes.filter(stroke => layerOf(stroke) === 'cover');
+    const covers = strokes.filter(isCover);
     const input = {strokes: covers, range, marks};
     return source.draw('findCut', range.piece, input, {signal});
   }

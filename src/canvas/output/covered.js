@@ -7,7 +7,7 @@ import {
   overlaps,
   tilesOver,
 } from '../geometry/rect';
-import {boundsOf} from '../marks/kinds';
+import {boundsOf, isCover} from '../marks/kinds';
 import {drawStrokes} from '../marks/paint';
 import {clipTo} from '../skia/drawing';
 import {drawArea, fitTo, placed, render, withDisposal} from '../skia/raster';
@@ -45,7 +45,7 @@ export function drawCoveredArea(Skia, canvas, source, strokes, piece) {
   );
   const sampled = inflate(piece.area, SPREAD_PX * step);
   const covers = strokes.filter(
-    stroke => stroke.tool === 'cover' && overlaps(boundsOf(stroke), sampled),
+    stroke => isCover(stroke) && overlaps(boundsOf(stroke), sampled),
   );
   if (covers.length === 0) {
     drawArea(canvas, source, piece);

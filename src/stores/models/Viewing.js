@@ -25,7 +25,6 @@ const Viewing = types
     beside: {},
     cutTile: Pixels.cutTile,
     images: observable.map({}, {deep: false}),
-    open_timer: null,
   }))
   .views(self => ({
     get viewed() {
@@ -77,14 +76,21 @@ const Viewing = types
         }
         self.item = item;
         openThumbnails(Archive.neighboursOf(item.id));
-        // Images are decoded in order, and the neighbours' thumbnails go first.
-        clearTimeout(self.open_timer);
-        if (!self.viewed.failure) {
-          self.open_timer = setTimeout(self.viewed.openInFull, 0);
-        }
-        const beside = yield Archive.findNeighbours(item.id);
+        // Images are decoded one at a time, so the thumbnails go first.
+        const [beside] = yield Promise.all([
+          Archive.findNeighbours(item.id),
+          Promise.allSettled(
+            Array.from(
+              self.images.values(),
+              each => each.thumbnail_source.ready,
+            ),
+          ),
+        ]);
         if (item === self.item) {
           openThumbnails(beside);
+          if (!self.viewed.failure) {
+            self.viewed.openInFull();
+          }
         }
       }),
 
@@ -134,7 +140,6 @@ const Viewing = types
       },
 
       close() {
-        clearTimeout(self.open_timer);
         self.item = null;
         self.beside = {};
         self.releasePassed();
