@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import {join} from 'node:path';
 import {query, reinstall} from '../support/phone';
 import Repository from '../../src/api/archive/Repository';
+import {pathsOf} from '../../src/api/archive/fields';
 import {
   addImage,
   archivePath,
@@ -12,7 +13,7 @@ import {
   titlesOf,
 } from './support';
 
-describe.each(['version_1', 'version_2'])('%s', version => {
+describe.each(['version_1', 'version_2', 'version_3'])('%s', version => {
   const read = name => fs.readFileSync(join(__dirname, version, name));
   const contents = JSON.parse(read('contents.json'));
 
@@ -27,9 +28,7 @@ describe.each(['version_1', 'version_2'])('%s', version => {
     );
     const {items} = await Repository.listItems();
     expect(items).toMatchObject(contents.items);
-    const paths = items.flatMap(({image}) =>
-      image ? [image.filePath, image.thumbPath] : [],
-    );
+    const paths = items.flatMap(({image}) => pathsOf(image));
     expect(paths).not.toEqual([]);
     for (const path of paths) {
       expect(fs.readFileSync(archivePath(path))).toEqual(read(path));
