@@ -26,7 +26,7 @@ export function playSheets(act = () => {}) {
   return told;
 }
 
-export const TAKE_NEWER = job => job.confirm({takesNewer: true});
+const TAKE_NEWER = job => job.confirm({takesNewer: true});
 export const KEEP_MINE = job => job.confirm({takesNewer: false});
 export const CANCEL = job => job.cancel();
 

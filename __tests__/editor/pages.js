@@ -2,8 +2,8 @@ import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
 import {createCipheriv} from 'node:crypto';
 import {makeImage} from '../support/pixels';
 
-export const LINE_PX = 30;
-export const LINE_PITCH_PX = 46;
+const LINE_PX = 30;
+const LINE_PITCH_PX = 46;
 
 export function fill(canvas, color, x, y, width, height) {
   const paint = Skia.Paint();

@@ -14,7 +14,7 @@ export async function createNamed(app, name) {
 }
 
 /** Chooses `path` in the open Save sheet, creating what is missing. */
-export async function chooseCategory(app, path) {
+async function chooseCategory(app, path) {
   const option = depth =>
     named(app, 'category-option', path.slice(0, depth + 1).join(' > '));
 

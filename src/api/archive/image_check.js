@@ -13,7 +13,7 @@ export const HEADER_BYTES = 30;
 const UNCOUNTED_BYTES = 8;
 
 /** `header` is the file's first HEADER_BYTES, one character for each. */
-export function agreesWithRow({size, header}, row) {
+function agreesWithRow({size, header}, row) {
   const bytes = Uint8Array.from(header, byte => byte.charCodeAt(0));
   const found = bytes.length >= HEADER_BYTES && imageDimensionsFromData(bytes);
   return (

@@ -6,7 +6,7 @@ const PAGE_LENGTH = 50;
 // Sorting up to this many matches is quicker than walking an index to them.
 const FEW_MATCHES = 1000;
 
-// In every order, equals stand as they were saved: a page's parts first to last.
+// In every order, equals stand as they were saved.
 const ORDERS = {
   new: {column: 'createdAt', direction: 'DESC', beyond: '<'},
   old: {column: 'createdAt', direction: 'ASC', beyond: '>'},

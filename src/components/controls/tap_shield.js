@@ -7,7 +7,7 @@ import {useEffect} from 'react';
 import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 
 // The slowest double tap, and how far its second tap strays.
-export const DOUBLE_TAP_MS = 500;
+const DOUBLE_TAP_MS = 500;
 const REACH_PX = 32;
 // What arrives later than this after a tap was not brought by it.
 const ARRIVAL_MS = 3000;
