@@ -151,7 +151,7 @@ function playersFor(canvas, model) {
         canvas.move([x + bow, y + bow]);
       });
       canvas.move(finger);
-      canvas.wait(straightens ? 520 : 0);
+      canvas.wait(straightens ? 560 : 0);
       endGesture(finger, ending, () =>
         model.step({marks: [...model.now().marks, mark]}),
       );

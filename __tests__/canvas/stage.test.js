@@ -3,7 +3,7 @@
 import {Skia} from '@shopify/react-native-skia';
 import {act, fireEvent, renderHook} from '@testing-library/react-native';
 import {photoOf} from '../support/photos';
-import {isRed, makeImage} from '../support/pixels';
+import {countDifferences, isRed, makeImage, pixelsOf} from '../support/pixels';
 import {toUi} from '../support/ui_runtime';
 import {line, openCanvas} from './replay';
 
@@ -22,6 +22,19 @@ function tapperOf(onPress) {
 }
 
 afterEach(() => jest.restoreAllMocks());
+
+test('warming the shaders up shows nothing, and ends within half a second', () => {
+  const size = {width: 100, height: 100};
+  const canvas = openCanvas({...size, screen: size, warmsUp: true});
+  const photo = pixelsOf(makeImage(size.width, size.height));
+  for (let frame = 0; frame < 30; frame++) {
+    expect(countDifferences(canvas.look(), photo, 0)).toBe(0);
+  }
+  expect(canvas.scene.ink.warmedUp).toBeGreaterThan(10);
+  expect(canvas.frame()).toBe(false);
+  canvas.swipe(line([10, 50], [90, 50], 4));
+  expect(startsOf(canvas)).toEqual([10]);
+});
 
 test('a missing directive is found, however deep', () => {
   const plain = () => 1;
