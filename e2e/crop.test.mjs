@@ -239,7 +239,7 @@ test('trying ratios with moves between them never shrinks the box, and Reset wid
   await app.byText(/4,?000\s?×\s?3,?000/).waitFor();
 });
 
-test('the left half of a screenshot has a scroll mark, and pinches out whole', async t => {
+test('the left half of a screenshot has a scrollbar, and pinches out whole', async t => {
   const app = await openApp(t);
   const blocks = [
     [0, 0, 1170, 100, BLUE],

@@ -75,7 +75,7 @@ test('what appears under the finger is covered, however late it comes', async t 
   });
   assert.equal(
     await underFingerAt(app, app.byId('save'), 'tab-categories'),
-    'touch-cover',
+    'touch-blocker',
   );
 });
 

@@ -45,7 +45,7 @@ async function expectSaved(app, ...rows) {
 const scrollToEnd = (app, canvas) =>
   drag(app, canvas, line([380, 40], [372, canvas.height - 10], 4));
 
-test('dragging the scroll mark scrolls, and leaves no ink', async t => {
+test('dragging the scrollbar scrolls, and leaves no ink', async t => {
   const {app, canvas} = await openUnderlined(t, 200);
   await scrollToEnd(app, canvas);
   assertNear((await bandsOf(canvas, BLUE))[0].bottom, canvas.height, 1);

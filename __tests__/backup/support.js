@@ -55,7 +55,7 @@ export async function furnish() {
     image: imageOf(2),
   });
   const link = await addLink(ai, {url: 'www.example.org/a?b=c'});
-  await Repository.markOpened(link.id);
+  await Repository.noteOpened(link.id);
   return {research, ai, chart, photo, link};
 }
 

@@ -11,7 +11,7 @@ import {line, openCanvas} from './replay';
 const WHITE = [255, 255, 255];
 const BLACK = [0, 0, 0];
 const saved = ({source, markup}) =>
-  flattened(source, markup.strokes, markup.frame);
+  flattened(source, markup.marks, markup.frame);
 
 function fill(canvas, color, rect) {
   withDisposal(Skia.Paint(), paint => {
@@ -113,7 +113,7 @@ describe('in a file', () => {
   });
 
   /** `area` of a ruled page at `scale`, which has a box of some colour on it. */
-  function flatten(strokes, [color, box], area, scale) {
+  function flatten(marks, [color, box], area, scale) {
     const page = makeImage(WIDTH, HEIGHT, 'white', canvas => {
       for (let y = 0; y < HEIGHT; y += 7) {
         fill(canvas, 'gray', {x: 0, y, w: WIDTH, h: 3});
@@ -125,7 +125,7 @@ describe('in a file', () => {
     return withDisposal(page, () =>
       pixelsOf(
         render(Skia, piece, canvas =>
-          drawFlattened(Skia, canvas, placed(page), strokes, piece, scale),
+          drawFlattened(Skia, canvas, placed(page), marks, piece, scale),
         ),
       ),
     );
@@ -146,7 +146,7 @@ describe('in a file', () => {
         rects,
         fc.integer({min: 3, max: 100}),
         (box, crop, percent) => {
-          const strokes = [
+          const marks = [
             coverOf(box),
             {
               ...coverOf(box),
@@ -158,7 +158,7 @@ describe('in a file', () => {
           const below = {...crop, y: box.y + box.h, h: HEIGHT - box.y - box.h};
           for (const area of [crop, below]) {
             const [a, b] = ['red', 'cyan'].map(secret =>
-              flatten(strokes, [secret, box], area, percent / 100),
+              flatten(marks, [secret, box], area, percent / 100),
             );
             expect(countDifferences(a, b, 0)).toBe(0);
           }
@@ -173,8 +173,8 @@ describe('in a file', () => {
     scale => {
       const box = {x: 0, y: 0, w: 1, h: 1};
       const area = {x: 3, y: 5, w: WIDTH - 3, h: HEIGHT - 5};
-      const [covered, plain] = [[coverOf(box)], []].map(strokes =>
-        flatten(strokes, ['red', box], area, scale),
+      const [covered, plain] = [[coverOf(box)], []].map(marks =>
+        flatten(marks, ['red', box], area, scale),
       );
       expect(countDifferences(covered, plain, 10)).toBe(0);
     },

@@ -199,7 +199,7 @@ describe('opening Crop', () => {
       w: near(326, 0.01),
     });
     editor.press('finishTool');
-    expect(editor.markup.edit.undoStack).toHaveLength(1);
+    expect(editor.markup.history.undoStack).toHaveLength(1);
   });
 });
 
@@ -318,7 +318,7 @@ describe('the box', () => {
     expect([heightAt(1), heightAt(8)]).toEqual([near(47, 1), near(6, 1)]);
   });
 
-  test('is taken by its corner, though the scroll mark lies beside that', () => {
+  test('is taken by its corner, though the scrollbar lies beside that', () => {
     const editor = openEditor(LONG_PAGE);
     editor.openCrop();
     const [x, y] = editor.handle(1, -1);
@@ -438,7 +438,7 @@ describe('as a step', () => {
     editor.drag(MIDDLE, [190, MIDDLE[1]]);
     editor.press('chooseTool', 'eraser');
     expect(editor.markup.crop).toEqual({...BY_HAND, x: 1969});
-    expect(editor.markup.edit.undoStack).toHaveLength(1);
+    expect(editor.markup.history.undoStack).toHaveLength(1);
     expect(editor.scene.view.scale).toBeCloseTo(390 / 2000);
   });
 

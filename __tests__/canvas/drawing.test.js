@@ -20,7 +20,7 @@ describe('the pen', () => {
     expect(isRed(canvas.look().at(50, 60))).toBe(true);
     canvas.move([150, 60]);
     canvas.up([150, 200]);
-    expect(canvas.markup.strokes).toMatchObject([
+    expect(canvas.markup.marks).toMatchObject([
       {tool: 'pen', width: 8, points: [100, 120, 300, 120, 300, 400]},
     ]);
     expect(isRed(canvas.look().at(150, 200))).toBe(true);
@@ -52,7 +52,7 @@ describe('the pen', () => {
     const canvas = openCanvas();
     canvas.zoomBy({x: 200, y: 200}, 4);
     canvas.swipe(upright(200));
-    expect(canvas.markup.strokes[0].width).toBe(1);
+    expect(canvas.markup.marks[0].width).toBe(1);
   });
 
   test('keeps quick strokes, in order, while the store is busy', () => {
@@ -61,7 +61,7 @@ describe('the pen', () => {
     [100, 200, 300].forEach(x => canvas.swipe(upright(x)));
     expect(isRed(canvas.look().at(300, 200))).toBe(true);
     canvas.catchUp();
-    expect(canvas.markup.strokes.map(({points}) => points[0])).toEqual([
+    expect(canvas.markup.marks.map(({points}) => points[0])).toEqual([
       100, 200, 300,
     ]);
   });
@@ -87,8 +87,8 @@ describe('the pen', () => {
     canvas.resize({width: 700, height: 300});
     canvas.swipe(line([250, 40], [450, 250]));
     canvas.resize({width: 400, height: 400});
-    const {strokes, frame} = canvas.markup;
-    const saved = flattened(canvas.source, strokes, frame);
+    const {marks, frame} = canvas.markup;
+    const saved = flattened(canvas.source, marks, frame);
     expect(isRed(saved.at(200, 193))).toBe(true);
     expect(countDifferences(canvas.look(), saved, 3)).toBe(0);
   });
@@ -108,9 +108,9 @@ describe('the eraser', () => {
     canvas.move([350, 200]);
     expect(canvas.look().at(200, 100)).toEqual(WHITE);
     canvas.up([350, 200]);
-    expect(canvas.markup.strokes).toHaveLength(0);
+    expect(canvas.markup.marks).toHaveLength(0);
     canvas.press('undo');
-    expect(canvas.markup.strokes).toHaveLength(3);
+    expect(canvas.markup.marks).toHaveLength(3);
   });
 
   test.each([
@@ -121,7 +121,7 @@ describe('the eraser', () => {
     (x, count) => {
       const canvas = openWith(upright(100));
       canvas.swipe([[x, 200]]);
-      expect(canvas.markup.strokes).toHaveLength(count);
+      expect(canvas.markup.marks).toHaveLength(count);
     },
   );
 
@@ -129,7 +129,7 @@ describe('the eraser', () => {
     const canvas = openWith(line([50, 50], [350, 350]));
     Haptics.tap.mockClear();
     canvas.swipe(line([300, 80], [320, 120]));
-    expect(canvas.markup.edit.undoStack).toHaveLength(1);
+    expect(canvas.markup.history.undoStack).toHaveLength(1);
     expect(Haptics.tap).not.toHaveBeenCalled();
   });
 
@@ -139,7 +139,7 @@ describe('the eraser', () => {
     canvas.press(canvas.markup.cropping.chooseRatio, '16:9');
     canvas.press('chooseTool', 'eraser');
     canvas.swipe(line([200, 0], [200, 400]));
-    expect(canvas.markup.strokes).toHaveLength(1);
+    expect(canvas.markup.marks).toHaveLength(1);
   });
 
   test('is undone in the same stacking order, with a light tap for each', () => {
@@ -167,7 +167,7 @@ describe('history', () => {
       canvas.press('undo');
     }
     const {at} = canvas.look();
-    expect(canvas.markup.strokes).toHaveLength(10);
+    expect(canvas.markup.marks).toHaveLength(10);
     expect(isRed(at(74, 200))).toBe(true);
     expect(at(80, 200)).toEqual(WHITE);
   });
@@ -175,8 +175,8 @@ describe('history', () => {
   test('holds the strokes themselves, and no copies', () => {
     const canvas = openCanvas();
     [100, 200].forEach(x => canvas.swipe(upright(x)));
-    const {strokes, undoStack} = canvas.markup.edit;
+    const {marks, undoStack} = canvas.markup.history;
     expect(undoStack.map(({added}) => added.length)).toEqual([1, 1]);
-    expect(undoStack[0].added[0]).toBe(strokes[0]);
+    expect(undoStack[0].added[0]).toBe(marks[0]);
   });
 });

@@ -12,7 +12,7 @@ const TINT = [255, 252, 115];
 
 const isNear = (a, b) => a.every((value, at) => Math.abs(value - b[at]) <= 1);
 const saved = ({source, markup}) =>
-  flattened(source, markup.strokes, markup.frame);
+  flattened(source, markup.marks, markup.frame);
 
 function contrast(...colors) {
   const linear = value =>

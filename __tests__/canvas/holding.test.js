@@ -42,9 +42,9 @@ function draw(steps, tool = 'pen') {
   canvas.lift = () => {
     const shown = canvas.look();
     canvas.up(finger);
-    const {strokes, frame, edit} = canvas.markup;
-    const saved = flattened(canvas.source, strokes, frame);
-    expect([strokes.length, edit.undoStack.length]).toEqual([1, 1]);
+    const {marks, frame, history} = canvas.markup;
+    const saved = flattened(canvas.source, marks, frame);
+    expect([marks.length, history.undoStack.length]).toEqual([1, 1]);
     expect(countDifferences(shown, saved, 80)).toBe(0);
     return saved;
   };

@@ -67,7 +67,7 @@ test('a mark only ever comes or goes as the edit says, and ends as in the file',
 
       function look() {
         const {at} = canvas.look();
-        const kept = markup.strokes.map(({id}) => Number(id));
+        const kept = markup.marks.map(({id}) => Number(id));
         seen = seen.map((was, index) => {
           const {x, y} = toScreen(scene.view, spotOf(index));
           const isSeen = at(x, y)[2] < 200;
@@ -88,7 +88,7 @@ test('a mark only ever comes or goes as the edit says, and ends as in the file',
       }
       players.zoom({factor: 0.5});
       players.finish();
-      const saved = flattened(canvas.source, markup.strokes, markup.frame);
+      const saved = flattened(canvas.source, markup.marks, markup.frame);
       expect(countDifferences(canvas.look(), saved, 96)).toBe(0);
       canvas.close();
       canvas.source.dispose();

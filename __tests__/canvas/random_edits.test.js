@@ -1,7 +1,7 @@
 import {Skia} from '@shopify/react-native-skia';
 import fc from 'fast-check';
 import {applyView, clipTo} from '../../src/canvas/skia/drawing';
-import {drawStrokes} from '../../src/canvas/marks/paint';
+import {drawMarks} from '../../src/canvas/marks/paint';
 import {distance} from '../../src/canvas/geometry/rect';
 import {rectToScreen, toImage} from '../../src/canvas/geometry/viewport';
 import {PEN_COLORS, PEN_WIDTHS} from '../../src/utils/pen';
@@ -88,12 +88,12 @@ function snapped([x0, y0], [x1, y1]) {
 }
 
 /** The file's own drawing, at any view. */
-function renderAfresh({scene: {view}, markup: {frame, strokes}}) {
+function renderAfresh({scene: {view}, markup: {frame, marks: kept}}) {
   const image = makeImage(SIZE.width, SIZE.height, 'gray', canvas => {
     applyView(canvas, view);
     clipTo(canvas, frame);
     canvas.clear(Skia.Color('white'));
-    drawStrokes(Skia, canvas, strokes, frame, 1);
+    drawMarks(Skia, canvas, kept, frame, 1);
   });
   return pixelsOf(image);
 }
@@ -188,10 +188,10 @@ function playersFor(canvas, model) {
       expect(countDifferences(shown, renderAfresh(canvas), TOLERANCE)).toBe(0);
     },
     save() {
-      const {strokes, frame} = markup;
+      const {marks: kept, frame} = markup;
       canvas.resize({width: frame.w, height: frame.h});
       canvas.zoomBy({x: 0, y: 0}, 0.01);
-      const saved = flattened(canvas.source, strokes, frame);
+      const saved = flattened(canvas.source, kept, frame);
       expect(countDifferences(canvas.look(), saved, TOLERANCE)).toBe(0);
       canvas.resize(SIZE);
     },
@@ -201,8 +201,8 @@ function playersFor(canvas, model) {
 function expectSameEdit(markup, model) {
   const {marks, crop} = model.now();
   const summary = ({tool, color, width}) => [tool, color, width];
-  expect(markup.strokes.map(summary)).toEqual(marks.map(summary));
-  const strays = markup.strokes.filter(({points}, index) => {
+  expect(markup.marks.map(summary)).toEqual(marks.map(summary));
+  const strays = markup.marks.filter(({points}, index) => {
     const pointAt = at => ({x: points.at(at), y: points.at(at + 1)});
     const {from, to} = marks[index];
     return distance(pointAt(0), from) + distance(pointAt(-2), to) > 1e-6;

@@ -40,8 +40,8 @@ function openBlotted(count, options) {
 }
 
 function expectScreenIsFile(canvas) {
-  const {strokes, frame} = canvas.markup;
-  const saved = flattened(canvas.source, strokes, frame);
+  const {marks, frame} = canvas.markup;
+  const saved = flattened(canvas.source, marks, frame);
   expect(countDifferences(canvas.look(), saved, 40)).toBe(0);
 }
 
@@ -114,7 +114,7 @@ test('among a few marks, erase, undo and redo wait for no background', () => {
   canvas.finishInk();
   canvas.press('chooseTool', 'eraser');
   canvas.swipe([[100, 300]]);
-  expect(canvas.markup.strokes).toHaveLength(2);
+  expect(canvas.markup.marks).toHaveLength(2);
   expectScreenIsFile(canvas);
   canvas.finishInk();
   for (const step of ['undo', 'undo', 'undo', 'redo', 'redo']) {
@@ -223,5 +223,5 @@ test('a background that fails gives a message, and keeps the edit', () => {
   act(() => inkThread.waiting[0].fail(new Error('there is not enough memory')));
   canvas.catchUp();
   expect(canvas.tree.getByText(/not enough memory/)).toBeTruthy();
-  expect(canvas.markup.strokes).toHaveLength(2);
+  expect(canvas.markup.marks).toHaveLength(2);
 });

@@ -5,7 +5,7 @@ import {line, openCanvas} from './replay';
 const WHITE = [255, 255, 255];
 const upright = x => line([x, 50], [x, 350]);
 const saved = ({source, markup}) =>
-  flattened(source, markup.strokes, markup.frame);
+  flattened(source, markup.marks, markup.frame);
 
 /** How many px of red ink a row holds, counting faint ones by their share. */
 const inkAcross = ({width, at}, y) =>
@@ -31,7 +31,7 @@ describe('the thinnest ink is 2 px of the file, there and on screen,', () => {
 
     canvas.press('chooseTool', 'eraser');
     canvas.swipe([[227, 200]]);
-    expect(canvas.markup.strokes).toEqual([]);
+    expect(canvas.markup.marks).toEqual([]);
   });
 
   test('and once a wider crop makes the file shrink', () => {
@@ -69,7 +69,7 @@ describe.each([false, true])('with the store busy: %s,', isStoreBusy => {
       canvas[end]([150, 200]);
       canvas.catchUp();
       expect(countDifferences(canvas.look(), saved(canvas), 2)).toBe(0);
-      expect(canvas.markup.strokes).toHaveLength(
+      expect(canvas.markup.marks).toHaveLength(
         end === 'up' ? 1 : steps.length === 2 ? 3 : 2,
       );
     },

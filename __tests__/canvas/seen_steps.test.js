@@ -99,7 +99,7 @@ test('an erase of strokes that lie screens apart is shown whole', () => {
   canvas.underline();
   canvas.scrollBy(800);
   canvas.underline();
-  canvas.press('accept', {erasedIds: canvas.markup.strokes.map(({id}) => id)});
+  canvas.press('accept', {erasedIds: canvas.markup.marks.map(({id}) => id)});
   canvas.scrollBy(3000);
   canvas.press('undo');
   canvas.wait(600);

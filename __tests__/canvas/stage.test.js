@@ -13,7 +13,7 @@ const useRepeatingPress =
   require('../../src/components/editor/use_repeating_press').default;
 
 const upright = x => line([x, 10], [x, 390], 60);
-const startsOf = ({markup}) => markup.strokes.map(({points}) => points[0]);
+const startsOf = ({markup}) => markup.marks.map(({points}) => points[0]);
 
 function tapperOf(onPress) {
   renderHook(() => useRepeatingPress(onPress));
@@ -137,7 +137,7 @@ test('running out of memory for ink gives a message, and keeps the edit', () => 
   const {at} = canvas.look();
   expect([100, 300].every(x => isRed(at(x, 200)))).toBe(true);
   expect(at(200, 200)[2]).toBeLessThan(170);
-  expect(canvas.markup.strokes.map(({id}) => id)).toEqual(['0', '1', '2']);
+  expect(canvas.markup.marks.map(({id}) => id)).toEqual(['0', '1', '2']);
 });
 
 /** A photo whose overview is too small for any view. */

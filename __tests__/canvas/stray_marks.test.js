@@ -34,7 +34,7 @@ describe.each(['pen', 'highlighter', 'cover', 'eraser'])(
         // The finger that stays draws nothing.
         canvas.move([90, 150]);
         canvas.up([90, 150]);
-        const {undoStack, redoStack} = canvas.markup.edit;
+        const {undoStack, redoStack} = canvas.markup.history;
         expect([undoStack.length, redoStack.length]).toEqual([
           1 + steps,
           1 - steps,
@@ -60,25 +60,25 @@ describe.each(['pen', 'highlighter', 'cover', 'eraser'])(
       ],
     ])('a pinch whose %s finger is on the top bar only zooms', (_, fingers) => {
       const canvas = openWithHistory();
-      const {edit} = canvas.markup;
+      const {history} = canvas.markup;
       const spread = fingers.map(([x, y]) => [x, y < 0 ? y : 380]);
       canvas.down(fingers[0]);
       canvas.down(null, fingers[1]);
       canvas.move(...spread);
       canvas.up(...spread);
-      expect(canvas.markup.edit).toBe(edit);
+      expect(canvas.markup.history).toBe(history);
       expect(canvas.scene.view.scale).toBeGreaterThan(1.5);
     });
 
     test('a tap that stops a fling does nothing else', () => {
       const canvas = openWithHistory();
-      const {edit} = canvas.markup;
+      const {history} = canvas.markup;
       canvas.swipe(...[150, 250].map(x => line([x, 300], [x, 260], 4)));
       canvas.wait(50);
       const {view} = canvas.scene;
       canvas.swipe(line([100, 100], [104, 105], 2));
       canvas.wait(1000);
-      expect(canvas.markup.edit).toBe(edit);
+      expect(canvas.markup.history).toBe(history);
       expect(canvas.scene.view).toEqual(view);
     });
   },
@@ -89,7 +89,7 @@ test('a stroke that stops a fling is drawn from where the finger landed', () => 
   canvas.swipe(...[150, 250].map(x => line([x, 300], [x, 200], 4)));
   canvas.wait(50);
   canvas.swipe(line([100, 100], [200, 100], 25));
-  const [{points}] = canvas.markup.strokes;
+  const [{points}] = canvas.markup.marks;
   expect(points.slice(0, 2)).toEqual([100, 100 - canvas.scene.view.y]);
 });
 
@@ -97,7 +97,7 @@ test('ink lands under the finger on a canvas that lies below and beside bars', (
   const canvas = openCanvas({screen: {x: 60, y: 50, width: 400, height: 400}});
   canvas.swipe([[160, 250]]);
   canvas.swipe([[30, 250]]);
-  expect(canvas.markup.strokes.map(({points}) => points.slice(0, 2))).toEqual([
+  expect(canvas.markup.marks.map(({points}) => points.slice(0, 2))).toEqual([
     [100, 200],
   ]);
 });

@@ -142,7 +142,7 @@ test('a long page keeps its place for a swipe straight back', () => {
   expect([y < -300, canvas.scene.view.y]).toEqual([true, y]);
 });
 
-test('a long page has its scroll mark once it has slid in', () => {
+test('a long page has its scrollbar once it has slid in', () => {
   const canvas = openCanvas(showing(0));
   canvas.swipe(line([300.1, 200], [99.3, 200], 7));
   canvas.wait(1000);

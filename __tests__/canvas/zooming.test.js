@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {scrollMark} from '../../src/canvas/touch/scroll_mark';
+import {scrollbarOf} from '../../src/canvas/touch/scrollbar';
 import {
   rectToScreen,
   toImage,
@@ -150,7 +150,7 @@ describe('the Editor', () => {
   test('takes a double tap as two dots', () => {
     const canvas = openCanvas();
     doubleTap(canvas, [100, 150]);
-    expect(canvas.markup.strokes).toHaveLength(2);
+    expect(canvas.markup.marks).toHaveLength(2);
     expect(canvas.scene.view.scale).toBe(1);
   });
 
@@ -210,7 +210,7 @@ describe('the Editor', () => {
     const {view} = canvas.scene;
     canvas.move([200, 300]);
     canvas.up([200, 300]);
-    expect(canvas.markup.strokes.map(({points}) => points.slice(-2))).toEqual([
+    expect(canvas.markup.marks.map(({points}) => points.slice(-2))).toEqual([
       [200, 100],
     ]);
     expect(canvas.scene.view).toEqual(view);
@@ -268,10 +268,10 @@ describe('a long page', () => {
     canvas.swipe(...spread(190, 15));
     canvas.wait(1000);
     expect(canvas.scene.view).toEqual({scale: 0.05, x: 180, y: 0});
-    expect(scrollMark(canvas.scene)).toBeNull();
+    expect(scrollbarOf(canvas.scene)).toBeNull();
   });
 
-  test('has a mark that shows the place', () => {
+  test('has a scrollbar that shows the place', () => {
     const canvas = openLong({isViewer: true});
     const isMarked = y => canvas.look().at(395, y)[0] > 170;
     expect([isMarked(20), isMarked(380)]).toEqual([true, false]);
@@ -283,12 +283,12 @@ describe('a long page', () => {
     ['Editor', false],
     ['Viewer', true],
   ])(
-    'is scrolled by its mark in the %s, which stays under the finger',
+    'is scrolled by its scrollbar in the %s, which stays under the finger',
     (_, isViewer) => {
       const canvas = openLong({isViewer});
       canvas.down([388, 30]);
       canvas.move([380, 130]);
-      expect(scrollMark(canvas.scene).top).toBeCloseTo(105);
+      expect(scrollbarOf(canvas.scene).top).toBeCloseTo(105);
       canvas.move([300, 450]);
       canvas.up([300, 450]);
       canvas.wait(1000);
@@ -301,12 +301,10 @@ describe('a long page', () => {
     const canvas = openLong();
     canvas.swipe(line([390, 30], [200, 34], 40));
     canvas.swipe(line([390, 200], [390, 300]));
-    expect(canvas.markup.strokes.map(({points}) => points.slice(0, 2))).toEqual(
-      [
-        [780, 60],
-        [780, 400],
-      ],
-    );
+    expect(canvas.markup.marks.map(({points}) => points.slice(0, 2))).toEqual([
+      [780, 60],
+      [780, 400],
+    ]);
   });
 
   test('stays as wide as the screen when two fingers wobble as they scroll', () => {

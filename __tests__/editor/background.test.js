@@ -47,7 +47,7 @@ describe('closing an image frees its pixels, and starts no more work on it', () 
   const cutTile = (_, photo) => Pixels.cutTile(tilesOf(photo, 1)[0]);
   const encode = (source, photo) =>
     source
-      .encode({strokes: [], frame: rectOf(photo), quality: 80})
+      .encode({marks: [], frame: rectOf(photo), quality: 80})
       .image.catch(({kind}) => kind);
 
   test.each([

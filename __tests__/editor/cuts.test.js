@@ -30,7 +30,7 @@ test.each([
   [2000, 6000, 1],
   [15000, 1080, 1],
 ])('%i×%i is saved as %i', (w, h, count) => {
-  const edit = {strokes: [], frame: {x: 0, y: 0, w, h}, isInParts: true};
+  const edit = {marks: [], frame: {x: 0, y: 0, w, h}, isInParts: true};
   expect(countParts(edit, [])).toBe(count);
 });
 

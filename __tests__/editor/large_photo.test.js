@@ -48,7 +48,7 @@ test('a stroke is taken while a tile is being cut, and leaving then frees that t
   canvas.frame();
   await gate.reached;
   canvas.swipe(line([100, 300], [100, 400]));
-  expect(canvas.markup.strokes).toHaveLength(1);
+  expect(canvas.markup.marks).toHaveLength(1);
 
   canvas.tree.unmount();
   gate.open();
@@ -60,13 +60,13 @@ test('ink is as thick on a large photo as on a screenshot, and is in the file', 
   function thicknessOn(width, height) {
     const canvas = openCanvas({width, height, ...ON_A_PHONE});
     canvas.swipe(line([150, 300], [150, 400]));
-    const {strokes, frame} = canvas.markup;
+    const {marks, frame} = canvas.markup;
     const across = ({width: count, height: rows, at}) =>
       Array.from({length: count}, (_, x) => at(x, rows / 2)).filter(isRed)
         .length;
     const shown = canvas.look();
     canvas.close();
-    return [shown, flattened(canvas.source, strokes, frame)].map(across);
+    return [shown, flattened(canvas.source, marks, frame)].map(across);
   }
   expect(thicknessOn(1170, 2532)).toEqual([12, 14]);
   expect(thicknessOn(6000, 4000)).toEqual([12, 42]);

@@ -137,7 +137,7 @@ describe.each([
     await expect(edit.save()).rejects.toThrow(
       /part of the page that is missing or damaged/,
     );
-    edit.strokes = [];
+    edit.marks = [];
     drawLine(edit, [0, 5000, 60, 5000]);
     expect((await edit.save()).image.parts[index]).toEqual(part);
   });

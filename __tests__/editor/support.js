@@ -67,7 +67,7 @@ async function startEdit(source, id) {
   const edit = {
     source,
     encoding,
-    strokes: [],
+    marks: [],
     close: source.close,
     openSheet: () => encoding.start(source, edit),
     async save({signal, isCopy} = {}) {
@@ -96,8 +96,8 @@ export const editAgain = ({id, image}) =>
   startEdit(Pixels.openStored(image, Repository), id);
 
 function addMark(edit, mark) {
-  const id = String(edit.strokes.length);
-  edit.strokes = [...edit.strokes, {id, clip: edit.frame, ...mark}];
+  const id = String(edit.marks.length);
+  edit.marks = [...edit.marks, {id, clip: edit.frame, ...mark}];
 }
 
 export const drawLine = (edit, points, width = 10) =>

@@ -45,7 +45,7 @@ test('“Open in browser” opens the address shown, or says why it cannot', asy
 test('a changed address has never been opened', async () => {
   const [inbox] = await addPath('Inbox');
   const item = await addLink(inbox);
-  await Repository.markOpened(item.id);
+  await Repository.noteOpened(item.id);
   await showApp(detailsOf(item));
   await find('field-url');
   expect(screen.queryByText('Never')).toBeNull();

@@ -138,9 +138,9 @@ describe('opening a link', () => {
 
   test('is not called a failure when only recording it fails', async () => {
     const item = await addLink(ai);
-    jest.spyOn(Repository, 'markOpened').mockRejectedValue(new Error('full'));
+    jest.spyOn(Repository, 'noteOpened').mockRejectedValue(new Error('full'));
     await openLink(item);
-    expect(Repository.markOpened).toHaveBeenCalled();
+    expect(Repository.noteOpened).toHaveBeenCalled();
     expect(present).not.toHaveBeenCalled();
   });
 

@@ -18,8 +18,8 @@ const modal = () => screen.UNSAFE_getByType(Modal);
 const appear = () => act(() => modal().props.onShow());
 const pressBack = () => act(() => modal().props.onRequestClose());
 const isCovered = () =>
-  screen.queryAllByTestId('touch-cover', {includeHiddenElements: true}).length >
-  0;
+  screen.queryAllByTestId('touch-blocker', {includeHiddenElements: true})
+    .length > 0;
 
 function open(question) {
   const onAnswer = jest.fn();

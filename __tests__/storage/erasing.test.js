@@ -81,7 +81,7 @@ describe.each([
 test('a change that erases no text needs no wipe', async () => {
   const [other] = await addPath('Other');
   const {id} = await addLink(inbox);
-  await Repository.markOpened(id);
+  await Repository.noteOpened(id);
   await Repository.saveItem({id, categoryId: other, note: 'Lime'});
   await Repository.saveItem({
     id,

@@ -126,7 +126,7 @@ test('a link is stored in full, and opening it changes only lastOpenedAt', async
     domain: 'example.org',
   });
   setClock(77);
-  await Repository.markOpened(link.id);
+  await Repository.noteOpened(link.id);
   expect(await Repository.getItem(link.id)).toEqual({
     ...link,
     lastOpenedAt: 77,
@@ -136,7 +136,7 @@ test('a link is stored in full, and opening it changes only lastOpenedAt', async
 test('a changed address has not been opened, unless the form says when', async () => {
   const {id} = await addLink(inbox, {url: 'example.org/page'});
   setClock(77);
-  await Repository.markOpened(id);
+  await Repository.noteOpened(id);
   const openedAfter = async changes =>
     (await Repository.saveItem({id, ...changes})).lastOpenedAt;
   expect(await openedAfter({title: 'Renamed'})).toBe(77);

@@ -13,11 +13,11 @@ export function photoOf(image) {
 }
 
 /** The pixels that would be saved, before they are encoded. */
-export function flattened(source, strokes, frame) {
+export function flattened(source, marks, frame) {
   const piece = {area: frame, ...savedSize(frame)};
   return pixelsOf(
     render(Skia, piece, canvas =>
-      drawFlattened(Skia, canvas, placed(source), strokes, piece, piece.scale),
+      drawFlattened(Skia, canvas, placed(source), marks, piece, piece.scale),
     ),
   );
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {
   addressExcerptOf,
   excerptOf,
-  markMatches,
+  splitAtMatches,
 } from '../../src/utils/excerpt';
 
 const FILLER = 'and so the page goes on '.repeat(10);
@@ -17,7 +17,7 @@ const notes = fc.string({
 });
 
 test('every word of a search is marked, as it is written', () => {
-  expect(bracketed(markMatches('Café at the cafe', 'CAFE at'))).toBe(
+  expect(bracketed(splitAtMatches('Café at the cafe', 'CAFE at'))).toBe(
     '[Café] [at] the [cafe]',
   );
 });

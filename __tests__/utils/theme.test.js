@@ -19,7 +19,7 @@ const PAIRS = [
     ['background', 'bar', 'card', 'input', 'note'].map(fill => [tone, fill]),
   ),
   ['on_accent', 'accent'],
-  ['text', 'mark'],
+  ['text', 'match'],
 ];
 
 test.each(Object.entries(PALETTES))(

@@ -46,7 +46,7 @@ export async function stopClock(page) {
 
 const isUncovered = points =>
   points.every(
-    at => document.elementFromPoint(...at)?.dataset.testid !== 'touch-cover',
+    at => document.elementFromPoint(...at)?.dataset.testid !== 'touch-blocker',
   );
 
 /** Real touches. Points are [x, y] in the page; a finger's id is its index. */

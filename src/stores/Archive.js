@@ -191,7 +191,7 @@ const Archive = types
         yield launchUrl(url);
         if (url === link.url) {
           // The page is open, whether or not that can be recorded.
-          yield Repository.markOpened(id).catch(() => {});
+          yield Repository.noteOpened(id).catch(() => {});
           self.revision++;
         }
       }),

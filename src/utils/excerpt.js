@@ -47,7 +47,7 @@ function leadInto(text, at) {
   return space < 0 ? at : at - LEAD_LENGTH + space + 1;
 }
 
-export const markMatches = (text, search) =>
+export const splitAtMatches = (text, search) =>
   cut(text, matchedRanges(text, search));
 
 /** The passage of a note that best matches `search`, or its start, on one line. */

@@ -17,7 +17,7 @@ export const PALETTES = {
     muted: '#5F6672',
     divider: '#E5E7EB',
     note: '#FFF9D6',
-    mark: '#FFE2B8',
+    match: '#FFE2B8',
     danger: '#C62828',
   },
   dark: {
@@ -31,7 +31,7 @@ export const PALETTES = {
     muted: '#9CA3AF',
     divider: '#374151',
     note: '#1F2937',
-    mark: '#6B4510',
+    match: '#6B4510',
     danger: '#FF8A80',
   },
 };

@@ -89,7 +89,7 @@ export default {
   lastSavedCategoryId: locked(items.lastSavedCategoryId),
   findDuplicates: locked(items.findDuplicates),
   saveItem,
-  markOpened: locked(items.markOpened),
+  noteOpened: locked(items.noteOpened),
   moveItems: inTransaction(async (sql, ids, categoryId) => {
     await categories.assertCategory(sql, categoryId);
     return moveItems(sql, ids, categoryId);

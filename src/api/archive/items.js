@@ -103,7 +103,7 @@ export async function putItems(sql, items) {
   }
 }
 
-export async function markOpened(sql, id) {
+export async function noteOpened(sql, id) {
   await sql('UPDATE Item SET lastOpenedAt = ? WHERE id = ?', [Date.now(), id]);
 }
 

@@ -6,7 +6,7 @@ import {countParts, thumbnailAreaOf} from '../../canvas/output/plan';
 import {overviewOf} from '../../canvas/photo/tile_grid';
 import {isLasting} from '../../utils/open_failure';
 import Source, {enqueue} from './Source';
-import {encodeEdit} from './encode_edit';
+import {encodeOutput} from './encode_output';
 import {openInkPainter} from './ink_painter';
 import {runJob} from './thread';
 
@@ -32,7 +32,7 @@ async function readOverview(small, area) {
 
 /**
  * An open image. `ready` gives the photo for a canvas (see canvas/photo/tiles.js),
- * or null once it is closed. For `encode`, see encode_edit.js.
+ * or null once it is closed. For `encode`, see encode_output.js.
  */
 function opened(opening, source, oldMark) {
   sources.set(source.id, source);
@@ -45,9 +45,10 @@ function opened(opening, source, oldMark) {
     /** Its pixels' scale against the file that was brought in. */
     importScale: () => 1 / source.divisor,
 
-    countParts: edit => countParts(edit, source.parts),
+    countParts: output => countParts(output, source.parts),
 
-    encode: (edit, options) => encodeEdit({source, oldMark}, edit, options),
+    encode: (output, options) =>
+      encodeOutput({source, oldMark}, output, options),
 
     close() {
       if (sources.delete(source.id)) {
@@ -150,8 +151,8 @@ async function encodeFile(locate, {quality, signal}) {
   const source = new Source([{locate}]);
   try {
     const frame = rectOf(await source.measure());
-    const edit = {strokes: [], frame, quality, isInParts: true};
-    return await encodeEdit({source}, edit, {signal}).image;
+    const output = {marks: [], frame, quality, isInParts: true};
+    return await encodeOutput({source}, output, {signal}).image;
   } finally {
     source.close();
   }

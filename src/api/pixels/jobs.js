@@ -41,7 +41,7 @@ function free({sources}, id) {
 }
 
 /** Adds one part's rows to picture `id`, which its first band starts. */
-function drawBand(host, id, {size, band, strokes = [], savedScale = 1}) {
+function drawBand(host, id, {size, band, marks = [], savedScale = 1}) {
   const {Skia, sources} = host;
   const {partId, origin, top, piece} = band;
   if (top === 0) {
@@ -55,7 +55,7 @@ function drawBand(host, id, {size, band, strokes = [], savedScale = 1}) {
   clipTo(canvas, rectOf(piece));
   if (image) {
     const source = placed(image, origin);
-    drawFlattened(Skia, canvas, source, strokes, piece, savedScale);
+    drawFlattened(Skia, canvas, source, marks, piece, savedScale);
   } else {
     canvas.clear(Skia.Color(LOST_PART_COLOR));
   }
@@ -74,7 +74,7 @@ function cut(host, id, input) {
 
 const findCut = (host, id, input) =>
   withDisposal(cut(host, id, input), image =>
-    bestCut(image, input.range, input.marks),
+    bestCut(image, input.range, input.inked),
   );
 
 const toFile = (host, image, {quality}) => ({

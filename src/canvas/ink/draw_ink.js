@@ -109,7 +109,7 @@ export function drawInk(canvas, scene, scale, visible) {
   const direct = [cutout ? piecesIn(scene, cutout) : [], piecesOnTop(ink)];
   LAYERS.forEach(layer => {
     const [inCutout, onTop] = direct.map(pieces =>
-      pieces.filter(({stroke}) => layerOf(stroke) === layer),
+      pieces.filter(({mark}) => layerOf(mark) === layer),
     );
     const hasTiles = ({shown}) => shown.some(one => one.layer === layer);
     if (inCutout.length + onTop.length > 0 || grids.some(hasTiles)) {

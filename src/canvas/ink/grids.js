@@ -53,7 +53,7 @@ function createGrid(ink, view, part) {
   return grid;
 }
 
-export const covers = ({view, area}, rect) =>
+export const spans = ({view, area}, rect) =>
   contains(inflate(area, 0.5 / view.scale), rect);
 
 /** Disposes of the images of `old` that are not among `kept`. */
@@ -91,7 +91,7 @@ export function aimGrids(scene, {view, visible, backdrops, shortSide}) {
       [...wanted, ...ink.grids].find(
         found =>
           found.leastWidth === ink.leastWidth &&
-          covers(found, rect) &&
+          spans(found, rect) &&
           isGood(found.view),
       ) ?? createGrid(ink, newView, rect);
     wanted.push(grid);
@@ -118,6 +118,6 @@ export function gridsFor(ink, scale, visible) {
   const grids = ink.grids
     .filter(grid => grid.isReady)
     .sort((a, b) => misfit(a) - misfit(b));
-  const last = grids.findIndex(grid => covers(grid, visible));
+  const last = grids.findIndex(grid => spans(grid, visible));
   return last < 0 ? grids : grids.slice(0, last + 1);
 }

@@ -17,7 +17,7 @@ export const createPainter = Skia => ({
 function follow(marks, {order, isShown, from, added}) {
   if (added) {
     const pieces = (marks[order]?.pieces ?? []).slice(0, from).concat(added);
-    const layer = layerOf(added[0].stroke);
+    const layer = layerOf(added[0].mark);
     marks[order] = {order, layer, pieces, bounds: boundsAround(pieces)};
   }
   marks[order].isShown = isShown;

@@ -20,7 +20,7 @@ function changedPart({pieces, bounds, asked, isShown}) {
   return isLonger ? boundsAround(pieces.slice(asked)) : bounds;
 }
 
-/** Each piece crosses once, and without the points of its whole stroke. */
+/** Each piece crosses once, and without the points of its whole mark. */
 function takeChange(entry) {
   const {mark, order, pieces, sent, isShown} = entry;
   entry.sent = pieces.length;
@@ -28,8 +28,8 @@ function takeChange(entry) {
   if (sent === pieces.length) {
     return {order, isShown};
   }
-  const stroke = {...mark, points: null};
-  const added = pieces.slice(sent).map(piece => ({...piece, stroke}));
+  const bare = {...mark, points: null};
+  const added = pieces.slice(sent).map(piece => ({...piece, mark: bare}));
   return {order, isShown, from: sent, added};
 }
 

@@ -88,7 +88,7 @@ export function pieceOf(stroke, first, end) {
     addSpan(curve, stroke.points, index);
   }
   const bounds = inflate(hullOf(curve, 0, curve.length), stroke.width / 2);
-  return {stroke, curve, bounds};
+  return {mark: stroke, curve, bounds};
 }
 
 export function piecesOf(stroke) {

@@ -1,10 +1,10 @@
 export const MAX_STEPS = 50;
 
-// A step holds only what changed, so history shares its strokes:
-// {added, removed} are lists of strokes, and {cropFrom, cropTo} rects or null.
+// A step holds only what changed, so history shares its marks:
+// {added, removed} are lists of marks, and {cropFrom, cropTo} rects or null.
 
-export const BLANK_EDIT = {
-  strokes: [],
+export const EMPTY_HISTORY = {
+  marks: [],
   crop: null,
   undoStack: [],
   redoStack: [],
@@ -17,40 +17,43 @@ const reversed = ({added, removed, cropFrom, cropTo}) => ({
   cropTo: cropFrom,
 });
 
-function applied(strokes, {added, removed, cropTo}) {
+function applied(marks, {added, removed, cropTo}) {
   const gone = new Set(removed);
   return {
-    strokes: strokes
-      .filter(stroke => !gone.has(stroke))
+    marks: marks
+      .filter(mark => !gone.has(mark))
       .concat(added)
       .sort((a, b) => a.id - b.id),
     crop: cropTo,
   };
 }
 
-/** The edit after a new step. What the change leaves out stays as it is. */
-export function record(edit, {added = [], removed = [], crop = edit.crop}) {
-  const step = {added, removed, cropFrom: edit.crop, cropTo: crop};
+/** The history after a new step. What the change leaves out stays as it is. */
+export function record(
+  history,
+  {added = [], removed = [], crop = history.crop},
+) {
+  const step = {added, removed, cropFrom: history.crop, cropTo: crop};
   return {
-    ...applied(edit.strokes, step),
-    undoStack: [...edit.undoStack, step].slice(-MAX_STEPS),
+    ...applied(history.marks, step),
+    undoStack: [...history.undoStack, step].slice(-MAX_STEPS),
     redoStack: [],
   };
 }
 
 /** Takes the newest step of one stack back, and files that on the other. */
-function rewind(edit, from, to) {
-  const step = reversed(edit[from].at(-1));
+function rewind(history, from, to) {
+  const step = reversed(history[from].at(-1));
   return {
     step,
-    edit: {
-      ...applied(edit.strokes, step),
-      [from]: edit[from].slice(0, -1),
-      [to]: [...edit[to], step],
+    history: {
+      ...applied(history.marks, step),
+      [from]: history[from].slice(0, -1),
+      [to]: [...history[to], step],
     },
   };
 }
 
-export const undo = edit => rewind(edit, 'undoStack', 'redoStack');
+export const undo = history => rewind(history, 'undoStack', 'redoStack');
 
-export const redo = edit => rewind(edit, 'redoStack', 'undoStack');
+export const redo = history => rewind(history, 'redoStack', 'undoStack');

@@ -62,7 +62,7 @@ const reachesInto = (ax, ay, bx, by, {x, y, w, h}, gap) =>
   isWithin(ax, bx, x, x + w, gap) && isWithin(ay, by, y, y + h, gap);
 
 /** Ink outside the swipe's `frame` or its own clip is hidden, and never hit. */
-function isSpanHit({stroke, curve}, at, swipe, radius) {
+function isSpanHit({mark, curve}, at, swipe, radius) {
   const {from, to, reach, frame} = swipe;
   const gap = radius + reach;
   const left = leastOf(curve, at);
@@ -85,7 +85,7 @@ function isSpanHit({stroke, curve}, at, swipe, radius) {
     if (
       passesNear(ax, ay, bx, by, swipe, gap) &&
       reachesInto(ax, ay, bx, by, frame, radius) &&
-      reachesInto(ax, ay, bx, by, stroke.clip ?? frame, radius)
+      reachesInto(ax, ay, bx, by, mark.clip ?? frame, radius)
     ) {
       return true;
     }
@@ -98,14 +98,14 @@ function isSpanHit({stroke, curve}, at, swipe, radius) {
 /** Whether a swipe comes within its reach of the edge of a piece's ink. */
 export function isHit(piece, swipe, leastWidth) {
   const {from, to, reach, frame} = swipe;
-  const {stroke, curve, bounds} = piece;
+  const {mark, curve, bounds} = piece;
   if (
     !reachesInto(from.x, from.y, to.x, to.y, bounds, reach + leastWidth) ||
-    !overlaps(frame, stroke.clip ?? frame)
+    !overlaps(frame, mark.clip ?? frame)
   ) {
     return false;
   }
-  const radius = Math.max(stroke.width, leastWidth) / 2;
+  const radius = Math.max(mark.width, leastWidth) / 2;
   for (let at = 0; at < curve.length - 2; at += 6) {
     if (isSpanHit(piece, at, swipe, radius)) {
       return true;

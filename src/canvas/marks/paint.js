@@ -49,16 +49,16 @@ export function layInk(canvas, layer, {tint}, bounds, draw) {
 }
 
 /**
- * Draws the strokes over `frame` as the screen shows them, on a canvas in image
+ * Draws the marks over `frame` as the screen shows them, on a canvas in image
  * coordinates whose pixels are saved at `scale`.
  */
-export function drawStrokes(Skia, canvas, strokes, frame, scale) {
+export function drawMarks(Skia, canvas, marks, frame, scale) {
   const brush = makeBrush(Skia);
   const leastWidth = leastWidthAt(scale);
   const near = inflate(frame, leastWidth);
   for (const layer of LAYERS) {
-    const pieces = strokes
-      .filter(stroke => layerOf(stroke) === layer)
+    const pieces = marks
+      .filter(mark => layerOf(mark) === layer)
       .flatMap(piecesOf)
       .filter(piece => overlaps(piece.bounds, near));
     if (pieces.length > 0) {

@@ -8,7 +8,7 @@ import {
   tilesOver,
 } from '../geometry/rect';
 import {boundsOf, isCover} from '../marks/kinds';
-import {drawStrokes} from '../marks/paint';
+import {drawMarks} from '../marks/paint';
 import {clipTo} from '../skia/drawing';
 import {drawArea, fitTo, placed, render, withDisposal} from '../skia/raster';
 
@@ -33,19 +33,19 @@ function coveredCopy(Skia, source, covers, area) {
   const piece = {area, width: area.w, height: area.h, scale: 1};
   return render(Skia, piece, canvas => {
     drawArea(canvas, source, piece);
-    drawStrokes(Skia, canvas, covers, area, 1);
+    drawMarks(Skia, canvas, covers, area, 1);
   });
 }
 
-/** As `drawArea`, but no pixel under a cover among `strokes` has any effect. */
-export function drawCoveredArea(Skia, canvas, source, strokes, piece) {
+/** As `drawArea`, but no pixel under a cover among `marks` has any effect. */
+export function drawCoveredArea(Skia, canvas, source, marks, piece) {
   const step = Math.max(
     piece.area.w / piece.width,
     piece.area.h / piece.height,
   );
   const sampled = inflate(piece.area, SPREAD_PX * step);
-  const covers = strokes.filter(
-    stroke => isCover(stroke) && overlaps(boundsOf(stroke), sampled),
+  const covers = marks.filter(
+    mark => isCover(mark) && overlaps(boundsOf(mark), sampled),
   );
   if (covers.length === 0) {
     drawArea(canvas, source, piece);

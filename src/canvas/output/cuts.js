@@ -71,12 +71,12 @@ function harmAt(rows, index) {
   return harm + (isThrough ? THROUGH_A_LINE : 0);
 }
 
-/** The row of a `cutRange` at which a cut does the least harm. `marks` are rects. */
-export function bestCut(image, {first, last, even, piece}, marks) {
+/** The row of a `cutRange` at which a cut does the least harm. `inked` are rects. */
+export function bestCut(image, {first, last, even, piece}, inked) {
   const top = piece.area.y;
   const rows = rowsOf(image);
-  const near = marks
-    .map(mark => inflate(mark, MARK_MARGIN_PX))
+  const near = inked
+    .map(rect => inflate(rect, MARK_MARGIN_PX))
     .filter(({y, h}) => y < last && y + h > first);
   let best = {harm: Infinity};
   for (let row = first; row <= last; row++) {

@@ -1,4 +1,4 @@
-// What an edit is saved as, as far as that can be told without its pixels.
+// Which files an output becomes, as far as that can be told without its pixels.
 import {
   ACROSS,
   clamp,
@@ -24,12 +24,12 @@ import {
 export const longAxisOf = ({w, h}) => (h > w ? DOWN : ACROSS);
 
 /** A rect around the ink of each mark that shows in the frame. */
-export const markedRects = ({strokes, frame}) =>
-  strokes
-    .map(stroke =>
+export const markedRects = ({marks, frame}) =>
+  marks
+    .map(mark =>
       intersection(
-        inflate(boundsOf(stroke), leastWidthAt(savedScale(frame))),
-        intersection(frame, stroke.clip ?? frame),
+        inflate(boundsOf(mark), leastWidthAt(savedScale(frame))),
+        intersection(frame, mark.clip ?? frame),
       ),
     )
     .filter(({w, h}) => w > 0 && h > 0);
@@ -38,12 +38,12 @@ export const markedRects = ({strokes, frame}) =>
  * The frame from top to bottom, as stretches of {area, count}: `count` files.
  * Each of the source's `parts` that keeps its file is a stretch, with `stored`.
  */
-export function planStretches({frame, isInParts}, parts, marks) {
+export function planStretches({frame, isInParts}, parts, inked) {
   const untouched = parts.filter(
     ({area, stored}) =>
       stored &&
       contains(frame, area) &&
-      !marks.some(mark => overlaps(mark, area)),
+      !inked.some(rect => overlaps(rect, area)),
   );
   if (!isInParts || !isLongPage(frame)) {
     const {stored} = untouched.find(({area}) => sameRect(area, frame)) ?? {};
@@ -66,8 +66,8 @@ export function planStretches({frame, isInParts}, parts, marks) {
   return stretches;
 }
 
-export const countParts = (edit, parts) =>
-  planStretches(edit, parts, markedRects(edit)).reduce(
+export const countParts = (output, parts) =>
+  planStretches(output, parts, markedRects(output)).reduce(
     (sum, {count}) => sum + count,
     0,
   );
@@ -84,11 +84,11 @@ export async function cutIntoParts({area, count}, findCut) {
   return [...parts, rest];
 }
 
-/** The screenful of `frame` around the first of `marks`, or else at its start. */
-export function screenfulAt(frame, marks) {
+/** The screenful of `frame` around the first of `inked`, or else at its start. */
+export function screenfulAt(frame, inked) {
   const [start, length] = longAxisOf(frame);
   const screenful = firstScreenfulOf(frame);
-  const [first = screenful] = [...marks].sort((a, b) => a[start] - b[start]);
+  const [first = screenful] = [...inked].sort((a, b) => a[start] - b[start]);
   const before = Math.max(0, screenful[length] - first[length]) / 2;
   const last = frame[start] + frame[length] - screenful[length];
   const at = clamp(Math.round(first[start] - before), frame[start], last);

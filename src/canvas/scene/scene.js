@@ -18,7 +18,7 @@ import {aimAgain} from './steps';
 // A scene is all that the Editor or the Viewer shows. It lives on the UI
 // thread, where touches change it in place, and it knows nothing of React.
 
-/** `nextId` is above that of any stroke that the scene may be given. */
+/** `nextId` is above that of any mark that the scene may be given. */
 export const createScene = (photo, nextId, place) => ({
   photo,
   photoTiles: createPhotoTiles(),

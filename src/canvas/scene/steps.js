@@ -7,9 +7,9 @@ import {glideTo, restingView} from '../touch/glide';
 // Undo and Redo are always seen. A step that is off screen waits in the scene's
 // `steps` while the view glides to it.
 
-// A step's ink is judged by this many points along each of this many strokes.
-const SPOTS_PER_STROKE = 32;
-const MOST_STROKES = 4;
+// A step's ink is judged by this many points along each of this many marks.
+const SPOTS_PER_MARK = 32;
+const MOST_MARKS = 4;
 // Ink that is brought into view stays this clear of the screen's edges.
 const MARGIN_PX = 24;
 // The glide, and a moment to see what is about to change.
@@ -19,8 +19,8 @@ const LINGER_MS = 150;
 
 function spotsAlong({points, clip}) {
   const spans = points.length / 2 - 1;
-  return Array.from({length: SPOTS_PER_STROKE}, (_, index) => {
-    const along = (spans * (index + 0.5)) / SPOTS_PER_STROKE;
+  return Array.from({length: SPOTS_PER_MARK}, (_, index) => {
+    const along = (spans * (index + 0.5)) / SPOTS_PER_MARK;
     const [from, to] = [2 * Math.floor(along), 2 * Math.ceil(along)];
     const mix = (a, b) => points[a] + (points[b] - points[a]) * (along % 1);
     const spot = {x: mix(from, to), y: mix(from + 1, to + 1)};
@@ -30,9 +30,9 @@ function spotsAlong({points, clip}) {
 
 /** A few image points on a step's ink. Its bounds can be in view with none of it. */
 export function spotsOf({added, removed}) {
-  const strokes = [...added, ...removed];
-  const stride = Math.ceil(strokes.length / MOST_STROKES);
-  return strokes.filter((_, index) => index % stride === 0).flatMap(spotsAlong);
+  const marks = [...added, ...removed];
+  const stride = Math.ceil(marks.length / MOST_MARKS);
+  return marks.filter((_, index) => index % stride === 0).flatMap(spotsAlong);
 }
 
 /** The glide that brings `spots` into view, or null if some are there. */

@@ -5,15 +5,15 @@ import {VIEWER_PALETTE} from '../../utils/theme';
 import {drawOverview} from '../photo/tiles';
 import {applyView, clipTo} from '../skia/drawing';
 import {outline} from '../tools/outline';
-import {scrollMark} from '../touch/scroll_mark';
+import {scrollbarOf} from '../touch/scrollbar';
 import {pageInSight} from './pages';
 
 // What a scene shows around its own image.
 
 // Shows on a white page and on a black one.
-const MARK_COLOR = '#B4B8C0';
-const MARK_WIDTH_PX = 4;
-const HELD_MARK_WIDTH_PX = 8;
+const SCROLLBAR_COLOR = '#B4B8C0';
+const SCROLLBAR_WIDTH_PX = 4;
+const HELD_SCROLLBAR_WIDTH_PX = 8;
 const PAGE_GROUND = VIEWER_PALETTE.background;
 
 /** Either page may be zoomed in, and so wider than its `slot` of the screen. */
@@ -30,17 +30,17 @@ function drawPage(canvas, {photo, limits, view, slot}) {
 /** Draws on a canvas in screen px. */
 export function drawSurround(canvas, scene) {
   const page = pageInSight(scene);
-  const mark = scrollMark(scene);
+  const bar = scrollbarOf(scene);
   if (page) {
     drawPage(canvas, page);
-  } else if (mark) {
+  } else if (bar) {
     const {paint} = scene.brush;
-    const isHeld = scene.gesture?.scrollMark;
+    const isHeld = scene.gesture?.scrollbar;
     outline(
       paint,
-      MARK_COLOR,
-      isHeld ? HELD_MARK_WIDTH_PX : MARK_WIDTH_PX,
-      () => canvas.drawLine(mark.x, mark.top, mark.x, mark.bottom, paint),
+      SCROLLBAR_COLOR,
+      isHeld ? HELD_SCROLLBAR_WIDTH_PX : SCROLLBAR_WIDTH_PX,
+      () => canvas.drawLine(bar.x, bar.top, bar.x, bar.bottom, paint),
     );
   }
 }

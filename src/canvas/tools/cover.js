@@ -25,29 +25,29 @@ function boxOf(scene, start, finger) {
 
 function down(scene, finger) {
   const {color} = scene.tool;
-  const stroke = startMark(scene, {tool: 'cover', color, width: 0, points: []});
-  return {stroke, start: finger, pieces: []};
+  const mark = startMark(scene, {tool: 'cover', color, width: 0, points: []});
+  return {mark, start: finger, pieces: []};
 }
 
 function move(scene, drag, finger) {
-  const {stroke, start} = drag;
+  const {mark, start} = drag;
   const {x, y, w, h} = boxOf(scene, start, finger);
   const shows = w > 0 && h > 0 && distance(start, finger) >= LEAST_DRAG_PX;
-  stroke.points = [x, y, x + w, y + h];
-  drag.pieces = shows ? piecesOf(stroke) : [];
+  mark.points = [x, y, x + w, y + h];
+  drag.pieces = shows ? piecesOf(mark) : [];
   setTip(scene, drag.pieces);
 }
 
-function cancel(scene, {stroke}) {
-  clearMark(scene, stroke);
+function cancel(scene, {mark}) {
+  clearMark(scene, mark);
 }
 
 function up(scene, drag) {
-  const {stroke, pieces} = drag;
+  const {mark, pieces} = drag;
   if (pieces.length > 0) {
     setTip(scene, []);
-    pieces.forEach(piece => addPiece(scene, stroke, piece));
-    scene.outbox.push({stroke});
+    pieces.forEach(piece => addPiece(scene, mark, piece));
+    scene.outbox.push({mark});
   } else {
     cancel(scene, drag);
   }

@@ -61,7 +61,7 @@ function glideToBox(scene) {
 
 const boxOnScreen = scene => rectToScreen(scene.view, boxOf(scene));
 
-/** A handle wins over the scroll mark beside it. */
+/** A handle wins over the scrollbar beside it. */
 const claims = (scene, finger) =>
   isOnHandle(boxOnScreen(scene), scene.limits.area, finger);
 

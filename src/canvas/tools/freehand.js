@@ -105,7 +105,7 @@ function up(scene, drawing) {
     addSpans(scene, drawing, Math.min(drawing.added + SPANS_PER_PIECE, count));
   }
   if (drawing.shows) {
-    scene.outbox.push({stroke: drawing.stroke});
+    scene.outbox.push({mark: drawing.stroke});
   } else {
     cancel(scene, drawing);
   }

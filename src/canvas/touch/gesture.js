@@ -12,12 +12,12 @@ import {
 } from './glide';
 import {focusOf, followGrip, takeGrip} from './grip';
 import {announceRest} from './motion';
-import {followScrollMark, isOnScrollMark, takeScrollMark} from './scroll_mark';
+import {followScrollbar, isOnScrollbar, takeScrollbar} from './scrollbar';
 import {followSwipe, startSwipe} from './swipe';
 import {TAP_SLOP_PX} from './taps';
 
 // A gesture lasts from the first finger down to the last one up. One finger has
-// the tool's `action`, or else the `scrollMark`, or else a `grip` on the image,
+// the tool's `action`, or else the `scrollbar`, or else a `grip` on the image,
 // which may be a `swipe`. From the moment that a second lands, it is a grip.
 
 export const heldPoints = gesture => Array.from(gesture.fingers.values());
@@ -51,8 +51,8 @@ function startOneFinger(scene, now) {
   }
 }
 
-const takesScrollMark = (scene, finger) =>
-  isOnScrollMark(scene, finger) &&
+const takesScrollbar = (scene, finger) =>
+  isOnScrollbar(scene, finger) &&
   !TOOLS[scene.tool?.name]?.claims?.(scene, finger);
 
 export function beginGesture(scene, {id, x, y}, now) {
@@ -69,7 +69,7 @@ export function beginGesture(scene, {id, x, y}, now) {
     spansBar: false,
     /** The scale that the view was gliding to, which only a pinch overrules. */
     restingScale: null,
-    /** Until it moves, it may only be stopping a fling or taking the scroll mark. */
+    /** Until it moves, it may only be stopping a fling or taking the scrollbar. */
     isUndecided: false,
     focus: finger,
     pinchFocus: null,
@@ -78,7 +78,7 @@ export function beginGesture(scene, {id, x, y}, now) {
     pan: {x: 0, y: 0},
     trail: [],
     action: null,
-    scrollMark: null,
+    scrollbar: null,
     grip: null,
     swipe: null,
   };
@@ -86,10 +86,7 @@ export function beginGesture(scene, {id, x, y}, now) {
   scene.lastTap = null;
   if (contains(scene.screen, finger)) {
     takeOver(scene);
-    if (
-      (scene.tool && gesture.stoppedFling) ||
-      takesScrollMark(scene, finger)
-    ) {
+    if ((scene.tool && gesture.stoppedFling) || takesScrollbar(scene, finger)) {
       gesture.isUndecided = true;
     } else {
       startOneFinger(scene, now);
@@ -109,8 +106,8 @@ export function decideGesture(scene, point, now) {
     return false;
   }
   gesture.isUndecided = false;
-  if (Math.abs(y) > Math.abs(x) && takesScrollMark(scene, gesture.focus)) {
-    gesture.scrollMark = takeScrollMark(scene, gesture.focus);
+  if (Math.abs(y) > Math.abs(x) && takesScrollbar(scene, gesture.focus)) {
+    gesture.scrollbar = takeScrollbar(scene, gesture.focus);
   } else {
     startOneFinger(scene, now);
   }
@@ -144,8 +141,8 @@ export function followGesture(scene, now) {
   if (gesture.action) {
     TOOLS[gesture.action.tool].move(scene, gesture.action.state, focus, now);
     scene.needsPaint = true;
-  } else if (gesture.scrollMark) {
-    moveView(scene, followScrollMark(limits, gesture.scrollMark, focus), now);
+  } else if (gesture.scrollbar) {
+    moveView(scene, followScrollbar(limits, gesture.scrollbar, focus), now);
   } else if (gesture.grip) {
     carry(scene, points, step, now);
   }
@@ -154,16 +151,16 @@ export function followGesture(scene, now) {
 /** Lets go of whatever it holds. `how` is the tool's 'up' or 'cancel'. */
 export function releaseGesture(scene, how, now) {
   const {gesture} = scene;
-  const {action, scrollMark} = gesture;
+  const {action, scrollbar} = gesture;
   Object.assign(gesture, {
     isUndecided: false,
     action: null,
-    scrollMark: null,
+    scrollbar: null,
     grip: null,
     swipe: null,
   });
   if (action) {
     TOOLS[action.tool][how](scene, action.state, gesture.focus, now);
   }
-  scene.needsPaint = scene.needsPaint || Boolean(action ?? scrollMark);
+  scene.needsPaint = scene.needsPaint || Boolean(action ?? scrollbar);
 }

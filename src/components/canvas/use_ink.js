@@ -3,7 +3,7 @@ import {changeInk} from '../../canvas/ink/ink';
 import {receiveInk} from '../../canvas/ink/repaint';
 import {showStep, spotsOf} from '../../canvas/scene/steps';
 
-const idsOf = strokes => strokes.map(({id}) => id);
+const idsOf = marks => marks.map(({id}) => id);
 
 /**
  * Shows the store's marks in a scene, and returns how to stop. Points cross to
@@ -15,16 +15,16 @@ export function followMarkup(markup, firstOwnId, changeScene) {
     const {added, removed, mustBeSeen} = step;
     const spots = mustBeSeen ? spotsOf(step) : [];
     const unknown = added.filter(
-      stroke => stroke.id < firstOwnId && !sent.has(stroke),
+      mark => mark.id < firstOwnId && !sent.has(mark),
     );
-    unknown.forEach(stroke => sent.add(stroke));
+    unknown.forEach(mark => sent.add(mark));
     const change = {unknown, added: idsOf(added), removed: idsOf(removed)};
     changeScene(scene => {
       'worklet';
       showStep(scene, spots, () => changeInk(scene, change));
     });
   }
-  follow({added: markup.strokes, removed: []});
+  follow({added: markup.marks, removed: []});
   return markup.followHistory(follow);
 }
 

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Archive from '../../stores/Archive';
 import Categories from '../../stores/Categories';
 import Selection from '../../stores/Selection';
-import {addressExcerptOf, excerptOf, markMatches} from '../../utils/excerpt';
+import {addressExcerptOf, excerptOf, splitAtMatches} from '../../utils/excerpt';
 import {formatDate} from '../../utils/format';
 import {SIZES} from '../../utils/theme';
 import Label from '../controls/label';
@@ -12,7 +12,7 @@ import usePalette from '../controls/use_palette';
 import IconButton from '../header/icon_button';
 import CheckCircle from './check_circle';
 import ItemPicture from './item_picture';
-import MarkedLabel from './marked_label';
+import MatchLabel from './match_label';
 
 const ACTIONS = [{name: 'longpress', label: 'Details'}];
 
@@ -54,14 +54,14 @@ export default observer(function ItemRow({item, search, onOpen, onInspect}) {
       onLongPress={() => onInspect(item)}>
       <ItemPicture item={item} />
       <View style={styles.words}>
-        <MarkedLabel
-          pieces={markMatches(item.title, search)}
+        <MatchLabel
+          pieces={splitAtMatches(item.title, search)}
           size="title"
           numberOfLines={2}
           style={styles.title}
         />
         {item.link && (
-          <MarkedLabel
+          <MatchLabel
             pieces={addressExcerptOf(item.link, search)}
             size="small"
             tone="muted"
@@ -70,7 +70,7 @@ export default observer(function ItemRow({item, search, onOpen, onInspect}) {
           />
         )}
         {excerpt.some(Boolean) && (
-          <MarkedLabel
+          <MatchLabel
             pieces={excerpt}
             numberOfLines={2}
             style={styles.excerpt}

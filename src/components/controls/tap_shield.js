@@ -29,7 +29,7 @@ export function raiseShield() {
   }
 }
 
-const covers = (x, y) =>
+const isUnderPatch = (x, y) =>
   shield.is_up &&
   Math.abs(x - shield.tap.x) <= REACH_PX &&
   Math.abs(y - shield.tap.y) <= REACH_PX;
@@ -41,7 +41,7 @@ const covers = (x, y) =>
 export function takeTap(event, onPress, canRepeat) {
   // A press by a keyboard or a screen reader has no place.
   const {pageX: x, pageY: y} = event?.nativeEvent ?? {};
-  const isSecond = covers(x, y);
+  const isSecond = isUnderPatch(x, y);
   lowerShield();
   if (!isSecond) {
     update({tap: x && !canRepeat ? {x, y, at: Date.now()} : null});
@@ -73,12 +73,12 @@ export function useBackShield() {
 }
 
 /** Takes every touch within `style`, from gesture handlers too. */
-export const Cover = ({style, onTouch}) => (
+export const TouchBlocker = ({style, onTouch}) => (
   <View
     aria-hidden
     collapsable={false}
-    testID="touch-cover"
-    style={[styles.cover, style]}
+    testID="touch-blocker"
+    style={[styles.blocker, style]}
     onStartShouldSetResponder={() => true}
     onResponderRelease={onTouch}
   />
@@ -89,7 +89,7 @@ export default observer(function TapShield() {
   const {tap, is_up} = shield;
   return (
     is_up && (
-      <Cover
+      <TouchBlocker
         style={[styles.patch, {left: tap.x, top: tap.y}]}
         onTouch={takeSecondTap}
       />
@@ -99,6 +99,6 @@ export default observer(function TapShield() {
 
 const styles = StyleSheet.create({
   // On Android, Gesture Handler looks through a view with no colour at all.
-  cover: {position: 'absolute', backgroundColor: '#00000001'},
+  blocker: {position: 'absolute', backgroundColor: '#00000001'},
   patch: {width: 2 * REACH_PX, height: 2 * REACH_PX, margin: -REACH_PX},
 });

@@ -31,7 +31,7 @@ export function SaveButton({session}) {
   );
 }
 
-/** The zoom, or else, until the first stroke, how to use the tool. */
+/** The zoom, or else, until the first mark, how to use the tool. */
 const Status = observer(function Status({markup, isUpright}) {
   const {viewpoint, tool, next_id} = markup;
   const {hint} = TOOLS[tool];

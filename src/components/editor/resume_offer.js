@@ -26,8 +26,8 @@ function whatWasKept(records) {
     return 'You can go on where you left off.';
   }
   return records.some(({typed}) => typed?.title || typed?.note)
-    ? 'What you typed was kept. Strokes and crop were not.'
-    : 'You can go on. Strokes and crop were not kept.';
+    ? 'What you typed was kept. Marks and crop were not.'
+    : 'You can go on. Marks and crop were not kept.';
 }
 
 // The first can go alone, since it may be what ran the app out of memory.

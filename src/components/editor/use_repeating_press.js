@@ -12,7 +12,7 @@ const MOST_SLIDE_PX = 24;
 
 /**
  * Calls `onPress` for a tap, and again and again for a hold. The `gesture` is
- * read on the UI thread, as strokes are, so a tap reaches the store in order
+ * read on the UI thread, as marks are, so a tap reaches the store in order
  * among them, however busy the JS thread is.
  */
 export default function useRepeatingPress(onPress) {

@@ -46,7 +46,7 @@ function Parts({uri, frame, parts, room}) {
 export default observer(function EncodingPreview({encoding}) {
   const palette = usePalette();
   const [room, setRoom] = useState(0);
-  const {preview_uri: uri, edit, parts, failure} = encoding;
+  const {preview_uri: uri, output, parts, failure} = encoding;
   const isReady = Boolean(uri && parts);
 
   return (
@@ -66,7 +66,7 @@ export default observer(function EncodingPreview({encoding}) {
         </Label>
       )}
       {isReady && !failure && room > 0 && (
-        <Parts uri={uri} frame={edit.frame} parts={parts} room={room} />
+        <Parts uri={uri} frame={output.frame} parts={parts} room={room} />
       )}
     </View>
   );

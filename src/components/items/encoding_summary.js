@@ -40,15 +40,15 @@ function Choice({label, size, hint, selected, ...props}) {
 }
 
 const Choices = observer(function Choices({encoding, disabled}) {
-  const {edit, source, parts_on_offer, wants_parts} = encoding;
-  const asOne = savedSize(edit.frame);
+  const {output, source, parts_on_offer, wants_parts} = encoding;
+  const asOne = savedSize(output.frame);
   const imported = source.importScale();
   return (
     <View role="radiogroup" testID="output-size" style={styles.choices}>
       <Choice
         testID="save-in-parts"
         label={`In ${parts_on_offer} parts`}
-        size={formatSize({width: edit.frame.w, height: edit.frame.h})}
+        size={formatSize({width: output.frame.w, height: output.frame.h})}
         hint={describeScale(imported)}
         selected={wants_parts}
         disabled={disabled}
@@ -67,8 +67,8 @@ const Choices = observer(function Choices({encoding, disabled}) {
   );
 });
 
-function describeImage({edit, source}) {
-  const size = savedSize(edit.frame);
+function describeImage({output, source}) {
+  const size = savedSize(output.frame);
   const scale = source.importScale() * size.scale;
   const saved = `Saved as WEBP, ${formatSize(size)}`;
   const wouldCropHelp = scale < MUCH_REDUCED && size.scale < 1;
@@ -79,7 +79,7 @@ function describeImage({edit, source}) {
 /** What the edited image will be saved as, and for a long page, the choice of that. */
 export default observer(function EncodingSummary({encoding, disabled}) {
   return (
-    encoding.edit && (
+    encoding.output && (
       <View style={styles.summary}>
         <EncodingPreview encoding={encoding} />
         {encoding.parts_on_offer > 1 ? (

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {Component, useEffect, useMemo, useRef, useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {explain} from '../../utils/problem';
-import TapShield, {Cover, raiseShield} from '../controls/tap_shield';
+import TapShield, {TouchBlocker, raiseShield} from '../controls/tap_shield';
 import BackupSheet from '../settings/backup_sheet';
 import {ask} from './ask';
 import CategoryPickerSheet from './category_picker_sheet';
@@ -73,7 +73,7 @@ export default observer(function SheetHost() {
   const request = currentSheet();
   return request ? (
     <>
-      <Cover style={StyleSheet.absoluteFill} />
+      <TouchBlocker style={StyleSheet.absoluteFill} />
       <GuardedSheet key={request.key} request={request} />
     </>
   ) : (

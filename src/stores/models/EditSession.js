@@ -83,7 +83,7 @@ const EditSession = Edit.named('EditSession')
       /** Works ahead while the Save sheet shows. Returns how to stop. */
       encodeAhead() {
         // A finger can still be drawing as the sheet opens.
-        const stop = reaction(() => self.markup.edit, self.prepareToSave, {
+        const stop = reaction(() => self.markup.history, self.prepareToSave, {
           fireImmediately: true,
         });
         return () => {

@@ -4,17 +4,17 @@ import {unlessCancelled} from '../../utils/cancelling';
 import {explain} from '../../utils/problem';
 import Settings from '../Settings';
 
-const isSameEdit = (a, b) =>
+const isSameOutput = (a, b) =>
   sameRect(a.frame, b.frame) &&
-  ['strokes', 'quality', 'isInParts'].every(key => a[key] === b[key]);
+  ['marks', 'quality', 'isInParts'].every(key => a[key] === b[key]);
 
-/** An edit on its way to files. It starts as the Save sheet opens, while the user types. */
+/** The marks and crop on their way to files. It starts as the Save sheet opens, while the user types. */
 const Encoding = types
   .model('Encoding', {wants_parts: true})
   .volatile(() => ({
     source: null,
-    /** The frozen edit: see api/pixels/encode_edit.js. */
-    edit: null,
+    /** What is being saved: see api/pixels/encode_output.js. */
+    output: null,
     /** What `source.encode` gave, and what stops it. */
     work: null,
     controller: null,
@@ -27,11 +27,11 @@ const Encoding = types
   }))
   .views(self => ({
     get part_count() {
-      return self.source?.countParts(self.edit) ?? 1;
+      return self.source?.countParts(self.output) ?? 1;
     },
     /** How many parts there could be: 1 for all but a long page. */
     get parts_on_offer() {
-      return self.source.countParts({...self.edit, isInParts: true});
+      return self.source.countParts({...self.output, isInParts: true});
     },
     get progress() {
       return self.is_awaited && self.part_count > 1
@@ -43,32 +43,36 @@ const Encoding = types
     },
   }))
   .actions(self => ({
-    /** Freezes the edit and encodes it, unless that is already under way. */
-    start(source, {strokes, frame}) {
+    /** Freezes the markup as an output and encodes that, unless that is already under way. */
+    start(source, {marks, frame}) {
       const quality = Settings.webpQuality;
-      const edit = {strokes, frame, quality, isInParts: self.wants_parts};
-      if (self.work && source === self.source && isSameEdit(edit, self.edit)) {
+      const output = {marks, frame, quality, isInParts: self.wants_parts};
+      if (
+        self.work &&
+        source === self.source &&
+        isSameOutput(output, self.output)
+      ) {
         return;
       }
       self.stop();
       const controller = new AbortController();
       const {signal} = controller;
       const report = news => signal.aborted || self.update(news);
-      const work = source.encode(edit, {
+      const work = source.encode(output, {
         signal,
         onPreview: uri => report({preview_uri: uri}),
         onCuts: parts => report({parts}),
         onPart: count => report({parts_done: count}),
       });
       work.image.catch(error => report({work: null, failure: explain(error)}));
-      self.update({source, edit, work, controller, failure: null});
+      self.update({source, output, work, controller, failure: null});
       self.update({preview_uri: null, parts: null, parts_done: 0});
     },
 
     chooseParts(wantsParts) {
       const {preview_uri} = self;
       self.wants_parts = wantsParts;
-      self.start(self.source, self.edit);
+      self.start(self.source, self.output);
       self.preview_uri = preview_uri;
     },
 

@@ -1,7 +1,7 @@
 import {types} from 'mobx-state-tree';
 import Haptics from '../../api/Haptics';
 import Pixels from '../../api/pixels/Pixels';
-import * as history from '../../canvas/marks/history';
+import {EMPTY_HISTORY, record, redo, undo} from '../../canvas/marks/history';
 import Pens, {PEN_NAMES} from '../Pens';
 import CropTool from './CropTool';
 import Viewpoint from './Viewpoint';
@@ -13,7 +13,7 @@ const penTool = name => ({
   pickUp: () => Pens.pickUp(name),
 });
 
-/** The strokes and crop on one image, their history, and the tool in hand. */
+/** The marks and crop on one image, their history, and the tool in hand. */
 const Markup = types
   .model('Markup', {
     /** The whole image, as a rect. */
@@ -22,10 +22,10 @@ const Markup = types
     cropping: types.optional(CropTool, {}),
     viewpoint: types.optional(Viewpoint, {}),
   })
-  // Held by reference: no stroke is copied or made observable.
+  // Held by reference: no mark is copied or made observable.
   .volatile(self => ({
-    edit: history.BLANK_EDIT,
-    /** Above the id of every stroke that this image has had. */
+    history: EMPTY_HISTORY,
+    /** Above the id of every mark that this image has had. */
     next_id: 0,
     /**
      * The tools that keep state here. Each may have `options` for the canvas, a
@@ -38,11 +38,11 @@ const Markup = types
     },
   }))
   .views(self => ({
-    get strokes() {
-      return self.edit.strokes;
+    get marks() {
+      return self.history.marks;
     },
     get crop() {
-      return self.edit.crop;
+      return self.history.crop;
     },
     /** The part of the image that would be saved. */
     get frame() {
@@ -52,13 +52,13 @@ const Markup = types
       return self.tools[self.tool] ?? {};
     },
     get has_changes() {
-      return Boolean(self.strokes.length || self.crop || self.in_hand.change);
+      return Boolean(self.marks.length || self.crop || self.in_hand.change);
     },
     get can_undo() {
-      return Boolean(self.edit.undoStack.length || self.in_hand.change);
+      return Boolean(self.history.undoStack.length || self.in_hand.change);
     },
     get can_redo() {
-      return self.edit.redoStack.length > 0 && !self.in_hand.change;
+      return self.history.redoStack.length > 0 && !self.in_hand.change;
     },
     /** What the canvas shows, and what one finger does on it. */
     get setup() {
@@ -70,29 +70,29 @@ const Markup = types
     const inkListeners = new Set();
     const announce = step => inkListeners.forEach(listener => listener(step));
 
-    function record(change) {
-      self.edit = history.record(self.edit, change);
+    function addStep(change) {
+      self.history = record(self.history, change);
     }
 
     function putDown() {
       if (self.in_hand.change) {
-        record(self.in_hand.change);
+        addStep(self.in_hand.change);
       }
       self.in_hand.putDown?.(self);
     }
 
     function travel(direction) {
       putDown();
-      const {edit, step} = direction(self.edit);
-      self.edit = edit;
+      const {history, step} = direction(self.history);
+      self.history = history;
       self.in_hand.pickUp?.(self);
       announce({...step, mustBeSeen: true});
     }
 
     function erase(ids) {
-      const removed = self.strokes.filter(({id}) => ids.has(id));
+      const removed = self.marks.filter(({id}) => ids.has(id));
       if (removed.length > 0) {
-        record({removed});
+        addStep({removed});
         // A redo may have put them back on the canvas while the finger was down.
         announce({added: [], removed});
         Haptics.tap();
@@ -102,9 +102,9 @@ const Markup = types
     return {
       /** Takes in what a finger has done on the canvas. */
       accept(action) {
-        if (action.stroke) {
-          record({added: [action.stroke]});
-          self.next_id = Number(action.stroke.id) + 1;
+        if (action.mark) {
+          addStep({added: [action.mark]});
+          self.next_id = Number(action.mark.id) + 1;
         } else if (action.erasedIds) {
           erase(new Set(action.erasedIds));
         } else if (action.tidied) {
@@ -124,14 +124,14 @@ const Markup = types
 
       undo() {
         if (self.can_undo) {
-          travel(history.undo);
+          travel(undo);
           Haptics.tap();
         }
       },
 
       redo() {
         if (self.can_redo) {
-          travel(history.redo);
+          travel(redo);
         }
       },
 

@@ -3,19 +3,19 @@
 import {clamp} from '../geometry/rect';
 import {isTall, panBy, rectToImage} from '../geometry/viewport';
 
-// The mark at a long page's side, which shows the place and can be dragged.
+// The bar at a long page's side, which shows the place and can be dragged.
 
 const INSET_PX = 5;
 const LEAST_LENGTH_PX = 44;
-// Any wider, and it would take the marks that are drawn in a page's margin.
+// Any wider, and it would take the bars that are drawn in a page's margin.
 const REACH_ACROSS_PX = 24;
 const REACH_ALONG_PX = 12;
 
 /**
- * Where the mark runs, as {x, top, bottom}, and the `pace`: how far the page
+ * Where the bar runs, as {x, top, bottom}, and the `pace`: how far the page
  * moves for each px that it does. Null where there is nothing to scroll.
  */
-export function scrollMark({limits: {frame, area}, view, screen}) {
+export function scrollbarOf({limits: {frame, area}, view, screen}) {
   const shown = rectToImage(view, area);
   if (!isTall(frame) || shown.h >= frame.h - 1) {
     return null;
@@ -28,21 +28,21 @@ export function scrollMark({limits: {frame, area}, view, screen}) {
   return {x: screen.w - INSET_PX, top, bottom: top + length, pace};
 }
 
-export function isOnScrollMark(scene, {x, y}) {
-  const mark = scrollMark(scene);
+export function isOnScrollbar(scene, {x, y}) {
+  const bar = scrollbarOf(scene);
   return (
-    mark !== null &&
-    mark.x - x <= REACH_ACROSS_PX &&
-    Math.abs(y - clamp(y, mark.top, mark.bottom)) <= REACH_ALONG_PX
+    bar !== null &&
+    bar.x - x <= REACH_ACROSS_PX &&
+    Math.abs(y - clamp(y, bar.top, bar.bottom)) <= REACH_ALONG_PX
   );
 }
 
-export const takeScrollMark = (scene, finger) => ({
+export const takeScrollbar = (scene, finger) => ({
   view: scene.view,
   y: finger.y,
-  pace: scrollMark(scene).pace,
+  pace: scrollbarOf(scene).pace,
 });
 
-/** The view that keeps the mark under the finger. */
-export const followScrollMark = (limits, {view, y, pace}, finger) =>
+/** The view that keeps the bar under the finger. */
+export const followScrollbar = (limits, {view, y, pace}, finger) =>
   panBy(limits, view, {x: 0, y: (y - finger.y) * pace});

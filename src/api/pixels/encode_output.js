@@ -22,21 +22,21 @@ const SMALL_MAX_QUALITY = 90;
 const ignore = () => {};
 
 /**
- * Starts encoding a frozen edit, {strokes, frame, quality, isInParts}. Gives
+ * Starts encoding an output, {marks, frame, quality, isInParts}. Gives
  * whether it `isUnchanged` from what is stored, and the promise of
  * the `image` that the repository takes.
  * `oldMark` is the rect around the first mark that the source already has.
  */
-export function encodeEdit(
+export function encodeOutput(
   {source, oldMark},
-  edit,
+  output,
   {signal, onPreview = ignore, onCuts = ignore, onPart = ignore} = {},
 ) {
-  const {strokes, frame, quality, isInParts} = edit;
-  const marks = markedRects(edit);
-  const stretches = planStretches(edit, source.parts, marks);
+  const {marks, frame, quality, isInParts} = output;
+  const inked = markedRects(output);
+  const stretches = planStretches(output, source.parts, inked);
   const savedScale = isInParts ? scaleInParts(frame) : savedSize(frame).scale;
-  const ink = {strokes, savedScale};
+  const ink = {marks, savedScale};
 
   const encodeSmall = (job, area, sizeOf) =>
     source.draw(
@@ -55,8 +55,8 @@ export function encodeEdit(
     );
 
   function findCut(range) {
-    const covers = strokes.filter(isCover);
-    const input = {strokes: covers, range, marks};
+    const covers = marks.filter(isCover);
+    const input = {marks: covers, range, inked};
     return source.draw('findCut', range.piece, input, {signal});
   }
 
@@ -78,8 +78,8 @@ export function encodeEdit(
   async function encodeScreenful() {
     const isOldMarkKept = oldMark && overlaps(oldMark, frame);
     const all = isOldMarkKept
-      ? [intersection(oldMark, frame), ...marks]
-      : marks;
+      ? [intersection(oldMark, frame), ...inked]
+      : inked;
     const area = screenfulAt(frame, all);
     const [axis] = longAxisOf(frame);
     const {bytes} = await encodeSmall('encode', area, thumbnailSize);
@@ -102,7 +102,7 @@ export function encodeEdit(
     Boolean(stored) && stretches.some(stretch => stretch.stored === stored);
 
   return {
-    isUnchanged: strokes.length === 0 && source.parts.every(isKept),
+    isUnchanged: marks.length === 0 && source.parts.every(isKept),
     image: encodeImage(),
   };
 }

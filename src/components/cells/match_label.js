@@ -3,16 +3,16 @@ import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
 
 function Match({children}) {
-  const {mark, text} = usePalette();
+  const {match, text} = usePalette();
   return (
-    <Text testID="match" style={{backgroundColor: mark, color: text}}>
+    <Text testID="match" style={{backgroundColor: match, color: text}}>
       {children}
     </Text>
   );
 }
 
 /** A label of `pieces`, of which every second one matched a search. */
-export default function MarkedLabel({pieces, ...props}) {
+export default function MatchLabel({pieces, ...props}) {
   return (
     <Label {...props}>
       {pieces.length === 1

@@ -2,14 +2,14 @@
 
 import {contains, fromEdges, toSkiaRect} from '../geometry/rect';
 
-const piecesOf = stroke => [{stroke, bounds: fromEdges(...stroke.points)}];
+const piecesOf = mark => [{mark, bounds: fromEdges(...mark.points)}];
 
-function draw(canvas, {stroke, bounds}, {Skia, fill}) {
-  fill.setColor(Skia.Color(stroke.color));
+function draw(canvas, {mark, bounds}, {Skia, fill}) {
+  fill.setColor(Skia.Color(mark.color));
   canvas.drawRect(toSkiaRect(bounds), fill);
 }
 
-// An erase that only passes by must not bare what the block hides.
+// An erase that only passes by must not bare what the cover hides.
 const isHit = ({bounds}, {start, frame}) =>
   contains(bounds, start) && contains(frame, start);
 
@@ -17,4 +17,4 @@ const isHit = ({bounds}, {start, frame}) =>
  * A solid box, whose two points are its top left and its bottom right. A cached
  * one would have soft edges in a pinch, and it is quick to draw.
  */
-export const block = {piecesOf, draw, isHit, isCached: false};
+export const cover = {piecesOf, draw, isHit, isCached: false};

@@ -24,7 +24,7 @@ function buildPath(Skia, curve) {
 }
 
 function draw(canvas, piece, {Skia, paint}, leastWidth) {
-  const {color, width, clip} = piece.stroke;
+  const {color, width, clip} = piece.mark;
   const isCut = clip && !contains(clip, inflate(piece.bounds, leastWidth));
   const path = buildPath(Skia, piece.curve);
   paint.setColor(Skia.Color(color));
@@ -41,4 +41,4 @@ function draw(canvas, piece, {Skia, paint}, leastWidth) {
 }
 
 /** Ink of the stroke's width along the curve through its points. */
-export const line = {piecesOf, draw, isHit, isCached: true};
+export const stroke = {piecesOf, draw, isHit, isCached: true};
