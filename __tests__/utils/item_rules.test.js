@@ -1,4 +1,4 @@
-import {checkItem} from '../../src/utils/item_rules';
+import {checkItem, copyTitle} from '../../src/utils/item_rules';
 
 const valid = {type: 'image', title: 'Chart', note: '', categoryId: 'c'};
 
@@ -31,4 +31,9 @@ test('of a stored item, only the fields given are checked', () => {
   expect(checkItem({id: 'a', type: 'link', title: ''})).toEqual({
     title: 'Enter a title',
   });
+});
+
+test('a copy is named as one, within the limit and in whole characters', () => {
+  expect(copyTitle('Chart')).toBe('Chart (copy)');
+  expect(copyTitle('👍🏽'.repeat(60))).toBe(`${'👍🏽'.repeat(56)} (copy)`);
 });

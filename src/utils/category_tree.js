@@ -1,7 +1,7 @@
 // The rules of the category tree, over a flat array of categories. The screens
 // use them to explain, and the repository to enforce. A root's parent is null.
 import {quoted} from './isolate';
-import {isBlank, lengthOf, lengthRefusal, nameKey, startOf} from './text';
+import {isBlank, lengthRefusal, nameKey, withSuffix} from './text';
 
 export const MAX_DEPTH = 2;
 const MAX_NAME_LENGTH = 60;
@@ -88,17 +88,11 @@ export function moveRefusal(categories, id, parentId) {
     : clashRefusal(categories, {...moved, parentId});
 }
 
-function numbered(name, number) {
-  const suffix = ` (${number})`;
-  const room = MAX_NAME_LENGTH - lengthOf(suffix);
-  return (startOf(name, room).trimEnd() + suffix).trimStart();
-}
-
 /** `name`, or else the first of "name (2)", "name (3)"… whose key is not taken. */
 export function freeName(name, takenKeys) {
   let free = name;
   for (let number = 2; takenKeys.has(nameKey(free)); number++) {
-    free = numbered(name, number);
+    free = withSuffix(name, number, MAX_NAME_LENGTH);
   }
   return free;
 }

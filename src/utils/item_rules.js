@@ -1,8 +1,13 @@
 import {readLink} from './links';
-import {isBlank, lengthRefusal} from './text';
+import {isBlank, lengthRefusal, withSuffix} from './text';
 
 export const MAX_TITLE_LENGTH = 120;
 const MAX_NOTE_LENGTH = 5000;
+
+export const numberedTitle = (title, number) =>
+  withSuffix(title, number, MAX_TITLE_LENGTH);
+
+export const copyTitle = title => withSuffix(title, 'copy', MAX_TITLE_LENGTH);
 
 const titleRefusal = title =>
   isBlank(title)

@@ -96,6 +96,12 @@ export function startOf(text, limit) {
     .join('');
 }
 
+/** "Text (suffix)", with as much of the text as `limit` leaves room for. */
+export function withSuffix(text, suffix, limit) {
+  const end = ` (${suffix})`;
+  return (startOf(text, limit - lengthOf(end)).trimEnd() + end).trimStart();
+}
+
 /** Says by how much `text` is too long, or returns null. */
 export function lengthRefusal(subject, text, limit) {
   const length = lengthOf(text);

@@ -1,11 +1,5 @@
 import {flow, types} from 'mobx-state-tree';
-import {MAX_TITLE_LENGTH} from '../../utils/item_rules';
-import {startOf} from '../../utils/text';
-
-function numberedTitle(title, number) {
-  const suffix = ` (${number})`;
-  return startOf(title, MAX_TITLE_LENGTH - suffix.length).trimEnd() + suffix;
-}
+import {numberedTitle} from '../../utils/item_rules';
 
 /** Saves waiting images as they are, one at a time, and each for good. */
 const BatchSave = types
