@@ -36,6 +36,28 @@ async function bytesIn(folder) {
 
 const sizeOf = async file => (await RNFS.stat(file)).size;
 
+/** Gives up something temporary. What stays behind goes in a later sweep. */
+const release = file => RNFS.unlink(file).catch(() => {});
+
+/** The folder that an iOS app shares with its extensions. */
+export const groupFolder = group => RNFS.pathForGroup(group);
+
+/** The files in a folder anywhere, by name. One that is absent has none. */
+export const filesAt = async folder =>
+  (await entriesOf(folder)).map(({path}) => path).sort();
+
+/** Resolves to a temporary copy of what Android lends at a content address. */
+export async function copyToCache(address, name) {
+  const copy = `${RNFS.CachesDirectoryPath}/${name}`;
+  try {
+    await RNFS.copyFile(address, copy);
+    return copy;
+  } catch (error) {
+    await release(copy);
+    throw error;
+  }
+}
+
 export default {
   /** No system backup copies it. */
   makeFolder: path =>
@@ -105,8 +127,7 @@ export default {
     return file;
   },
 
-  /** Gives up something temporary. What stays behind goes in a later sweep. */
-  release: file => RNFS.unlink(file).catch(() => {}),
+  release,
 
   /** With what iOS could purge: see the patch to react-native-fs. */
   freeBytes: async () => (await RNFS.getFSInfo()).usableSpace - UNUSABLE_BYTES,

@@ -1,18 +1,14 @@
 import {AppState} from 'react-native';
-import RNFS from 'react-native-fs';
 import {createQueue} from '../../utils/queue';
+import {filesAt} from '../disk/Disk';
 import ShareInbox from './ShareInbox';
 
 // One collection at a time, or two would list the same file.
 const enqueue = createQueue();
 
 async function listInbox() {
-  const folder = await ShareInbox.locate();
-  const files = (await RNFS.exists(folder)) ? await RNFS.readDir(folder) : [];
-  return files
-    .map(({path}) => path)
-    .sort()
-    .map(file => ({file, isLink: file.endsWith('.json')}));
+  const files = await filesAt(await ShareInbox.locate());
+  return files.map(file => ({file, isLink: file.endsWith('.json')}));
 }
 
 const collect = async () => [

@@ -1,21 +1,13 @@
-import RNFS from 'react-native-fs';
 import ShareMenu from 'react-native-share-menu';
 import uuid from 'react-native-uuid';
-import Disk, {absolutePath} from '../disk/Disk';
+import {absolutePath, copyToCache} from '../disk/Disk';
 
-async function copyToCache(address) {
+async function load(address) {
   // With a path, another app could point us at our own private files.
   if (!address.startsWith('content://')) {
     throw new Error('Only content addresses can be shared.');
   }
-  const copy = `${RNFS.CachesDirectoryPath}/${uuid.v4()}.shared`;
-  try {
-    await RNFS.copyFile(address, copy);
-    return copy;
-  } catch (error) {
-    await Disk.release(copy);
-    throw error;
-  }
+  return copyToCache(address, `${uuid.v4()}.shared`);
 }
 
 export default {
@@ -34,6 +26,6 @@ export default {
     }
     return [intent?.data ?? []]
       .flat()
-      .map(address => ({load: () => copyToCache(address)}));
+      .map(address => ({load: () => load(address)}));
   },
 };
