@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import Archive from '../../stores/Archive';
 import Categories from '../../stores/Categories';
 import Button from '../controls/button';
-import FullNotice from '../frame/full_notice';
+import {FullNotice} from '../controls/notice';
 import {restoreBackup} from '../settings/backup_actions';
 import {ADD_BUTTON_ROOM} from './add_button';
 import {ADD_CHOICES} from './add_choices';

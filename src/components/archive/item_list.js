@@ -7,7 +7,7 @@ import Archive from '../../stores/Archive';
 import Editor from '../../stores/Editor';
 import ItemRow from '../cells/item_row';
 import Button from '../controls/button';
-import FullNotice from '../frame/full_notice';
+import {FullNotice} from '../controls/notice';
 import {openLink} from '../items/open_link';
 import {ADD_BUTTON_ROOM} from './add_button';
 import EmptyArchive from './empty_archive';

@@ -7,9 +7,7 @@ import {countOf} from '../../utils/format';
 import {SIZES} from '../../utils/theme';
 import Button from '../controls/button';
 import usePalette from '../controls/use_palette';
-import {attempt} from '../sheets/ask';
-import {confirmDelete} from '../sheets/confirm_delete';
-import {pickCategory} from '../sheets/pick_category';
+import {attempt, confirmDelete, pickCategory} from '../sheets/ask';
 
 const selectedItems = () => countOf(Selection.ids.size, 'item');
 

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {SIZES} from '../../utils/theme';
-import useBottomBarStyle from '../frame/use_bottom_bar_style';
+import {useBottomBarStyle} from '../frame/page';
 
 /** The controls under a canvas, in thumb reach and clear of the home bar. */
 export default function BottomBar({style, children}) {

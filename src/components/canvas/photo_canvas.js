@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {explain} from '../../utils/problem';
 import Button from '../controls/button';
 import usePalette from '../controls/use_palette';
-import FullNotice from '../frame/full_notice';
+import {FullNotice} from '../controls/notice';
 import LiveCanvas from './live_canvas';
 
 const KEPT = '\nYour edit is kept, and you can still save it.';

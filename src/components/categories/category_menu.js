@@ -2,8 +2,7 @@ import Categories from '../../stores/Categories';
 import Organiser from '../../stores/Organiser';
 import {moveRefusal, nestingRefusal} from '../../utils/category_tree';
 import {quoted} from '../../utils/isolate';
-import {ask, attempt} from '../sheets/ask';
-import {pickCategory} from '../sheets/pick_category';
+import {ask, attempt, pickCategory} from '../sheets/ask';
 import {present} from '../sheets/present';
 import {deleteCategory} from './delete_category';
 

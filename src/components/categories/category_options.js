@@ -1,10 +1,41 @@
 import {observer} from 'mobx-react-lite';
 import {useRef} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Categories from '../../stores/Categories';
-import CategoryOption from '../cells/category_option';
+import {isolate} from '../../utils/isolate';
+import {SIZES} from '../../utils/theme';
 import MenuRow from '../cells/menu_row';
+import IconButton from '../header/icon_button';
 import {SheetList} from '../sheets/sheet_scroll';
+
+/** A row of the category picker. `refusal` disables it, and says why. */
+function CategoryOption({category, selected, refusal, onChoose, onAddChild}) {
+  const {id, name, depth} = category;
+  return (
+    <View style={[styles.row, {paddingLeft: depth * SIZES.indent}]}>
+      <MenuRow
+        icon="category"
+        label={isolate(name)}
+        hint={refusal ?? (depth > 0 && Categories.fullName(id))}
+        hintLines={refusal ? undefined : 2}
+        selected={selected}
+        disabled={Boolean(refusal)}
+        testID="category-option"
+        style={styles.option}
+        onPress={() => onChoose(id)}
+      />
+      {onAddChild && (
+        <IconButton
+          icon="addCategory"
+          tone="muted"
+          label={`Add a sub-category to ${name}`}
+          testID="category-add-child"
+          onPress={() => onAddChild(category)}
+        />
+      )}
+    </View>
+  );
+}
 
 // Of the window's height. What is left shows the screen underneath.
 const LIST_SHARE = 0.6;
@@ -69,4 +100,9 @@ export default observer(function CategoryOptions({
       )}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', paddingRight: 4},
+  option: {flex: 1},
 });

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import Icon from './icon';
 import Label from './label';
 
@@ -20,6 +20,17 @@ export default function Notice({icon, title, message, children}) {
   );
 }
 
+/** A notice that fills its screen, and scrolls when large text needs it. */
+export function FullNotice({style, ...props}) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, style]}>
+      <Notice {...props} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   notice: {
     flexGrow: 1,
@@ -36,4 +47,5 @@ const styles = StyleSheet.create({
     gap: 10,
     marginTop: 8,
   },
+  content: {flexGrow: 1},
 });

@@ -5,7 +5,7 @@ import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Button from '../controls/button';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
-import FullNotice from '../frame/full_notice';
+import {FullNotice} from '../controls/notice';
 import {TopHeader} from './editor_header';
 import MarkupCanvas from './markup_canvas';
 

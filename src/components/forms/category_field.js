@@ -5,9 +5,8 @@ import Icon from '../controls/icon';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
 import usePalette from '../controls/use_palette';
-import {pickCategory} from '../sheets/pick_category';
-import {boxStyle} from './box_style';
-import Field from './field';
+import {pickCategory} from '../sheets/ask';
+import Field, {boxStyle} from './field';
 
 /** Shows a category's full path, and opens the picker. `noneLabel` allows none. */
 export default observer(function CategoryField({

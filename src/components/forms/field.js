@@ -1,7 +1,35 @@
-import {StyleSheet, View} from 'react-native';
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {SIZES} from '../../utils/theme';
 import Label from '../controls/label';
-import ErrorText from './error_text';
 import {useKeepInView} from './form_scroll';
+
+/** The box around a field's value. `fill` names a colour of the palette. */
+export function boxStyle(palette, {fill = 'input', error, isFocused}) {
+  const edge = isFocused ? palette.accent : palette.divider;
+  return [
+    styles.box,
+    {
+      backgroundColor: palette[fill],
+      borderColor: error ? palette.danger : edge,
+    },
+  ];
+}
+
+/** A refusal. It is also spoken, since iOS has no live regions. */
+export function ErrorText({message, style}) {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  return message ? (
+    <Label role="alert" size="small" tone="danger" style={style}>
+      {message}
+    </Label>
+  ) : null;
+}
 
 /** A label, a control and its error. The form shows it while focused or refused. */
 export default function Field({label, error, isFocused, refusal, children}) {
@@ -17,4 +45,13 @@ export default function Field({label, error, isFocused, refusal, children}) {
   );
 }
 
-const styles = StyleSheet.create({field: {gap: 6}});
+const styles = StyleSheet.create({
+  box: {
+    minHeight: SIZES.target,
+    paddingHorizontal: SIZES.gutter,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: SIZES.radius,
+  },
+  field: {gap: 6},
+});

@@ -2,8 +2,7 @@ import {useImperativeHandle, useRef, useState} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import Input from '../controls/input';
 import usePalette from '../controls/use_palette';
-import {boxStyle} from './box_style';
-import Field from './field';
+import Field, {boxStyle} from './field';
 
 /** A labelled input. `refusal` is set on the field that stopped a save. */
 export default function TextField({

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {explain} from '../../utils/problem';
 import Button from '../controls/button';
-import FullNotice from './full_notice';
+import {FullNotice} from '../controls/notice';
 
 /** Shows an unexpected error in place of its children. React needs a class. */
 export default class ErrorBoundary extends Component {

@@ -1,8 +1,22 @@
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZES} from '../../utils/theme';
+import usePalette from '../controls/use_palette';
 import HeaderBar from '../header/header_bar';
-import useBottomBarStyle from './use_bottom_bar_style';
+
+/** A bar along the screen's bottom, clear of the home bar and of a notch. */
+export function useBottomBarStyle() {
+  const {bar, divider} = usePalette();
+  const {bottom, left, right} = useSafeAreaInsets();
+  return {
+    paddingBottom: bottom,
+    paddingLeft: left,
+    paddingRight: right,
+    backgroundColor: bar,
+    borderColor: divider,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  };
+}
 
 /**
  * A screen: its header, its content, and a footer that rides on the keyboard.

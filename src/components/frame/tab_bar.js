@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
-import useBottomBarStyle from './use_bottom_bar_style';
+import {useBottomBarStyle} from './page';
 
 /** The stock bar has a fixed height, which clips large text. This one grows. */
 export default function TabBar({state, navigation}) {

@@ -1,8 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZES} from '../../utils/theme';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
+import IconButton from './icon_button';
+
+export function BackArrow() {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="back"
+      label="Back"
+      testID="back"
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
 
 /** A screen's top bar, clear of the status bar and of a notch at the side. */
 export default function HeaderBar({title, left, right}) {

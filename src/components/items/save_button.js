@@ -5,7 +5,7 @@ import Editor from '../../stores/Editor';
 import {countOf, listOf} from '../../utils/format';
 import {quoted} from '../../utils/isolate';
 import Button from '../controls/button';
-import ErrorText from '../forms/error_text';
+import {ErrorText} from '../forms/field';
 import {ask} from '../sheets/ask';
 
 function askAboutDuplicates(duplicates) {

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useState} from 'react';
 import Editor from '../../stores/Editor';
-import {confirmDiscard} from '../sheets/confirm_discard';
+import {confirmDiscard} from '../sheets/ask';
 
 const warningFor = ({form}) =>
   ({

@@ -6,8 +6,7 @@ import Backup from '../../stores/Backup';
 import MenuRow from '../cells/menu_row';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
-import {boxStyle} from '../forms/box_style';
-import Field from '../forms/field';
+import Field, {boxStyle} from '../forms/field';
 import {backUp, restoreBackup} from './backup_actions';
 import {describeRestored, describeSaved, describeUnsaved} from './backup_words';
 

@@ -5,10 +5,8 @@ import {SIZES} from '../../utils/theme';
 import Button from '../controls/button';
 import ProgressBar from '../controls/progress_bar';
 import usePalette from '../controls/use_palette';
-import SheetFrame from '../sheets/sheet_frame';
-import SheetHeading from '../sheets/sheet_heading';
+import {SheetFrame, SheetHeading, useSheet} from '../sheets/sheet';
 import {SheetScroll} from '../sheets/sheet_scroll';
-import useSheet from '../sheets/use_sheet';
 import {describeOffer} from './backup_words';
 
 const KEEP_OPEN = 'Keep the app open until it is done.';

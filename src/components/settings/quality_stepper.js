@@ -4,8 +4,7 @@ import Settings from '../../stores/Settings';
 import {HIGHEST_QUALITY, LOWEST_QUALITY} from '../../utils/quality';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
-import {boxStyle} from '../forms/box_style';
-import Field from '../forms/field';
+import Field, {boxStyle} from '../forms/field';
 import IconButton from '../header/icon_button';
 
 const STEP = 5;

@@ -3,9 +3,8 @@ import Settings from '../../stores/Settings';
 import {formatBytes} from '../../utils/format';
 import MenuRow from '../cells/menu_row';
 import usePalette from '../controls/use_palette';
-import {boxStyle} from '../forms/box_style';
-import {attempt} from '../sheets/ask';
-import {confirmDelete} from '../sheets/confirm_delete';
+import {boxStyle} from '../forms/field';
+import {attempt, confirmDelete} from '../sheets/ask';
 
 const confirmRemoval = () =>
   confirmDelete({

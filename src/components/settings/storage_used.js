@@ -7,8 +7,7 @@ import Settings from '../../stores/Settings';
 import {formatBytes, formatNumber} from '../../utils/format';
 import FactRow from '../cells/fact_row';
 import usePalette from '../controls/use_palette';
-import {boxStyle} from '../forms/box_style';
-import Field from '../forms/field';
+import Field, {boxStyle} from '../forms/field';
 import {attempt} from '../sheets/ask';
 import SetAsideRow from './set_aside_row';
 

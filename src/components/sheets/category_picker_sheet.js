@@ -7,13 +7,10 @@ import {nestingRefusal} from '../../utils/category_tree';
 import {quoted} from '../../utils/isolate';
 import {SIZES} from '../../utils/theme';
 import CategoryOptions from '../categories/category_options';
-import NameForm from '../categories/name_form';
-import ErrorText from '../forms/error_text';
-import SheetButtons from './sheet_buttons';
-import SheetFrame from './sheet_frame';
-import SheetHeading from './sheet_heading';
+import {NameForm} from './name_sheet';
+import {ErrorText} from '../forms/field';
+import {SheetButtons, SheetFrame, SheetHeading, useSheet} from './sheet';
 import {SheetScroll} from './sheet_scroll';
-import useSheet from './use_sheet';
 
 // Of the window's height. A longer heading scrolls, and leaves the list its room.
 const HEADING_SHARE = 0.3;

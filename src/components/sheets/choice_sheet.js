@@ -3,10 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {SIZES} from '../../utils/theme';
 import MenuRow from '../cells/menu_row';
 import Button from '../controls/button';
-import SheetFrame from './sheet_frame';
-import SheetHeading from './sheet_heading';
+import {SheetFrame, SheetHeading, useSheet} from './sheet';
 import {SheetScroll} from './sheet_scroll';
-import useSheet from './use_sheet';
 
 const isMenuRow = ({icon, selected}) => icon || selected !== undefined;
 

@@ -9,7 +9,7 @@ import CategoryPickerSheet from './category_picker_sheet';
 import ChoiceSheet from './choice_sheet';
 import NameSheet from './name_sheet';
 import {currentSheet} from './present';
-import {SheetContext} from './use_sheet';
+import {SheetContext} from './sheet';
 
 const SHEETS = {
   backup: BackupSheet,

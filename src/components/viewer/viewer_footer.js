@@ -4,7 +4,7 @@ import Editor from '../../stores/Editor';
 import Button from '../controls/button';
 import IconButton from '../header/icon_button';
 import ShareButton from '../sharing/share_button';
-import {confirmDeleteItem} from '../sheets/confirm_delete';
+import {confirmDeleteItem} from '../sheets/ask';
 import {ACTIONS_HEIGHT, hasNote, useIsWide} from './bar_sizes';
 import Note from './note';
 

@@ -5,7 +5,7 @@ import Editor from '../../stores/Editor';
 import {isolate} from '../../utils/isolate';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
-import BackArrow from '../header/back_arrow';
+import {BackArrow} from '../header/header_bar';
 import IconButton from '../header/icon_button';
 import {TOP_HEIGHT} from './bar_sizes';
 

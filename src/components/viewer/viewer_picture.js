@@ -7,7 +7,7 @@ import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
 import Notice from '../controls/notice';
 import usePalette from '../controls/use_palette';
-import {confirmDeleteItem} from '../sheets/confirm_delete';
+import {confirmDeleteItem} from '../sheets/ask';
 import {barsOf, useIsWide} from './bar_sizes';
 
 const STILL_HERE = 'Its title and note are still here, under Details.';

@@ -6,7 +6,7 @@ import {
   showCategoryMenu,
 } from '../../components/categories/category_menu';
 import Button from '../../components/controls/button';
-import FullNotice from '../../components/frame/full_notice';
+import {FullNotice} from '../../components/controls/notice';
 import Page from '../../components/frame/page';
 import IconButton from '../../components/header/icon_button';
 import Archive from '../../stores/Archive';

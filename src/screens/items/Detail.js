@@ -6,7 +6,7 @@ import ItemPicture from '../../components/cells/item_picture';
 import Button from '../../components/controls/button';
 import FormScroll from '../../components/forms/form_scroll';
 import Page from '../../components/frame/page';
-import BackArrow from '../../components/header/back_arrow';
+import {BackArrow} from '../../components/header/header_bar';
 import IconButton from '../../components/header/icon_button';
 import ItemFacts from '../../components/items/item_facts';
 import ItemFields from '../../components/items/item_fields';
@@ -15,7 +15,7 @@ import SaveButton from '../../components/items/save_button';
 import {useEdit} from '../../components/items/use_edit';
 import {useItem} from '../../components/items/use_item';
 import ShareButton from '../../components/sharing/share_button';
-import {confirmDeleteItem} from '../../components/sheets/confirm_delete';
+import {confirmDeleteItem} from '../../components/sheets/ask';
 
 export default observer(function Detail() {
   const edit = useEdit();

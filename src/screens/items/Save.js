@@ -3,7 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
 import FormScroll from '../../components/forms/form_scroll';
 import Page from '../../components/frame/page';
-import BackArrow from '../../components/header/back_arrow';
+import {BackArrow} from '../../components/header/header_bar';
 import EncodingSummary from '../../components/items/encoding_summary';
 import ImageActions from '../../components/items/image_actions';
 import ItemFields from '../../components/items/item_fields';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import Button from '../../components/controls/button';
 import ProgressBar from '../../components/controls/progress_bar';
-import FullNotice from '../../components/frame/full_notice';
+import {FullNotice} from '../../components/controls/notice';
 import {restoreBackup} from '../../components/settings/backup_actions';
 import Launch from '../../stores/Launch';
 import {explain} from '../../utils/problem';
