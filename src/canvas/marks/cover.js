@@ -1,6 +1,6 @@
 'worklet';
 
-import {contains, fromEdges, toSkiaRect} from '../geometry/rect';
+import {fromEdges, toSkiaRect} from '../geometry/rect';
 
 const piecesOf = mark => [{mark, bounds: fromEdges(...mark.points)}];
 
@@ -9,9 +9,8 @@ function draw(canvas, {mark, bounds}, {Skia, fill}) {
   canvas.drawRect(toSkiaRect(bounds), fill);
 }
 
-// An erase that only passes by must not bare what the cover hides.
-const isHit = ({bounds}, {start, frame}) =>
-  contains(bounds, start) && contains(frame, start);
+// An erase that passes over it must not bare what it hides: see tools/eraser.js.
+const isHit = () => false;
 
 /**
  * A solid box, whose two points are its top left and its bottom right. A cached

@@ -43,8 +43,8 @@ export const drawPiece = (canvas, piece, brush, leastWidth) =>
   KINDS[piece.mark.tool].draw(canvas, piece, brush, leastWidth);
 
 /**
- * Whether the eraser takes a piece. A swipe began at `start`, goes `from` one
- * point `to` the next, has a `reach`, and sees only what is within its `frame`.
+ * Whether the eraser takes a piece. A swipe goes `from` one point `to` the next,
+ * has a `reach`, and sees only what is within its `frame`.
  */
 export const isHit = (piece, swipe, leastWidth) =>
   KINDS[piece.mark.tool].isHit(piece, swipe, leastWidth);

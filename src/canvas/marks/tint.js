@@ -10,17 +10,20 @@ import {clipTo} from '../skia/drawing';
 // So nothing has to find the ground, and the screen and the file agree at any
 // scale, on a page with both grounds too.
 //
-// The numbers are in linear light. They are the strongest at which yellow leaves
-// text of any colour 80% of its contrast, or else 7:1.
+// The numbers are in linear light. They are about the only ones at which yellow
+// stands out from black by 1.8:1, and leaves text of any colour two thirds of its
+// contrast, or else 7:1.
 
 const LUMINANCE = [0.2126, 0.7152, 0.0722];
-const GAIN = 1.15;
-// What black becomes, in red, green and blue.
-const LIFT = [0.0204, 0.012, 0.035];
+const GAIN = 1.39;
+// Whatever is darker than this counts as black, which becomes this red, green
+// and blue. A lift alone would take too much from grey text on white.
+const BLACK_BELOW = 0.021;
+const LIFT = [0.05, 0.0455, 0.06];
 // A pure red could get no brighter without some green.
-const GREYING = 0.3;
-// The ink is solid on a dark ground, and pale on a light one.
-const OPACITY_ON_BLACK = 1.1;
+const GREYING = 0.48;
+// The ink is solid on all but a light ground, where it is pale.
+const OPACITY_ON_BLACK = 2.3;
 const OPACITY_ON_WHITE = 0.55;
 
 /** A channel's row. Yellow takes all blue away, so every row has blue's luminance. */
@@ -28,7 +31,7 @@ function rowOf(channel) {
   const [red, green, blue] = LUMINANCE;
   const shares = [GREYING * red, GREYING * green, blue];
   shares[channel] += (1 - GREYING) * (red + green);
-  return [...shares.map(share => GAIN * share), 0, LIFT[channel]];
+  return [...shares.map(share => GAIN * share), 0, -BLACK_BELOW];
 }
 
 function makeBrightening({ColorFilter, ImageFilter}) {
@@ -38,16 +41,23 @@ function makeBrightening({ColorFilter, ImageFilter}) {
     0,
     OPACITY_ON_BLACK,
   ];
-  const matrix = ColorFilter.MakeMatrix([
-    ...[0, 1, 2].flatMap(rowOf),
-    ...opacity,
+  const lifting = [...LIFT, 0].flatMap((lift, channel) => [
+    ...[0, 1, 2, 3].map(column => Number(column === channel)),
+    lift,
   ]);
-  const toLinear = ColorFilter.MakeSRGBToLinearGamma();
-  const toSrgb = ColorFilter.MakeLinearToSRGBGamma();
-  const linear = ColorFilter.MakeCompose(matrix, toLinear);
-  const whole = ColorFilter.MakeCompose(toSrgb, linear);
+  // Each matrix clamps what it gives.
+  const whole = [
+    ColorFilter.MakeSRGBToLinearGamma(),
+    ColorFilter.MakeMatrix([...[0, 1, 2].flatMap(rowOf), ...opacity]),
+    ColorFilter.MakeMatrix(lifting),
+    ColorFilter.MakeLinearToSRGBGamma(),
+  ].reduce((first, then) => {
+    const both = ColorFilter.MakeCompose(then, first);
+    [first, then].forEach(part => part.dispose());
+    return both;
+  });
   const brightening = ImageFilter.MakeColorFilter(whole, null);
-  [matrix, toLinear, toSrgb, linear, whole].forEach(part => part.dispose());
+  whole.dispose();
   return brightening;
 }
 

@@ -1,8 +1,7 @@
 import {cover} from './cover';
 import {crop} from './crop';
 import {eraser} from './eraser';
-import {highlighter} from './highlighter';
-import {pen} from './pen';
+import {highlighter, pen} from './pens';
 
 /**
  * The tools, in the toolbar's order, by the names of their icons. Each has a
@@ -11,7 +10,8 @@ import {pen} from './pen';
  * The rest is what one finger does. `down(scene, finger, now)` returns the state
  * that `move`, `up`, `cancel` and any `draw` are given, or null to let the finger
  * pan. Any `hold` is called in each frame while the finger is down, and returns
- * whether it wants another. A finished action goes in the outbox. A tool with a
- * view of its own also has `margin`, `ownView`, `revise` and `rest`.
+ * whether it wants another. A finished action goes in the outbox. Any
+ * `claims(scene, finger)` says whether the tool wins over the scrollbar there. A
+ * tool with a view of its own also has `margin`, `ownView`, `revise` and `rest`.
  */
 export const TOOLS = {pen, highlighter, cover, eraser, crop};

@@ -1,5 +1,17 @@
-import {HIGHLIGHTER_COLORS, PEN_WIDTHS} from '../../utils/pen';
+import {HIGHLIGHTER_COLORS, PEN_COLORS, PEN_WIDTHS} from '../../utils/pen';
 import {freehand} from './freehand';
+
+export const pen = {
+  ...freehand('pen'),
+  label: 'Pen',
+  hint: 'Draw and hold for shapes',
+  ink: {
+    colors: PEN_COLORS,
+    sizes: PEN_WIDTHS,
+    widthPerSize: 1,
+    initial: {color: PEN_COLORS.red, size: 4},
+  },
+};
 
 export const highlighter = {
   ...freehand('highlighter'),
