@@ -15,7 +15,7 @@ import {
 import {categories} from './version_1/contents.json';
 
 const OLD_VERSIONS = [1, 2];
-const NEWEST = 3;
+const NEWEST = 4;
 const ROOT = categories[0].id;
 const CLASHING = [
   'My notes',

@@ -4,7 +4,6 @@ import fc from 'fast-check';
 import '../support/phone';
 import Repository from '../../src/api/archive/Repository';
 import {readableAddress} from '../../src/utils/links';
-import {isFoundBy} from '../../src/utils/search';
 import {addImage, addLink, addPath} from './support';
 
 let inbox;
@@ -18,7 +17,7 @@ async function finds(item, search) {
   const isIn = ({items}) => items.some(({id}) => id === item.id);
   const answer = isIn(await Repository.findItems({search}));
   expect(isIn(await Repository.listItems({search}))).toBe(answer);
-  expect(isFoundBy(item, search)).toBe(answer);
+  expect(await Repository.isFoundBy(item.id, search)).toBe(answer);
   return answer;
 }
 
@@ -78,7 +77,26 @@ test.each([
   ['٢٫٥٪', '2.5%', true],
   ['Why?', '?', true],
   ['25 g', '2.5', false],
-  ['2.5 g', '25', false],
+  ['2.5 g', '25', true],
+  ['check in at two', 'check-in', true],
+  ['check-in at two', '"check in at"', true],
+  ['Well. One small carry‑on bag, please', '"small carry on bag please"', true],
+  ['open 8:00 – 16:30', '8:00-16:30', true],
+  ['open 8:00—16:30', '"8:00 - 16:30"', true],
+  ['Paris – Lyon', '"paris lyon"', true],
+  ['rent £1,250 a month', '"£1250 a month"', true],
+  ['Miete 1.250 €', '1250', true],
+  ['loyer 1\u202f250 €', '1,250', true],
+  ['rent 1250', '1,250', true],
+  ['Call 020 7946 0958', '02079460958', true],
+  ['at 9:30', '930', true],
+  ['room 930', '9:30', false],
+  ['AT&T in the U.S.A. uses Node.js', 'att usa nodejs', true],
+  ['the USA', 'U.S.A.', true],
+  ['see google.com', 'eco', false],
+  ['music at nine', 'cat', false],
+  ['music - at nine', 'cat', false],
+  ['table 4, 12 people', '412', false],
   ['plan f', 'f#', false],
   ['पाठ २७', '27', true],
   ['Room 98', '๙๘', true],
@@ -93,14 +111,21 @@ test.each([
   expect(await findsNote(note, search)).toBe(found);
 });
 
-describe.each(['searches.json', 'searches_as_typed.json'])('%s', name => {
+describe.each([
+  'searches.json',
+  'searches_as_typed.json',
+  'searches_with_signs.json',
+])('%s', name => {
   const file = join(__dirname, '../../../shared/cases', name);
 
   (fs.existsSync(file) ? test : test.skip)(
     'gives its listed results',
     async () => {
       for (const each of JSON.parse(fs.readFileSync(file, 'utf8'))) {
-        const found = await findsNote(each.note, each.search);
+        const {note, url, search} = each;
+        const found = await (url
+          ? finds(await addLink(inbox, {url}), search)
+          : findsNote(note, search));
         expect({...each, found}).toEqual(each);
       }
     },
@@ -118,16 +143,12 @@ test('words may be in different fields, and a phrase is in one', async () => {
   const link = await addLink(inbox, {
     title: 'Curry',
     note: 'needs kaffir lime',
-    url: 'https://www.bücher.example/thai-green/%E6%B1%A4%2B/%FF?ref=mail',
+    url: 'https://www.bücher.example/thai-green/%E6%B1%A4%2B/%FF?q=fish+s%61uce#serving',
   });
   expect(await finds(link, 'lime BUCHER curry')).toBe(true);
   expect(await finds(link, 'green thai 汤+')).toBe(true);
-  for (const search of [
-    '"curry bucher"',
-    '"example needs"',
-    'currybucher',
-    'mail',
-  ]) {
+  expect(await finds(link, '"fish sauce" serving')).toBe(true);
+  for (const search of ['"curry bucher"', '"example needs"', 'currybucher']) {
     expect(await finds(link, search)).toBe(false);
   }
 });
@@ -149,6 +170,14 @@ test.each([
   const other = await addLink(inbox, {url: 'www.shop.test/München/?id=1'});
   expect(await finds(link, search)).toBe(found);
   expect(await finds(other, search)).toBe(false);
+});
+
+test.each([
+  ['https://youtu.be/abc?si=1', 'https://youtu.b'],
+  ['https://youtu.be/abc?si=1', 'https://m.youtube.com/watch?v=abc'],
+  ['https://m.bank.test/a', 'https://m.ban'],
+])('a link to %s is found by %s', async (url, search) => {
+  expect(await finds(await addLink(inbox, {url}), search)).toBe(true);
 });
 
 test('a whole note finds its item, and a search too long for one finds nothing', async () => {

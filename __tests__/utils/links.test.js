@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import {describeLink, linkKey, parseLink} from '../../src/utils/links';
+import {linkKey} from '../../src/utils/link_key';
+import {describeLink, parseLink} from '../../src/utils/links';
 
 const keyOf = typed => parseLink(typed).key;
 
@@ -160,7 +161,8 @@ test.each([
   ['example.org/page?utm_source=a&q=1&fbclid=b&UTM_MEDIUM=c', true],
   ['example.org/page?q=1#:~:text=soup', true],
   ['example.org/Page?q=1', false],
-  ['m.example.org/page?q=1', false],
+  ['m.example.org/page?q=1', true],
+  ['mail.example.org/page?q=1', false],
   ['example.org:8080/page?q=1', false],
   ['example.org/page?q=2', false],
   ['example.org/page?q=1/', false],
@@ -171,13 +173,33 @@ test.each([
   expect(keyOf(typed) === keyOf('example.org/page?q=1')).toBe(isDuplicate);
 });
 
+test.each([
+  ['youtu.be/a?is=1', 'm.youtube.com/watch?feature=share&v=a', true],
+  ['youtube.com/shorts/a?si=1', 'youtu.be/a', true],
+  ['youtu.be/a', 'youtu.be/b', false],
+  ['x.com/a/status/1?s=20&t=b', 'mobile.twitter.com/a/status/1', true],
+  ['old.reddit.com/r/a/comments/b/c/?share_id=1', 'redd.it/b', true],
+  ['reddit.com/r/a/comments/b/c/reply', 'redd.it/b', false],
+  ['m.imdb.com/title/tt1/?ref_=share', 'imdb.com/title/tt1', true],
+  ['amazon.de/Tea/dp/B1/ref=sr_1?ref_=a', 'amazon.de/dp/B1', true],
+  ['tiktok.com/@a/video/1?_r=1&_t=b', 'tiktok.com/@a/video/1', true],
+  ['de.m.wikipedia.org/wiki/A', 'de.wikipedia.org/wiki/A', true],
+  ['music.apple.com/album/1?i=2', 'music.apple.com/album/1?i=3', false],
+  ['example.org/?is=1', 'example.org/?is=2', false],
+])('%s duplicates %s: %s', (one, other, isDuplicate) => {
+  // Twice, since some of the list's patterns remember where they last matched.
+  expect(keyOf(one)).toBe(keyOf(one));
+  expect(keyOf(one) === keyOf(other)).toBe(isDuplicate);
+});
+
 // Keys are stored, so a change to any of these needs a migration.
 test.each([
   ['http://www.Bücher.example./a/?utm_id=1', 'xn--bcher-kva.example/a'],
   ['https://xn--bcher-kva.example/a', 'xn--bcher-kva.example/a'],
-  ['https://youtu.be/a?si=b&t=5', 'youtu.be/a?t=5'],
+  ['https://youtu.be/a?si=b&t=5', 'youtube.com/watch?t=5&v=a'],
   ['https://me:pw@l.test:8080/#top', 'me:pw@l.test:8080#top'],
   ['https://l.test\u200b/', 'l.test'],
+  ['https://m.me/a', 'm.me/a'],
   ['https://l.test/?z=1&a=2#top:~:text=b', 'l.test?a=2&z=1#top'],
 ])('the key of %s is %s', (url, key) => {
   expect(linkKey(url)).toBe(key);

@@ -4,19 +4,22 @@ import {launchUrl} from '../api/Links';
 import Repository from '../api/archive/Repository';
 import {quoted} from '../utils/isolate';
 import {explain} from '../utils/problem';
-import {isFoundBy} from '../utils/search';
 import Categories from './Categories';
 import Listing, {PAGE_SIZE} from './models/Listing';
 import Settings from './Settings';
 
 export const SEARCH_DELAY_MS = 200;
 
+/** If the archive cannot be asked, nothing is taken off the screen. */
+const isFoundBy = async ({id}, search) =>
+  !search || Repository.isFoundBy(id, search).catch(() => true);
+
 /** Says why a changed item no longer belongs in a listing, or returns null. */
-function departureOf(item, listing) {
+async function departureOf(item, listing) {
   if (!listing.isInCategory(item)) {
     return `Moved to ${Categories.fullName(item.categoryId)}`;
   }
-  return isFoundBy(item, listing.query.search)
+  return (await isFoundBy(item, listing.query.search))
     ? null
     : `The search no longer finds ${quoted(item.title)}`;
 }
@@ -151,7 +154,7 @@ const Archive = types
         if (self.type !== item.type) {
           self.type = null;
         }
-        if (!isFoundBy(item, self.search)) {
+        if (!(yield isFoundBy(item, self.search))) {
           self.search = '';
         }
         yield* readListing({openAt: item});
@@ -160,7 +163,7 @@ const Archive = types
       itemChanged: flow(function* (item) {
         yield* noteChange();
         const {listing} = self;
-        const departure = departureOf(item, listing);
+        const departure = yield departureOf(item, listing);
         if (listing.placeOf(item.id) >= 0 && departure) {
           self.announce(departure);
           yield listing.remove(item.id);

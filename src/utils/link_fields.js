@@ -1,7 +1,7 @@
 // What text in the URL field does to a link's `{url, title, note}`. No word that
 // comes with an address is lost: what the title cannot take goes into the note.
 import {MAX_TITLE_LENGTH} from './item_rules';
-import {parseLink, readableAddress, readLink} from './links';
+import {parseLink, readablePage, readLink} from './links';
 import {isBlank, lengthOf, startOf} from './text';
 
 const oneLine = text => text.replace(/\s+/g, ' ').trim().normalize('NFC');
@@ -14,7 +14,7 @@ function asTitle(text) {
     : line;
 }
 
-const addressTitleOf = link => (link ? asTitle(readableAddress(link.url)) : '');
+const addressTitleOf = link => (link ? asTitle(readablePage(link.url)) : '');
 
 /** Whether the title is blank, or says no more than the address. */
 export function hasAddressTitle({url, title}) {

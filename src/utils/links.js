@@ -1,9 +1,9 @@
-import punycode from 'punycode/';
 // React Native's own URL finds the wrong host in some addresses.
 import {URL} from 'react-native-url-polyfill';
+import {foldHost, linkKey, partsOf, withoutWww} from './link_key';
 import {splitPaste} from './pasted_text';
 import {Problem} from './problem';
-import {unescaped, withoutInvisibles} from './text';
+import {unescaped} from './text';
 
 const MAX_URL_LENGTH = 8000;
 // Room for the longest address and words around it. Longer text is not read.
@@ -19,62 +19,7 @@ const HOST = /^(?:\[.+\]|(?:[^\s.!"$&'()*+,;=`{}~]+(?:\.|$))+)$/;
 const IP_ADDRESS = /^[\d.]+$/;
 const DOTTED_NAME = /\.[^\d.][^.]+\.?$/;
 
-// The parts of an address as it is stored, which a URL parser has spelled.
-const PARTS =
-  /^(?:https?:\/\/)?([^/?#]*@)?(\[[^\]]*\]|[^:/?#]*)(:\d*)?([^?#]*)\??([^#]*)#?([^]*)/i;
-
-const TRACKING =
-  /^(?:utm_[^=]*|(?:fb|g|d|tt|tw|y)clid|msclkid|[gw]braid|gad_source|srsltid|igsh(?:id)?|mc_[ce]id|mkt_tok|_ga|_gl|_hsenc|_hsmi)(?:=|$)/i;
-// What these sites' Share buttons add. On other sites it may name the page.
-const TRACKING_BY_SITE = [
-  [/(?:^|\.)(?:youtube\.com|youtu\.be|spotify\.com)$/, /^si=/],
-  [/(?:^|\.)(?:twitter|x)\.com$/, /^[st]=/],
-];
-
 const invalid = message => new Problem('invalid', message, {field: 'url'});
-
-function partsOf(url) {
-  const [, user = '', host, port = '', path, query, fragment] = PARTS.exec(url);
-  return {user, host, port, path, query, fragment};
-}
-
-const withoutWww = host => host.replace(/^www\.(?=.)/, '');
-
-// The polyfill folds only ASCII.
-const foldHost = host =>
-  withoutInvisibles(host).normalize('NFKC').toLowerCase();
-
-/** The parameters that say which page it is, in one order. */
-function pageParameters(query, site) {
-  const ownTracking = TRACKING_BY_SITE.find(([sites]) => sites.test(site))?.[1];
-  return query
-    .split('&')
-    .filter(pair => pair && !TRACKING.test(pair) && !ownTracking?.test(pair))
-    .sort()
-    .join('&');
-}
-
-/**
- * Stored addresses with the same key are duplicates. It takes any text. Keys
- * are stored, so a change here needs a migration.
- */
-export function linkKey(url) {
-  const {user, host, port, path, query, fragment} = partsOf(url);
-  const name = withoutWww(foldHost(host)).replace(/\.$/, '');
-  // Punycode takes quadratic time, and no real host is longer than this.
-  const site = name.length > 253 ? name : punycode.toASCII(name);
-  const parameters = pageParameters(query, site);
-  // What follows ":~:" only tells a browser which words to highlight.
-  const [anchor] = fragment.split(':~:');
-  return [
-    user,
-    site,
-    port.replace(/^:(?:80|443)$/, ''),
-    path.replace(/\/$/, ''),
-    parameters && `?${parameters}`,
-    anchor && `#${anchor}`,
-  ].join('');
-}
 
 /** `{url, domain, key}` of a stored address, which `parseLink` may refuse. */
 export function describeLink(url) {
@@ -84,10 +29,20 @@ export function describeLink(url) {
   return {url, domain: withoutWww(partsOf(url).host), key: linkKey(url)};
 }
 
-/** A stored address as people would say it: its domain and decoded path. */
-export function readableAddress(url) {
+/** A stored address's domain and decoded path, as people would say them. */
+export function readablePage(url) {
   const {host, path} = partsOf(url);
   return withoutWww(host) + unescaped(path.replace(/\/$/, ''));
+}
+
+/** All that can be read of a stored address, which is what a search reads. */
+export function readableAddress(url) {
+  const {query, fragment} = partsOf(url);
+  return [
+    readablePage(url),
+    query && `?${unescaped(query.replace(/\+/g, ' '))}`,
+    fragment && `#${unescaped(fragment)}`,
+  ].join('');
 }
 
 function parseUrl(text) {

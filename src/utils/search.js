@@ -1,5 +1,7 @@
-// What a search means. The database asks the same of its stored searchText.
-import {linkKey, readableAddress, readLink} from './links';
+// What a search means, and the text that is stored for it. That text is a key,
+// so a change to it needs a migration.
+import {linkKey} from './link_key';
+import {readableAddress, readLink} from './links';
 import {fold, spellingsOf} from './text';
 
 // Past these a search is as good as exact, and SQLite has limits of its own.
@@ -15,10 +17,16 @@ const TERM = /["“”„«»＂「]([^"“”„«»＂「」]+)["“”„«»
 const JOINER = /[-·・'](?<=[\p{L}\p{M}\p{N}].)(?=[\p{L}\p{N}])/u;
 const PUNCTUATION =
   /\p{Terminal_Punctuation}(?<=[^\s\p{Terminal_Punctuation}].)\p{Terminal_Punctuation}*(?!\S)/gu;
-export const IGNORED_SIGNS = new RegExp(
+const IGNORED_SIGNS = new RegExp(
   `${JOINER.source}|${PUNCTUATION.source}`,
   `g${JOINER.flags}`,
 );
+const DASHES = / ?-(?<=[^ -] ?-)[ -]*(?=[^ -])/g;
+// As in "at&t", "node.js" and "1,250". "eco" must not find every "google.com".
+const RARER_SIGN =
+  /(?:[&_](?=[a-z])|\.(?=[a-z]{1,2}(?![a-z/])))(?<=[a-z].)|[,. ](?=\d{3})(?<=\d.)/g;
+const NUMBER_SIGN = /[,.:/](?=\d)(?<=\d.)/g;
+const SENTENCE_END = /[.!?]\s|[。\n]/;
 
 // Between two words with no space, as in "lentil,barley" and "東京、大阪".
 const UNSPACED =
@@ -32,22 +40,45 @@ const NUMBER_PAIR = /^\d\d?-\d\d?$/;
 
 const unique = list => [...new Set(list)];
 
+const joined = text => text.replace(IGNORED_SIGNS, '');
+const spaced = text => joined(text.replace(DASHES, ' '));
+const bare = text => joined(text).replace(RARER_SIGN, '');
+// Only stored text is read this way: "15" finds "1.5", but "1.5" is not 15.
+const barest = text => bare(text).replace(NUMBER_SIGN, '');
+
+/** "check-in 9:30," reads as "checkin 9:30", "check in 9:30" and "checkin 930". */
+export const READINGS = [joined, spaced, barest];
+
+const hasOtherReading = text =>
+  [DASHES, RARER_SIGN, NUMBER_SIGN].some(sign => text.search(sign) >= 0);
+
+/** Only of the sentences that have one, since every search reads all this text. */
+const otherReadingsOf = field =>
+  field
+    .split(SENTENCE_END)
+    .map(fold)
+    .filter(hasOtherReading)
+    .flatMap(sentence => unique(READINGS.map(read => read(sentence))).slice(1));
+
 /**
- * A line for each field, without the signs that are ignored. A term has no line
- * break, so it cannot span two. A search may still ask for a sign, as "wi-" and
- * "?" do, so each joined word and each punctuation mark follows on a line.
+ * A line for each field, joined. A term has no line break, so it cannot span
+ * two. Other readings follow, and since a search may ask for a sign, as "wi-"
+ * and "?" do, so does each joined word as it was written, and each sign.
  */
 export function searchTextOf({title, note, link}) {
-  const text = [title, link ? readableAddress(link.url) : '', note]
-    .flatMap(spellingsOf)
-    .join('\n');
+  const fields = [title, link ? readableAddress(link.url) : '', note];
+  const text = fields.flatMap(spellingsOf).join('\n');
   const joinedWords = text
     .split(/\s/)
     .filter(word => JOINER.test(word))
     .map(word => word.replace(PUNCTUATION, ''));
   return [
-    text.replace(IGNORED_SIGNS, ''),
-    ...unique([...joinedWords, ...(text.match(IGNORED_SIGNS) ?? [])]),
+    joined(text),
+    ...unique([
+      ...(hasOtherReading(text) ? fields.flatMap(otherReadingsOf) : []),
+      ...joinedWords,
+      ...(text.match(IGNORED_SIGNS) ?? []),
+    ]),
   ].join('\n');
 }
 
@@ -58,16 +89,20 @@ const shortened = text =>
 function searchSpellingsOf(term) {
   const spellings = spellingsOf(term).flatMap(spelling => {
     const typed = shortened(spelling).trim().replace(PUNCTUATION, '');
-    if (NUMBER_PAIR.test(typed)) {
-      return typed;
-    }
+    const readings = NUMBER_PAIR.test(typed)
+      ? [spaced]
+      : [joined, spaced, bare];
     // A phrase may start or end in the middle of a word, at a sign inside it.
     return typed.includes(' ')
-      ? [`a${typed}a`.replace(IGNORED_SIGNS, '').slice(1, -1).trim()]
-      : [typed, typed.replace(AROUND_WORD, '').replace(IGNORED_SIGNS, '')];
+      ? [joined(`a${typed}a`).slice(1, -1), spaced(typed), bare(typed)]
+      : [typed, ...readings.map(read => read(typed.replace(AROUND_WORD, '')))];
   });
-  return unique(spellings).filter(Boolean);
+  return unique(spellings.map(each => each.trim())).filter(Boolean);
 }
+
+/** An address as a search text holds it, so that a half typed one is found. */
+const asStored = term =>
+  /^(?:https?:\/\/|www\.)./i.test(term) ? readableAddress(term) : term;
 
 /** Of a word that looks like an address, its key's `page` and other `parts`. */
 function addressOf(word) {
@@ -100,24 +135,10 @@ export function termsOf(search) {
     .sort((a, b) => b.length - a.length)
     .slice(0, MAX_TERMS)
     .map(term => ({
-      spellings: searchSpellingsOf(term),
+      spellings: unique([term, asStored(term)].flatMap(searchSpellingsOf)),
       address: addressOf(term),
     }));
 }
 
 export const isSpelledIn = (searchText, {spellings}) =>
   spellings.some(spelling => searchText.includes(spelling));
-
-const isAddressOf = (key, {address}) =>
-  Boolean(address) &&
-  key.startsWith(address.page) &&
-  address.parts.every(part => key.includes(part));
-
-/** What the database would answer for one item. */
-export function isFoundBy(item, search) {
-  const text = searchTextOf(item);
-  const key = item.link ? linkKey(item.link.url) : '';
-  return termsOf(search).every(
-    term => isSpelledIn(text, term) || isAddressOf(key, term),
-  );
-}

@@ -1,5 +1,5 @@
 // Where a search matched, as offsets into the text as it was written.
-import {IGNORED_SIGNS, termsOf} from './search';
+import {READINGS, termsOf} from './search';
 import {fold, foldApart, SPECIAL_CHARACTER} from './text';
 
 // A letter with the marks that join it, or whatever else may fold to another
@@ -40,30 +40,18 @@ function occurrencesOf(spelling, text) {
   return ranges;
 }
 
-/** Where `spellings` are in folded text, also across the signs that are ignored. */
-function rangesIn(folded, spellings) {
-  const gaps = [];
-  const plain = folded.replace(IGNORED_SIGNS, ({length}, at) => {
-    gaps.push({at, length});
-    return '';
-  });
-  const inPlain = merged(spellings.flatMap(each => occurrencesOf(each, plain)));
-  let index = 0;
-  let skipped = 0;
-  // The offsets asked for only rise, so the gaps are walked once.
-  function foldedOffsetOf(offset) {
-    while (gaps[index]?.at <= offset + skipped) {
-      skipped += gaps[index++].length;
+/** Where `spellings` are in `reading`, as offsets into the text that was read. */
+function rangesIn(folded, reading, spellings) {
+  const ranges = spellings.flatMap(each => occurrencesOf(each, reading));
+  const offsets = [];
+  // A reading only leaves signs out, or has a space for a dash.
+  for (let at = 0; ranges.length > 0 && at < folded.length; at++) {
+    const next = reading[offsets.length];
+    if (next === folded[at] || (next === ' ' && folded[at] === '-')) {
+      offsets.push(at);
     }
-    return offset + skipped;
   }
-  return merged([
-    ...inPlain.map(([start, end]) => [
-      foldedOffsetOf(start),
-      foldedOffsetOf(end - 1) + 1,
-    ]),
-    ...spellings.flatMap(each => occurrencesOf(each, folded)),
-  ]);
+  return ranges.map(([start, end]) => [offsets[start], offsets[end - 1] + 1]);
 }
 
 /** Joins the ranges that touch, and puts them in order. */
@@ -101,8 +89,12 @@ export function matchedRanges(text, search) {
       ? [start + offset - at, start + offset - at + 1]
       : [start, end];
   }
+  const readings = new Set([folded, ...READINGS.map(read => read(folded))]);
+  const ranges = [...readings].flatMap(each =>
+    rangesIn(folded, each, spellings),
+  );
   return merged(
-    rangesIn(folded, spellings).map(([start, end]) => [
+    merged(ranges).map(([start, end]) => [
       sourceOf(start)[0],
       sourceOf(end - 1)[1],
     ]),

@@ -11,7 +11,13 @@ import {
   openImageUri,
 } from './image_check';
 import * as imageFiles from './image_files';
-import {countItems, findItems, listItemIds, listItems} from './item_pages';
+import {
+  countItems,
+  findItems,
+  isFoundBy,
+  listItemIds,
+  listItems,
+} from './item_pages';
 import * as items from './items';
 import {saveItem} from './saving';
 import {assertIntact} from './schema';
@@ -85,6 +91,7 @@ export default {
   listItemIds: locked(listItemIds),
   countItems: locked(countItems),
   findItems: locked(findItems),
+  isFoundBy: locked(isFoundBy),
   getItem: locked(items.getItem),
   lastSavedCategoryId: locked(items.lastSavedCategoryId),
   findDuplicates: locked(items.findDuplicates),

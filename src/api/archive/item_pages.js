@@ -71,6 +71,12 @@ export async function listItemIds(sql, {categoryId, type, search}) {
   return JSON.parse(ids);
 }
 
+/** Whether `search` finds the item with this id. */
+export async function isFoundBy(sql, id, search) {
+  const [where, params] = allOf([['id = ?', [id]], conditionOf(search)]);
+  return (await sql(`SELECT 1 FROM Item WHERE ${where}`, params)).length > 0;
+}
+
 /**
  * One pass through an index in order of category. It answers in a single row,
  * since handing over a row for each category would take a third as long again.

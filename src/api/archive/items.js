@@ -1,4 +1,5 @@
-import {linkKey, parseLink} from '../../utils/links';
+import {linkKey} from '../../utils/link_key';
+import {parseLink} from '../../utils/links';
 import {searchTextOf} from '../../utils/search';
 import {sortKey} from '../../utils/text';
 import Database from './Database';

@@ -1,6 +1,6 @@
 // Derives every key anew by today's rules, as the last step of a migration.
 import {freeName} from '../../utils/category_tree';
-import {linkKey} from '../../utils/links';
+import {linkKey} from '../../utils/link_key';
 import {searchTextOf} from '../../utils/search';
 import {nameKey, sortKey} from '../../utils/text';
 

@@ -5,10 +5,11 @@ import {rekey} from './rekey';
 import version1 from './versions/version_1';
 import version2 from './versions/version_2';
 import version3 from './versions/version_3';
+import version4 from './versions/version_4';
 
 // The statements that lead to each version from the one before, on SQLite 3.39,
 // the phone's. They import nothing, so no change to the app changes them.
-const MIGRATIONS = [version1, version2, version3];
+const MIGRATIONS = [version1, version2, version3, version4];
 
 export const damagedProblem = cause =>
   new Problem(
