@@ -93,7 +93,10 @@ export function importImage(bytes = pngOf(makeImage(200, 100)), more) {
 }
 
 export const editAgain = ({id, image}) =>
-  startEdit(Pixels.openStored(image, Repository), id);
+  startEdit(Pixels.openStored(image, Repository, {isForEditing: true}), id);
+
+export const view = ({image}) =>
+  startEdit(Pixels.openStored(image, Repository));
 
 function addMark(edit, mark) {
   const id = String(edit.marks.length);

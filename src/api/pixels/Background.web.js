@@ -1,6 +1,7 @@
 import {JsiSkApi} from '@shopify/react-native-skia/lib/module/skia/web';
 import {wrap} from 'comlink';
-import {mapImages, PIXEL_FORMAT} from './images.web';
+import {mapImages} from './images.web';
+import {PIXEL_FORMAT} from './jobs';
 
 function toImage({pixels, width, height}) {
   // Not the package's root, which needs Skia loaded before this file is.

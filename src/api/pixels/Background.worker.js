@@ -4,9 +4,9 @@ import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import {expose, transfer} from 'comlink';
 import {withDisposal, sizeOf} from '../../canvas/skia/raster';
-import {mapImages, PIXEL_FORMAT} from './images.web';
+import {mapImages} from './images.web';
 import {INK_JOBS} from './ink_jobs';
-import {JOBS} from './jobs';
+import {JOBS, PIXEL_FORMAT} from './jobs';
 
 const host = {
   Skia: null,

@@ -6,6 +6,7 @@ import {countParts, thumbnailAreaOf} from '../../canvas/output/plan';
 import {overviewOf} from '../../canvas/photo/tile_grid';
 import {isLasting} from '../../utils/open_failure';
 import Source, {enqueue} from './Source';
+import {lostPart} from '../../utils/stored_problems';
 import {encodeOutput} from './encode_output';
 import {openInkPainter} from './ink_painter';
 import {runJob} from './thread';
@@ -62,7 +63,7 @@ function opened(opening, source, oldMark) {
   };
 }
 
-/** Opens the file that `locate()` resolves to: {file, orientation, divisor, release}. */
+/** Opens the file that `locate()` resolves to: see intake/prepare.js. */
 function open(locate) {
   const source = new Source([{locate}]);
   const opening = source.measure().then(async size => ({
@@ -90,15 +91,23 @@ const locateAny = ([first, ...rest]) =>
       rest.length > 0 ? locateAny(rest) : Promise.reject(error),
     );
 
-/** Opens an item's image, whose files are located by `files`: the repository. */
-function openStored(image, files) {
+const locateAll = parts =>
+  Promise.all(parts.map(({locate}) => locate())).catch(error =>
+    Promise.reject(isLasting(error) ? lostPart(error) : error),
+  );
+
+/**
+ * Opens an item's image, whose files are located by `files`: the repository. A
+ * page with a lost part can be read, but an edit would keep the gap for good.
+ */
+function openStored(image, files, {isForEditing} = {}) {
   const {width, height, parts, thumbStart} = image;
   const source = new Source(partsOf(image, files));
   const fromParts = () => cutOverview(source, image);
 
   // With its stored overview, a long page opens with no part decoded.
   async function findOverview() {
-    await locateAny(source.parts);
+    await (isForEditing ? locateAll : locateAny)(source.parts);
     const small = new Source([{locate: () => files.locateOverview(image)}]);
     return readOverview(small, rectOf(image))
       .catch(error => (isLasting(error) ? fromParts() : Promise.reject(error)))
@@ -158,7 +167,7 @@ async function encodeFile(locate, {quality, signal}) {
   }
 }
 
-/** See convert.js. */
+/** See jobs.js. */
 const convert = input => enqueue(() => runJob('convert', null, input));
 
 export default {

@@ -3,9 +3,8 @@ import {bandsOf} from '../../canvas/photo/bands';
 import {stopIfCancelled} from '../../utils/cancelling';
 import {damagedImage} from '../../utils/import_problems';
 import {isLasting} from '../../utils/open_failure';
-import {Problem} from '../../utils/problem';
 import {createQueue} from '../../utils/queue';
-import {damagedFile} from '../../utils/stored_problems';
+import {damagedFile, lostPart} from '../../utils/stored_problems';
 import {currentThread, isCurrent, runJob} from './thread';
 
 // A screen can show two parts, and the reader may go back to the one before.
@@ -14,12 +13,6 @@ const MAX_DECODED_PARTS = 3;
 /** Runs the background's tasks one at a time, in order. */
 export const enqueue = createQueue();
 let lastId = 0;
-
-const cannotSaveWithout = ({problem}) =>
-  new Problem(
-    problem.kind,
-    'This edit needs a part of the page that is missing or damaged. Crop that part away, or mend it by restoring a backup.',
-  );
 
 /**
  * A page's pixels, on the background thread. Each of its `parts` is
@@ -65,7 +58,7 @@ export default class Source {
         stopIfCancelled(signal, this.closing.signal);
         await this.hold(part);
         if (part.problem && !onLostPart) {
-          throw cannotSaveWithout(part);
+          throw lostPart(part.problem);
         } else if (part.problem) {
           onLostPart(part);
         }
@@ -109,19 +102,22 @@ export default class Source {
     }
   }
 
-  async decode(part, {file, orientation, release}) {
+  async decode(part, {file, orientation, assertWhole, release}) {
     try {
       stopIfCancelled(this.closing.signal);
       if (this.decoded.length === MAX_DECODED_PARTS) {
         await runJob('free', this.decoded.shift().id);
       }
-      const size = await runJob('decode', part.id, {file, orientation});
-      if (!size) {
+      const decoded = await runJob('decode', part.id, {file, orientation});
+      if (!decoded) {
         throw part.stored ? damagedFile() : damagedImage();
       }
       this.thread = currentThread();
       this.decoded.push(part);
-      return size;
+      if (decoded.mayBeDamaged) {
+        await assertWhole?.();
+      }
+      return decoded.size;
     } finally {
       release?.();
     }

@@ -43,7 +43,7 @@ export function encodeOutput(
       job,
       {area, ...sizeOf(area)},
       {...ink, quality: Math.min(quality, SMALL_MAX_QUALITY)},
-      {signal, onLostPart: ignore},
+      {signal},
     );
 
   const encodePart = area =>

@@ -1,5 +1,8 @@
 'worklet';
 
+import {BlendMode} from '@shopify/react-native-skia/lib/module/skia/types/Paint/BlendMode';
+import {ColorType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ColorType';
+import {AlphaType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ImageFactory';
 import {ImageFormat} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
 import {rectOf} from '../../canvas/geometry/rect';
 import {bestCut} from '../../canvas/output/cuts';
@@ -12,27 +15,63 @@ import {
   sizeOf,
   withDisposal,
 } from '../../canvas/skia/raster';
-import {convert} from './convert';
 
 // All that the background thread does, on a phone and in a browser alike.
 // `host` is that thread's {Skia, sources, decode(file), encode(image, ...)}.
 // `sources` holds each decoded part, and each picture that is half drawn.
 
+export const PIXEL_FORMAT = {
+  alphaType: AlphaType.Premul,
+  colorType: ColorType.RGBA_8888,
+};
+
 const PREVIEW_QUALITY = 90;
+// High enough that a second encoding leaves text and ink looking the same.
+const SHARED_QUALITY = 95;
 const LOST_PART_COLOR = '#2B303A';
 
-/** Keeps a file's pixels under `id`. Gives its size, or null if it is damaged. */
-function decode(host, id, {file, orientation}) {
+/** Skia reports no error where a file stops decoding, and leaves the rest zeros. */
+function endsBlank(image) {
+  const row = {width: image.width(), height: 1, ...PIXEL_FORMAT};
+  return !image.readPixels(0, image.height() - 1, row).some(Boolean);
+}
+
+/** Null if the file is damaged. Only an image with transparency can end blank. */
+function decodeWhole(host, file) {
   const image = host.decode(file);
+  if (
+    image?.getImageInfo().alphaType === AlphaType.Opaque &&
+    endsBlank(image)
+  ) {
+    image.dispose();
+    return null;
+  }
+  return image;
+}
+
+/** Keeps a file's pixels under `id`. Gives null if it is damaged. */
+function decode(host, id, {file, orientation}) {
+  const image = decodeWhole(host, file);
   if (!image) {
     return null;
   }
+  const mayBeDamaged = endsBlank(image);
   const upright =
     orientation > 1
       ? withDisposal(image, () => rotateUpright(host.Skia, image, orientation))
       : image;
   host.sources.set(id, upright);
-  return sizeOf(upright);
+  return {size: sizeOf(upright), mayBeDamaged};
+}
+
+/** A stored file as a PNG or a JPEG, or null if it is damaged. */
+function convert(host, id, {file, isLossless}) {
+  const image = decodeWhole(host, file);
+  const format = isLossless ? ImageFormat.PNG : ImageFormat.JPEG;
+  return (
+    image &&
+    withDisposal(image, () => host.encode(image, format, SHARED_QUALITY))
+  );
 }
 
 function free({sources}, id) {
@@ -56,6 +95,8 @@ function drawBand(host, id, {size, band, marks = [], savedScale = 1}) {
   if (image) {
     const source = placed(image, origin);
     drawFlattened(Skia, canvas, source, marks, piece, savedScale);
+    // A hole in an image that calls itself opaque replaces the white under it.
+    canvas.drawColor(Skia.Color('white'), BlendMode.DstOver);
   } else {
     canvas.clear(Skia.Color(LOST_PART_COLOR));
   }

@@ -49,7 +49,7 @@ const EditSession = Edit.named('EditSession')
         self.state = 'opening';
         self.failure = null;
         self.source = self.item
-          ? Pixels.openStored(self.item.image, Repository)
+          ? Pixels.openStored(self.item.image, Repository, {isForEditing: true})
           : Pixels.open(locate);
         const [{value: photo, reason}] = yield Promise.allSettled([
           self.source.ready,
