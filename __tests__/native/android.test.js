@@ -52,11 +52,13 @@ test('the manifest, the classes and the app agree', () => {
   );
 });
 
-test('the fonts are among the assets', () => {
+test('the fonts and the models are among the assets', () => {
   const assets = resolve('android/app', gradle.match(/srcDir "(.+)"/)[1]);
-  const missing = Object.values(FONTS).filter(
-    font => !existsSync(`${assets}/fonts/${font}.otf`),
-  );
+  const missing = [
+    ...Object.values(FONTS).map(font => `fonts/${font}.otf`),
+    'models/detector.onnx',
+    'models/recogniser.onnx',
+  ].filter(path => !existsSync(`${assets}/${path}`));
   expect(missing).toEqual([]);
 });
 

@@ -6,7 +6,7 @@ import {compileWorklets, HERMESC, workletsIn} from './worklets';
 const BUNDLING_MS = 300000;
 
 const BROWSER_ONLY =
-  /\.(web|worker)\.\w+$|node_modules\/(react-native-web|react-dom|canvaskit-wasm|comlink|@sqlite\.org|@zip\.js)\//;
+  /\.(web|worker)\.\w+$|node_modules\/(react-native-web|react-dom|canvaskit-wasm|onnxruntime-web|comlink|@sqlite\.org|@zip\.js)\//;
 const SHIPPED = /^(src\/|index\.js$|app\.json$)/;
 // How code reaches a browser, or lets a test or a benchmark reach into it.
 const GLOBAL_ACCESS =

@@ -35,9 +35,14 @@ test.each([name, EXTENSION])('%s compiles the Swift in its folder', target => {
   );
 });
 
-test('the app ships its assets, privacy manifest and fonts', () => {
+test('the app ships its assets, privacy manifest, fonts and models', () => {
   const fonts = Object.values(FONTS).map(font => `assets/fonts/${font}.otf`);
-  const resources = [CATALOG, PRIVACY_MANIFEST, ...fonts].sort();
+  const resources = [
+    CATALOG,
+    PRIVACY_MANIFEST,
+    'assets/models',
+    ...fonts,
+  ].sort();
   expect(app.filesOf('Resources')).toEqual(resources);
   expect(resources.filter(path => !existsSync(path))).toEqual([]);
   expect(app.info.UIAppFonts).toEqual(fonts.map(path => basename(path)));

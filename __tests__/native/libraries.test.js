@@ -1,6 +1,6 @@
 /** @jest-environment node */
 import {existsSync, readdirSync} from 'node:fs';
-import {dependencies} from '../../package.json';
+import manifest, {dependencies} from '../../package.json';
 import {filesIn, reactNative, read, run, scratchFolder} from './support';
 
 const scratch = scratchFolder();
@@ -57,6 +57,7 @@ test.each(readdirSync('patches'))('%s is applied to that version', patch => {
 });
 
 test.each([
+  'onnxruntime-react-native',
   'react-native-share',
   'react-native-zip-archive',
   '@react-native-documents/picker',
@@ -73,7 +74,9 @@ test.each([
     ['java', 'kt'].some(ending =>
       existsSync(`${sources}/${name.replaceAll('.', '/')}.${ending}`),
     );
-  expect(imported).toContain('com.facebook.react.bridge.Promise');
+  expect(imported).toContain(
+    'com.facebook.react.bridge.ReactApplicationContext',
+  );
   expect(imported.filter(name => !exists(name))).toEqual([]);
 });
 
@@ -98,4 +101,26 @@ test("Skia's prebuilt binaries came with the install", () => {
     'apple-macos/libs/libskia.xcframework',
   ].map(path => folderOf(`react-native-skia-${path}`));
   expect(binaries.filter(path => !existsSync(path))).toEqual([]);
+});
+
+describe('ONNX Runtime', () => {
+  const library = folderOf('onnxruntime-react-native');
+  const gradle = read(`${library}/android/build.gradle`);
+
+  // From 1.29 the native runtime sends telemetry.
+  test('is 1.24.3 on both systems and in a browser', () => {
+    const podspec = read(`${library}/onnxruntime-react-native.podspec`);
+    expect([
+      gradle.match(/:onnxruntime-android:(.*)@/)[1],
+      podspec.match(/"onnxruntime-c"(?:, "(.*)")?/)[1],
+      packageOf('onnxruntime-react-native').version,
+      packageOf('onnxruntime-web').version,
+    ]).toEqual(Array(4).fill('1.24.3'));
+    // Each of these settings brings in the newest release of something else.
+    expect(Object.keys(manifest).join()).not.toMatch(/onnxruntime/);
+  });
+
+  test('builds with Gradle 9, and brings no test library into the app', () => {
+    expect(gradle).not.toMatch(/VersionNumber|mockito|junit:/);
+  });
 });
