@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
 import {importImage, isEnabled, pinch, saveEdit} from './support/editor.mjs';
+import {eventually} from './support/eventually.mjs';
 import {isDark, isNear, isRed, makeImage, runsOf} from './support/images.mjs';
 import {assertNear, bandsOf, drag, untilStill} from './support/looking.mjs';
 import {line} from './support/touch.mjs';
@@ -77,6 +78,35 @@ test('after a pinch to 5×, Crop and Apply keep the part in view', async t => {
   assertNear((await saveFramed(app, canvas)).width, 1600 / 5, 2);
 });
 
+test('a second crop, after a pinch to 4×, keeps only the part in view and shows it at 1×', async t => {
+  const {app, canvas} = await openCrop(t, '1:1');
+  await app.tap('crop-apply');
+  await drag(app, canvas, ...pinch(canvas.middle, 50, 200, 3));
+  await app.tap('tool-crop');
+  await untilStill(canvas);
+  await app.tap('crop-apply');
+  await untilStill(canvas);
+  assert.equal(await app.byId('zoom-fit').count(), 0);
+  assertNear((await saveEdit(app)).image.width, 1200 / 4, 2);
+});
+
+test('the other tools and Save wait, and Cancel returns to the same view', async t => {
+  const app = await openApp(t);
+  const canvas = await importImage(app, MAP);
+  await drag(app, canvas, ...pinch([140, canvas.middle[1]], 50, 150, 3));
+  const row = async () => (await canvas.look()).row(canvas.middle[1]);
+  const before = await row();
+  await app.tap('tool-crop');
+  await app.tap('crop-1:1');
+  for (const id of ['tool-cover', 'editor-save', 'undo']) {
+    assert.equal(await app.byId(id).count(), 0);
+  }
+  await app.tap('crop-cancel');
+  await eventually(async () => assert.deepEqual(await row(), before));
+  assert.equal(await app.byId('zoom-fit').innerText(), '3×');
+  assert.equal(await isEnabled(app, 'undo'), false);
+});
+
 test('a square that is moved right and then left is whole in view', async t => {
   const {app, canvas, dragBy} = await openCrop(t, '1:1');
   await dragBy(canvas.middle, [50, 0]);
@@ -149,6 +179,7 @@ test('Crop opens on the marked place of a long page, and two drags keep it at fu
     line([160, bottom - 12], [140, passage.bottom - 12], 3),
   );
 
+  await app.tap('crop-apply');
   const {image} = await saveEdit(app);
   assert.equal(image.width, 1080);
   assertNear(image.height, 500, 8);
@@ -177,6 +208,7 @@ test('1:1 is a square over the part that was zoomed in on, and Crop reopens with
   await app.tap('crop-apply');
   await app.tap('tool-crop');
   assert.equal(await app.byId('crop-1:1').getAttribute('aria-checked'), 'true');
+  await app.tap('crop-apply');
   const {image} = await saveEdit(app);
   assert.deepEqual([image.width, image.height], [1080, 1080]);
   assert.ok(image.column(540).every(pixel => isNear(pixel, GREEN)));
@@ -208,6 +240,7 @@ test('a three-line box is moved by its middle', async t => {
     canvas,
     line([x + 6, y + 13], [x + 20, y + 13 + 500 * scale], 3),
   );
+  await app.tap('crop-apply');
   const {image} = await saveEdit(app);
   assertNear(image.height, 180, 4);
   assert.ok(
@@ -228,6 +261,7 @@ test('trying ratios with moves between them never shrinks the box, and Reset wid
     await untilStill(canvas);
     await drag(app, canvas, line([x, y], [x + 14, y + 12], 2));
   }
+  await app.tap('crop-apply');
   await app.tap('editor-save');
   await app.byText(/4,?000\s?×\s?2,?250/).waitFor();
 
@@ -235,6 +269,7 @@ test('trying ratios with moves between them never shrinks the box, and Reset wid
   await app.tap('tool-crop');
   await app.tap('crop-reset');
   assert.equal(await isEnabled(app, 'crop-reset'), false);
+  await app.tap('crop-apply');
   await app.tap('editor-save');
   await app.byText(/4,?000\s?×\s?3,?000/).waitFor();
 });

@@ -187,6 +187,7 @@ test('Back from the Save sheet keeps the edit and its text, and Cancel asks even
   await importImage(app, PAGE);
   await app.tap('tool-crop');
   await app.tap('crop-1:1');
+  await app.tap('crop-apply');
   await app.tap('editor-cancel');
   await app.tap('sheet-cancel');
   await app.tap('editor-save');

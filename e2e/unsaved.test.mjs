@@ -104,6 +104,7 @@ test('Edit again says that it replaces the image, and can save a copy instead', 
     'edit-again',
     'tool-crop',
     'crop-1:1',
+    'crop-apply',
     'editor-save',
   ]) {
     await app.tap(id);

@@ -6,11 +6,16 @@ import {
   contains,
   distance,
   inflate,
+  intersection,
   overlaps,
   rectOf,
   sameRect,
 } from '../../src/canvas/geometry/rect';
-import {isTall, rectToScreen} from '../../src/canvas/geometry/viewport';
+import {
+  isTall,
+  rectToImage,
+  rectToScreen,
+} from '../../src/canvas/geometry/viewport';
 import {
   AREA,
   FOOT,
@@ -64,7 +69,6 @@ test('after any pinches, drags and ratios, the handles are on the rectangle that
       paths: fc.tuple(fc.tuple(point, point), fc.tuple(point, point)),
     }),
     step('ratio', {ratio}),
-    step('press', {action: fc.constantFrom('undo', 'redo')}),
     step('reset', {}),
     step('reopen', {}),
     step('turn', {}),
@@ -85,8 +89,8 @@ test('after any pinches, drags and ratios, the handles are on the rectangle that
         function watch(ms) {
           for (let left = ms; left >= 0; left -= 32) {
             const isInSight = overlaps(editor.boxOnScreen(), scene.screen);
-            // The store's offer is ahead of a fling, at where that will end.
-            expect(isInSight || markup.cropping.is_offer).toBe(true);
+            // An offered box is ahead of a fling, at where that will end.
+            expect(isInSight || !scene.limits.subject).toBe(true);
             editor.wait(Math.min(left, 32));
           }
         }
@@ -110,13 +114,9 @@ test('after any pinches, drags and ratios, the handles are on the rectangle that
             editor.wait(300);
           },
           ratio: given => editor.chooseRatio(given.ratio),
-          press({action}) {
-            editor.press(action);
-            editor.wait(300);
-          },
           reset: () => editor.press(markup.cropping.reset),
           reopen() {
-            editor.press('finishTool');
+            editor.press('applyCrop');
             editor.openCrop();
           },
           turn: () =>
@@ -131,7 +131,7 @@ test('after any pinches, drags and ratios, the handles are on the rectangle that
           play[given.name](given);
           watch(pause);
           const box = editor.box();
-          const isByHand = !sameRect(box, before) && !markup.cropping.is_offer;
+          const isByHand = !sameRect(box, before) && scene.limits.subject;
           if (pause === 1000) {
             expectHandlesOnBox(editor, isByHand && !isTall(box));
           }
@@ -139,12 +139,87 @@ test('after any pinches, drags and ratios, the handles are on the rectangle that
         editor.wait(1000);
         expectHandlesOnBox(editor, false);
         const framed = editor.box();
-        editor.press('finishTool');
+        editor.press('applyCrop');
         expect(markup.frame).toEqual(framed);
         editor.close();
       },
     ),
     {numRuns: 30},
+  );
+});
+
+test('after any pinches, drags, Apply, Cancel and Undo, the Editor at 1× shows what is saved', () => {
+  const anyStep = fc.oneof(
+    step('pinch', {at: point, factor: fc.constantFrom(0.3, 2, 4)}),
+    step('drag', {handle: fc.constantFrom(...HANDLES), to: point}),
+    step('ratio', {ratio}),
+    ...['open', 'open', 'apply', 'apply', 'cancel', 'undo'].map(name =>
+      step(name, {}),
+    ),
+  );
+  const steps = fc.array(anyStep, {minLength: 8, maxLength: 16});
+  fc.assert(
+    fc.property(size, steps, (image, played) => {
+      const editor = openEditor(image);
+      const {scene, markup} = editor;
+      const kept = [rectOf(image)];
+      let before;
+
+      function expectOneX() {
+        const {frame} = markup;
+        const seen = intersection(
+          scene.limits.frame,
+          rectToImage(scene.view, scene.screen),
+        );
+        expect([markup.viewpoint.zoom, scene.limits.frame]).toEqual([1, frame]);
+        // A tall one fills the width, and scrolls.
+        const sides = isTall(frame) ? ['x', 'w'] : ['x', 'y', 'w', 'h'];
+        sides.forEach(key => expect(seen[key]).toBeCloseTo(frame[key]));
+      }
+      const inCrop = {
+        drag: ({handle, to}) => editor.drag(handleOf(editor, handle), to),
+        ratio: given => editor.chooseRatio(given.ratio),
+        apply() {
+          expectHandlesOnBox(editor, false);
+          kept.push(
+            ...[editor.box()].filter(box => !sameRect(box, kept.at(-1))),
+          );
+          editor.press('applyCrop');
+          expectOneX();
+        },
+        cancel() {
+          editor.press('cancelCrop');
+          Object.keys(before).forEach(key =>
+            expect(scene.view[key]).toBeCloseTo(before[key]),
+          );
+        },
+      };
+      const outside = {
+        open() {
+          before = scene.view;
+          editor.openCrop();
+        },
+        undo() {
+          kept.splice(Math.max(kept.length - 1, 1));
+          editor.press('undo');
+        },
+      };
+
+      for (const given of played) {
+        if (given.name === 'pinch') {
+          editor.pinch(given.at, given.factor);
+        }
+        (markup.is_cropping ? inCrop : outside)[given.name]?.(given);
+        editor.wait(300);
+        expect(markup.frame).toEqual(kept.at(-1));
+      }
+      editor.press('cancelCrop');
+      editor.press(markup.viewpoint.resetZoom);
+      editor.wait(300);
+      expectOneX();
+      editor.close();
+    }),
+    {numRuns: 40},
   );
 });
 

@@ -83,7 +83,7 @@ describe('the pen', () => {
     canvas.press('chooseTool', 'crop');
     canvas.press(canvas.markup.cropping.reset);
     canvas.press(canvas.markup.cropping.chooseRatio, '1:1');
-    canvas.press('finishTool');
+    canvas.press('applyCrop');
     canvas.resize({width: 700, height: 300});
     canvas.swipe(line([250, 40], [450, 250]));
     canvas.resize({width: 400, height: 400});
@@ -137,6 +137,7 @@ describe('the eraser', () => {
     const canvas = openWith(line([100, 10], [300, 10]));
     canvas.press('chooseTool', 'crop');
     canvas.press(canvas.markup.cropping.chooseRatio, '16:9');
+    canvas.press('applyCrop');
     canvas.press('chooseTool', 'eraser');
     canvas.swipe(line([200, 0], [200, 400]));
     expect(canvas.markup.marks).toHaveLength(1);

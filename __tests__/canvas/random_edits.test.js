@@ -174,7 +174,7 @@ function playersFor(canvas, model) {
       canvas.press('chooseTool', 'crop');
       canvas.press(ratio ? cropping.chooseRatio : cropping.reset, ratio);
       const crop = ratio && cropping.box;
-      canvas.press('finishTool');
+      canvas.press('applyCrop');
       if (JSON.stringify(crop) !== JSON.stringify(model.now().crop)) {
         model.step({crop});
       }

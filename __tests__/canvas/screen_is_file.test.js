@@ -16,7 +16,7 @@ const inkAcross = ({width, at}, y) =>
 function cropTo(canvas, choose) {
   canvas.press('chooseTool', 'crop');
   canvas.press(() => choose(canvas.markup.cropping));
-  canvas.press('finishTool');
+  canvas.press('applyCrop');
   canvas.wait(500);
 }
 
@@ -44,7 +44,7 @@ describe('the thinnest ink is 2 px of the file, there and on screen,', () => {
 
     canvas.press('chooseTool', 'crop');
     canvas.press(canvas.markup.cropping.reset);
-    canvas.press('finishTool');
+    canvas.press('applyCrop');
     canvas.zoomBy({x: 200, y: 50}, 100);
     canvas.wait(500);
     const {scale} = canvas.scene.view;
@@ -84,6 +84,7 @@ describe.each(['pen', 'highlighter'])('%s ink that was never shown', tool => {
     canvas.swipe(line([200, 20], [200, 380]));
     canvas.press('chooseTool', 'crop');
     canvas.press(canvas.markup.cropping.reset);
+    canvas.press('applyCrop');
     canvas.press('chooseTool', 'eraser');
     canvas.wait(500);
     canvas.swipe([[200, 40]]);

@@ -40,7 +40,6 @@ jest.mock('../../src/components/canvas/photo_canvas', () => {
   return ({children, photo, testID}) =>
     children(<View testID={testID} photo={photo} />);
 });
-jest.mock('../../src/components/editor/toolbar', () => 'Toolbar');
 jest.mock('../../src/components/editor/history_buttons', () => 'History');
 jest.mock('../../src/components/items/encoding_summary', () => 'Summary');
 jest.mock('../../src/components/archive/item_list', () => {

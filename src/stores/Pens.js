@@ -2,7 +2,7 @@ import {types} from 'mobx-state-tree';
 import {TOOLS} from '../canvas/tools/tools';
 
 /** The tools that make marks. */
-export const PEN_NAMES = Object.keys(TOOLS).filter(name => TOOLS[name].ink);
+const PEN_NAMES = Object.keys(TOOLS).filter(name => TOOLS[name].ink);
 
 /** `size` is one of the pen's widths, for a tool that has a width. */
 const Pen = types
@@ -25,15 +25,17 @@ export default types
     ...Object.fromEntries(PEN_NAMES.map(penOf)),
   })
   .views(self => ({
-    /** What the canvas needs to draw with one of them. */
+    /** What the canvas needs to draw with a tool, if it makes marks. */
     optionsOf(name) {
-      const {color, size} = self[name];
+      const {color, size} = self[name] ?? {};
       return {color, width: size && size * TOOLS[name].ink.widthPerSize};
     },
   }))
   .actions(self => ({
     pickUp(name) {
-      self.last_used = name;
+      if (PEN_NAMES.includes(name)) {
+        self.last_used = name;
+      }
     },
   }))
   .create();

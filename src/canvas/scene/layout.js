@@ -22,12 +22,11 @@ import {glideTo, moveView} from '../touch/glide';
 
 // Keeps the user's place when the frame, the screen or the tool's margin changes.
 
-/** The same place in the same frame. Any other is refitted, and read on from there. */
-function viewWithin(limits, before, returnTo) {
-  return returnTo && sameRect(returnTo.limits.frame, limits.frame)
-    ? viewAt(limits, placeOf(returnTo.limits, returnTo.view))
+/** At `place`, or with none at 1×, reading on from what was at the top `before`. */
+const viewFrom = (limits, before, place) =>
+  place
+    ? viewAt(limits, place)
     : homeView(limits, toImage(before.view, before.limits.area));
-}
 
 /** Undoing a long page's crop may change nothing in view but for an end far away. */
 function glideToMovedEnd({limits, view}, before) {
@@ -42,18 +41,20 @@ function glideToMovedEnd({limits, view}, before) {
   return isUnseen ? glideTo(view, centreOn(limits, end, view.scale)) : null;
 }
 
-/** Fits `frame` on the scene's screen, for `tool`. */
-export function layOut(scene, frame, tool) {
+/**
+ * Fits `frame` on the scene's screen, for `tool`. The same frame keeps its place,
+ * and any other is shown at 1×. So is what a tool with a view of its own leaves,
+ * unless there is a place to `returnTo`.
+ */
+export function layOut(scene, {frame, tool, returnTo}) {
   const {margin = 0, ownView} = TOOLS[tool?.name] ?? {};
   const area = inflate(scene.screen, -margin);
   if (!scene.view) {
     scene.limits = limitsFor(frame, scene.screen);
     moveView(scene, viewAt(scene.limits, scene.place), 0);
   }
-  if (
-    sameRect(scene.limits.frame, frame) &&
-    sameRect(scene.limits.area, area)
-  ) {
+  const isSameFrame = sameRect(scene.limits.frame, frame);
+  if (isSameFrame && sameRect(scene.limits.area, area)) {
     return;
   }
   interrupt(scene);
@@ -63,11 +64,12 @@ export function layOut(scene, frame, tool) {
   scene.limits = {...limitsFor(frame, area), subject};
   scene.glide = null;
   if (ownView) {
-    scene.beforeTool = hadOwnView ? scene.beforeTool : before;
     moveView(scene, ownView(scene, before, hadOwnView ? null : tool), 0);
+  } else if (hadOwnView) {
+    moveView(scene, viewFrom(scene.limits, before, returnTo), 0);
   } else {
-    const returnTo = hadOwnView ? scene.beforeTool : before;
-    moveView(scene, viewWithin(scene.limits, before, returnTo), 0);
+    const place = isSameFrame && placeOf(before.limits, before.view);
+    moveView(scene, viewFrom(scene.limits, before, place), 0);
     scene.glide = glideToMovedEnd(scene, before);
   }
 }

@@ -36,8 +36,6 @@ export const createScene = (photo, nextId, place) => ({
   place,
 
   tool: null,
-  /** The {limits, view} to go back to, while a tool has a view of its own. */
-  beforeTool: null,
   offeredBox: null,
   /** Undone and redone steps that wait for the view to reach them. */
   steps: [],
@@ -80,14 +78,17 @@ function takeTool(scene, tool) {
  * Shows the Viewer's `pages` on `screen`, or else `frame` of `photo`, with
  * `tool` for one finger: {name} and that tool's options.
  */
-export function configure(scene, {pages, photo, frame, tool, ...display}) {
+export function configure(
+  scene,
+  {pages, photo, frame, tool, returnTo, ...display},
+) {
   scene.isSharp = scene.isSharp && scene.density === display.density;
   scene.screen = display.screen;
   scene.origin = display.origin ?? scene.origin;
   scene.density = display.density;
   if (!pages) {
     scene.photo = photo;
-    layOut(scene, frame, tool);
+    layOut(scene, {frame, tool, returnTo});
     takeTool(scene, tool);
     aimAgain(scene);
   } else if (takePages(scene, pages)) {

@@ -12,11 +12,11 @@ import {isOnHandle, shownBox} from '../crop/handles';
 import {boxAroundView, carriedBy, viewOfBox} from '../crop/view';
 import {centreOf, sameRect} from '../geometry/rect';
 import {rectToScreen, sameView, toImage} from '../geometry/viewport';
-import {glideTo, moveView} from '../touch/glide';
+import {glideTo, isZoomedIn, moveView} from '../touch/glide';
 
-// With no crop yet, Crop offers a box around the part in view, which goes along
-// as the view scrolls. Any other box is the `subject` of the view's limits,
-// which keep it in sight.
+// Zoomed in, or with no crop yet, Crop offers a box around the part in view, which
+// goes along as the view scrolls. Any other box is the `subject` of the view's
+// limits, which keep it in sight.
 
 // Keeps the handles away from the screen's sides, where system gestures live.
 const MARGIN_PX = 32;
@@ -38,7 +38,8 @@ function setBox(scene, box) {
  */
 function ownView(scene, before, opening) {
   const seen = boxAroundView(before.limits, before.view);
-  if (opening && !sameRect(opening.box, scene.limits.frame)) {
+  const isCropped = opening && !sameRect(opening.box, scene.limits.frame);
+  if (isCropped && !isZoomedIn(before)) {
     setBox(scene, opening.box);
   }
   scene.offeredBox = opening ? seen : boxOf({...scene, ...before});
@@ -48,11 +49,9 @@ function ownView(scene, before, opening) {
     : viewOfBox(scene.limits, scene.offeredBox, centreOf(seen), 0);
 }
 
-/** Once the box has changed, the view from before Crop no longer counts. */
 function glideToBox(scene) {
   const {limits, view} = scene;
   const near = middleInView(limits, view, limits.subject);
-  scene.beforeTool = null;
   scene.glide = glideTo(
     view,
     viewOfBox(limits, limits.subject, near, view.scale),
@@ -108,7 +107,7 @@ function up(scene, drag) {
   }
 }
 
-/** The store has set the box: by a ratio, a reset or an undo. */
+/** The store has set the box: by a ratio or a reset. */
 function revise(scene) {
   setBox(scene, scene.tool.box);
   glideToBox(scene);

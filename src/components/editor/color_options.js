@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SIZES} from '../../utils/theme';
 import usePalette from '../controls/use_palette';
-import Option from './option';
+import {Option} from './bar_parts';
 
 const SWATCH_PX = 26;
 const RING_PX = 34;

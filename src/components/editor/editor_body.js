@@ -2,15 +2,19 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
 import {FullNotice} from '../controls/notice';
-import {TopHeader} from './editor_header';
-import MarkupCanvas from './markup_canvas';
+import {CROP_BARS} from './crop_bars';
+import {SideHeader, TopHeader} from './editor_header';
+import {SideToolbar, Toolbar} from './toolbar';
 
 // Narrower than this, bars at the sides would leave the canvas too little.
 const LEAST_WIDE_PX = 480;
+
+const BARS = {tall: [TopHeader, Toolbar], wide: [SideHeader, SideToolbar]};
 
 /** What stands in for an image that is not open. */
 const Opening = observer(function Opening({session}) {
@@ -52,6 +56,31 @@ const Opening = observer(function Opening({session}) {
   );
 });
 
+/** The canvas between its bars. On a wide screen they stand at its sides. */
+const MarkupCanvas = observer(function MarkupCanvas({session, isWide}) {
+  const {photo, cutTile, markup} = session;
+  const bars = markup.is_cropping ? CROP_BARS : BARS;
+  const [Before, After] = isWide ? bars.wide : bars.tall;
+  return (
+    <PhotoCanvas
+      photo={photo}
+      cutTile={cutTile}
+      markup={markup}
+      setup={markup.setup}
+      label="Image being edited"
+      testID="editor-canvas"
+      style={[{backgroundColor: usePalette().surround}, isWide && styles.wide]}>
+      {canvas => (
+        <>
+          <Before session={session} />
+          {canvas}
+          <After session={session} />
+        </>
+      )}
+    </PhotoCanvas>
+  );
+});
+
 export default observer(function EditorBody({session}) {
   const [isWide, setIsWide] = useState(false);
   const onLayout = ({nativeEvent: {layout}}) =>
@@ -73,5 +102,6 @@ export default observer(function EditorBody({session}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
+  wide: {flexDirection: 'row'},
   progress: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12},
 });

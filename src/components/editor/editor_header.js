@@ -2,14 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {TOOLS} from '../../canvas/tools/tools';
-import Button from '../controls/button';
+import Pill from '../controls/pill';
 import HeaderBar from '../header/header_bar';
 import IconButton from '../header/icon_button';
+import {MainButton, SideBar} from './bar_parts';
 import Hint from './hint';
 import HistoryButtons from './history_buttons';
 import QueueButton from './queue_button';
-import SideBar from './side_bar';
-import ZoomButton from './zoom_button';
+
+export const SIDE_HEADER_WIDTH = 56;
 
 export function SaveButton({session}) {
   const navigation = useNavigation();
@@ -21,22 +22,25 @@ export function SaveButton({session}) {
   }
 
   return (
-    <Button
-      label="Save"
-      inBar
-      testID="editor-save"
-      style={styles.save}
-      onPress={showSaveSheet}
-    />
+    <MainButton label="Save" testID="editor-save" onPress={showSaveSheet} />
   );
 }
 
-/** The zoom, or else, until the first mark, how to use the tool. */
+/** The zoom, which must never look like a crop; or until the first mark, a hint. */
 const Status = observer(function Status({markup, isUpright}) {
   const {viewpoint, tool, next_id} = markup;
   const {hint} = TOOLS[tool];
-  if (viewpoint.zoom !== 1) {
-    return <ZoomButton viewpoint={viewpoint} />;
+  const {zoom} = viewpoint;
+  if (zoom !== 1) {
+    return (
+      <Pill
+        label={`${zoom}×`}
+        aria-label={`Zoom ${zoom}×. Return to 1×`}
+        testID="zoom-fit"
+        canRepeat
+        onPress={viewpoint.resetZoom}
+      />
+    );
   }
   return hint && next_id === 0 && <Hint isUpright={isUpright}>{hint}</Hint>;
 });
@@ -79,7 +83,6 @@ export const TopHeader = observer(function TopHeader({session}) {
 });
 
 const styles = StyleSheet.create({
-  side: {width: 56},
+  side: {width: SIDE_HEADER_WIDTH},
   status: {flex: 1, alignItems: 'center', justifyContent: 'center'},
-  save: {minWidth: 68, paddingHorizontal: 10, marginHorizontal: 4},
 });

@@ -4,8 +4,7 @@ import Editor from '../../stores/Editor';
 import {quoted} from '../../utils/isolate';
 import Button from '../controls/button';
 import {ask} from '../sheets/ask';
-import Banner from './banner';
-import BatchProgress from './batch_progress';
+import {Banner, BatchProgress} from './banners';
 
 const danger = (id, label) => ({id, label, kind: 'danger', testID: id});
 

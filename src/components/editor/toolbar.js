@@ -3,44 +3,26 @@ import {StyleSheet, View} from 'react-native';
 import {TOOLS} from '../../canvas/tools/tools';
 import {SIZES} from '../../utils/theme';
 import BottomBar from '../canvas/bottom_bar';
+import {Divider, Option, SideBar} from './bar_parts';
 import CaptionedIcon from './captioned_icon';
-import CropOptions from './crop_options';
-import Divider from './divider';
 import {SaveButton} from './editor_header';
 import Hint from './hint';
 import HistoryButtons from './history_buttons';
-import Option from './option';
 import PenOptions from './pen_options';
 import QueueButton from './queue_button';
-import SideBar from './side_bar';
 
-const EraserHint = ({hasSavedMarks, isUpright}) => (
-  <Hint isUpright={isUpright}>
-    {hasSavedMarks
-      ? 'Saved marks are part of the image, and cannot be erased'
-      : 'Swipe across a stroke, or tap a cover, to remove it'}
-  </Hint>
-);
-
-/** For the tools that have no ink to choose. */
-const OWN_OPTIONS = {eraser: EraserHint, crop: CropOptions};
+export const SIDE_TOOLBAR_WIDTH = 154;
 
 const ToolOptions = observer(function ToolOptions({session, isUpright}) {
-  const {markup, item} = session;
-  const Options = TOOLS[markup.tool].ink
-    ? PenOptions
-    : OWN_OPTIONS[markup.tool];
-  return (
-    <View style={isUpright ? styles.optionColumn : styles.optionRow}>
-      {Options && (
-        <Options
-          key={markup.tool}
-          markup={markup}
-          hasSavedMarks={Boolean(item)}
-          isUpright={isUpright}
-        />
-      )}
-    </View>
+  const {tool} = session.markup;
+  return TOOLS[tool].ink ? (
+    <PenOptions key={tool} isUpright={isUpright} />
+  ) : (
+    <Hint isUpright={isUpright}>
+      {session.item
+        ? 'Saved marks are part of the image, and cannot be erased'
+        : 'Swipe across a stroke, or tap a cover, to remove it'}
+    </Hint>
   );
 });
 
@@ -53,6 +35,8 @@ const Tools = observer(function Tools({markup, style, buttonStyle}) {
           label={label}
           testID={`tool-${tool}`}
           isChosen={markup.tool === tool}
+          // Crop's own bar takes this place, and a second tap must not reach it.
+          canRepeat={tool !== 'crop'}
           style={buttonStyle}
           onPress={() => markup.chooseTool(tool)}>
           <CaptionedIcon
@@ -74,7 +58,9 @@ export const SideToolbar = observer(function SideToolbar({session}) {
         <SaveButton session={session} />
       </View>
       <View style={styles.columns}>
-        <ToolOptions session={session} isUpright />
+        <View style={styles.optionColumn}>
+          <ToolOptions session={session} isUpright />
+        </View>
         <Tools
           markup={session.markup}
           style={styles.toolColumn}
@@ -86,25 +72,26 @@ export const SideToolbar = observer(function SideToolbar({session}) {
 });
 
 /** One size for every tool, so that changing tools never resizes the canvas. */
-export default observer(function Toolbar({session}) {
-  const {markup} = session;
-  return (
-    <BottomBar style={styles.bar}>
-      <ToolOptions session={session} />
-      <View style={styles.row}>
-        <View style={styles.margin} />
-        <Tools
-          markup={markup}
-          style={styles.toolRow}
-          buttonStyle={styles.share}
-        />
-        <View style={styles.margin} />
-        <Divider />
-        <HistoryButtons markup={markup} style={styles.share} />
-      </View>
-    </BottomBar>
-  );
-});
+export const ToolRows = ({options, children}) => (
+  <BottomBar style={styles.bar}>
+    <View style={styles.optionRow}>{options}</View>
+    <View style={styles.row}>{children}</View>
+  </BottomBar>
+);
+
+export const Toolbar = ({session}) => (
+  <ToolRows options={<ToolOptions session={session} />}>
+    <View style={styles.margin} />
+    <Tools
+      markup={session.markup}
+      style={styles.toolRow}
+      buttonStyle={styles.share}
+    />
+    <View style={styles.margin} />
+    <Divider />
+    <HistoryButtons markup={session.markup} style={styles.share} />
+  </ToolRows>
+);
 
 const styles = StyleSheet.create({
   // The narrowest phone has no width to spare, so margins come from what is left.
@@ -119,7 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  side: {width: 154},
+  side: {width: SIDE_TOOLBAR_WIDTH},
   corner: {flexDirection: 'row', justifyContent: 'flex-end'},
   columns: {
     flex: 1,

@@ -16,7 +16,8 @@ const warningFor = ({form}) =>
 
 /**
  * A screen's edit. While that holds anything unsaved, Back only asks it to
- * close, and the screen goes once it has. Call it from an observer.
+ * close, and the screen goes once it has. In Crop, Back is Cancel. Call it from
+ * an observer.
  */
 export function useEdit() {
   const navigation = useNavigation();
@@ -24,13 +25,17 @@ export function useEdit() {
   const [edit] = useState(() =>
     Editor.shown.find(({id}) => id === params.editId),
   );
-  const isHeld = Boolean(edit.original) || edit.has_changes || edit.is_saving;
+  const {original, markup, has_changes, is_saving} = edit;
+  const isHeld =
+    Boolean(original || markup?.is_cropping) || has_changes || is_saving;
 
   usePreventRemove(isHeld, async ({data: {action}}) => {
     // The system's Back has no source.
     const isOwn = (action.source ?? key) === key;
     if (edit.state === 'closed') {
       navigation.dispatch(action);
+    } else if (isOwn && markup?.is_cropping) {
+      markup.cancelCrop();
     } else if (
       isOwn &&
       !edit.is_saving &&

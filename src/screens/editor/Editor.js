@@ -1,17 +1,26 @@
+import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {PaletteContext} from '../../components/controls/use_palette';
+import {NoCopyWarning} from '../../components/editor/banners';
 import EditorBody from '../../components/editor/editor_body';
-import NoCopyWarning from '../../components/editor/no_copy_warning';
 import {useEdit} from '../../components/items/use_edit';
+import {VIEWER_PALETTE} from '../../utils/theme';
 
 export default observer(function Editor() {
   const session = useEdit();
+  const isFocused = useIsFocused();
   return (
-    <View style={styles.screen}>
-      <NoCopyWarning />
-      <EditorBody session={session} />
-    </View>
+    <PaletteContext value={VIEWER_PALETTE}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <View style={styles.screen}>
+        <NoCopyWarning />
+        <EditorBody session={session} />
+      </View>
+    </PaletteContext>
   );
 });
 
-const styles = StyleSheet.create({screen: {flex: 1}});
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: VIEWER_PALETTE.bar},
+});

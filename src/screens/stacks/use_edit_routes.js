@@ -2,11 +2,27 @@ import {StackActions} from '@react-navigation/native';
 import {autorun, reaction} from 'mobx';
 import {useEffect} from 'react';
 import {Keyboard} from 'react-native';
-import {showNotice} from '../../components/editor/show_notice';
+import {ask, attempt} from '../../components/sheets/ask';
 import {currentSheet} from '../../components/sheets/present';
 import Editor from '../../stores/Editor';
+import Settings from '../../stores/Settings';
 
 const SCREENS = {image: 'Editor', link: 'SaveLink', details: 'Detail'};
+
+const OPEN_SETTINGS = {
+  id: 'settings',
+  label: 'Open settings',
+  testID: 'open-settings',
+};
+
+/** Tells the user one of the Editor store's notices. */
+async function showNotice({title, message, kind}) {
+  if (kind !== 'photo-access') {
+    await ask({title, message});
+  } else if (await ask({title: message, choices: [OPEN_SETTINGS]})) {
+    await attempt('Settings did not open', Settings.openSystemSettings());
+  }
+}
 
 function followEditor(navigation) {
   /** How many routes there are from an edit's own to the top. */

@@ -4,21 +4,18 @@ import {centreOf, sameRect} from '../../canvas/geometry/rect';
 
 const sameSize = (a, b) => a.w === b.w && a.h === b.h;
 
-/** The crop box and its ratio, from opening Crop until the box is applied. */
+/** The crop box and its ratio, from opening Crop until Apply or Cancel. */
 const CropTool = types
   .model('CropTool', {
     ratio: types.optional(types.enumeration(Object.keys(RATIOS)), 'free'),
     /** Rises when the box is set here, and not by a finger on the canvas. */
     revision: 0,
-    /** The box only frames the part in view, and counts once it is confirmed. */
-    is_offer: false,
     /** Until the box of a ratio is moved or applied, Free goes back to the room. */
     is_only_trying: false,
   })
   .volatile(() => ({
-    /** The whole image, and the part of it that is kept so far. */
+    /** The whole image. */
     frame: null,
-    kept: null,
     box: null,
     /** The box last sized by hand. Ratios are fitted into it, so they never shrink. */
     room: null,
@@ -31,13 +28,6 @@ const CropTool = types
       const {box, ratio, revision} = self;
       return {box, ratio: RATIOS[ratio], revision};
     },
-    /** The step that the box would make, if it differs from what is kept. */
-    get change() {
-      const {box, frame, kept} = self;
-      return self.is_offer || sameRect(box, kept)
-        ? null
-        : {crop: sameRect(box, frame) ? null : box};
-    },
     get can_reset() {
       return self.ratio !== 'free' || !sameRect(self.box, self.frame);
     },
@@ -46,7 +36,6 @@ const CropTool = types
     function setBox(box, ratio) {
       self.box = box;
       self.ratio = ratio;
-      self.is_offer = false;
       self.revision++;
     }
 
@@ -58,7 +47,7 @@ const CropTool = types
     function takeOffer(box) {
       if (!sameRect(box, self.box)) {
         setRoom(box);
-        Object.assign(self, {box, ratio: 'free', is_offer: true});
+        Object.assign(self, {box, ratio: 'free'});
       }
     }
 
@@ -68,24 +57,21 @@ const CropTool = types
       } else {
         setRoom(box);
       }
-      Object.assign(self, {box, is_offer: false});
+      self.box = box;
     }
 
     return {
-      pickUp({bounds, frame}) {
+      open({bounds, frame}) {
         const shape = self.shapes.get(frame) ?? {ratio: 'free', room: frame};
         self.frame = bounds;
-        self.kept = frame;
         self.room = shape.room;
         self.is_only_trying = sameRect(shape.room, frame);
         self.middle_in_view = centreOf(frame);
         setBox(frame, shape.ratio);
       },
 
-      putDown({frame}) {
-        if (!self.is_offer) {
-          self.shapes.set(frame, {ratio: self.ratio, room: self.room});
-        }
+      rememberFor(frame) {
+        self.shapes.set(frame, {ratio: self.ratio, room: self.room});
       },
 
       /** What the canvas said before it had the last revision is out of date. */
@@ -99,10 +85,6 @@ const CropTool = types
         } else if (offer) {
           takeOffer(offer);
         }
-      },
-
-      confirm() {
-        self.is_offer = false;
       },
 
       chooseRatio(ratio) {

@@ -76,7 +76,6 @@ const EditSession = Edit.named('EditSession')
 
       /** Freezes the edit, and starts the slow part of saving it. */
       prepareToSave() {
-        self.markup.finishTool();
         self.encoding.start(self.source, self.markup);
       },
 

@@ -1,41 +1,30 @@
-import {types} from 'mobx-state-tree';
+import {getParent, hasParent, types} from 'mobx-state-tree';
 import Haptics from '../../api/Haptics';
 import Pixels from '../../api/pixels/Pixels';
+import {sameRect} from '../../canvas/geometry/rect';
 import {EMPTY_HISTORY, record, redo, undo} from '../../canvas/marks/history';
-import Pens, {PEN_NAMES} from '../Pens';
+import Pens from '../Pens';
 import CropTool from './CropTool';
 import Viewpoint from './Viewpoint';
-
-const penTool = name => ({
-  get options() {
-    return Pens.optionsOf(name);
-  },
-  pickUp: () => Pens.pickUp(name),
-});
 
 /** The marks and crop on one image, their history, and the tool in hand. */
 const Markup = types
   .model('Markup', {
     /** The whole image, as a rect. */
     bounds: types.frozen(),
+    /** Crop sets this tool aside, until Apply or Cancel. */
     tool: types.optional(types.string, () => Pens.last_used),
+    is_cropping: false,
     cropping: types.optional(CropTool, {}),
     viewpoint: types.optional(Viewpoint, {}),
   })
   // Held by reference: no mark is copied or made observable.
-  .volatile(self => ({
+  .volatile(() => ({
     history: EMPTY_HISTORY,
     /** Above the id of every mark that this image has had. */
     next_id: 0,
-    /**
-     * The tools that keep state here. Each may have `options` for the canvas, a
-     * `frame` to show in place of the crop, a `change` that is not yet a step,
-     * and pickUp, putDown and accept.
-     */
-    tools: {
-      ...Object.fromEntries(PEN_NAMES.map(name => [name, penTool(name)])),
-      crop: self.cropping,
-    },
+    /** Where the canvas looked as Crop opened, unless that was applied. */
+    place_before_crop: null,
   }))
   .views(self => ({
     get marks() {
@@ -48,53 +37,56 @@ const Markup = types
     get frame() {
       return self.crop ?? self.bounds;
     },
-    get in_hand() {
-      return self.tools[self.tool] ?? {};
-    },
     get has_changes() {
-      return Boolean(self.marks.length || self.crop || self.in_hand.change);
+      return Boolean(self.marks.length || self.crop);
+    },
+    /** What is being saved takes no change. */
+    get is_frozen() {
+      return hasParent(self) && getParent(self).is_saving;
     },
     get can_undo() {
-      return Boolean(self.history.undoStack.length || self.in_hand.change);
+      return self.history.undoStack.length > 0 && self.takes_steps;
     },
     get can_redo() {
-      return self.history.redoStack.length > 0 && !self.in_hand.change;
+      return self.history.redoStack.length > 0 && self.takes_steps;
+    },
+    get takes_steps() {
+      return !self.is_cropping && !self.is_frozen;
     },
     /** What the canvas shows, and what one finger does on it. */
     get setup() {
-      const {frame = self.frame, options} = self.in_hand;
-      return {frame, tool: {name: self.tool, ...options}};
+      const {tool: name, bounds, frame, place_before_crop: returnTo} = self;
+      if (self.is_cropping) {
+        return {frame: bounds, tool: {name: 'crop', ...self.cropping.options}};
+      }
+      return {frame, tool: {name, ...Pens.optionsOf(name)}, returnTo};
     },
   }))
   .actions(self => {
     const inkListeners = new Set();
     const announce = step => inkListeners.forEach(listener => listener(step));
 
-    function addStep(change) {
-      self.history = record(self.history, change);
-    }
-
-    function putDown() {
-      if (self.in_hand.change) {
-        addStep(self.in_hand.change);
-      }
-      self.in_hand.putDown?.(self);
-    }
-
     function travel(direction) {
-      putDown();
       const {history, step} = direction(self.history);
       self.history = history;
-      self.in_hand.pickUp?.(self);
       announce({...step, mustBeSeen: true});
+    }
+
+    /** The canvas shows it already, so one that is refused is taken back there. */
+    function takeStep({added = [], removed = []}) {
+      if (self.is_frozen) {
+        announce({added: removed, removed: added});
+      } else {
+        self.history = record(self.history, {added, removed});
+      }
     }
 
     function erase(ids) {
       const removed = self.marks.filter(({id}) => ids.has(id));
       if (removed.length > 0) {
-        addStep({removed});
         // A redo may have put them back on the canvas while the finger was down.
         announce({added: [], removed});
+        takeStep({removed});
         Haptics.tap();
       }
     }
@@ -103,14 +95,14 @@ const Markup = types
       /** Takes in what a finger has done on the canvas. */
       accept(action) {
         if (action.mark) {
-          addStep({added: [action.mark]});
+          takeStep({added: [action.mark]});
           self.next_id = Number(action.mark.id) + 1;
         } else if (action.erasedIds) {
           erase(new Set(action.erasedIds));
         } else if (action.tidied) {
           Haptics.tap();
-        } else {
-          self.in_hand.accept?.(action);
+        } else if (self.is_cropping) {
+          self.cropping.accept(action);
         }
       },
 
@@ -136,19 +128,35 @@ const Markup = types
       },
 
       chooseTool(tool) {
-        if (tool !== self.tool) {
-          putDown();
+        if (!self.takes_steps) {
+          return;
+        }
+        if (tool === 'crop') {
+          self.is_cropping = true;
+          self.place_before_crop = self.viewpoint.place;
+          self.cropping.open(self);
+        } else {
           self.tool = tool;
-          self.in_hand.pickUp?.(self);
+          Pens.pickUp(tool);
         }
       },
 
-      /** Applies what a tool with a view of its own holds, and takes the pen again. */
-      finishTool() {
-        if (self.in_hand.frame) {
-          self.in_hand.confirm();
-          self.chooseTool(Pens.last_used);
+      applyCrop() {
+        if (!self.is_cropping) {
+          return;
         }
+        const {box} = self.cropping;
+        if (!sameRect(box, self.frame)) {
+          const crop = sameRect(box, self.bounds) ? null : box;
+          self.history = record(self.history, {crop});
+        }
+        self.cropping.rememberFor(self.frame);
+        self.place_before_crop = null;
+        self.is_cropping = false;
+      },
+
+      cancelCrop() {
+        self.is_cropping = false;
       },
     };
   });
