@@ -1,13 +1,21 @@
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NO_NETWORK = 'The app makes no network calls.';
 
+const DISK_LIBRARY = {
+  name: 'react-native-fs',
+  message: 'Files are reached through src/api/disk.',
+};
+
 /** Keeps a folder of `src/` from importing what the map does not allow it. */
-const layer = (folder, banned) => ({
+const layer = (folder, banned, paths = [DISK_LIBRARY]) => ({
   files: [`src/${folder}/**`],
   rules: {
     'no-restricted-imports': [
       'error',
-      {patterns: [{group: banned, message: 'See the map in AGENTS.md.'}]},
+      {
+        paths,
+        patterns: [{group: banned, message: 'See the map in AGENTS.md.'}],
+      },
     ],
   },
 });
@@ -59,6 +67,7 @@ module.exports = {
       ...entriesOf(...JOBS),
     ]),
     layer('api', [...OUTER, ...ours(...JOBS)]),
+    layer('api/disk', [...OUTER, ...ours(...JOBS)], []),
     layer('api/backup', [
       ...OUTER,
       ...ours(...JOBS),

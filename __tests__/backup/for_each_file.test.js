@@ -1,4 +1,4 @@
-import {FILES_AT_ONCE, forEachFile} from '../../src/api/backup/for_each_file';
+import {FILES_AT_ONCE, forEachFile} from '../../src/utils/queue';
 
 test('after a failure no file is started, and those under way are awaited', async () => {
   const finished = [];

@@ -73,6 +73,7 @@ describe.each(['version_1', 'version_2', 'version_3'])('%s', version => {
         'SELECT sql FROM sqlite_schema WHERE sql NOT NULL ORDER BY name',
       ).map(({sql}) => sql.replace(/\s+/g, ' ')),
     ];
+    await Repository.wipeErasedText();
     const opened = schema();
     reinstall();
     await Repository.open();

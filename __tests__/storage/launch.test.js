@@ -5,6 +5,7 @@ import RNFS from 'react-native-fs';
 import Repository from '../../src/api/archive/Repository';
 import {
   addImage,
+  addLink,
   addPath,
   archivePath,
   namedFiles,
@@ -144,12 +145,24 @@ describe('an archive that cannot be used', () => {
     ['overwritten', 'damaged', rewrite(bytes => bytes.fill('junk'))],
     ['cut short', 'damaged', rewrite(bytes => bytes.subarray(0, 40000))],
     ['someone else’s', 'damaged', () => query('PRAGMA user_version = 0')],
+    [
+      'of a lower version than its tables',
+      'damaged',
+      () => query('PRAGMA user_version = 2'),
+    ],
     ['from a later app', 'newer', upgrade],
     ['emptied', 'missing', rewrite(() => '')],
     ['gone', 'missing', () => [quit(), fs.rmSync(database())]],
   ])('with its database %s is reported as %s', async (_, kind, spoil) => {
     spoil();
     await expectLeftAlone(kind, Repository.open);
+  });
+
+  test('with only links, and its database emptied, is reported as missing', async () => {
+    await addLink(inbox);
+    await Repository.deleteItem(item.id);
+    rewrite(() => '')();
+    await expect(Repository.open()).rejects.toMatchObject({kind: 'missing'});
   });
 
   test.each(['ImageAsset', 'Item_titleKey'])(

@@ -154,5 +154,4 @@ export async function relaunch() {
   quit();
   await Repository.open();
   await Repository.sweep();
-  await Repository.wipeErasedText();
 }

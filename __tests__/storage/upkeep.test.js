@@ -34,9 +34,10 @@ test('erased text is wiped as the app leaves the screen', async () => {
   await wiped();
 });
 
-test('shortly after a launch it is wiped too, and stray files go', async () => {
+test('shortly after a launch stray files go, and no wipe holds up the list', async () => {
+  const wipe = jest.spyOn(Repository, 'wipeErasedText');
   jest.runOnlyPendingTimers();
   jest.useRealTimers();
-  await wiped();
-  expect(storedFiles()).toEqual([]);
+  await waitFor(() => expect(storedFiles()).toEqual([]));
+  expect(wipe).not.toHaveBeenCalled();
 });

@@ -4,16 +4,16 @@ import Backups from '../api/backup/Backups';
 import Sharing from '../api/sharing/Sharing';
 
 /** Clearing up. None of it loses anything by failing, and it is tried again later. */
-const Upkeep = types.model('Upkeep').actions(self => ({
-  /** Removes what an earlier run left behind. */
+const Upkeep = types.model('Upkeep').actions(() => ({
+  /** Removes the files that an earlier run left behind. */
   tidy: () =>
-    Promise.allSettled([Backups.sweep(), Repository.sweep()]).then(
-      self.removeTraces,
-    ),
+    Promise.allSettled([Backups.sweep(), Repository.sweep(), Sharing.sweep()]),
 
-  /** Removes what is left of deleted and replaced items. */
+  /** Removes what is left of deleted and replaced items. Every query waits for it. */
   removeTraces: () =>
-    Promise.allSettled([Sharing.sweep(), Repository.wipeErasedText()]),
+    Sharing.sweep()
+      .then(Repository.wipeErasedText)
+      .catch(() => {}),
 
   /** Has shared copies go along with their image. Returns how to stop. */
   watchRemovals: () => Repository.onFilesRemoved(Sharing.sweep),

@@ -130,8 +130,6 @@ const RNFS = {
     }
   },
 
-  exists: async path => fs.existsSync(plain(path)),
-
   stat: async path =>
     describe(
       existing(
@@ -153,8 +151,6 @@ const RNFS = {
       .map(name => ({name, ...describe(`${folder}/${name}`)}))
       .reverse(); // Neither system promises an order.
   },
-
-  readdir: async path => (await RNFS.readDir(path)).map(({name}) => name),
 
   async readFile(path, encoding = 'utf8') {
     await device.beforeStep('read file');
@@ -195,15 +191,6 @@ const RNFS = {
       flag: 'a',
       iosFull: nativeError('ERNFS0', 'The operation couldn’t be completed.'),
     }),
-
-  /** In place, in a file that exists. */
-  async write(path, contents, position, encoding) {
-    const bytes = bytesOf(contents, encoding);
-    await device.beforeStep('write range');
-    const descriptor = fs.openSync(plain(path), 'r+');
-    fs.writeSync(descriptor, bytes, 0, bytes.length, position);
-    fs.closeSync(descriptor);
-  },
 
   /** On Android it stops once the copy has been removed. */
   async copyFile(source, path) {

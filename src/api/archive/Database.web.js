@@ -1,11 +1,6 @@
 import {wrap} from 'comlink';
 import {Problem} from '../../utils/problem';
-import {
-  currentFolder,
-  DATABASE_FILE,
-  RESERVE_BYTES,
-  RESERVE_FILE,
-} from './layout';
+import {currentFolder, DATABASE_FILE} from './layout';
 
 const worker = wrap(
   new Worker(new URL('./Database.worker.js', import.meta.url), {
@@ -13,13 +8,11 @@ const worker = wrap(
   }),
 );
 
-const reserve = () => ({folder: currentFolder(), name: RESERVE_FILE});
-
 export default {
   async claim() {
     if (!isSecureContext) {
       throw new Problem(
-        'storage',
+        'unsupported',
         'A browser stores files only for pages on https or localhost. Open the app from such an address.',
       );
     }
@@ -35,9 +28,4 @@ export default {
   open: () => worker.open({folder: currentFolder(), name: DATABASE_FILE}),
   close: () => worker.close(),
   execute: (statement, params) => worker.execute(statement, params),
-  readPages: (first, count) => worker.readPages(first, count),
-  writeZeros: ranges => worker.writeZeros(ranges),
-  reservedBytes: () => worker.sizeOf(reserve()),
-  keepReserve: () => worker.resize(reserve(), RESERVE_BYTES),
-  releaseReserve: () => worker.resize(reserve(), 0),
 };

@@ -20,22 +20,6 @@ const takeLock = name =>
       .catch(() => resolve(false));
   });
 
-async function withFile({folder, name}, task) {
-  const root = await navigator.storage.getDirectory();
-  const archive = await root.getDirectoryHandle(folder);
-  const handle = await archive.getFileHandle(name, {create: true});
-  const file = await handle.createSyncAccessHandle();
-  try {
-    return task(file);
-  } finally {
-    file.close();
-  }
-}
-
-// The pool keeps its files to itself, so their bytes are reached through SQL.
-const readPage = page =>
-  connection.selectValue('SELECT data FROM sqlite_dbpage WHERE pgno = ?', page);
-
 expose({
   async claim(name) {
     isClaimed ||= await takeLock(name);
@@ -66,22 +50,4 @@ expose({
 
   execute: (statement, params) =>
     connection.selectObjects(statement, params.length ? params : undefined),
-
-  readPages: (first, count) =>
-    Array.from({length: count}, (_, index) =>
-      String.fromCharCode.apply(null, readPage(first + index)),
-    ),
-
-  writeZeros(ranges) {
-    connection.transaction(() => {
-      for (const {page, start, end} of ranges) {
-        connection.exec('UPDATE sqlite_dbpage SET data = ? WHERE pgno = ?', {
-          bind: [readPage(page).fill(0, start, end), page],
-        });
-      }
-    });
-  },
-
-  sizeOf: place => withFile(place, file => file.getSize()),
-  resize: (place, bytes) => withFile(place, file => file.truncate(bytes)),
 });

@@ -2,8 +2,14 @@
 // objects and fails with a Problem. See docs/storage.md.
 import * as allRows from './all_rows';
 import * as categories from './categories';
-import {open, transact, transactToDelete, withLock} from './connection';
-import {toProblem} from './failures';
+import {
+  open,
+  reservedBytes,
+  setAside,
+  transact,
+  transactToDelete,
+  withLock,
+} from './connection';
 import {
   locateOverview,
   locatePart,
@@ -19,11 +25,9 @@ import {
   listItems,
 } from './item_pages';
 import * as items from './items';
+import {removeSetAside, setAsideBytes} from './layout';
 import {saveItem} from './saving';
-import {assertIntact} from './schema';
-import {deleteItems, moveItems} from './many_items';
-import {removeSetAside, setAside, setAsideBytes} from './set_aside';
-import {wipeErasedText} from './wiping';
+import {assertIntact, toProblem, wipeErasedText} from './schema';
 
 const locked =
   action =>
@@ -71,14 +75,15 @@ export {toProblem};
 export default {
   open,
   sweep,
-  wipeErasedText,
-  usage: locked(async sql => ({
-    ...(await items.usage(sql)),
-    setAsideBytes: await setAsideBytes(),
-  })),
+  wipeErasedText: locked(wipeErasedText),
+  usage: locked(async sql => {
+    const usage = await items.usage(sql);
+    const bytes = usage.bytes + (await reservedBytes());
+    return {...usage, bytes, setAsideBytes: await setAsideBytes()};
+  }),
   checkDatabase: locked(assertIntact),
   setAside,
-  removeSetAside,
+  removeSetAside: locked(removeSetAside),
 
   listCategories: locked(categories.listCategories),
   createCategory: inTransaction(categories.createCategory),
@@ -99,10 +104,10 @@ export default {
   noteOpened: locked(items.noteOpened),
   moveItems: inTransaction(async (sql, ids, categoryId) => {
     await categories.assertCategory(sql, categoryId);
-    return moveItems(sql, ids, categoryId);
+    return items.moveItems(sql, ids, categoryId);
   }),
-  deleteItems: deleting(deleteItems),
-  deleteItem: deleting((sql, id) => deleteItems(sql, [id])),
+  deleteItems: deleting(items.deleteItems),
+  deleteItem: deleting((sql, id) => items.deleteItems(sql, [id])),
 
   ...Object.fromEntries(
     Object.entries(allRows).map(([name, action]) => [name, locked(action)]),

@@ -10,8 +10,8 @@ import {
 import {Problem} from '../../utils/problem';
 import {nameKey} from '../../utils/text';
 import {FIELDS, fieldsOf} from './fields';
+import {deleteItems, moveItems} from './items';
 import {nextUpdatedAt, SUBTREE_IDS, upsert} from './rows';
-import {deleteItems, moveItems} from './many_items';
 
 const GONE = 'That category no longer exists';
 

@@ -4,15 +4,25 @@ import {Problem} from '../../utils/problem';
 import {createQueue} from '../../utils/queue';
 import Disk from '../disk/Disk';
 import Database from './Database';
-import {toProblem} from './failures';
-import {listImagePaths} from './image_files';
 import {
   chooseLastFolder,
+  chooseNewFolder,
   currentFolder,
+  finishFolder,
   IMAGE_FOLDER,
   inArchive,
 } from './layout';
-import {applyPageFormat, isOutdated, migrate, readVersion} from './schema';
+import {
+  isOutdated,
+  migrate,
+  readVersion,
+  setPageFormat,
+  toProblem,
+} from './schema';
+
+const RESERVE_FILE = 'reserve';
+// A journal of 32 pages, which is twice what deleting an item usually takes.
+const RESERVE_BYTES = 256 * 1024;
 
 const SETTINGS = [
   'foreign_keys = ON',
@@ -48,8 +58,19 @@ export async function transact(task) {
   }
 }
 
-// On a full disk there is none to be had, and the next launch tries again.
-const keepReserve = () => Database.keepReserve().catch(() => {});
+export const reservedBytes = () =>
+  Disk.locate(inArchive(RESERVE_FILE)).then(
+    ({size}) => size,
+    () => 0,
+  );
+
+/** On a full disk there is none to be had, and the next launch tries again. */
+async function keepReserve() {
+  if ((await reservedBytes()) < RESERVE_BYTES) {
+    const filling = '0'.repeat(RESERVE_BYTES);
+    await Disk.writeText(inArchive(RESERVE_FILE), filling).catch(() => {});
+  }
+}
 
 /**
  * A transaction that deletes. It needs room for its journal like any other, so
@@ -62,8 +83,18 @@ export async function transactToDelete(task) {
     if ((await toProblem(error)).kind !== 'no-space') {
       throw error;
     }
-    await Database.releaseReserve();
+    await Disk.remove(inArchive(RESERVE_FILE));
     return transact(task).finally(keepReserve);
+  }
+}
+
+/** The folder of images is made after the tables, so it shows that there were some. */
+async function assertNew() {
+  if ((await Disk.listNames(currentFolder())).includes(IMAGE_FOLDER)) {
+    throw new Problem(
+      'missing',
+      'The archive’s database is missing or empty. Nothing has been reset or removed.',
+    );
   }
 }
 
@@ -72,28 +103,24 @@ async function connect(chooseFolder, onProgress) {
   await Database.close();
   await chooseFolder();
   await Disk.makeFolder(currentFolder());
-  await Disk.makeFolder(inArchive(IMAGE_FOLDER));
   await Database.open();
   const version = await readVersion(sql);
-  if (version === 0 && (await listImagePaths()).length > 0) {
-    throw new Problem(
-      'missing',
-      'The archive’s database is missing, but its images are still here. Nothing has been reset or removed.',
-    );
-  }
   for (const setting of SETTINGS) {
     await sql(`PRAGMA ${setting}`);
   }
+  if (version === 0) {
+    await assertNew();
+    await setPageFormat(sql);
+  }
   if (isOutdated(version)) {
     await transact(() => migrate(sql, version, onProgress));
-    // The archive can be used without it, and the next wipe tries again.
-    await applyPageFormat(sql).catch(() => {});
   }
+  await Disk.makeFolder(inArchive(IMAGE_FOLDER));
   await keepReserve();
 }
 
 /** Opens the archive in the folder that `chooseFolder` takes. */
-export const openIn = (chooseFolder, onProgress = () => {}) =>
+const openIn = (chooseFolder, onProgress = () => {}) =>
   enqueue(async () => {
     try {
       await connect(chooseFolder, onProgress);
@@ -112,6 +139,24 @@ export const openIn = (chooseFolder, onProgress = () => {}) =>
 export function open({onProgress, onDamage} = {}) {
   reportDamage = onDamage;
   return openIn(chooseLastFolder, onProgress);
+}
+
+/**
+ * Opens an empty archive, and resolves as `fill()` does. Only then does the new
+ * archive take the old one's place: after a failure or a kill, it goes.
+ */
+export async function setAside(fill) {
+  try {
+    await openIn(chooseNewFolder);
+    const result = await fill();
+    await finishFolder();
+    return result;
+  } catch (error) {
+    const problem = await toProblem(error);
+    // If the old one does not open, each later call says why.
+    await openIn(chooseLastFolder).catch(() => {});
+    throw problem;
+  }
 }
 
 /** Runs `task(sql)` with nothing else in between. Rejects with a Problem. */

@@ -2,7 +2,6 @@ import {linkKey} from '../../utils/link_key';
 import {parseLink} from '../../utils/links';
 import {searchTextOf} from '../../utils/search';
 import {sortKey} from '../../utils/text';
-import Database from './Database';
 import {FIELDS, fieldsOf} from './fields';
 import {upsert} from './rows';
 
@@ -108,7 +107,7 @@ export async function noteOpened(sql, id) {
   await sql('UPDATE Item SET lastOpenedAt = ? WHERE id = ?', [Date.now(), id]);
 }
 
-export async function pathsWhere(sql, condition, params) {
+async function pathsWhere(sql, condition, params) {
   const [{paths}] = await sql(
     `SELECT json_group_array(path) AS paths FROM (
       SELECT itemId, filePath AS path FROM ImagePart
@@ -122,16 +121,38 @@ export async function pathsWhere(sql, condition, params) {
 
 export const allPaths = sql => pathsWhere(sql, 'TRUE');
 
-/** The bytes of all the archive's files. It opens no image. */
+// Any number of ids as one value. Those that are gone are passed over.
+const IDS = '(SELECT value FROM json_each(?1))';
+
+const countChanged = async sql =>
+  (await sql('SELECT changes() AS count'))[0].count;
+
+/** Resolves to how many were not in that category already. */
+export async function moveItems(sql, ids, categoryId) {
+  await sql(
+    `UPDATE Item SET categoryId = ?2 WHERE id IN ${IDS} AND categoryId <> ?2`,
+    [JSON.stringify(ids), categoryId],
+  );
+  return countChanged(sql);
+}
+
+/** Resolves to the `count` of items, and the `paths` of the files that they had. */
+export async function deleteItems(sql, ids) {
+  const params = [JSON.stringify(ids)];
+  const paths = await pathsWhere(sql, `itemId IN ${IDS}`, params);
+  await sql(`DELETE FROM Item WHERE id IN ${IDS}`, params);
+  return {count: await countChanged(sql), paths};
+}
+
+/** The bytes of the database and the images. It opens no image. */
 export async function usage(sql) {
   const [totals] = await sql(
     `SELECT
       (SELECT total(bytes + thumbBytes) + total(overviewBytes) FROM ImageAsset)
-        + page_count * page_size + ? AS bytes,
+        + page_count * page_size AS bytes,
       (SELECT count(*) FROM Item WHERE type = 'image') AS images,
       (SELECT count(*) FROM Item WHERE type = 'link') AS links
     FROM pragma_page_count, pragma_page_size`,
-    [await Database.reservedBytes()],
   );
   return totals;
 }

@@ -6,10 +6,6 @@ import Disk from '../disk/Disk';
 
 export const DATABASE_FILE = 'archive.sqlite';
 export const IMAGE_FOLDER = 'images';
-export const PAGE_BYTES = 8192;
-export const RESERVE_FILE = 'reserve';
-// A journal of 32 pages, which is twice what deleting an item usually takes.
-export const RESERVE_BYTES = 32 * PAGE_BYTES;
 
 const FIRST_FOLDER = 'archive';
 const isArchive = name => /^archive(-\d+)?$/.test(name);
@@ -48,7 +44,17 @@ export async function chooseNewFolder() {
 
 export const finishFolder = () => Disk.remove(current + UNFINISHED);
 
-export const foldersSetAside = async () =>
+const foldersSetAside = async () =>
   (await Disk.listNames('')).filter(
     name => isArchive(name) && numberOf(name) < numberOf(current),
   );
+
+/** The size of all that is set aside, or null if nothing is. */
+export async function setAsideBytes() {
+  const sizes = await Promise.all((await foldersSetAside()).map(Disk.bytesIn));
+  return sizes.length > 0 ? sizes.reduce((sum, size) => sum + size) : null;
+}
+
+export async function removeSetAside() {
+  await Promise.all((await foldersSetAside()).map(Disk.remove));
+}

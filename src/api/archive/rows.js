@@ -31,6 +31,6 @@ export const SUBTREE_IDS = `(
 export const within = categoryId =>
   categoryId && [`categoryId IN ${SUBTREE_IDS}`, [categoryId]];
 
-/** Later than before even if the clock is not, so a restore knows which is newer. */
+/** Later than before even if the clock is not, so a restore knows which came later. */
 export const nextUpdatedAt = ({updatedAt}) =>
   Math.max(Date.now(), updatedAt + 1);

@@ -5,13 +5,16 @@ import {stopIfCancelled} from '../../utils/cancelling';
 import {checkItem} from '../../utils/item_rules';
 import {parseLink} from '../../utils/links';
 import {Problem} from '../../utils/problem';
+import {sideBySide} from '../../utils/queue';
+import Disk from '../disk/Disk';
 import {assertCategory} from './categories';
 import {transact, withLock} from './connection';
-import {pathsOf} from './fields';
+import {describeImage, pathsOf} from './fields';
+import {locatePart} from './image_check';
 import {removeFiles, withNewFiles} from './image_files';
 import {getItem, putItems} from './items';
+import {inArchive} from './layout';
 import {nextUpdatedAt} from './rows';
-import {writeImage} from './write_image';
 
 const invalid = (message, field) => new Problem('invalid', message, {field});
 
@@ -74,12 +77,55 @@ async function writeRows(sql, input) {
     ...fields,
     image: input.image ?? start.image,
   };
-  // A restore takes the later `updatedAt` as newer, so only a change moves it.
-  if (JSON.stringify(item) !== JSON.stringify(stored)) {
-    const updatedAt = stored ? nextUpdatedAt(stored) : item.updatedAt;
+  const differsFrom = other => JSON.stringify(item) !== JSON.stringify(other);
+  if (differsFrom(stored)) {
+    // Where an item is filed is no part of its version, so a move keeps its date.
+    const isChanged =
+      stored && differsFrom({...stored, categoryId: item.categoryId});
+    const updatedAt = isChanged ? nextUpdatedAt(stored) : item.updatedAt;
     await putItems(sql, [{...item, updatedAt}]);
   }
   return {stored, saved: await getItem(sql, item.id)};
+}
+
+/**
+ * Writes the files of `{quality, parts, thumbnail, overview}`, and resolves to
+ * the item's `image`. Each file is encoded `bytes`: a part's with its `width`
+ * and `height`, and the thumbnail's with its `start`.
+ *
+ * A part can also be a stored one. Its file is kept if it is among `ownPaths`,
+ * and else copied, so that no two items share a file.
+ */
+async function writeImage(image, {ownPaths, newPath, signal}) {
+  async function store(source, ending) {
+    stopIfCancelled(signal);
+    if (ownPaths.includes(source.filePath)) {
+      return source;
+    }
+    const filePath = newPath(ending);
+    if (source.filePath) {
+      const {file} = await locatePart(source);
+      await Disk.copyIn(file, inArchive(filePath));
+      return {...source, filePath};
+    }
+    await Disk.write(inArchive(filePath), source.bytes);
+    return {...source, filePath, bytes: source.bytes.length};
+  }
+
+  async function storeParts() {
+    const parts = [];
+    for (const part of image.parts) {
+      parts.push(await store(part, '.webp'));
+    }
+    return parts;
+  }
+
+  const [parts, thumbnail, overview] = await sideBySide([
+    storeParts(),
+    store(image.thumbnail, '.thumb.webp'),
+    image.overview && store(image.overview, '.overview.webp'),
+  ]);
+  return describeImage({parts, thumbnail, overview, quality: image.quality});
 }
 
 /** The database is free for others while the files are written. */
@@ -109,7 +155,7 @@ function commit(signal, task) {
 /**
  * Adds an item, under `newId` if that is free, or changes the one with `id`.
  * What is left out keeps its value and is not checked again, since it may have
- * been stored under older rules. write_image.js says what `image` is.
+ * been stored under older rules. `writeImage` says what `image` is.
  */
 export async function saveItem(input, {signal} = {}) {
   const {stored, saved} = await (input.image

@@ -1,6 +1,7 @@
-// The format's versions. docs/storage.md explains each table.
+// The database as a whole: its versions, its damage and its erased text.
+// docs/storage.md explains each table.
 import {Problem} from '../../utils/problem';
-import {PAGE_BYTES} from './layout';
+import {toProblem as toDiskProblem} from '../disk/failures';
 import {rekey} from './rekey';
 import version1 from './versions/version_1';
 import version2 from './versions/version_2';
@@ -11,12 +12,23 @@ import version4 from './versions/version_4';
 // the phone's. They import nothing, so no change to the app changes them.
 const MIGRATIONS = [version1, version2, version3, version4];
 
+// quick-sqlite passes on SQLite's messages, but not its codes. The later ones
+// mean that the schema is not what its version says.
+const DAMAGE =
+  /malformed|not a database|unsupported file format|no such (table|column|index|trigger)|has no column|(table|index|trigger) \S+ already exists|duplicate column|foreign key mismatch/;
+
 export const damagedProblem = cause =>
   new Problem(
     'damaged',
     'The archive’s database is damaged. Nothing has been reset or removed.',
     {cause},
   );
+
+/** What to tell the user about an error from the database or the disk. */
+export const toProblem = async cause =>
+  !(cause instanceof Problem) && DAMAGE.test(cause.message)
+    ? damagedProblem(cause)
+    : toDiskProblem(cause);
 
 /** The database's version, 0 while it is blank. Throws if it is not ours to use. */
 export async function readVersion(sql) {
@@ -61,15 +73,25 @@ export async function assertIntact(sql) {
 }
 
 /**
- * Gives the database pages that hold most notes in one piece, and has each
- * commit give back those that it frees. Only writing it anew can do that, which
- * also drops the deleted text that version 1 kept in its free pages.
+ * Pages that hold most notes in one piece, and that a commit gives back once
+ * they are free. A database takes these while it is blank, or in a VACUUM.
  */
-export async function applyPageFormat(sql) {
-  const [{auto_vacuum: isApplied}] = await sql('PRAGMA auto_vacuum');
-  if (!isApplied) {
-    await sql(`PRAGMA page_size = ${PAGE_BYTES}`);
-    await sql('PRAGMA auto_vacuum = FULL');
+export async function setPageFormat(sql) {
+  await sql('PRAGMA page_size = 8192');
+  await sql('PRAGMA auto_vacuum = FULL');
+}
+
+/**
+ * `secure_delete` clears a row where it stands, but SQLite can leave copies
+ * behind when it moves rows. So after an erasure the database is written anew.
+ */
+export async function wipeErasedText(sql) {
+  const [isDue] = await sql(
+    'SELECT 1 FROM Upkeep, pragma_auto_vacuum WHERE needsWipe OR NOT auto_vacuum',
+  );
+  if (isDue) {
+    await setPageFormat(sql);
     await sql('VACUUM');
+    await sql('UPDATE Upkeep SET needsWipe = FALSE');
   }
 }

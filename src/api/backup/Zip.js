@@ -1,7 +1,7 @@
 // Zips on a phone. No byte of an image passes through JavaScript.
+import {forEachFile} from '../../utils/queue';
 import * as Native from 'react-native-zip-archive';
 import Disk, {absolutePath} from '../disk/Disk';
-import {forEachFile} from './for_each_file';
 import {MANIFEST_NAME} from './format';
 import {localPathOf} from './local_copy';
 import {unknownCompression, unlistable} from './refusals';

@@ -7,9 +7,9 @@ import {
   ZipReader,
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
+import {FILES_AT_ONCE, forEachFile} from '../../utils/queue';
 import Disk from '../disk/Disk';
 import BlockReader from './block_reader';
-import {FILES_AT_ONCE, forEachFile} from './for_each_file';
 import {MANIFEST_NAME} from './format';
 import {notUtf8, unlistable} from './refusals';
 

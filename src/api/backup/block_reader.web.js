@@ -1,5 +1,5 @@
 import {Reader} from '@zip.js/zip.js/lib/zip-core-native.js';
-import {FILES_AT_ONCE} from './for_each_file';
+import {FILES_AT_ONCE} from '../../utils/queue';
 
 const BLOCK_BYTES = 2 ** 21;
 // One for each file that is being read.

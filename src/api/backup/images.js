@@ -1,8 +1,8 @@
 // An image as the list of its files: its parts, its thumbnail and any overview.
+import {forEachFile} from '../../utils/queue';
 import Repository from '../archive/Repository';
 import {describeImage, filesOf} from '../archive/fields';
 import {isWhole} from '../archive/image_check';
-import {forEachFile} from './for_each_file';
 
 export const nameOf = path => path.split('/').pop();
 

@@ -1,8 +1,8 @@
 // Finds a backup in a zip, and checks it before anything changes.
+import {forEachFile} from '../../utils/queue';
 import {filesOf} from '../archive/fields';
 import {isWhole} from '../archive/image_check';
 import Zip from './Zip';
-import {forEachFile} from './for_each_file';
 import {MANIFEST_NAME, MAX_MANIFEST_BYTES} from './format';
 import {readManifest} from './read_manifest';
 import * as refusals from './refusals';

@@ -1,6 +1,6 @@
+import {forEachFile} from '../../utils/queue';
 import Repository from '../archive/Repository';
 import {inArchive} from '../archive/layout';
-import {forEachFile} from './for_each_file';
 import {checkStoredFiles} from './images';
 import {planMerge} from './merge/plan';
 import {assertRoom} from './room';

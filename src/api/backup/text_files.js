@@ -1,8 +1,6 @@
 // Long UTF-8 text on a phone. react-native-fs converts it in JavaScript loops,
 // which take seconds a megabyte on Hermes. These built-ins are native.
-/* global btoa */
-import RNFS from 'react-native-fs';
-import Disk from '../disk/Disk';
+import Disk, {appendText} from '../disk/Disk';
 import {notUtf8} from './refusals';
 
 const BYTES_AT_ONCE = 1e6;
@@ -10,8 +8,7 @@ const BYTES_AT_ONCE = 1e6;
 export async function writeText(path, pieces, progress) {
   for (const [index, piece] of pieces.entries()) {
     progress.reach(index / pieces.length);
-    const bytes = unescape(encodeURIComponent(piece));
-    await RNFS.appendFile(path, btoa(bytes), 'base64');
+    await appendText(path, piece);
   }
 }
 

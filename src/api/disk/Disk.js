@@ -1,6 +1,6 @@
 // The disk, for every job. A `path` is relative to the app's private folder. A
 // `file` is what can be read: here an absolute path, and in a browser a Blob.
-/* global atob */
+/* global atob, btoa */
 import RNFS from 'react-native-fs';
 
 // Both systems refuse writes somewhat before they report no free space.
@@ -33,6 +33,12 @@ async function bytesIn(folder) {
   }
   return bytes;
 }
+
+// The library's own UTF-8 is a loop in JavaScript, of seconds a megabyte on Hermes.
+const base64Of = text => btoa(unescape(encodeURIComponent(text)));
+
+export const appendText = (file, text) =>
+  RNFS.appendFile(file, base64Of(text), 'base64');
 
 const sizeOf = async file => (await RNFS.stat(file)).size;
 
@@ -86,7 +92,8 @@ export default {
   write: (path, {base64}) =>
     RNFS.writeFile(absolutePath(path), base64, 'base64'),
 
-  writeText: (path, text) => RNFS.writeFile(absolutePath(path), text, 'utf8'),
+  writeText: (path, text) =>
+    RNFS.writeFile(absolutePath(path), base64Of(text), 'base64'),
 
   readText: path => RNFS.readFile(absolutePath(path), 'utf8'),
 
