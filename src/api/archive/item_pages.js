@@ -3,7 +3,8 @@ import {allOf, conditionOf} from './matching';
 import {within} from './rows';
 
 const PAGE_LENGTH = 50;
-// Sorting up to this many matches is quicker than walking an index to them.
+// Up to this many matches are picked out of an index by their serials. Among
+// more, a page is soon filled by reading each item's text.
 const FEW_MATCHES = 1000;
 
 // In every order, equals stand as they were saved.
@@ -14,6 +15,11 @@ const ORDERS = {
 };
 
 const ofType = type => type && ['type = ?', [type]];
+
+const among = serials => [
+  'serial IN (SELECT value FROM json_each(?))',
+  [`[${serials}]`],
+];
 
 /** A page of the items that meet `match`, found through `index`. */
 async function readPage(sql, query, {match, index}) {
@@ -117,13 +123,16 @@ export const countItems = async (sql, {type, search}) =>
 
 /** A page with its `counts`, for the cost of reading the text once. */
 export async function findItems(sql, query) {
-  const match = conditionOf(query.search);
+  const {search, sort, after, limit} = query;
+  const match = conditionOf(search);
   const {counts, listed, serials} = await scanMatches(sql, match, query);
   if (listed === 0) {
     return {items: [], next: null, counts};
   }
-  const source = serials
-    ? {match: [`serial IN (${serials})`, []], index: 'NOT INDEXED'}
-    : {match};
-  return {...(await readPage(sql, query, source)), counts};
+  // Sorting more than a page would read their rows, which may still be on disk.
+  const index = listed <= PAGE_LENGTH ? 'NOT INDEXED' : undefined;
+  const page = await (serials
+    ? readPage(sql, {sort, after, limit}, {match: among(serials), index})
+    : readPage(sql, query, {match}));
+  return {...page, counts};
 }
