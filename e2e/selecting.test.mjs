@@ -32,6 +32,11 @@ test('tapped rows move together and leave the list, with a line that says where'
   await app.tap('back');
   await app.byText('2 selected').waitFor();
 
+  await app.byId('search').fill('3');
+  await app.byText('1 selected item is not in this list.').waitFor();
+  await app.tap('search-clear');
+  await app.byId('selection-hidden').waitFor({state: 'detached'});
+
   await app.tap('selection-move');
   await app.byText('Move 2 items to').waitFor();
   await named(app, 'category-option', 'Admin').tap();

@@ -58,6 +58,7 @@ test('a move keeps the list’s place, and counts only what moved', async () => 
   expect(Archive.listing.key).toBe(key);
   expect(Archive.rows.filter(row => row.categoryId !== admin)).toEqual([]);
 
+  Archive.setSelecting(true);
   await Selection.toggleAll();
   await Selection.moveTo(admin);
   expect(Archive.announcement.text).toBe('Already in Work > Admin');
@@ -69,13 +70,57 @@ test('deleting removes the files too', async () => {
   expect(storedFiles()).toEqual([]);
 });
 
-test('nothing stays selected that the list no longer shows', async () => {
-  Archive.rows.slice(0, 2).forEach(Selection.toggle);
-  await Archive.deleteItem(Archive.rows[0].id);
-  expect([...Selection.ids]).toEqual([Archive.rows[0].id]);
+// The fakes never wait for the disk, so one turn of the event loop drains them.
+async function counts() {
+  await new Promise(resolve => setTimeout(resolve));
+  return [Selection.ids.size, Selection.hidden_ids.length];
+}
 
-  await Archive.show({search: 'pear'});
-  expect(Selection.ids.size).toBe(0);
+const tick = (...titles) =>
+  Archive.rows
+    .filter(row => titles.includes(row.title))
+    .forEach(Selection.toggle);
+
+test.each([
+  ['a search', 1, () => Archive.show({search: 'pear'})],
+  ['a type', 1, () => Archive.show({type: 'image'})],
+  ['a category', 2, () => Archive.showCategory(inbox)],
+  ['another order', 0, () => Archive.sortBy('old')],
+  ['a refresh', 0, () => Archive.refresh()],
+  ['a restore', 0, () => Archive.showAll()],
+  ['a save', 2, async () => Archive.reveal(await addImage(inbox))],
+])(
+  'a selection outlasts %s, which hides %d of it',
+  async (_, hidden, change) => {
+    tick('Plum tree', 'Pear 238');
+    await change();
+    expect(await counts()).toEqual([2, hidden]);
+    await Selection.delete();
+    expect(Archive.announcement.text).toBe('Deleted 2 items');
+    expect(await titlesOf({search: '238'})).toEqual([]);
+    expect(await counts()).toEqual([0, 0]);
+  },
+);
+
+test('Select all adds to what other filters chose', async () => {
+  tick('Plum tree');
+  await Archive.show({search: '"pear 238"'});
+  expect([await counts(), Selection.has_all]).toEqual([[1, 1], false]);
+  await Selection.toggleAll();
+  expect([await counts(), Selection.has_all]).toEqual([[2, 1], true]);
+  await Archive.show({search: ''});
+  expect([await counts(), Selection.has_all]).toEqual([[2, 0], false]);
+});
+
+test('an item that is deleted meanwhile leaves the selection, in sight or not', async () => {
+  tick('Plum tree', 'Pear 238', 'Pear 234');
+  await Archive.deleteItem(Archive.rows[0].id);
+  expect(await counts()).toEqual([2, 0]);
+
+  await Archive.showCategory(inbox);
+  await Repository.deleteCategory(work);
+  await Archive.refresh();
+  expect(await counts()).toEqual([1, 0]);
 });
 
 test.each([

@@ -110,7 +110,6 @@ const Archive = types
 
       setSelecting(isSelecting) {
         self.is_selecting = isSelecting;
-        self.listing.selected_ids.clear();
       },
 
       searchEverywhere: () => self.show({category_id: null, type: null}),
@@ -142,14 +141,12 @@ const Archive = types
       /** After a restore, when any filter would hide some of what came. */
       showAll: flow(function* () {
         yield* noteChange();
-        self.is_selecting = false;
         yield self.showCategory(null);
       }),
 
       /** Shows a saved item in its category, without filters that hide it. */
       reveal: flow(function* (item) {
         yield* noteChange();
-        self.is_selecting = false;
         self.category_id = item.categoryId;
         if (self.type !== item.type) {
           self.type = null;

@@ -16,9 +16,10 @@ const ORDERS = {
 
 const ofType = type => type && ['type = ?', [type]];
 
-const among = serials => [
-  'serial IN (SELECT value FROM json_each(?))',
-  [`[${serials}]`],
+// The list is JSON, since a statement takes only so many values.
+const isIn = (column, list) => [
+  `${column} IN (SELECT value FROM json_each(?))`,
+  [list],
 ];
 
 /** A page of the items that meet `match`, found through `index`. */
@@ -63,9 +64,10 @@ async function readPage(sql, query, {match, index}) {
 export const listItems = (sql, query = {}) =>
   readPage(sql, query, {match: conditionOf(query.search)});
 
-/** The ids of all that a query lists, in no order. */
-export async function listItemIds(sql, {categoryId, type, search}) {
+/** The ids of all that a query lists, or of those `among` some, in no order. */
+export async function listItemIds(sql, {categoryId, type, search, among}) {
   const [where, params] = allOf([
+    among && isIn('id', JSON.stringify(among)),
     ofType(type),
     within(categoryId),
     conditionOf(search),
@@ -78,10 +80,8 @@ export async function listItemIds(sql, {categoryId, type, search}) {
 }
 
 /** Whether `search` finds the item with this id. */
-export async function isFoundBy(sql, id, search) {
-  const [where, params] = allOf([['id = ?', [id]], conditionOf(search)]);
-  return (await sql(`SELECT 1 FROM Item WHERE ${where}`, params)).length > 0;
-}
+export const isFoundBy = async (sql, id, search) =>
+  (await listItemIds(sql, {search, among: [id]})).length > 0;
 
 /**
  * One pass through an index in order of category. It answers in a single row,
@@ -132,7 +132,11 @@ export async function findItems(sql, query) {
   // Sorting more than a page would read their rows, which may still be on disk.
   const index = listed <= PAGE_LENGTH ? 'NOT INDEXED' : undefined;
   const page = await (serials
-    ? readPage(sql, {sort, after, limit}, {match: among(serials), index})
+    ? readPage(
+        sql,
+        {sort, after, limit},
+        {match: isIn('serial', `[${serials}]`), index},
+      )
     : readPage(sql, query, {match}));
   return {...page, counts};
 }

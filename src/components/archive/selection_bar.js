@@ -6,21 +6,35 @@ import Selection from '../../stores/Selection';
 import {countOf} from '../../utils/format';
 import {SIZES} from '../../utils/theme';
 import Button from '../controls/button';
+import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
 import {attempt, confirmDelete, pickCategory} from '../sheets/ask';
 
 const selectedItems = () => countOf(Selection.ids.size, 'item');
 
+function hiddenItems() {
+  const count = Selection.hidden_ids.length;
+  return count > 0
+    ? `${countOf(count, 'selected item')} ${count > 1 ? 'are' : 'is'} not in this list.`
+    : undefined;
+}
+
 const move = () =>
   pickCategory({
     title: `Move ${selectedItems()} to`,
+    message: hiddenItems(),
     onChoose: id => attempt('Nothing was moved', Selection.moveTo(id)),
   });
 
 const remove = () =>
   confirmDelete({
     title: `Delete ${selectedItems()}?`,
-    message: `${Selection.ids.size > 1 ? 'They' : 'It'} will be removed from this device. This cannot be undone.`,
+    message: [
+      hiddenItems(),
+      `${Selection.ids.size > 1 ? `All ${selectedItems()}` : 'It'} will be removed from this device. This cannot be undone.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
     label: `Delete ${selectedItems()}`,
     action: () => attempt('Nothing was deleted', Selection.delete()),
   });
@@ -38,6 +52,7 @@ function stopSelectingOnBack() {
 export default observer(function SelectionBar() {
   const {bar, divider} = usePalette();
   useFocusEffect(stopSelectingOnBack);
+  const hidden = hiddenItems();
   const button = {
     inBar: true,
     disabled: Selection.ids.size === 0,
@@ -45,6 +60,17 @@ export default observer(function SelectionBar() {
   };
   return (
     <View style={[styles.bar, {backgroundColor: bar, borderColor: divider}]}>
+      {hidden && (
+        <Label
+          size="small"
+          tone="muted"
+          inBar
+          aria-live="polite"
+          testID="selection-hidden"
+          style={styles.hidden}>
+          {hidden}
+        </Label>
+      )}
       <Button
         icon="move"
         label="Move"
@@ -67,10 +93,12 @@ export default observer(function SelectionBar() {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: 8,
     paddingHorizontal: SIZES.gutter,
     paddingVertical: 8,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  hidden: {width: '100%', textAlign: 'center'},
   button: {flex: 1},
 });

@@ -1,4 +1,3 @@
-import {observable} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import Repository from '../../api/archive/Repository';
 import {explain} from '../../utils/problem';
@@ -32,7 +31,6 @@ const Listing = types
     next: null,
     /** For a type or a search: `{byCategory, everywhere}`, in any category. */
     counts: null,
-    selected_ids: observable.set([], {deep: false}),
     /** `{id, index}` of the row removed last, which the Viewer may still show. */
     removed: null,
     /** The item saved or viewed last, until the list has gone there. */
@@ -163,7 +161,6 @@ const Listing = types
       }),
 
       remove: flow(function* (id) {
-        self.selected_ids.delete(id);
         self.removed = {id, index: self.placeOf(id)};
         self.rows = self.rows.filter(row => row.id !== id);
         yield* countAgain();
