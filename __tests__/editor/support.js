@@ -86,10 +86,12 @@ async function startEdit(source, id) {
   return edit;
 }
 
+export const importFile = locate => startEdit(Pixels.open(locate));
+
 /** `more` is what else the import found: an `orientation`, a `divisor`. */
 export function importImage(bytes = pngOf(makeImage(200, 100)), more) {
   const file = fileOf(bytes);
-  return startEdit(Pixels.open(async () => ({file, ...more})));
+  return importFile(async () => ({file, ...more}));
 }
 
 export const editAgain = ({id, image}) =>

@@ -7,7 +7,7 @@ export const join = (...parts) =>
 const le16 = value => Buffer.from(new Uint16Array([value]).buffer);
 const le32 = value => Buffer.from(new Uint32Array([value]).buffer);
 const be16 = value => le16(value).reverse();
-const be32 = value => le32(value).reverse();
+export const be32 = value => le32(value).reverse();
 
 // As in a JPEG's scan, each 0xFF is followed by a zero or a restart marker.
 const filler = length =>

@@ -49,14 +49,16 @@ function divisorFor({width, height}) {
  * Resolves to `{file, orientation, divisor, release()}`. Skia can decode `file`,
  * whose sides are the original's over `divisor`. `orientation` is the EXIF
  * value that Skia will not apply itself. Release it once it has been read.
+ * Any `assertWhole()` tells damage from transparency, where the pixels end blank.
  */
 export async function prepare({file}) {
   const image = await check(file);
+  const {orientation, assertWhole} = image;
   const divisor = divisorFor(image);
   const needsSystem =
     divisor > 1 || !SKIA_TYPES.includes(image.type) || image.hasProfile;
   if (!needsSystem) {
-    return {file, orientation: image.orientation, divisor, release() {}};
+    return {file, orientation, divisor, assertWhole, release() {}};
   }
   const redrawn = await SystemDecoder.redraw(file, {
     longestSide: Math.floor(Math.max(image.width, image.height) / divisor),
@@ -68,6 +70,7 @@ export async function prepare({file}) {
     file: redrawn,
     orientation: 1,
     divisor,
+    assertWhole,
     release: () => Disk.release(redrawn),
   };
 }

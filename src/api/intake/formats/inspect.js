@@ -19,7 +19,8 @@ const FORMATS = [
 /**
  * Resolves to `{type, width, height, orientation, hasProfile, isOpaquePhoto}`,
  * or refuses the file. `hasProfile` means that its colours may not be sRGB.
- * Only a PNG's `orientation` is given: Skia applies those of the others.
+ * Only a PNG's `orientation` is given: Skia applies those of the others. A PNG
+ * also has `assertWhole()`, a slow check of all its bytes.
  */
 export async function inspect(file) {
   const start = (await file.from(0)).slice(0, SIGNATURE_BYTES);
