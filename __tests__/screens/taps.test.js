@@ -1,5 +1,6 @@
 // A busy JS thread gets both taps of a double tap before it draws anything.
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import Input from '../../src/components/controls/input';
 import {raiseShield} from '../../src/components/controls/tap_shield';
 import Tappable from '../../src/components/controls/tappable';
 
@@ -53,4 +54,12 @@ test('a tap counts after a pause, or in another place', () => {
 test('every tap counts on a control that repeats, and every key press', () => {
   expect(counted(drumming, {canRepeat: true})).toBe(8);
   expect(counted(Array(3).fill([50]))).toBe(3);
+});
+
+test('a tap after typing counts, however soon', () => {
+  counted([[0, 100]]);
+  render(<Input testID="name" onChangeText={() => {}} />);
+  fireEvent.changeText(screen.getByTestId('name'), 'Flats');
+  raiseShield();
+  expect(counted([[100, 100]])).toBe(1);
 });

@@ -83,5 +83,8 @@ const GLYPHS = {
 // A list's recycled rows would otherwise draw the same icons again.
 export default memo(function Icon({name, size = SIZES.icon, tone = 'text'}) {
   const Glyph = GLYPHS[name];
-  return <Glyph size={size} color={usePalette()[tone]} aria-hidden />;
+  const color = usePalette()[tone];
+  // An outline would look like a tool that draws boxes.
+  const fill = name === 'cover' ? color : 'none';
+  return <Glyph size={size} color={color} fill={fill} aria-hidden />;
 });

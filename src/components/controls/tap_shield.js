@@ -1,5 +1,5 @@
 // A double tap does one thing. For a moment after a tap, and again when the
-// screen or the sheet that it leads to arrives, a patch covers its place. The
+// screen or the sheet that it leads to arrives, a patch lies on its place. The
 // patch takes the second tap, which so reaches nothing, and then it goes.
 import {observable, runInAction} from 'mobx';
 import {observer} from 'mobx-react-lite';
@@ -20,7 +20,10 @@ const update = changes => runInAction(() => Object.assign(shield, changes));
 
 const lowerShield = () => update({is_up: false});
 
-/** Covers the place of the last tap, if that was a moment ago. */
+/** Whoever types is not in the middle of a double tap. */
+export const forgetTap = () => update({tap: null, is_up: false});
+
+/** Puts the patch on the place of the last tap, if that was a moment ago. */
 export function raiseShield() {
   if (shield.tap && Date.now() - shield.tap.at <= ARRIVAL_MS) {
     update({is_up: true});
