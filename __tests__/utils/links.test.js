@@ -18,7 +18,6 @@ test.each([
   ['https：／／l.test/a', 'https://l.test/a', 'l.test'],
   ['https://https://l.test', 'https://l.test/', 'l.test'],
   ['https://http://l.test', 'http://l.test/', 'l.test'],
-  ['https:// l.test/a', 'https://l.test/a', 'l.test'],
   [
     '\ufeff\u200dhttps://l.te\u00adst/a\u200c\u2069',
     'https://l.test/a',
@@ -29,105 +28,15 @@ test.each([
   ['L.test?to=http://m.test', 'https://l.test/?to=http://m.test', 'l.test'],
   ['l.test/2020/http://m.test', 'https://l.test/2020/http://m.test', 'l.test'],
 ])('%j is stored as %s', (typed, url, domain) => {
-  expect(parseLink(typed)).toMatchObject({url, domain, words: ''});
-});
-
-test.each([
-  ['https://c.test/z great read', 'great read'],
-  ['c.test/z great read', 'great read'],
-  ['Soup - https://c.test/z', 'Soup'],
-  ['Why? https://c.test/z', 'Why?'],
-  ['Why?https://c.test/z', 'Why?'],
-  ['Read:https://c.test/z', 'Read'],
-  ['A/B tests\r\n\r\nhttps://c.test/z\n', 'A/B tests'],
-  ['"Soup" https://c.test/z via @cook', '"Soup" via @cook'],
-  ['Look (https://c.test/z).', 'Look'],
-  ['Look (c.test/z), twice', 'Look twice'],
-  ["'https://c.test/z'", ''],
-  ['“https://c.test/z”', ''],
-  ['<https://c.test/z>', ''],
-  ['`https://c.test/z`', ''],
-  ['„https://c.test/z“ lesen', 'lesen'],
-  ['-5 °C - https://c.test/z', '-5 °C'],
-  ['【汤】https://c.test/z，很好', '【汤】 很好'],
-  [
-    'Node.js/React on Example.com https://c.test/z',
-    'Node.js/React on Example.com',
-  ],
-  ['Ask cook@example.org https://c.test/z', 'Ask cook@example.org'],
-  ['[Soup](https://c.test/z)', 'Soup'],
-  ['[https://c.test/z](https://c.test/z)', ''],
-  ['https://c.test/zhttps://c.test/z', ''],
-  ['a.test/1 or www.b.test? https://c.test/z', 'a.test/1 or www.b.test?'],
-  ['app://open or https://c.test/z', 'app://open or'],
-  ['Put https:// before c.test/z', 'Put https:// before'],
-  ['yum https://c.test/z!😋🇫🇷', 'yum 😋🇫🇷'],
-  ['One.\nTwo. https://c.test/z', 'One.\nTwo.'],
-  ['👩\u200d🍳 https://c.test/z', '👩\u200d🍳'],
-])('%j gives its address, and the words %j', (pasted, words) => {
-  expect(parseLink(pasted)).toMatchObject({url: 'https://c.test/z', words});
-});
-
-test.each([
-  ['see example.org.', 'https://example.org/'],
-  ['see notes.txt at example.org', 'https://example.org/'],
-  ['see www.c.test', 'https://www.c.test/'],
-  ['(see https://c.test/Io_(moon))', 'https://c.test/Io_(moon)'],
-  ['see https://c.test/watch?v=a-_', 'https://c.test/watch?v=a-_'],
-  ['see http://[2001:db8::1]/a', 'http://[2001:db8::1]/a'],
-])('%j holds %s', (pasted, url) => {
-  expect(parseLink(pasted).url).toBe(url);
-});
-
-test.each([
-  ['https://c.test/雨、のち晴れ', '雨、のち晴れ', false],
-  ['https://c.test/娘。', '娘。', false],
-  ['https://c.test/「雨」', '「雨」', false],
-  ['Read this\n https://c.test/Acme_Inc. \nsoon', 'Acme_Inc.', false],
-  ['Read <https://c.test/Help!> soon', 'Help!', false],
-  ['[A film](https://c.test/Help!)', 'Help!', false],
-  ['Acme Inc. | Wiki https://c.test/Acme_Inc.', 'Acme_Inc.', false],
-  ['Olé! is at https://c.test/Ol%C3%A9!.', 'Olé!', true],
-  ['『あお！』を見た https://c.test/あお！', 'あお！', false],
-  ['Read https://c.test/Acme_Inc.', 'Acme_Inc', true],
-  ['Good idea! https://c.test/a!', 'a', true],
-  ['Look. https://c.test/a/.', 'a/', true],
-  ['He said “https://c.test/a.”', 'a', true],
-  ['Read https://c.test/a, twice', 'a', false],
-  ['Read (at https://c.test/a).', 'a', false],
-  ['Read https://c.test.', '', false],
-  ['https://c.test!', '', false],
-  ['Read https://c.test/Made_in_U.S.A.', 'Made_in_U.S.A.', false],
-  ['رأيت https://c.test/a؟', 'a', true],
-  ['देखो https://c.test/a।', 'a', true],
-  ['Read https://c.test/a—twice', 'a', true],
-  ['いいね https://c.test/a♪', 'a', true],
-  ['これ https://c.test/J・S・バッハ', 'J・S・バッハ', true],
-  ['これ https://c.test/雨、のち晴れ', '雨、のち晴れ', true],
-  ['これ https://c.test/《雨》', '《雨》', false],
-  ['これ https://c.test/雨。いいね', '雨', true],
-  ['これ https://c.test/ame、いいね', 'ame', true],
-  ['これhttps://c.test/ameを見て', 'ame', true],
-  ['「https://c.test/雨」を見て', '雨', false],
-  ['https://c.test/yu，很好', 'yu', true],
-  ['https://c.test/a（公式） です', 'a', true],
-])('in %j the path is %j, and in doubt: %s', (pasted, path, isInDoubt) => {
-  expect(parseLink(pasted)).toMatchObject({
-    url: encodeURI(`https://c.test/${path}`),
-    isInDoubt,
-  });
+  expect(parseLink(typed)).toMatchObject({url, domain});
 });
 
 test.each([
   [' \u200b', 'Enter a web address'],
   ['two words', 'no web address in this text'],
   ['about 1.5 or 2.5', 'no web address in this text'],
-  ['example.org\nexample.net', 'holds 2 addresses'],
-  ['a.test/1 and www.b.test', 'holds 2 addresses'],
-  ['https://a.test/1https://a.test/2', 'holds 2 addresses'],
-  ['https://a.test,https://b.test,https://c.test', 'holds 3 addresses'],
   ['file:///notes.txt', '“file:”'],
-  ['get ftp://example.org/a', '“ftp:”'],
+  ['ftp://example.org/a', '“ftp:”'],
   ['tel:5550100', '“tel:”'],
   ['name@example.org', 'email address'],
   ...[
@@ -146,7 +55,7 @@ test.each([
 
 test('an address has at most 8,000 characters', () => {
   const longest = 'https://l.test/'.padEnd(8000, 'a');
-  expect(parseLink(`Long ${longest}`).url).toBe(longest);
+  expect(parseLink(longest).url).toBe(longest);
   expect(() => parseLink(`${longest}a`)).toThrow('at most 8,000');
   expect(() => parseLink('word '.repeat(200000))).toThrow('text is too long');
 });
@@ -221,15 +130,12 @@ test('only a web address can be described', () => {
   expect(() => describeLink('file:///notes.txt')).toThrow('http and https');
 });
 
-test('a stored address reads back as itself, also among words', () => {
+test('a stored address reads back as itself', () => {
   const urls = fc.webUrl({withQueryParameters: true, withFragments: true});
   fc.assert(
     fc.property(urls, typed => {
       const link = parseLink(typed);
       expect(parseLink(link.url)).toEqual(link);
-      const page = `${link.url}z`;
-      fc.pre(!/[()[\]]/.test(page));
-      expect(parseLink(`Read ${page}, twice`).url).toBe(page);
     }),
   );
 });

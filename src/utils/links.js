@@ -1,12 +1,11 @@
 // React Native's own URL finds the wrong host in some addresses.
 import {URL} from 'react-native-url-polyfill';
 import {foldHost, linkKey, partsOf, withoutWww} from './link_key';
-import {splitPaste} from './pasted_text';
 import {Problem} from './problem';
-import {unescaped} from './text';
+import {unescaped, withoutInvisibles} from './text';
 
 const MAX_URL_LENGTH = 8000;
-// Room for the longest address and words around it. Longer text is not read.
+// Room for the longest address and words around it.
 export const MAX_PASTE_LENGTH = 2 * MAX_URL_LENGTH;
 const TOO_LONG = 'A web address can have at most 8,000 characters';
 
@@ -67,7 +66,24 @@ function namesSite({hostname}, address) {
   return !isBare || DOTTED_NAME.test(hostname);
 }
 
-function readAddress(address) {
+/** Joiners and selectors shape emoji and some scripts, but never ASCII. */
+const repaired = text =>
+  text
+    .replace(/[^\ufe0f\u200c\s\u200d]+|\ufeff/g, withoutInvisibles)
+    .replace(/(^|[\0-\x7f])(?:\u200c|\u200d|\ufe0f)+/g, '$1')
+    .trim()
+    .replace(/^(?:(https?)[:：][/／]{2})+/i, '$1://');
+
+function readAddress(text) {
+  const address = repaired(text);
+  if (!address) {
+    throw invalid('Enter a web address');
+  }
+  if (/\s/.test(address)) {
+    throw invalid(
+      'There is no web address in this text. One looks like example.org/page',
+    );
+  }
   const scheme = SCHEME.exec(address)?.[1];
   if (scheme && !/^https?$/i.test(scheme)) {
     throw invalid(`Only http and https links can be saved, not “${scheme}:”`);
@@ -81,36 +97,28 @@ function readAddress(address) {
       'This is not a web address. It should look like example.org/page',
     );
   }
-  if (url.href.length > MAX_URL_LENGTH) {
-    throw invalid(TOO_LONG);
-  }
   return url.href;
 }
 
-/**
- * Reads typed or pasted text as `{url, domain, key}` of its one address, with
- * `splitPaste`'s `words` and `isInDoubt`. Otherwise it throws a Problem that
- * says why.
- */
+/** The address that all of `text` is, however long, or null. */
+export function urlOf(text) {
+  try {
+    return readAddress(text);
+  } catch {
+    return null;
+  }
+}
+
+/** `{url, domain, key}` of a typed address, or throws a Problem that says why not. */
 export function parseLink(text) {
   if (text.length > MAX_PASTE_LENGTH) {
     throw invalid(`This text is too long. ${TOO_LONG}`);
   }
-  const {addresses, words, isInDoubt} = splitPaste(text);
-  const count = new Set(addresses.map(linkKey)).size;
-  if (count > 1) {
-    throw invalid(
-      `This text holds ${count} addresses. Keep one, and save each as a link of its own`,
-    );
+  const url = readAddress(text);
+  if (url.length > MAX_URL_LENGTH) {
+    throw invalid(TOO_LONG);
   }
-  if (count === 0) {
-    throw invalid(
-      words
-        ? 'There is no web address in this text. One looks like example.org/page'
-        : 'Enter a web address',
-    );
-  }
-  return {...describeLink(readAddress(addresses[0])), words, isInDoubt};
+  return describeLink(url);
 }
 
 /** `parseLink` for text that is still being typed: `{link}` or `{refusal}`. */

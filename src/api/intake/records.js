@@ -6,7 +6,7 @@
 //   itemId    the stored item that is being changed
 //   file      a new item's unmarked image, which lies beside the record
 //   origin    that image's `name`, if known, and its `number` among `total`
-import {fieldsOfShare} from '../../utils/link_fields';
+import {fieldsOfShare} from '../../utils/message';
 import Disk from '../disk/Disk';
 import {
   enqueue,

@@ -1,11 +1,11 @@
 import {flow, types} from 'mobx-state-tree';
 import {checkItem} from '../../utils/item_rules';
+import {describeLink, MAX_PASTE_LENGTH, readLink} from '../../utils/links';
 import {
   hasAddressTitle,
   withAddressAlone,
   withUrlText,
-} from '../../utils/link_fields';
-import {describeLink, MAX_PASTE_LENGTH, readLink} from '../../utils/links';
+} from '../../utils/message';
 import {explain} from '../../utils/problem';
 import Archive from '../Archive';
 import {fieldsOf} from './draft_snapshot';
@@ -22,6 +22,8 @@ const ItemDraft = types
     category: types.maybeNull(types.string),
     note: types.string,
     initial: types.frozen(),
+    /** What the last message put in the title and the note. */
+    pasted: types.frozen(),
   })
   .volatile(() => ({
     /** Messages by field. */
@@ -48,11 +50,13 @@ const ItemDraft = types
     return {
       isChanged: field => self[field] !== self.initial[field],
 
-      /** The fields that were changed. */
+      /** The fields that were changed, and what of a new link's was `pasted`. */
       get typed() {
-        return Object.fromEntries(
-          FIELDS.filter(self.isChanged).map(field => [field, self[field]]),
-        );
+        const fields = FIELDS.filter(self.isChanged);
+        if (self.pasted && !self.item_id) {
+          fields.push('pasted');
+        }
+        return Object.fromEntries(fields.map(field => [field, self[field]]));
       },
       get has_changes() {
         return FIELDS.some(self.isChanged);
@@ -103,7 +107,9 @@ const ItemDraft = types
     const checkUrl = () => refuse({url: checkItem(self.values).url});
 
     function changeUrl(text) {
-      set(withUrlText(self, text));
+      const fields = withUrlText(self, text);
+      set(fields);
+      self.pasted = fields.pasted;
       if (!self.isChanged('url') && self.is_title_suggested) {
         set({title: self.initial.title});
       }

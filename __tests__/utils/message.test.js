@@ -5,7 +5,7 @@ import {
   fieldsOfShare,
   withAddressAlone,
   withUrlText,
-} from '../../src/utils/link_fields';
+} from '../../src/utils/message';
 import {parseLink, readLink} from '../../src/utils/links';
 import {lengthOf, unescaped} from '../../src/utils/text';
 
@@ -28,22 +28,70 @@ test.each([
   expect(paste(text)).toMatchObject({title, note: ''});
 });
 
-test('words too long for the title are cut between words, and whole in the note', () => {
-  expect(paste(`${LONG} ${URL}`)).toEqual({
-    url: URL,
-    title: `${'So much to say. '.repeat(7)}So…`,
-    note: LONG,
-  });
-  expect(paste(`${'👍🏽'.repeat(61)} ${URL}`).title).toBe(`${'👍🏽'.repeat(59)}…`);
+test.each([
+  [`${URL} great read`, 'great read'],
+  ['c.test/z great read', 'great read'],
+  [`Soup - ${URL}`, 'Soup'],
+  [`Why?${URL}`, 'Why?'],
+  [`Read:${URL}`, 'Read'],
+  [`A/B tests\r\n\r\n${URL}\n`, 'A/B tests'],
+  [`"Soup" (${URL}).`, '"Soup"'],
+  [`„${URL}“ lesen`, 'lesen'],
+  [`${URL} -5 °C`, '-5 °C'],
+  [`<${URL}>`, 'c.test/z'],
+  [`[Soup](${URL})`, 'Soup'],
+  [`[${URL}](${URL})`, 'c.test/z'],
+  [`${URL}\nSoup\n${URL}`, 'Soup'],
+  [`Soup or example.com? ${URL}`, 'Soup or example.com?'],
+  [`👩\u200d🍳 ${URL}`, '👩\u200d🍳'],
+])('the address and the title hold all of %j', (text, title) => {
+  expect(paste(text)).toMatchObject({url: URL, title, note: ''});
 });
 
-test('a typed title and note stay, and the words follow in the note, once', () => {
-  const pasted = paste(`Soup ${URL}`, {title: 'Soups', note: 'Mine\n'});
-  expect(pasted).toEqual({url: URL, title: 'Soups', note: 'Mine\n\nSoup'});
+test.each([
+  [`The listing is at ${URL} We met the landlord`, 'The listing is at'],
+  [`See ${URL}. The shop  is\ndownstairs. `, 'See'],
+  [`Yum ${URL} 😋`, 'Yum'],
+  [`Soup ${URL} soup`, 'Soup'],
+  [`${URL} https://d.test/app`, 'c.test/z'],
+  [`Soup ${URL} -- Get our app https://d.test/app`, 'Soup'],
+  [`By https://d.test\n${URL}\nBye`, 'By https://d.test'],
+  [`d.test/a\n${URL} is better`, 'is better'],
+  [`example.com or c.test/z then`, 'example.com or'],
+  [`${LONG} ${URL}.`, `${'So much to say. '.repeat(7)}So…`],
+  [`${'👍🏽'.repeat(61)} ${URL}`, `${'👍🏽'.repeat(59)}…`],
+])('the note holds %j as it came, pasted or shared', (text, title) => {
+  expect(paste(text)).toMatchObject({url: URL, title, note: text});
+  expect(fieldsOfShare({text})).toEqual(paste(text));
+});
+
+test('a typed title and note stay, and the message follows in the note, once', () => {
+  const pasted = paste(`Soup ${URL}`, {title: 'Soups', note: 'Mine'});
+  expect(pasted).toMatchObject({title: 'Soups', note: `Mine\n\nSoup ${URL}`});
   expect(paste(`Soup ${URL}`, pasted)).toEqual(pasted);
 });
 
-test('pasted words outlast any change of the address', () => {
+test.each([
+  ['Stew https://d.test/stew', 'Stew', ''],
+  ['Stew https://d.test/stew hot', 'Stew', 'Stew https://d.test/stew hot'],
+  ['https://d.test/stew', 'd.test/stew', ''],
+])('%j replaces what the last message filled in', (text, title, note) => {
+  const url = 'https://d.test/stew';
+  for (const first of [
+    paste(`Soup ${URL} cold`),
+    paste('', paste(`Soup ${URL} cold`)),
+    fieldsOfShare({text: `Try it ${URL}`, subject: 'Soup'}),
+  ]) {
+    expect(paste(text, first)).toMatchObject({url, title, note});
+    const typedOn = {...first, title: 'Stew, mine', note: `${first.note} Mine`};
+    expect(paste(text, typedOn)).toMatchObject({
+      title: 'Stew, mine',
+      note: ['Mine', note].filter(Boolean).join('\n\n'),
+    });
+  }
+});
+
+test('pasted words outlast a typed change of the address', () => {
   const pasted = paste(`Soup ${URL}`);
   expect(type('/2', pasted)).toEqual({...pasted, url: `${URL}/2`});
   expect(type('l.test', paste('', pasted)).title).toBe('Soup');
@@ -51,7 +99,7 @@ test('pasted words outlast any change of the address', () => {
 
 test('a title that only says the address follows it, and gives way to words', () => {
   const typed = type('l.test/a');
-  expect(typed).toEqual({url: 'l.test/a', title: 'l.test/a', note: ''});
+  expect(typed).toMatchObject({url: 'l.test/a', title: 'l.test/a', note: ''});
   expect(paste(URL, {...typed, title: 'l.test'}).title).toBe('c.test/z');
   expect(paste(`Soup ${URL}`, typed).title).toBe('Soup');
 });
@@ -66,12 +114,6 @@ test('words typed key by key stay in the field until it is left', () => {
   });
 });
 
-test('where the address’s end is in doubt, the note keeps the paste as it was', () => {
-  const text = `Read ${URL}.`;
-  expect(paste(text)).toEqual({url: URL, title: 'Read', note: text});
-  expect(paste(text, {title: 'Mine'}).note).toBe(text);
-});
-
 test.each([
   [{text: URL}, 'c.test/z', ''],
   [{text: URL, subject: URL}, 'c.test/z', ''],
@@ -79,20 +121,40 @@ test.each([
   [
     {text: `Try it ${URL}`, subject: 'Soup | example.org'},
     'Soup | example.org',
-    'Try it',
+    `Try it ${URL}`,
   ],
+  [{text: `Try it ${URL}`, subject: `Try it ${URL}`}, 'Try it', ''],
+  [{subject: `Try it ${URL}`}, 'Try it', ''],
+  [{text: URL, subject: LONG}, expect.stringMatching(/…$/), `${LONG}\n${URL}`],
+  [{url: URL, text: 'Soup'}, 'Soup', ''],
+  [{url: URL, text: 'https://d.test/app'}, 'c.test/z', 'https://d.test/app'],
+  [{url: 'app://open', text: URL}, 'app://open', ''],
 ])('the share %j has the title %j', (share, title, note) => {
-  expect(fieldsOfShare(share)).toEqual({url: URL, title, note});
+  expect(fieldsOfShare(share)).toMatchObject({url: URL, title, note});
+});
+
+test('a share opens the form however long it is', () => {
+  const text = `${URL} ${'word '.repeat(5000)}`;
+  expect(fieldsOfShare({text})).toMatchObject({url: URL, note: text});
 });
 
 test('a share with no address is refused', () => {
   expect(() => fieldsOfShare({text: 'two words'})).toThrow('no web address');
 });
 
-test('every word of a paste is in the address, the title or the note', () => {
+test('every word of a paste is in the address, the title or the note, and no more often than it came', () => {
   const word = fc.oneof(
     fc.stringMatching(/^[A-Za-z\dé]{1,12}$/),
-    fc.constantFrom('見て', '很好', 'שלום', '😀', 'example.com', 'A/B', 'it’s'),
+    fc.constantFrom(
+      '見て',
+      '很好',
+      'שלום',
+      '😀',
+      'example.com',
+      'A/B',
+      'it’s',
+      'https://d.test/app',
+    ),
   );
   const gap = fc.constantFrom(
     ...'    \n。、・()「」"<>',
@@ -123,10 +185,14 @@ test('every word of a paste is in the address, the title or the note', () => {
         pasted.title,
         pasted.note,
       ].join('\n');
-      const given = [text, fields.title, fields.note]
-        .join(' ')
-        .match(/[\p{L}\p{N}]+|😀/gu);
-      expect(given.filter(each => !kept.includes(each))).toEqual([]);
+      const given = [text, fields.title, fields.note].join(' ');
+      // Chinese and Japanese put no space between words, so each letter counts.
+      for (const each of given.match(/[\wé]+|[\p{L}😀]/gu)) {
+        expect(kept).toContain(each);
+        expect(pasted.note.split(each).length).toBeLessThanOrEqual(
+          given.split(each).length,
+        );
+      }
       expect(lengthOf(pasted.title)).toBeLessThanOrEqual(120);
       expect(withAddressAlone(pasted)).toEqual(pasted);
     }),
@@ -138,6 +204,7 @@ describe.each([
   'samples/links.json',
   'cases/pasted_links.json',
   'cases/pasted_messages.json',
+  'cases/messages.json',
 ])('%s', name => {
   const file = join(__dirname, '../../../shared', name);
 
@@ -147,6 +214,7 @@ describe.each([
         typed,
         pasted = typed,
         keeps = '',
+        once,
         duplicateOf,
         notDuplicateOf,
       } = sample;
@@ -161,6 +229,11 @@ describe.each([
       });
       expect([pasted, !link]).toEqual([pasted, 'refused' in sample]);
       keeps.split(' ').forEach(each => expect(title + note).toContain(each));
+      if (once) {
+        const counts = [title, note].map(each => each.split(once).length - 1);
+        expect([pasted, Math.max(...counts)]).toEqual([pasted, 1]);
+        expect(fieldsOfShare({text: pasted})).toMatchObject({url, title, note});
+      }
       const other = duplicateOf ?? notDuplicateOf;
       expect(other && link.key === parseLink(other).key).toBe(
         other && Boolean(duplicateOf),
