@@ -12,6 +12,8 @@ import {
   addPath,
   archivePath,
   bytesOnDisk,
+  imageOf,
+  readNext,
   textOnDisk,
   titlesOf,
 } from './support';
@@ -37,6 +39,7 @@ const changing = (field, before, after) => [
   () => addLink(inbox, {[field]: before}),
   ({id}) => Repository.saveItem({id, [field]: after}),
 ];
+const secretImage = () => addImage(inbox).then(() => readNext(note));
 const secretCategory = () => Repository.createCategory({name: 'secret'});
 
 describe.each([
@@ -45,6 +48,12 @@ describe.each([
     'an item deleted with its category',
     secretLink,
     () => Repository.deleteCategory(inbox),
+  ],
+  ["a deleted image's word", secretImage, ({id}) => Repository.deleteItem(id)],
+  [
+    "a replaced image's word",
+    secretImage,
+    ({id}) => Repository.saveItem({id, image: imageOf(2)}),
   ],
   changing('title', 'secret', 'A longer title'),
   changing('note', note, ''),
@@ -90,6 +99,7 @@ test('a change that erases no text needs no wipe', async () => {
     url: 'example.org/page/2',
   });
   await Repository.moveItems([id], inbox);
+  await addImage(inbox).then(() => readNext('Lime'));
   await Repository.moveCategory(other, inbox);
   await Repository.renameCategory(other, 'Others');
   expect(await wipesAnything()).toBe(false);

@@ -8,6 +8,8 @@ import {
   addPath,
   imageOf,
   partOf,
+  readingOf,
+  readNext,
   relaunch,
 } from './support';
 
@@ -24,6 +26,8 @@ const CHANGES = {
   'Edit again of one part': ({page}) =>
     Repository.saveItem({id: page.id, image: withNewEnd(page)}),
   'saving a copy': ({a, page}) => addImage(a, {image: withNewEnd(page)}),
+  'storing the words in an image': ({unread}) =>
+    Repository.storeWords(unread, readingOf('Gate 42')),
   'moving several items': ({a, id, page}) =>
     Repository.moveItems([id, page.id], a),
   'deleting several items': ({id, page}) =>
@@ -41,9 +45,11 @@ async function furnish() {
   await Repository.createCategory({name: 'c', parentId: a});
   await Repository.createCategory({name: 'D', parentId: b});
   const {id} = await addImage(b, {title: 'In B'});
+  await readNext('Door code');
   const page = await addParts(c, 2);
+  const unread = await Repository.nextUnread();
   await addLink(c);
-  return {a, b, id, page};
+  return {a, b, id, page, unread};
 }
 
 describe.each(Object.entries(CHANGES))('%s', (_, change) =>

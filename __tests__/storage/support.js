@@ -113,6 +113,17 @@ export const addImage = (categoryId, fields) =>
 export const addParts = (categoryId, count) =>
   addImage(categoryId, {title: 'Page', note: 'Long', image: imageOf(1, count)});
 
+/** What reading makes of a picture that says `words`. */
+export const readingOf = words => ({
+  words,
+  headline: words.split('\n')[0],
+  places: [{start: 0, y: 10, h: 20, centres: [5, 15]}],
+});
+
+/** Stores `words` for the newest picture that waits, and resolves to its item. */
+export const readNext = async words =>
+  Repository.storeWords(await Repository.nextUnread(), readingOf(words));
+
 export const addLink = (categoryId, fields) =>
   Repository.saveItem({
     type: 'link',

@@ -18,10 +18,12 @@ export function contents() {
       ORDER BY c.name, parent.name`,
     ),
     items: query(
-      `SELECT title, searchText, name, url, p.filePath, thumbPath
+      `SELECT title, searchText, name, url, p.filePath, thumbPath,
+        failures, headline, words, places
       FROM Item JOIN Category ON Category.id = categoryId
       LEFT JOIN ImageAsset i ON i.itemId = Item.id
       LEFT JOIN ImagePart p ON p.itemId = Item.id
+      LEFT JOIN ImageWords w ON w.itemId = Item.id
       LEFT JOIN LinkData l ON l.itemId = Item.id ORDER BY serial, position`,
     ).map(row => ({
       ...row,

@@ -65,8 +65,9 @@ const otherReadingsOf = field =>
  * two. Other readings follow, and since a search may ask for a sign, as "wi-"
  * and "?" do, so does each joined word as it was written, and each sign.
  */
-export function searchTextOf({title, note, link}) {
-  const fields = [title, link ? readableAddress(link.url) : '', note];
+export function searchTextOf({title, note, link, words}) {
+  const address = link ? readableAddress(link.url) : '';
+  const fields = [title, address, note].concat(words || []);
   const text = fields.flatMap(spellingsOf).join('\n');
   const joinedWords = text
     .split(/\s/)

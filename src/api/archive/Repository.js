@@ -17,6 +17,7 @@ import {
   openImageUri,
 } from './image_check';
 import * as imageFiles from './image_files';
+import * as imageWords from './image_words';
 import {
   countItems,
   findItems,
@@ -108,6 +109,12 @@ export default {
   }),
   deleteItems: deleting(items.deleteItems),
   deleteItem: deleting((sql, id) => items.deleteItems(sql, [id])),
+
+  countUnread: locked(imageWords.countUnread),
+  nextUnread: locked(imageWords.nextUnread),
+  noteReadFailed: locked(imageWords.noteReadFailed),
+  storeWords: inTransaction(imageWords.storeWords),
+  placesOfWords: locked(imageWords.placesOfWords),
 
   ...Object.fromEntries(
     Object.entries(allRows).map(([name, action]) => [name, locked(action)]),

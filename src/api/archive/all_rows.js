@@ -4,7 +4,7 @@ import {listCategories, putCategories} from './categories';
 import {transact} from './connection';
 import {pathsOf} from './fields';
 import {removeFiles} from './image_files';
-import {putItems, SELECT_ITEMS, toItem} from './items';
+import {putItems, SELECT_RECORDS, toItem} from './items';
 import {upsert} from './rows';
 
 // Few enough that handling them holds up no frame for long.
@@ -52,7 +52,7 @@ export async function withAllRows(sql, task) {
   let rows = [];
   do {
     rows = await sql(
-      `${SELECT_ITEMS} WHERE serial > ? ORDER BY serial LIMIT ?`,
+      `${SELECT_RECORDS} WHERE serial > ? ORDER BY serial LIMIT ?`,
       [rows[rows.length - 1]?.serial ?? 0, ROWS_AT_ONCE],
     );
     items.push(...rows.map(toItem));

@@ -13,8 +13,8 @@ const PARTS = `(
 )`;
 
 // An item crosses from SQLite as one text, which is quicker than twenty values.
-export const SELECT_ITEMS = `
-  SELECT serial, createdAt, titleKey, json_object(
+const selecting = (...more) => `
+  SELECT ${['serial', 'createdAt', 'titleKey', ...more]}, json_object(
     ${pairsOf('item')},
     'image', iif(type = 'image',
       json_object(${pairsOf('image')}, 'parts', json(${PARTS})), NULL),
@@ -24,7 +24,14 @@ export const SELECT_ITEMS = `
   LEFT JOIN ImageAsset ON ImageAsset.itemId = id
   LEFT JOIN LinkData ON LinkData.itemId = id`;
 
-export const toItem = row => JSON.parse(row.item);
+/** Without what was read in their images, which no backup holds. */
+export const SELECT_RECORDS = selecting();
+
+export const SELECT_ITEMS = `${selecting('headline', 'words')}
+  LEFT JOIN ImageWords ON ImageWords.itemId = id`;
+
+export const toItem = ({item, headline, words}) =>
+  words ? {...JSON.parse(item), headline, words} : JSON.parse(item);
 
 async function selectItems(sql, clauses, params) {
   const rows = await sql(`${SELECT_ITEMS} ${clauses}`, params);
@@ -74,10 +81,43 @@ async function putImages(sql, items) {
   );
 }
 
+/** For each image: the JSON of [itemId, files, savedAt]. */
+const picturesOf = items =>
+  JSON.stringify(
+    items.map(({id, image, updatedAt}) => [
+      id,
+      image.parts.map(({filePath}) => filePath).join(),
+      updatedAt,
+    ]),
+  );
+
+/** By id, the words that were read in pictures that stay as they are. */
+async function keptWords(sql, items) {
+  const rows = await sql(
+    `SELECT itemId, words FROM json_each(?) CROSS JOIN ImageWords
+    ON itemId = value ->> 0 AND files = value ->> 1`,
+    [picturesOf(items)],
+  );
+  return new Map(rows.map(({itemId, words}) => [itemId, words]));
+}
+
+/** A picture that is new or changed has no words, and waits to be read. */
+const resetWords = (sql, items) =>
+  sql(
+    `INSERT INTO ImageWords (itemId, files, savedAt)
+    SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) WHERE TRUE
+    ON CONFLICT (itemId) DO UPDATE SET
+      files = excluded.files, savedAt = excluded.savedAt, failures = 0,
+      headline = NULL, words = NULL, places = NULL
+    WHERE files <> excluded.files`,
+    [picturesOf(items)],
+  );
+
 /** Inserts or updates items as they are read, and derives their keys. */
 export async function putItems(sql, items) {
   const links = items.filter(({link}) => link);
   const images = items.filter(({image}) => image);
+  const words = images.length > 0 ? await keptWords(sql, images) : null;
   await upsert(
     sql,
     'Item',
@@ -85,7 +125,7 @@ export async function putItems(sql, items) {
     items.map(item => ({
       ...fieldsOf('item', item),
       titleKey: sortKey(item.title),
-      searchText: searchTextOf(item),
+      searchText: searchTextOf({...item, words: words?.get(item.id)}),
     })),
   );
   await upsert(
@@ -100,6 +140,7 @@ export async function putItems(sql, items) {
   );
   if (images.length > 0) {
     await putImages(sql, images);
+    await resetWords(sql, images);
   }
 }
 

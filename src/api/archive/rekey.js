@@ -49,8 +49,9 @@ async function rekeyItems(sql, total, onProgress) {
   let lastSerial = 0;
   for (let done = 0; done < total; done += ITEMS_AT_ONCE) {
     const items = await sql(
-      `SELECT serial, id, title, note, url, domain
-      FROM Item LEFT JOIN LinkData ON itemId = id
+      `SELECT serial, id, title, note, url, domain, words FROM Item
+      LEFT JOIN LinkData ON LinkData.itemId = id
+      LEFT JOIN ImageWords ON ImageWords.itemId = id
       WHERE serial > ? ORDER BY serial LIMIT ?`,
       [lastSerial, ITEMS_AT_ONCE],
     );
@@ -58,10 +59,10 @@ async function rekeyItems(sql, total, onProgress) {
       sql,
       'Item',
       ['serial', 'titleKey', 'searchText'],
-      items.map(({serial, title, note, url, domain}) => [
+      items.map(({serial, title, note, url, domain, words}) => [
         serial,
         sortKey(title),
-        searchTextOf({title, note, link: url && {url, domain}}),
+        searchTextOf({title, note, words, link: url && {url, domain}}),
       ]),
     );
     await updateAll(
