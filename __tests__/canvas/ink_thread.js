@@ -1,7 +1,7 @@
 // Stands in for api/pixels/ink_painter.js. It runs the real jobs under a phone's
 // rules for worklets, at once, or else when the test says.
 import {Skia} from '@shopify/react-native-skia';
-import {INK_JOBS} from '../../src/api/pixels/ink_jobs';
+import {JOBS} from '../../src/api/pixels/jobs';
 import {toUi} from '../support/ui_runtime';
 
 export const inkThread = {
@@ -19,7 +19,7 @@ export function openInkPainter() {
   function run(name, input) {
     inkThread.isRunning = true;
     try {
-      return toUi(toUi(INK_JOBS[name])(host, 1, toUi(input)));
+      return toUi(toUi(JOBS[name])(host, 1, toUi(input)));
     } finally {
       inkThread.isRunning = false;
     }
@@ -46,6 +46,6 @@ export function openInkPainter() {
         }
       },
     }),
-    close: () => host.sources.size > 0 && run('freeInk'),
+    close: () => run('free'),
   };
 }

@@ -67,7 +67,7 @@ test('a mark only ever comes or goes as the edit says, and ends as in the file',
 
       function look() {
         const {at} = canvas.look();
-        const kept = markup.marks.map(({id}) => Number(id));
+        const kept = markup.marks.map(({id}) => id);
         seen = seen.map((was, index) => {
           const {x, y} = toScreen(scene.view, spotOf(index));
           const isSeen = at(x, y)[2] < 200;

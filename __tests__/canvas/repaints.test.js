@@ -1,5 +1,6 @@
 // What the screen shows while the background has yet to paint, and what it costs.
 import {JsiSkCanvas} from '@shopify/react-native-skia/lib/module/skia/web/JsiSkCanvas';
+import {JsiSkPathBuilder} from '@shopify/react-native-skia/lib/module/skia/web/JsiSkPathBuilder';
 import {act} from '@testing-library/react-native';
 import {PEN_COLORS} from '../../src/utils/pen';
 import {flattened} from '../support/photos';
@@ -150,19 +151,46 @@ test('an eraser that keeps moving does not hold back the repaint', () => {
   expect(canvas.look().at(columns[3], 300)).toEqual(WHITE);
 });
 
-test('a stroke draws few pieces a frame, and the ink under it is not redrawn', () => {
+test('drawing costs no more as it goes on, however late the other threads are', () => {
+  const canvas = openBlotted(10);
+  const paths = [
+    upright(100, 130),
+    ...[200, 250, 300].map(x => upright(x, 30)),
+  ];
+  const counts = paths.flatMap(path => {
+    canvas.down(path[0]);
+    const work = path.map(point =>
+      callsOf('drawPath', () => [canvas.move(point), canvas.frame()]),
+    );
+    canvas.up(path.at(-1));
+    return work.map(({ui}) => ui.length);
+  });
+  expect(Math.max(...counts)).toBeLessThanOrEqual(4);
+  expect(isRed(canvas.look().at(100, 200))).toBe(true);
+  const stalled = canvas.look();
+  canvas.finishInk();
+  expect(countDifferences(stalled, canvas.look(), 40)).toBe(0);
+});
+
+test('the ink under a new stroke is not redrawn', () => {
   const canvas = openBlotted(60);
-  const path = upright(200, 300);
-  canvas.down(path[0]);
-  const work = path.map(point =>
-    callsOf('drawPath', () => {
-      inkThread.waiting.shift()?.answer();
-      canvas.move(point);
-      canvas.frame();
-    }),
-  );
-  expect(Math.max(...work.map(({ui}) => ui.length))).toBe(2);
-  expect(Math.max(...work.map(({background}) => background.length))).toBe(2);
+  canvas.swipe(upright(100, 2));
+  canvas.finishInk();
+  const {background} = callsOf('drawPath', () => {
+    canvas.swipe(upright(200, 2));
+    canvas.finishInk();
+  });
+  expect(background).toHaveLength(2);
+});
+
+test('a tile has only the spans that can touch it', () => {
+  const canvas = openBlotted(0);
+  canvas.swipe(upright(200, 20));
+  canvas.finishInk();
+  const cubicTo = jest.spyOn(JsiSkPathBuilder.prototype, 'cubicTo');
+  canvas.zoomBy({x: 200, y: 200}, 8);
+  canvas.finishInk();
+  expect(cubicTo).toHaveBeenCalledTimes(4);
 });
 
 test('no frame uploads more than four tiles, also for a grid out of sight', () => {
@@ -217,11 +245,11 @@ test('the highlighter’s layers are no larger than its ink', () => {
 
 test('a background that fails gives a message, and keeps the edit', () => {
   const canvas = openBlotted(1);
-  const path = upright(100);
-  canvas.down(path[0]);
-  path.forEach(point => canvas.move(point));
+  canvas.swipe(upright(300));
+  canvas.down([100, 20]);
+  canvas.move([100, 380]);
   act(() => inkThread.waiting[0].fail(new Error('there is not enough memory')));
   canvas.catchUp();
   expect(canvas.tree.getByText(/not enough memory/)).toBeTruthy();
-  expect(canvas.markup.marks).toHaveLength(2);
+  expect(canvas.markup.marks).toHaveLength(3);
 });

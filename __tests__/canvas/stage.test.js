@@ -18,7 +18,12 @@ const startsOf = ({markup}) => markup.marks.map(({points}) => points[0]);
 function tapperOf(onPress) {
   renderHook(() => useRepeatingPress(onPress));
   const tap = toUi(useTapGesture.mock.lastCall[0]);
-  return () => [tap.onBegin(), tap.onActivate(), tap.onFinalize()];
+  return whileDown => {
+    tap.onBegin();
+    whileDown?.();
+    tap.onActivate();
+    tap.onFinalize();
+  };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -137,7 +142,43 @@ test('running out of memory for ink gives a message, and keeps the edit', () => 
   const {at} = canvas.look();
   expect([100, 300].every(x => isRed(at(x, 200)))).toBe(true);
   expect(at(200, 200)[2]).toBeLessThan(170);
-  expect(canvas.markup.marks.map(({id}) => id)).toEqual(['0', '1', '2']);
+  expect(canvas.markup.marks.map(({id}) => id)).toEqual([0, 1, 2]);
+});
+
+test.each([
+  ['once', 'mockImplementationOnce', [100, 200]],
+  ['every time', 'mockImplementation', [100]],
+])(
+  'a touch that throws %s gives a message, and keeps the edit',
+  (_, how, kept) => {
+    const canvas = openCanvas();
+    canvas.swipe(upright(100));
+    canvas.down([200, 10]);
+    canvas.move([200, 100]);
+    jest.spyOn(Math, 'sqrt')[how](() => {
+      throw new Error('out of range');
+    });
+    canvas.move([200, 200]);
+    expect(canvas.tree.getByText(/out of range/)).toBeTruthy();
+    expect(startsOf(canvas)).toEqual(kept);
+  },
+);
+
+test('after a hold, which repeats, a tap still counts', () => {
+  jest.useFakeTimers({
+    doNotFake: ['Date', 'requestAnimationFrame', 'cancelAnimationFrame'],
+  });
+  const canvas = openCanvas();
+  const onPress = jest.fn();
+  const tap = tapperOf(onPress);
+  tap(() => [canvas.catchUp(), jest.advanceTimersByTime(800)]);
+  canvas.catchUp();
+  expect(onPress).toHaveBeenCalledTimes(2);
+  tap();
+  canvas.catchUp();
+  jest.advanceTimersByTime(800);
+  expect(onPress).toHaveBeenCalledTimes(3);
+  jest.useRealTimers();
 });
 
 /** A photo whose overview is too small for any view. */

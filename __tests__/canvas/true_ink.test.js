@@ -172,7 +172,11 @@ describe('any stroke', () => {
         const gap = gapTo(centreLine(stroke, 0.5), [tip.x, tip.y]) - 2;
         const hits = reach =>
           piecesOf(stroke).some(piece =>
-            isHit(piece, {from: tip, to: tip, reach, frame}, 0),
+            isHit(
+              piece,
+              {from: tip, to: tip, box: {...tip, w: 0, h: 0}, reach, frame},
+              0,
+            ),
           );
         fc.pre(gap > 1 && gap < Infinity);
         expect([hits(gap - 0.6), hits(gap + 0.1)]).toEqual([false, true]);

@@ -1,7 +1,6 @@
 // The ink's thread, through the phone's own files.
 import {fail, fileOf, hold, pngOf, settle} from './support';
 import Pixels from '../../src/api/pixels/Pixels';
-import {piecesOf} from '../../src/canvas/marks/kinds';
 import {isRed, makeImage, pixelsOf} from '../support/pixels';
 import {skia} from './phone_skia';
 
@@ -14,10 +13,10 @@ const TILE = {
 const COLUMNS = [20, 50, 80];
 
 /** Adds the line in one of the columns, and gives the columns that then have ink. */
-async function addLine(painter, order) {
-  const x = COLUMNS[order];
+async function addLine(painter, id) {
+  const x = COLUMNS[id];
   const stroke = {tool: 'pen', color: 'red', width: 8, points: [x, 0, x, 100]};
-  const changes = [{order, isShown: true, from: 0, added: piecesOf(stroke)}];
+  const changes = [{unknown: [{id, ...stroke}], added: [id], removed: []}];
   const job = {changes, gridIds: [TILE.gridId], tiles: [TILE]};
   const [[{image, rect}]] = await painter.paint(job);
   const {at} = pixelsOf(

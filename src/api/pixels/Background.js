@@ -1,7 +1,6 @@
 import {Skia} from '@shopify/react-native-skia';
 import {createWorkletRuntime, runOnRuntimeAsync} from 'react-native-worklets';
 import {makeSurface, sizeOf, withDisposal} from '../../canvas/skia/raster';
-import {INK_JOBS} from './ink_jobs';
 import {JOBS} from './jobs';
 
 function decode(path) {
@@ -41,7 +40,7 @@ function runJob(name, id, input) {
   // What a worklet captures is copied, so its state lives on the runtime.
   globalThis.pixelSources = globalThis.pixelSources ?? new Map();
   const host = {Skia, sources: globalThis.pixelSources, decode, encode};
-  return (JOBS[name] ?? INK_JOBS[name])(host, id, input);
+  return JOBS[name](host, id, input);
 }
 
 function freeAll() {

@@ -5,7 +5,6 @@ import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import {expose, transfer} from 'comlink';
 import {withDisposal, sizeOf} from '../../canvas/skia/raster';
 import {mapImages} from './images.web';
-import {INK_JOBS} from './ink_jobs';
 import {JOBS, PIXEL_FORMAT} from './jobs';
 
 const host = {
@@ -27,7 +26,6 @@ expose({
   },
 
   run(name, id, input) {
-    const job = JOBS[name] ?? INK_JOBS[name];
     const buffers = [];
     function toPixels(image) {
       const size = sizeOf(image);
@@ -35,7 +33,7 @@ expose({
       buffers.push(pixels.buffer);
       return {pixels, ...size};
     }
-    const result = mapImages(job(host, id, input), image =>
+    const result = mapImages(JOBS[name](host, id, input), image =>
       withDisposal(image, toPixels),
     );
     return buffers.length > 0 ? transfer(result, buffers) : result;

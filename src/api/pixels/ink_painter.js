@@ -29,6 +29,6 @@ export function openInkPainter() {
 
     // A thread that fails here is given up, which frees the pixels too.
     close: () =>
-      enqueue(() => isCurrent(holder) && runJob('freeInk', id)).catch(() => {}),
+      enqueue(() => isCurrent(holder) && runJob('free', id)).catch(() => {}),
   };
 }

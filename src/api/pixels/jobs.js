@@ -5,6 +5,7 @@ import {ColorType} from '@shopify/react-native-skia/lib/module/skia/types/Image/
 import {AlphaType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ImageFactory';
 import {ImageFormat} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
 import {rectOf} from '../../canvas/geometry/rect';
+import {paintInk} from '../../canvas/ink/painter';
 import {bestCut} from '../../canvas/output/cuts';
 import {drawFlattened} from '../../canvas/output/flatten';
 import {clipTo} from '../../canvas/skia/drawing';
@@ -16,9 +17,9 @@ import {
   withDisposal,
 } from '../../canvas/skia/raster';
 
-// All that the background thread does, on a phone and in a browser alike.
+// All that a background thread does, on a phone and in a browser alike.
 // `host` is that thread's {Skia, sources, decode(file), encode(image, ...)}.
-// `sources` holds each decoded part, and each picture that is half drawn.
+// `sources` holds each decoded part, half-drawn picture and canvas's ink.
 
 export const PIXEL_FORMAT = {
   alphaType: AlphaType.Premul,
@@ -143,4 +144,5 @@ export const JOBS = {
   encode,
   preview,
   convert,
+  paintInk,
 };

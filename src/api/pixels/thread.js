@@ -25,5 +25,5 @@ function createThread(threadName) {
 /** The thread that holds the sources, and runs jobs.js. */
 export const {currentThread, runJob, isCurrent} = createThread('pixels');
 
-/** Runs ink_jobs.js, which could not wait seconds for a decode or an encode. */
+/** Paints ink, which could not wait seconds for a decode or an encode. */
 export const inkThread = createThread('ink');

@@ -1,26 +1,27 @@
 'worklet';
 
 import {contains, inflate, overlaps, union} from '../geometry/rect';
-import {boundsAround, isCached} from '../marks/kinds';
-import {marksNear} from './ink';
+import {boundsAround} from '../marks/kinds';
+import {DIRECT, dropStopgap, isKept, LEAVING, marksNear, WAITING} from './ink';
 
 // What frames draw themselves until the tiles catch up, so that a change shows
 // at once however slow the background is:
 //
-// - New pieces are drawn over the tiles.
-// - The newest mark's images are left out as soon as it is hidden.
+// - New marks are drawn over the tiles.
+// - The newest mark's images are left out as soon as it goes.
 // - Where an older mark comes or goes, the tiles are cut out, and the pieces in
 //   that cutout are drawn instead. Amid dense ink this would drop frames, so
 //   there the change waits for the tiles.
 
-// Each takes a phone about 1 ms.
+// Each takes a phone about half a ms.
 const MOST_PIECES = 5;
 // An enlarged grid blurs ink this many of its pixels past its bounds.
 const BLUR_PX = 3;
 
-const isOlder = ({newest}, entry) => entry.order < newest?.order;
+const isOlder = ({newest}, {mark, isCached}) =>
+  isCached && mark.id < newest?.mark.id;
 
-const differsFromTiles = entry => entry.isShown !== entry.cached > 0;
+const differsFromTiles = ({state}) => state >= LEAVING && state <= DIRECT;
 
 function cutoutAround({grids, leastWidth}, entries) {
   const scale = Math.min(...grids.map(({view}) => view.scale));
@@ -33,8 +34,7 @@ export function piecesIn(scene, cutout, most = Infinity) {
   const isNear = ({bounds}) => overlaps(bounds, near);
   const pieces = [];
   for (const entry of marksNear(scene, near)) {
-    const isDue = entry.cached > 0 || (entry.isDirect && isCached(entry.layer));
-    if (isDue && isOlder(scene.ink, entry)) {
+    if (entry.state !== WAITING && isOlder(scene.ink, entry)) {
       pieces.push(...entry.pieces.filter(isNear));
     }
     if (pieces.length > most) {
@@ -44,75 +44,95 @@ export function piecesIn(scene, cutout, most = Infinity) {
   return pieces;
 }
 
-/** The pieces to draw over the tiles. */
-export function piecesOnTop(ink) {
-  const {cutout} = ink;
+const toDraw = ({mark, pieces, stopgap}, tip = []) => ({
+  mark,
+  grids: stopgap ? [stopgap.grid] : [],
+  pieces: pieces.slice(stopgap?.count).concat(tip),
+});
+
+/** The {mark, grids, pieces} to draw over the tiles, the lowest first. */
+export function marksOnTop(ink) {
+  const {direct, cutout, live, tip} = ink;
   const isInCutout = entry =>
     cutout && isOlder(ink, entry) && contains(cutout, entry.bounds);
-  return Array.from(ink.changed)
-    .filter(entry => entry.isDirect && !isInCutout(entry))
-    .sort((a, b) => a.order - b.order)
-    .concat(ink.uncached.filter(({isShown}) => isShown))
-    .flatMap(({pieces, cached}) => pieces.slice(cached))
-    .concat(ink.tip);
+  return direct
+    .filter(entry => !isInCutout(entry))
+    .map(entry => toDraw(entry))
+    .concat(live ? toDraw(live, tip) : []);
 }
 
-const setDirect = (entries, isDirect) =>
-  entries.forEach(entry => (entry.isDirect = isDirect && entry.isShown));
+const setStates = (entries, state) =>
+  entries.forEach(entry => (entry.state = state));
 
 function tryOnTop(ink, entries) {
-  const count = entries.reduce(
-    (sum, {pieces, cached}) => sum + pieces.length - cached,
-    piecesOnTop({...ink, uncached: []}).length,
-  );
-  setDirect(entries, count <= MOST_PIECES);
+  const count = ink.direct
+    .filter(({state, isCached}) => state === DIRECT && isCached)
+    .concat(entries)
+    .reduce(
+      (sum, {pieces, stopgap}) => sum + pieces.length - (stopgap?.count ?? 0),
+      0,
+    );
+  setStates(entries, count <= MOST_PIECES ? DIRECT : WAITING);
 }
 
 function tryCutout(scene, entries) {
   const {ink} = scene;
   const around = cutoutAround(ink, entries);
   const cutout = union(ink.cutout ?? around, around);
-  setDirect(entries, true);
+  const returning = entries.filter(({state}) => state === WAITING);
+  setStates(returning, DIRECT);
   if (piecesIn(scene, cutout, MOST_PIECES)) {
     ink.cutout = cutout;
   } else {
-    setDirect(entries, false);
+    setStates(returning, WAITING);
   }
 }
 
 /** Keeps the cutout only around what the tiles still have wrong. */
 export function shrinkCutout(ink) {
-  const left = Array.from(ink.changed).filter(
-    entry =>
-      ink.cutout &&
-      isOlder(ink, entry) &&
-      differsFromTiles(entry) &&
-      contains(ink.cutout, entry.bounds),
-  );
-  ink.cutout = left.length > 0 ? cutoutAround(ink, left) : null;
+  if (ink.cutout) {
+    const left = Array.from(ink.changed).filter(
+      entry =>
+        differsFromTiles(entry) &&
+        isOlder(ink, entry) &&
+        contains(ink.cutout, entry.bounds),
+    );
+    ink.cutout = left.length > 0 ? cutoutAround(ink, left) : null;
+  }
 }
 
-/** Decides which of the marks that were just shown or hidden need not wait. */
-export function planDirect(scene) {
+/** Decides which of the marks that just came or went need not wait. */
+function planToggled(scene, toggled) {
   const {ink} = scene;
-  // One that went and returned between two frames stays as it was.
-  const toggled = Array.from(new Set(ink.toggled.splice(0))).filter(
-    ({bounds, isDirect, isShown}) => bounds && !(isDirect && isShown),
-  );
-  setDirect(toggled, false);
-  const shown = toggled.filter(({isShown}) => isShown);
-  if (shown.length > 0) {
+  if (toggled.some(isKept)) {
     // Dense ink may have returned to the cutout. The tiles then still have it.
     shrinkCutout(ink);
-    tryOnTop(
-      ink,
-      shown.filter(entry => !isOlder(ink, entry)),
-    );
   }
-  const older = toggled.filter(
-    entry => isOlder(ink, entry) && differsFromTiles(entry),
-  );
+  const [uncached, onTop, older] = [[], [], []];
+  for (const entry of toggled.filter(differsFromTiles)) {
+    if (isOlder(ink, entry)) {
+      older.push(entry);
+    } else if (entry.state === WAITING) {
+      (entry.isCached ? onTop : uncached).push(entry);
+    }
+  }
+  setStates(uncached, DIRECT);
+  tryOnTop(ink, onTop);
   if (older.length > 0) {
     tryCutout(scene, older);
+  }
+  ink.direct.push(...toggled.filter(({state}) => state === DIRECT));
+  ink.direct.sort((a, b) => a.mark.id - b.mark.id);
+}
+
+/** Call before a paint. */
+export function planDirect(scene) {
+  const {ink} = scene;
+  const isDirect = ({state}) => state === DIRECT;
+  ink.direct.forEach(entry => isDirect(entry) || dropStopgap(scene, entry));
+  ink.direct = ink.direct.filter(isDirect);
+  if (ink.toggled.size > 0) {
+    planToggled(scene, Array.from(ink.toggled.keys()));
+    ink.toggled.clear();
   }
 }

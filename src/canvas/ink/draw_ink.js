@@ -6,8 +6,9 @@ import {rectToImage, rectToScreen} from '../geometry/viewport';
 import {drawPiece, isTint, layerOf, LAYERS} from '../marks/kinds';
 import {layInk} from '../marks/paint';
 import {clipOut, clipTo} from '../skia/drawing';
-import {piecesIn, piecesOnTop} from './direct';
+import {marksOnTop, piecesIn} from './direct';
 import {gridsFor} from './grids';
+import {TILED} from './ink';
 import {FRINGE_PX} from './paint_tile';
 
 /** Draws those of the grids' images that `isDue` picks, within `part`. */
@@ -35,41 +36,41 @@ function drawTiles(canvas, grids, part, isDue) {
   });
 }
 
-function drawLayer(
-  canvas,
-  {ink, brush},
-  {layer, grids, inCutout, onTop},
-  part,
-) {
-  const {cutout} = ink;
-  const drawImages = isNewest =>
+function drawLayer(canvas, {ink, brush}, contents, part) {
+  const {layer, grids, inCutout, onTop} = contents;
+  const {cutout, leastWidth} = ink;
+  const near = inflate(part, leastWidth);
+  const drawImages = (of, isNewest) =>
     drawTiles(
       canvas,
-      grids,
+      of,
       part,
       one => one.layer === layer && one.isNewest === isNewest,
     );
   const drawPieces = pieces =>
     pieces
-      .filter(({bounds}) => overlaps(inflate(bounds, ink.leastWidth), part))
-      .forEach(piece => drawPiece(canvas, piece, brush, ink.leastWidth));
+      .filter(({bounds}) => overlaps(bounds, near))
+      .forEach(piece => drawPiece(canvas, piece, brush, leastWidth));
 
   if (cutout) {
     canvas.save();
     clipOut(canvas, cutout);
-    drawImages(false);
+    drawImages(grids, false);
     canvas.restore();
     canvas.save();
     clipTo(canvas, cutout);
     drawPieces(inCutout);
     canvas.restore();
   } else {
-    drawImages(false);
+    drawImages(grids, false);
   }
-  if (ink.newest?.isShown) {
-    drawImages(true);
+  if (ink.newest?.state === TILED) {
+    drawImages(grids, true);
   }
-  drawPieces(onTop);
+  for (const mark of onTop) {
+    drawImages(mark.grids);
+    drawPieces(mark.pieces);
+  }
 }
 
 /** Rects that hold all of `rects`, and of which no two share a row. */
@@ -85,14 +86,15 @@ function bandsAround(rects) {
 
 /** A tint costs the GPU by area, so it is kept to where the layer has ink. */
 function inkedParts(ink, {layer, grids, inCutout, onTop}, scale, visible) {
-  const images = grids.flatMap(({view, shown}) =>
+  const all = grids.concat(...onTop.map(mark => mark.grids));
+  const images = all.flatMap(({view, shown}) =>
     shown
       .filter(one => one.layer === layer)
       .map(({rect}) => rectToImage(view, rect)),
   );
-  const pieces = [...inCutout, ...onTop].map(({bounds}) =>
-    inflate(bounds, ink.leastWidth / 2),
-  );
+  const pieces = inCutout
+    .concat(...onTop.map(mark => mark.pieces))
+    .map(({bounds}) => inflate(bounds, ink.leastWidth / 2));
   return bandsAround(
     [...images, ...pieces]
       .map(rect => inflate(rect, FRINGE_PX / scale))
@@ -105,12 +107,12 @@ function inkedParts(ink, {layer, grids, inCutout, onTop}, scale, visible) {
 export function drawInk(canvas, scene, scale, visible) {
   const {ink, brush} = scene;
   const grids = gridsFor(ink, scale, visible);
-  const {cutout} = ink;
-  const direct = [cutout ? piecesIn(scene, cutout) : [], piecesOnTop(ink)];
+  const cut = ink.cutout ? piecesIn(scene, ink.cutout) : [];
+  const top = marksOnTop(ink);
   LAYERS.forEach(layer => {
-    const [inCutout, onTop] = direct.map(pieces =>
-      pieces.filter(({mark}) => layerOf(mark) === layer),
-    );
+    const isOfLayer = ({mark}) => layerOf(mark) === layer;
+    const inCutout = cut.filter(isOfLayer);
+    const onTop = top.filter(isOfLayer);
     const hasTiles = ({shown}) => shown.some(one => one.layer === layer);
     if (inCutout.length + onTop.length > 0 || grids.some(hasTiles)) {
       const contents = {layer, grids, inCutout, onTop};

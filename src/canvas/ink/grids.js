@@ -28,7 +28,7 @@ export function invalidate(grid, bounds) {
   }
 }
 
-function createGrid(ink, view, part) {
+export function createGrid(ink, view, part) {
   const region = roundOut(rectToScreen(view, part));
   const grid = {
     id: ink.gridCount++,
@@ -43,17 +43,14 @@ function createGrid(ink, view, part) {
   grid.tiles = tilesOver(region, TILE_SIDE_PX, TILE_SIDE_PX).map(rect => ({
     grid,
     rect,
-    /** The background's latest images, which may not be shown yet. */
+    /** The latest images, which may not be shown yet. */
     painted: [],
     isDirty: false,
   }));
-  if (ink.asked.bounds) {
-    invalidate(grid, ink.asked.bounds);
-  }
   return grid;
 }
 
-export const spans = ({view, area}, rect) =>
+const spans = ({view, area}, rect) =>
   contains(inflate(area, 0.5 / view.scale), rect);
 
 /** Disposes of the images of `old` that are not among `kept`. */
@@ -70,11 +67,15 @@ export function showPainted(scene, grid) {
   grid.isReady = true;
 }
 
+export function releaseGrid(scene, grid) {
+  showPainted(scene, grid);
+  discardUnless(scene, grid.shown, []);
+}
+
 export function dropGrids(scene, isUseless) {
   const {ink} = scene;
   for (const grid of ink.grids.filter(isUseless)) {
-    showPainted(scene, grid);
-    discardUnless(scene, grid.shown, []);
+    releaseGrid(scene, grid);
     ink.grids.splice(ink.grids.indexOf(grid), 1);
   }
 }
@@ -105,6 +106,9 @@ export function aimGrids(scene, {view, visible, backdrops, shortSide}) {
     );
     want(rect, found => found.scale >= scale / 2, {scale, x: 0, y: 0});
   });
+  wanted
+    .filter(grid => ink.told.bounds && !ink.grids.includes(grid))
+    .forEach(grid => invalidate(grid, ink.told.bounds));
   ink.grids = Array.from(new Set([...wanted, ...ink.grids]));
   ink.grids.forEach(grid => (grid.isWanted = wanted.includes(grid)));
   dropGrids(scene, grid => !grid.isWanted && !grid.isReady);

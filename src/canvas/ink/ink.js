@@ -1,126 +1,179 @@
 'worklet';
 
-import {union} from '../geometry/rect';
+import {magnify} from '../geometry/viewport';
 import {boundsAround, isCached, layerOf, piecesOf} from '../marks/kinds';
-import {dropGrids} from './grids';
+import {createGrid, dropGrids, releaseGrid} from './grids';
 
 // The UI thread's copy of the marks, which tools and the store change. Nothing
 // here paints: a change is noted, and repaint.js has the background paint it.
+//
+// Each mark has an entry, whose `state` says how it stands with the tiles on show.
+
+/** Undone or erased, and the tiles lack it. */
+export const GONE = 0;
+/** Undone or erased, but the tiles still have it. */
+export const LEAVING = 1;
+/** The tiles lack it, and it is too much for frames to draw. */
+export const WAITING = 2;
+/** The tiles lack it, and frames draw it: see direct.js. */
+export const DIRECT = 3;
+/** The tiles have it. */
+export const TILED = 4;
+
+const AFTER_TOGGLE = {
+  [GONE]: WAITING,
+  [LEAVING]: TILED,
+  [WAITING]: GONE,
+  [DIRECT]: GONE,
+  [TILED]: LEAVING,
+};
+
+export const isKept = ({state}) => state >= WAITING;
 
 /** `nextId` is above that of any mark that the store may pass on. */
 export const createInk = nextId => ({
   nextId,
-  /** By their marks' ids. One that is undone or erased stays, hidden. */
+  /** {mark, pieces, bounds, state, stopgap}, by the mark's id. */
   entries: [],
-  /** The entries of layers that every frame draws afresh. */
-  uncached: [],
-  /** The entries that the tiles may not show as they now are. */
-  changed: new Set(),
-  /** Those of them that were shown or hidden since the last frame. */
-  toggled: [],
-  /** The pieces under the finger, which every move replaces. */
+  /** The {mark, pieces, stopgap} under the finger, and the pieces that each move replaces. */
+  live: null,
   tip: [],
+  /** The ids that an eraser holds, each with whether the store has that mark. */
+  underEraser: new Map(),
+  /** The entries that came or went since the last frame, each with its state then. */
+  toggled: new Map(),
+  /** The entries that the tiles have yet to catch up with. */
+  changed: new Set(),
   leastWidth: 0,
   /** See grids.js. */
   grids: [],
   gridCount: 0,
   /** See direct.js. */
+  direct: [],
   cutout: null,
   /** The newest entry in the tiles, which has images of its own there. */
   newest: null,
-  /** What the background was last told: the newest entry, and where any ink lies. */
-  asked: {newest: null, bounds: null},
+  /** The background's last orders: whether to paint each id, the newest entry, and where. */
+  told: {isKept: [], newest: null, bounds: null},
   /** The {tiles, isUpdate, isPainted} of the job under way. */
   job: null,
   /** How many of warm_up.js's samples have been drawn. */
   warmedUp: 0,
 });
 
-function addEntry(ink, mark, pieces, isShown) {
-  const entry = {
-    mark,
-    order: Number(mark.id),
-    layer: layerOf(mark),
-    pieces,
-    bounds: pieces.length > 0 ? boundsAround(pieces) : null,
-    isKept: isShown,
-    isUnderEraser: false,
-    isShown,
-    /** Whether frames draw those of its pieces that the tiles lack. */
-    isDirect: isShown,
-    // How many pieces the background has, was last asked to paint, and has on show.
-    sent: 0,
-    asked: 0,
-    cached: 0,
-  };
-  ink.entries[entry.order] = entry;
-  if (!isCached(entry.layer)) {
-    ink.uncached.push(entry);
-    ink.uncached.sort((a, b) => a.order - b.order);
+export function setState(ink, entry, state) {
+  const {mark} = entry;
+  entry.state = state;
+  if (state === (ink.told.isKept[mark.id] ? TILED : GONE)) {
+    ink.changed.delete(entry);
+  } else if (entry.isCached) {
+    ink.changed.add(entry);
   }
 }
 
-/** Sets `isKept`, which is the store's word, or `isUnderEraser`. */
-export function flagMarks({ink}, ids, flags) {
-  for (const id of ids) {
-    const entry = Object.assign(ink.entries[id], flags);
-    const isShown = entry.isKept && !entry.isUnderEraser;
-    if (isShown !== entry.isShown && isCached(entry.layer)) {
-      ink.changed.add(entry);
-      ink.toggled.push(entry);
+function addEntry(ink, {mark, pieces, stopgap = null}, state) {
+  const bounds = boundsAround(pieces);
+  const entry = {mark, pieces, bounds, stopgap, state};
+  entry.isCached = isCached(layerOf(mark));
+  ink.entries[mark.id] = entry;
+  setState(ink, entry, state);
+  return entry;
+}
+
+function setKept(scene, id, wanted) {
+  const {ink} = scene;
+  const entry = ink.entries[id];
+  if (isKept(entry) !== wanted) {
+    // One that goes and returns between two frames stays as it was.
+    const before = ink.toggled.get(entry);
+    if (!ink.toggled.delete(entry)) {
+      ink.toggled.set(entry, entry.state);
     }
-    entry.isShown = isShown;
+    setState(ink, entry, before ?? AFTER_TOGGLE[entry.state]);
+    scene.needsPaint = true;
   }
 }
 
 /** Follows the store. `added` and `removed` are ids, and `unknown` whole marks. */
 export function changeInk(scene, {unknown, added, removed}) {
-  unknown.forEach(mark => addEntry(scene.ink, mark, piecesOf(mark), false));
-  flagMarks(scene, removed, {isKept: false});
-  flagMarks(scene, added, {isKept: true});
-  scene.needsPaint = true;
+  const {ink} = scene;
+  unknown.forEach(mark => addEntry(ink, {mark, pieces: piecesOf(mark)}, GONE));
+  const follow = (id, isInStore) =>
+    ink.underEraser.has(id)
+      ? ink.underEraser.set(id, isInStore)
+      : setKept(scene, id, isInStore);
+  removed.forEach(id => follow(id, false));
+  added.forEach(id => follow(id, true));
 }
 
-/** A new mark above all the others. It shows as its pieces are added. */
-export function startMark({ink}, fields) {
-  const mark = {id: String(ink.nextId++), ...fields};
-  addEntry(ink, mark, [], true);
+export function eraseMark(scene, entry) {
+  scene.ink.underEraser.set(entry.mark.id, isKept(entry));
+  setKept(scene, entry.mark.id, false);
+}
+
+export function cancelErase(scene) {
+  const {underEraser} = scene.ink;
+  underEraser.forEach((isInStore, id) => setKept(scene, id, isInStore));
+  underEraser.clear();
+}
+
+/** Tells the store of what the eraser took. */
+export function keepErase({ink: {underEraser}, outbox}) {
+  if (underEraser.size > 0) {
+    outbox.push({erasedIds: Array.from(underEraser.keys())});
+    underEraser.clear();
+  }
+}
+
+export function dropStopgap(scene, holder) {
+  if (holder?.stopgap) {
+    releaseGrid(scene, holder.stopgap.grid);
+    holder.stopgap = null;
+  }
+}
+
+/** Takes back the tip and every piece of the live mark, which may then get others. */
+export function clearMark(scene, mark) {
+  const {ink, view, density} = scene;
+  dropStopgap(scene, ink.live);
+  const grid = mark.clip && createGrid(ink, magnify(view, density), mark.clip);
+  ink.live = {mark, pieces: [], stopgap: grid ? {grid, count: 0} : null};
+  ink.tip = [];
+}
+
+/** A live mark, above all the others. It shows as its pieces are added. */
+export function startMark(scene, fields) {
+  const mark = {id: scene.ink.nextId++, ...fields};
+  clearMark(scene, mark);
   return mark;
 }
 
-export function addPiece({ink}, mark, piece) {
-  const entry = ink.entries[mark.id];
-  entry.pieces.push(piece);
-  entry.bounds = union(entry.bounds ?? piece.bounds, piece.bounds);
-  if (isCached(entry.layer)) {
-    ink.changed.add(entry);
-  }
-}
+export const addPiece = ({ink}, piece) => ink.live.pieces.push(piece);
 
 export function setTip({ink}, pieces) {
   ink.tip = pieces;
 }
 
-/** Takes back the tip and every piece of a new mark, which may then get others. */
-export function clearMark(scene, mark) {
-  setTip(scene, []);
-  flagMarks(scene, [mark.id], {isKept: false});
-  addEntry(scene.ink, mark, [], true);
+/** Ends the live mark without its tip, and tells the store of it. */
+export function keepMark({ink, outbox}) {
+  ink.direct.push(addEntry(ink, ink.live, DIRECT));
+  outbox.push({mark: ink.live.mark});
+  ink.live = null;
+  ink.tip = [];
 }
 
-export const leastWidthOf = ({ink}) => ink.leastWidth;
-
-/** The {mark, pieces, bounds} of each shown mark whose bounds overlap `rect`. */
+/** The entry of each kept mark whose bounds overlap `rect`. */
 export function marksNear({ink: {entries}}, {x, y, w, h}) {
+  const [right, bottom] = [x + w, y + h];
   const near = [];
   // With no JIT, a call for each of thousands of marks would take much of a frame.
   for (let at = 0; at < entries.length; at++) {
-    const bounds = entries[at]?.isShown && entries[at].bounds;
+    const bounds = entries[at]?.state >= WAITING && entries[at].bounds;
     if (
       bounds &&
-      bounds.y < y + h &&
+      bounds.y < bottom &&
+      bounds.x < right &&
       y < bounds.y + bounds.h &&
-      bounds.x < x + w &&
       x < bounds.x + bounds.w
     ) {
       near.push(entries[at]);
@@ -129,4 +182,8 @@ export function marksNear({ink: {entries}}, {x, y, w, h}) {
   return near;
 }
 
-export const releaseInk = scene => dropGrids(scene, () => true);
+export function releaseInk(scene) {
+  const {direct, live} = scene.ink;
+  [...direct, live].forEach(holder => dropStopgap(scene, holder));
+  dropGrids(scene, () => true);
+}

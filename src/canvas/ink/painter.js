@@ -1,36 +1,60 @@
 'worklet';
 
-import {boundsAround, layerOf, LAYERS} from '../marks/kinds';
+import {boundsAround, layerOf, LAYERS, piecesOf} from '../marks/kinds';
 import {makeBrush, releaseBrush} from '../marks/paint';
-import {paintTile, startsWith, touching} from './paint_tile';
+import {withDisposal} from '../skia/raster';
+import {paintTile, pixelsUnder, touching} from './paint_tile';
 
 // The background's copy of one canvas's ink, and of the tiles that it painted.
 
-export const createPainter = Skia => ({
-  brush: makeBrush(Skia),
-  /** {order, layer, pieces, bounds, isShown}, by order. */
-  marks: [],
-  /** By a grid's id, what was last painted for each image's name. */
-  grids: new Map(),
-});
-
-function follow(marks, {order, isShown, from, added}) {
-  if (added) {
-    const pieces = (marks[order]?.pieces ?? []).slice(0, from).concat(added);
-    const layer = layerOf(added[0].mark);
-    marks[order] = {order, layer, pieces, bounds: boundsAround(pieces)};
-  }
-  marks[order].isShown = isShown;
-}
-
-function keepGrids({grids}, ids) {
+function keepGrids(grids, ids) {
   grids.forEach((held, id) => {
     if (!ids.includes(id)) {
-      held.forEach(({base}) => base.dispose());
+      held.forEach(({image}) => image.dispose());
       grids.delete(id);
     }
   });
   ids.forEach(id => grids.set(id, grids.get(id) ?? new Map()));
+}
+
+function createPainter(Skia) {
+  const brush = makeBrush(Skia);
+  /** By a grid's id, the {image, rect, pieces} last painted under each name. */
+  const grids = new Map();
+  function dispose() {
+    keepGrids(grids, []);
+    releaseBrush(brush);
+  }
+  // `marks` are {id, layer, pieces, bounds, isKept}, by id.
+  return {brush, grids, marks: [], dispose};
+}
+
+function follow({marks}, {unknown, added, removed}) {
+  for (const mark of unknown) {
+    const {id} = mark;
+    const pieces = piecesOf(mark);
+    const bounds = boundsAround(pieces);
+    marks[id] = {id, layer: layerOf(mark), pieces, bounds, isKept: false};
+  }
+  added.forEach(id => (marks[id].isKept = true));
+  removed.forEach(id => (marks[id].isKept = false));
+}
+
+function missingFrom(pieces, others) {
+  const present = new Set(pieces);
+  return others.filter(piece => !present.has(piece));
+}
+
+/** The least to clear and draw, for a tile with the pieces `before` to have `pieces`. */
+function differenceOf(tile, before, pieces) {
+  if (before.every((piece, at) => piece === pieces[at])) {
+    return {pieces: pieces.slice(before.length)};
+  }
+  const changed = missingFrom(pieces, before).concat(
+    missingFrom(before, pieces),
+  );
+  const cleared = pixelsUnder(tile, boundsAround(changed));
+  return {cleared, pieces: touching(tile, cleared, pieces)};
 }
 
 /** Null if there is no ink. Its `image` is null if the last one still holds. */
@@ -39,46 +63,47 @@ function imageOf({brush, grids}, tile, name, marks) {
   const last = held.get(name);
   const all = marks.flatMap(mark => mark.pieces);
   const pieces = touching(tile, tile.rect, all);
-  if (
-    last?.pieces.length === pieces.length &&
-    startsWith(pieces, last.pieces)
-  ) {
-    return {name, image: null};
-  }
-  const next = pieces.length > 0 ? paintTile(brush, tile, pieces, last) : null;
-  last?.base.dispose();
-  if (!next) {
+  if (pieces.length === 0) {
+    last?.image.dispose();
     held.delete(name);
     return null;
   }
-  held.set(name, next);
-  return {name, image: next.image, rect: next.rect};
+  const due = differenceOf(tile, last?.pieces ?? [], pieces);
+  if (!due.cleared && due.pieces.length === 0) {
+    return {name, image: null};
+  }
+  const inked = pixelsUnder(tile, boundsAround(pieces));
+  const {surface, rect} = paintTile(brush, tile, {inked, last, ...due});
+  last?.image.dispose();
+  // The two snapshots share their pixels, and each thread disposes of its own.
+  return withDisposal(surface, () => {
+    held.set(name, {image: surface.makeImageSnapshot(), rect, pieces});
+    return {name, image: surface.makeImageSnapshot(), rect};
+  });
 }
 
 /**
- * Does a job of repaint.js. Gives each tile's images: one for each layer that
- * has ink there, and one for the newest mark, so that its undo waits for nothing.
+ * Does a job of repaint.js for canvas `id`. Gives each tile's images: one for each
+ * layer that has ink there, and one for the newest mark, so that its undo waits
+ * for nothing.
  */
-export function paintJob(painter, {changes, newest, gridIds, tiles}) {
-  changes.forEach(change => follow(painter.marks, change));
-  keepGrids(painter, gridIds);
-  const shown = painter.marks.filter(({isShown}) => isShown);
-  return tiles.map(tile => {
-    const near = touching(tile, tile.rect, shown);
+export function paintInk({Skia, sources}, id, job) {
+  const painter = sources.get(id) ?? createPainter(Skia);
+  sources.set(id, painter);
+  job.changes.forEach(change => follow(painter, change));
+  keepGrids(painter.grids, job.gridIds);
+  const kept = painter.marks.filter(({isKept}) => isKept);
+  return job.tiles.map(tile => {
+    const near = touching(tile, tile.rect, kept);
     return LAYERS.flatMap(layer =>
       [false, true].flatMap(isNewest => {
         const name = [tile.rect.x, tile.rect.y, layer, isNewest].join();
         const marks = near.filter(
-          mark => mark.layer === layer && (mark.order === newest) === isNewest,
+          mark => mark.layer === layer && (mark.id === job.newest) === isNewest,
         );
         const painted = imageOf(painter, tile, name, marks);
         return painted ? [{...painted, layer, isNewest}] : [];
       }),
     );
   });
-}
-
-export function releasePainter(painter) {
-  keepGrids(painter, []);
-  releaseBrush(painter.brush);
 }

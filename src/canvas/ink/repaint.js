@@ -4,6 +4,7 @@ import {union} from '../geometry/rect';
 import {boundsAround} from '../marks/kinds';
 import {uploadSoon} from '../skia/uploads';
 import {discardUnless, invalidate} from './grids';
+import {isKept} from './ink';
 
 // The background paints the tiles, one job at a time. An update tells it what
 // has changed, and repaints every tile on show that this touches. Between
@@ -12,47 +13,34 @@ import {discardUnless, invalidate} from './grids';
 // Few, since an update has to wait for the job before it.
 const NEW_TILES_PER_JOB = 2;
 
-export const shownCount = entry => (entry.isShown ? entry.pieces.length : 0);
-
-/** Where the tiles differ from an entry. */
-function changedPart({pieces, bounds, asked, isShown}) {
-  const isLonger = isShown && asked > 0;
-  return isLonger ? boundsAround(pieces.slice(asked)) : bounds;
-}
-
-/** Each piece crosses once, and without the points of its whole mark. */
-function takeChange(entry) {
-  const {mark, order, pieces, sent, isShown} = entry;
-  entry.sent = pieces.length;
-  entry.asked = shownCount(entry);
-  if (sent === pieces.length) {
-    return {order, isShown};
-  }
-  const bare = {...mark, points: null};
-  const added = pieces.slice(sent).map(piece => ({...piece, mark: bare}));
-  return {order, isShown, from: sent, added};
-}
-
-function newestEntry({entries, uncached}) {
+function newestEntry({entries}) {
   for (let at = entries.length - 1; at >= 0; at--) {
-    const entry = entries[at];
-    if (entry && shownCount(entry) > 0 && !uncached.includes(entry)) {
-      return entry;
+    if (entries[at]?.isCached && isKept(entries[at])) {
+      return entries[at];
     }
   }
   return null;
 }
 
-function takeChanges(ink, entries) {
+/** What to tell the background of `entries`. Each mark's points cross once. */
+function takeChange(ink, entries) {
+  const {told} = ink;
   const newest = newestEntry(ink);
-  const moved = newest === ink.asked.newest ? [] : [newest, ink.asked.newest];
-  const part = [
-    ...entries.map(changedPart),
-    ...moved.filter(Boolean).map(({bounds}) => bounds),
-  ].reduce(union);
+  const moved = newest === told.newest ? [] : [newest, told.newest];
+  const part = boundsAround(entries.concat(moved.filter(Boolean)));
   ink.grids.forEach(grid => invalidate(grid, part));
-  ink.asked = {newest, bounds: union(ink.asked.bounds ?? part, part)};
-  return entries.map(takeChange);
+  told.newest = newest;
+  told.bounds = union(told.bounds ?? part, part);
+
+  const change = {unknown: [], added: [], removed: []};
+  for (const {mark} of entries) {
+    if (told.isKept[mark.id] === undefined) {
+      change.unknown.push(mark);
+    }
+    told.isKept[mark.id] = !told.isKept[mark.id];
+    (told.isKept[mark.id] ? change.added : change.removed).push(mark.id);
+  }
+  return change;
 }
 
 const dirtyTiles = grids =>
@@ -68,15 +56,15 @@ function newTiles({ink, isSharp}) {
 /** The job to give the background now, or null. See painter.js. */
 export function takeInkJob(scene) {
   const {ink} = scene;
-  const onShow = ink.grids.filter(({isReady}) => isReady);
-  if (ink.job || onShow.length === 0) {
+  const onShow = ink.job ? [] : ink.grids.filter(({isReady}) => isReady);
+  if (onShow.length === 0) {
     return null;
   }
   const untold = Array.from(ink.changed).filter(
-    entry => shownCount(entry) !== entry.asked,
+    entry => isKept(entry) !== Boolean(ink.told.isKept[entry.mark.id]),
   );
   const isUpdate = untold.length > 0;
-  const changes = isUpdate ? takeChanges(ink, untold) : [];
+  const changes = isUpdate ? [takeChange(ink, untold)] : [];
   const tiles = isUpdate ? dirtyTiles(onShow) : newTiles(scene);
   if (!isUpdate && tiles.length === 0) {
     return null;
@@ -85,7 +73,7 @@ export function takeInkJob(scene) {
   ink.job = {tiles, isUpdate, isPainted: false};
   return {
     changes,
-    newest: ink.asked.newest?.order,
+    newest: ink.told.newest?.mark.id,
     gridIds: ink.grids.map(({id}) => id),
     tiles: tiles.map(({rect, grid: {id, view, leastWidth}}) => ({
       gridId: id,

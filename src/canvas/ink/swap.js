@@ -3,23 +3,25 @@
 import {fitsInFrame} from '../skia/uploads';
 import {shrinkCutout} from './direct';
 import {dropGrids, showPainted} from './grids';
-import {shownCount} from './repaint';
+import {GONE, isKept, LEAVING, setState, TILED, WAITING} from './ink';
 
 // Puts what the background has painted on show. All of an update is swapped in
 // within one frame, so every tile of every grid always shows the same marks.
+//
+// The edit goes on while an update is painted. One that would now bring back a
+// mark that has gone, or take one that has returned, is never shown. The next
+// update paints on from it.
 
-/**
- * Whether the painted update would bring back a mark that has since gone from
- * the screen, or take one that has since returned. Its newest mark can do
- * neither, since that has images of its own.
- */
-const isOutdated = ink =>
-  Array.from(ink.changed).some(
-    entry =>
-      entry !== ink.asked.newest &&
-      (entry.asked !== entry.cached || entry === ink.newest) &&
-      entry.asked > 0 !== entry.isShown,
+function isOutdated({changed, told, newest}) {
+  // The newest mark has images of its own, which frames leave out once it goes.
+  const isOffScreen = entry =>
+    entry.state === GONE || (entry.state === LEAVING && entry === newest);
+  return Array.from(changed).some(entry =>
+    told.isKept[entry.mark.id]
+      ? isOffScreen(entry) && entry !== told.newest
+      : entry.state === TILED,
   );
+}
 
 function swapInUpdate(scene) {
   const {ink} = scene;
@@ -27,12 +29,13 @@ function swapInUpdate(scene) {
     .filter(({isReady}) => isReady)
     .forEach(grid => showPainted(scene, grid));
   ink.changed.forEach(entry => {
-    entry.cached = entry.asked;
-    if (entry.cached === shownCount(entry)) {
-      ink.changed.delete(entry);
+    if (ink.told.isKept[entry.mark.id]) {
+      setState(ink, entry, isKept(entry) ? TILED : LEAVING);
+    } else if (!isKept(entry)) {
+      setState(ink, entry, GONE);
     }
   });
-  ink.newest = ink.asked.newest;
+  ink.newest = ink.told.newest;
   ink.job = null;
   shrinkCutout(ink);
   scene.needsPaint = true;
@@ -56,7 +59,6 @@ function swapInNewGrids(scene) {
 export function swapInk(scene) {
   const {ink, uploads} = scene;
   if (ink.job?.isPainted && isOutdated(ink)) {
-    // The next update paints on from it.
     ink.job = null;
   } else if (fitsInFrame(uploads)) {
     if (ink.job?.isPainted) {
@@ -70,6 +72,4 @@ export function swapInk(scene) {
 
 /** Whether no mark is still waiting to be seen. */
 export const isInkShown = ({ink}) =>
-  Array.from(ink.changed).every(
-    entry => entry.isDirect || entry.cached >= shownCount(entry),
-  );
+  Array.from(ink.changed).every(({state}) => state !== WAITING);

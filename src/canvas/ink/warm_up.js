@@ -1,6 +1,6 @@
 'worklet';
 
-import {drawPiece, isCached, LAYERS, piecesOf} from '../marks/kinds';
+import {drawPiece, layerOf, piecesOf, SAMPLES} from '../marks/kinds';
 import {layInk} from '../marks/paint';
 import {isPhotoSharp} from '../photo/tiles';
 import {eraser} from '../tools/eraser';
@@ -8,17 +8,6 @@ import {eraser} from '../tools/eraser';
 // The GPU compiles a shader for each way of drawing when it first meets it,
 // which would stall the first stroke. So as an image opens, each frame draws one
 // sample where it cannot be seen.
-
-const wave = count =>
-  Array.from({length: count}, (_, at) => [20 * at, 20 * Math.sin(at)]).flat();
-
-// A dot, a level line, a sloping one, and curves of few and many spans are each
-// drawn another way.
-const POINTS = [[0, 0, 20, 0], ...[1, 2, 3, 6, 24].map(wave)];
-
-const SAMPLES = LAYERS.filter(isCached).flatMap(tool =>
-  POINTS.map(points => ({tool, color: 'red', width: 8, points})),
-);
 
 /** A Viewer has no tool, and draws no ink. The photo and the fingers come first. */
 export const needsWarmUp = scene =>
@@ -30,7 +19,7 @@ export const needsWarmUp = scene =>
 /** Draws the next sample within `bounds`, and with the last, the eraser's ring. */
 export function drawWarmUp(canvas, {ink, brush}, bounds) {
   const sample = SAMPLES[ink.warmedUp++];
-  layInk(canvas, sample.tool, brush, bounds, () =>
+  layInk(canvas, layerOf(sample), brush, bounds, () =>
     piecesOf(sample).forEach(piece => drawPiece(canvas, piece, brush, 0)),
   );
   if (ink.warmedUp === SAMPLES.length) {

@@ -81,6 +81,37 @@ export function hullOf(pairs, from, to) {
   return fromEdges(left, top, right, bottom);
 }
 
+/** Where the next span of a curve starts that may come within `gap` of a rect, or -1. */
+export function nextSpanNear(curve, from, {x, y, w, h}, gap) {
+  const left = x - gap;
+  const top = y - gap;
+  const right = x + w + gap;
+  const bottom = y + h + gap;
+  // With no JIT, a call for each span would cost more than all these comparisons.
+  for (let at = from; at < curve.length - 2; at += 6) {
+    let a = curve[at];
+    let b = curve[at + 2];
+    let c = curve[at + 4];
+    let d = curve[at + 6];
+    if (
+      (a >= left || b >= left || c >= left || d >= left) &&
+      (a <= right || b <= right || c <= right || d <= right)
+    ) {
+      a = curve[at + 1];
+      b = curve[at + 3];
+      c = curve[at + 5];
+      d = curve[at + 7];
+      if (
+        (a >= top || b >= top || c >= top || d >= top) &&
+        (a <= bottom || b <= bottom || c <= bottom || d <= bottom)
+      ) {
+        return at;
+      }
+    }
+  }
+  return -1;
+}
+
 /** Spans `first` up to `end`. `curve` is a start, then six numbers a span. */
 export function pieceOf(stroke, first, end) {
   const curve = stroke.points.slice(2 * first, 2 * first + 2);

@@ -1,9 +1,10 @@
 'worklet';
 
 import {overlaps} from '../geometry/rect';
+import {hullOf, nextSpanNear} from './curve';
 
 // Whether the eraser touches a curve. One swipe may test thousands of spans in a
-// frame, so this works on bare numbers and allocates nothing.
+// frame, so this works on bare numbers.
 
 // Straight steps per span: within 0.2% of the span's length of its curve.
 const MOST_STEPS = 12;
@@ -19,12 +20,6 @@ function cubicAt(curve, at, t) {
     t * t * t * curve[at + 6]
   );
 }
-
-const leastOf = (curve, at) =>
-  Math.min(curve[at], curve[at + 2], curve[at + 4], curve[at + 6]);
-
-const mostOf = (curve, at) =>
-  Math.max(curve[at], curve[at + 2], curve[at + 4], curve[at + 6]);
 
 /** Whether, on one axis, the range from a to b is within `gap` of c to d. */
 const isWithin = (a, b, c, d, gap) =>
@@ -63,19 +58,10 @@ const reachesInto = (ax, ay, bx, by, {x, y, w, h}, gap) =>
 
 /** Ink outside the swipe's `frame` or its own clip is hidden, and never hit. */
 function isSpanHit({mark, curve}, at, swipe, radius) {
-  const {from, to, reach, frame} = swipe;
+  const {reach, frame} = swipe;
   const gap = radius + reach;
-  const left = leastOf(curve, at);
-  const right = mostOf(curve, at);
-  if (!isWithin(left, right, from.x, to.x, gap)) {
-    return false;
-  }
-  const top = leastOf(curve, at + 1);
-  const bottom = mostOf(curve, at + 1);
-  if (!isWithin(top, bottom, from.y, to.y, gap)) {
-    return false;
-  }
-  const size = Math.max(right - left, bottom - top) / reach;
+  const {w, h} = hullOf(curve, at, at + 8);
+  const size = Math.max(w, h) / reach;
   const steps = Math.min(Math.floor(size / LEAST_STEP) + 1, MOST_STEPS);
   let ax = curve[at];
   let ay = curve[at + 1];
@@ -97,19 +83,12 @@ function isSpanHit({mark, curve}, at, swipe, radius) {
 
 /** Whether a swipe comes within its reach of the edge of a piece's ink. */
 export function isHit(piece, swipe, leastWidth) {
-  const {from, to, reach, frame} = swipe;
-  const {mark, curve, bounds} = piece;
-  if (
-    !reachesInto(from.x, from.y, to.x, to.y, bounds, reach + leastWidth) ||
-    !overlaps(frame, mark.clip ?? frame)
-  ) {
-    return false;
-  }
+  const {box, reach, frame} = swipe;
+  const {mark, curve} = piece;
   const radius = Math.max(mark.width, leastWidth) / 2;
-  for (let at = 0; at < curve.length - 2; at += 6) {
-    if (isSpanHit(piece, at, swipe, radius)) {
-      return true;
-    }
+  let at = nextSpanNear(curve, 0, box, radius + reach);
+  while (at >= 0 && !isSpanHit(piece, at, swipe, radius)) {
+    at = nextSpanNear(curve, at + 6, box, radius + reach);
   }
-  return false;
+  return at >= 0 && overlaps(frame, mark.clip ?? frame);
 }

@@ -4,6 +4,7 @@ import {rectOf} from '../geometry/rect';
 import {magnify} from '../geometry/viewport';
 import {planDirect} from '../ink/direct';
 import {aimGrids} from '../ink/grids';
+import {extendStopgap} from '../ink/stopgap';
 import {swapInk} from '../ink/swap';
 import {leastWidthAt} from '../marks/paint';
 import {savedScale} from '../output/sizes';
@@ -41,7 +42,8 @@ export function advance(scene, now) {
   }
   swapInk(scene);
   planDirect(scene);
+  const isExtending = extendStopgap(scene);
   const isUploading = !fitsInFrame(scene.uploads);
   scene.needsPaint = scene.needsPaint || isUploading;
-  return isMoving || !scene.isSharp || isUploading;
+  return isMoving || !scene.isSharp || isExtending || isUploading;
 }

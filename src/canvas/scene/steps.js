@@ -1,84 +1,92 @@
 'worklet';
 
-import {centreOf, contains, inflate, nearestIn, union} from '../geometry/rect';
+import {centreOf, contains, inflate, union} from '../geometry/rect';
 import {centreOn, rectToImage, scaleToFit} from '../geometry/viewport';
+import {spotsOf} from '../marks/kinds';
 import {glideTo, restingView} from '../touch/glide';
 
 // Undo and Redo are always seen. A step that is off screen waits in the scene's
-// `steps` while the view glides to it.
+// `steps` for its turn, in which the view glides to it.
 
-// A step's ink is judged by this many points along each of this many marks.
-const SPOTS_PER_MARK = 32;
+// A step's ink is judged by this many of its marks.
 const MOST_MARKS = 4;
-// Ink that is brought into view stays this clear of the screen's edges.
+// Ink that runs off the screen is seen only if it comes this far in.
 const MARGIN_PX = 24;
-// The glide, and a moment to see what is about to change.
-const WAIT_MS = 350;
-// A moment to see that it has changed, before the view moves on.
-const LINGER_MS = 150;
-
-function spotsAlong({points, clip}) {
-  const spans = points.length / 2 - 1;
-  return Array.from({length: SPOTS_PER_MARK}, (_, index) => {
-    const along = (spans * (index + 0.5)) / SPOTS_PER_MARK;
-    const [from, to] = [2 * Math.floor(along), 2 * Math.ceil(along)];
-    const mix = (a, b) => points[a] + (points[b] - points[a]) * (along % 1);
-    const spot = {x: mix(from, to), y: mix(from + 1, to + 1)};
-    return clip ? nearestIn(clip, spot) : spot;
-  });
-}
+// The steps that wait share this time, from the last tap on.
+const TURNS_MS = 480;
+// Within a turn: when the glide ends, and when the ink changes.
+const GLIDE_SHARE = 0.5;
+const CHANGE_SHARE = 0.7;
 
 /** A few image points on a step's ink. Its bounds can be in view with none of it. */
-export function spotsOf({added, removed}) {
+export function spotsOfStep({added, removed}) {
   const marks = [...added, ...removed];
   const stride = Math.ceil(marks.length / MOST_MARKS);
-  return marks.filter((_, index) => index % stride === 0).flatMap(spotsAlong);
+  return marks.filter((_, index) => index % stride === 0).flatMap(spotsOf);
 }
 
-/** The glide that brings `spots` into view, or null if some are there. */
-function glideToSpots(scene, spots) {
+function isSeen(spots, {area}, view) {
+  const [whole, middle] = [area, inflate(area, -MARGIN_PX)].map(part =>
+    rectToImage(view, part),
+  );
+  return (
+    spots.some(spot => contains(middle, spot)) ||
+    spots.every(spot => contains(whole, spot))
+  );
+}
+
+/** The glide that brings `spots` into view, or null if they are seen. */
+function glideToSpots(scene, spots, ms) {
   const {limits, view, gesture} = scene;
-  if (spots.length === 0 || !view || gesture?.isOnCanvas) {
+  if (!view || gesture?.isOnCanvas) {
     return null;
   }
   const rest = restingView(scene);
-  const seen = [view, rest].map(shown => rectToImage(shown, limits.area));
-  if (spots.some(spot => seen.every(part => contains(part, spot)))) {
+  if (isSeen(spots, limits, view) && isSeen(spots, limits, rest)) {
     return null;
   }
   const bounds = spots.map(spot => ({...spot, w: 0, h: 0})).reduce(union);
   const fit = scaleToFit(bounds, inflate(limits.area, -MARGIN_PX));
   const scale = Math.min(rest.scale, Math.max(fit, limits.least));
-  return glideTo(view, centreOn(limits, centreOf(bounds), scale));
+  return glideTo(view, centreOn(limits, centreOf(bounds), scale), ms);
 }
 
 /** Makes the changes that are due. Returns whether it has set the view gliding. */
 export function takeDueSteps(scene, now) {
-  while (now >= scene.steps[0]?.dueAt) {
-    const [step, next] = scene.steps;
-    const glide = step.isAimedAt ? null : glideToSpots(scene, step.spots);
+  const {steps, glide: before} = scene;
+  while (now >= steps[0]?.dueAt) {
+    const [step, next] = steps;
+    const turn = (steps[steps.length - 1].endsBy - now) / steps.length;
+    const glide =
+      !step.turnEnds &&
+      glideToSpots(scene, step.spots, Math.max(turn * GLIDE_SHARE, 1));
     if (glide) {
       scene.glide = glide;
-      Object.assign(step, {isAimedAt: true, dueAt: now + WAIT_MS});
-      return true;
-    }
-    scene.steps.shift().change();
-    if (next && step.isAimedAt) {
-      next.dueAt = now + LINGER_MS;
+      step.dueAt = now + turn * CHANGE_SHARE;
+      step.turnEnds = now + turn;
+    } else {
+      steps.shift().change();
+      Object.assign(next ?? {}, {dueAt: step.turnEnds});
     }
   }
-  return false;
+  return scene.glide !== before;
 }
 
 /** For when a new layout or crop box may have sent the view elsewhere. */
 export function aimAgain({steps}) {
-  steps.forEach(step => Object.assign(step, {isAimedAt: false, dueAt: 0}));
+  steps.forEach(step => Object.assign(step, {dueAt: 0, turnEnds: 0}));
 }
 
 /** Calls `change` once some of `spots` are in view, after any step before it. */
-export function showStep(scene, spots, change) {
+export function showStep(scene, spots, change, now) {
   if (scene.steps.length > 0 || glideToSpots(scene, spots)) {
-    scene.steps.push({spots, change, isAimedAt: false, dueAt: 0});
+    scene.steps.push({
+      spots,
+      change,
+      endsBy: now + TURNS_MS,
+      dueAt: 0,
+      turnEnds: 0,
+    });
   } else {
     change();
   }

@@ -23,12 +23,18 @@ export function withDisposal(object, read) {
   }
 }
 
-/** A white surface in ordinary memory. */
-export function makeSurface(Skia, {width, height}) {
+/** A surface in ordinary memory, which Skia hands over transparent. */
+export function makeClearSurface(Skia, {width, height}) {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) {
     throw new Error('there is not enough memory');
   }
+  return surface;
+}
+
+/** The same in white. */
+export function makeSurface(Skia, size) {
+  const surface = makeClearSurface(Skia, size);
   surface.getCanvas().clear(Skia.Color('white'));
   return surface;
 }

@@ -10,7 +10,7 @@ import {
   union,
 } from '../geometry/rect';
 import {rectToImage} from '../geometry/viewport';
-import {addPiece, clearMark, setTip, startMark} from '../ink/ink';
+import {addPiece, clearMark, keepMark, setTip, startMark} from '../ink/ink';
 import {piecesOf} from '../marks/kinds';
 import {areaInSight} from './in_sight';
 
@@ -89,11 +89,10 @@ function cancel(scene, {mark}) {
 }
 
 function up(scene, drag) {
-  const {mark, pieces} = drag;
+  const {pieces} = drag;
   if (pieces.length > 0) {
-    setTip(scene, []);
-    pieces.forEach(piece => addPiece(scene, mark, piece));
-    scene.outbox.push({mark});
+    pieces.forEach(piece => addPiece(scene, piece));
+    keepMark(scene);
   } else {
     cancel(scene, drag);
   }

@@ -1,8 +1,8 @@
 'worklet';
 
-import {between, contains, inflate} from '../geometry/rect';
+import {between, contains, inflate, overlaps} from '../geometry/rect';
 import {toImage} from '../geometry/viewport';
-import {flagMarks, leastWidthOf, marksNear} from '../ink/ink';
+import {cancelErase, eraseMark, keepErase, marksNear} from '../ink/ink';
 import {isCover, isHit, isTint, layerOf} from '../marks/kinds';
 import {outline} from './outline';
 
@@ -10,34 +10,32 @@ import {outline} from './outline';
 // on it and takes no stroke, so that nothing is bared by the way.
 
 const REACH_PX = 12;
-// For each move and each frame. On heavy ink, the rest waits for the next.
-const BUDGET_MS = 2;
+// For each frame. On heavy ink, the rest waits for the next.
+const BUDGET_MS = 3;
+const MARKS_PER_CHECK = 4;
 
 const isUnder = (cover, {mark}, {to}) =>
-  cover && isTint(layerOf(mark)) && contains(cover.bounds, to);
+  isTint(layerOf(mark)) && contains(cover.bounds, to);
 
 /** Hides what the waiting swipes touch, until the time is `deadline`. */
-function erase(scene, {cover, waiting, erasedIds}, deadline) {
-  const leastWidth = leastWidthOf(scene);
-  while (waiting.length > 0) {
+function erase(scene, {cover, waiting}, deadline) {
+  const {leastWidth} = scene.ink;
+  while (waiting.length > 0 && Date.now() < deadline) {
     const swipe = waiting[0];
-    const {from, to, reach} = swipe;
-    swipe.untested =
-      swipe.untested ??
-      marksNear(scene, inflate(between(from, to), reach + leastWidth));
-    const next = swipe.untested.pop();
-    if (!next) {
-      waiting.shift();
-    } else if (
-      !isUnder(cover, next, swipe) &&
-      next.pieces.some(piece => isHit(piece, swipe, leastWidth))
-    ) {
-      erasedIds.push(next.mark.id);
-      flagMarks(scene, [next.mark.id], {isUnderEraser: true});
-      scene.needsPaint = true;
+    const near = inflate(swipe.box, swipe.reach + leastWidth);
+    const isTaken = piece =>
+      overlaps(piece.bounds, near) && isHit(piece, swipe, leastWidth);
+    swipe.untested = swipe.untested ?? marksNear(scene, near);
+    for (const next of swipe.untested.splice(-MARKS_PER_CHECK)) {
+      if (
+        next.pieces.some(isTaken) &&
+        !(cover && isUnder(cover, next, swipe))
+      ) {
+        eraseMark(scene, next);
+      }
     }
-    if (Date.now() >= deadline) {
-      return;
+    if (swipe.untested.length === 0) {
+      waiting.shift();
     }
   }
 }
@@ -47,45 +45,38 @@ function hold(scene, erasing, now) {
   return erasing.waiting.length > 0;
 }
 
-function move(scene, erasing, finger, now) {
+function move(scene, erasing, finger) {
   const {view, limits} = scene;
+  const [from, to] = [erasing.finger, finger].map(at => toImage(view, at));
   erasing.waiting.push({
-    from: toImage(view, erasing.finger),
-    to: toImage(view, finger),
+    from,
+    to,
+    box: between(from, to),
     reach: REACH_PX / view.scale,
     frame: limits.frame,
     untested: null,
   });
   erasing.finger = finger;
-  hold(scene, erasing, now);
 }
 
-function down(scene, finger, now) {
+function down(scene, finger) {
   const start = toImage(scene.view, finger);
   const cover =
     contains(scene.limits.frame, start) &&
     marksNear(scene, between(start, start))
       .filter(({mark}) => isCover(mark))
       .pop();
-  const erasing = {cover, finger, waiting: [], erasedIds: []};
-  move(scene, erasing, finger, now);
+  const erasing = {cover, finger, waiting: []};
+  move(scene, erasing, finger);
   return erasing;
 }
 
 function up(scene, erasing) {
-  const {cover, erasedIds} = erasing;
   erase(scene, erasing, Infinity);
-  if (cover && erasedIds.length === 0) {
-    erasedIds.push(cover.mark.id);
+  if (erasing.cover && scene.ink.underEraser.size === 0) {
+    eraseMark(scene, erasing.cover);
   }
-  flagMarks(scene, erasedIds, {isKept: false, isUnderEraser: false});
-  if (erasedIds.length > 0) {
-    scene.outbox.push({erasedIds});
-  }
-}
-
-function cancel(scene, {erasedIds}) {
-  flagMarks(scene, erasedIds, {isUnderEraser: false});
+  keepErase(scene);
 }
 
 function draw(canvas, {brush: {paint}}, erasing) {
@@ -97,4 +88,12 @@ function draw(canvas, {brush: {paint}}, erasing) {
   }
 }
 
-export const eraser = {label: 'Eraser', down, move, hold, up, cancel, draw};
+export const eraser = {
+  label: 'Eraser',
+  down,
+  move,
+  hold,
+  up,
+  cancel: cancelErase,
+  draw,
+};

@@ -2,7 +2,7 @@
 
 import {distance, overlaps} from '../geometry/rect';
 import {toImage} from '../geometry/viewport';
-import {addPiece, clearMark, setTip, startMark} from '../ink/ink';
+import {addPiece, clearMark, keepMark, setTip, startMark} from '../ink/ink';
 import {pieceOf, spanCount, SPANS_PER_PIECE} from '../marks/curve';
 import {recogniseShape} from '../shapes/recognise';
 import {areaInSight} from './in_sight';
@@ -22,7 +22,7 @@ const HOLD_MS = 500;
 function addSpans(scene, drawing, end) {
   const {stroke, added} = drawing;
   const piece = pieceOf(stroke, added, end);
-  addPiece(scene, stroke, piece);
+  addPiece(scene, piece);
   drawing.added = end;
   drawing.shows = drawing.shows || overlaps(piece.bounds, stroke.clip);
 }
@@ -100,12 +100,11 @@ function cancel(scene, {stroke}) {
 
 function up(scene, drawing) {
   const count = spanCount(drawing.stroke);
-  setTip(scene, []);
   while (drawing.added < count) {
     addSpans(scene, drawing, Math.min(drawing.added + SPANS_PER_PIECE, count));
   }
   if (drawing.shows) {
-    scene.outbox.push({mark: drawing.stroke});
+    keepMark(scene);
   } else {
     cancel(scene, drawing);
   }

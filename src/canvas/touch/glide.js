@@ -38,8 +38,10 @@ export function moveView(scene, view, now) {
 }
 
 /** Null if there is nowhere to go. Its clock starts with its first frame. */
-export const glideTo = (from, to) =>
-  sameView(from, to) ? null : {from, to, drift: STILL, isFling: false};
+export const glideTo = (from, to, ms) =>
+  sameView(from, to)
+    ? null
+    : {from, to, ms: ms ?? SETTLE_MS, drift: STILL, isFling: false};
 
 export function toggleZoom({limits, view}, tap) {
   const {oneX} = limits;
@@ -74,16 +76,16 @@ export function letGo({limits, view}, gesture, now) {
   }
   // A cubic ease-out starts at three times its mean speed.
   const drift = {x: (x * FLING_MS) / 3, y: (y * FLING_MS) / 3};
-  return {from: view, to, drift, isFling: true, startedAt: now};
+  return {from: view, to, ms: SETTLE_MS, drift, isFling: true, startedAt: now};
 }
 
 const shareLeft = (elapsed, ms) => Math.max(0, 1 - elapsed / ms) ** 3;
 
-function viewAfter({from, to, drift}, limits, elapsed) {
+function viewAfter({from, to, ms, drift}, limits, elapsed) {
   const flown = 1 - shareLeft(elapsed, FLING_MS);
   const flung = shifted(to, {x: drift.x * flown, y: drift.y * flown});
   const {scale, x, y} = confine(limits, flung, limits.area);
-  const left = shareLeft(elapsed, SETTLE_MS);
+  const left = shareLeft(elapsed, ms);
   return {
     scale: scale + (from.scale - to.scale) * left,
     x: x + (from.x - to.x) * left,

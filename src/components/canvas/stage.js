@@ -76,33 +76,43 @@ function askForInk(stage) {
   }
 }
 
-/** Returns whether another frame is due. */
-function runFrame(stage) {
+function fail(stage, error) {
+  stage.hasFailed = true;
   try {
-    const now = Date.now();
-    const wantsAnother = advance(stage.scene, now);
-    if (stage.scene.needsPaint || needsWarmUp(stage.scene)) {
-      present(stage);
-    }
-    askForDetail(stage, now);
-    askForInk(stage);
-    emptyOutbox(stage);
-    return wantsAnother || needsWarmUp(stage.scene);
-  } catch (error) {
-    // Uncaught, it would end the app. What a finger is doing is kept too.
-    stage.hasFailed = true;
+    // What a finger is doing is kept too, unless that is what throws.
     interrupt(stage.scene);
+  } catch {}
+  emptyOutbox(stage);
+  tell(stage, 'failure', {message: error.message});
+}
+
+/** Gives what `work` gives. What it throws would end the app, so the stage fails. */
+function guarded(stage, work) {
+  try {
+    const result = work(stage, Date.now());
     emptyOutbox(stage);
-    tell(stage, 'failure', {message: error.message});
+    return result;
+  } catch (error) {
+    fail(stage, error);
     return false;
   }
 }
 
+/** Returns whether another frame is due. */
+function runFrame(stage, now) {
+  const wantsAnother = advance(stage.scene, now);
+  if (stage.scene.needsPaint || needsWarmUp(stage.scene)) {
+    present(stage);
+  }
+  askForDetail(stage, now);
+  askForInk(stage);
+  return wantsAnother || needsWarmUp(stage.scene);
+}
+
 function requestFrame(stage) {
   function onFrame() {
-    stage.frameRequest = runFrame(stage)
-      ? requestAnimationFrame(onFrame)
-      : null;
+    const isDue = !stage.hasFailed && guarded(stage, runFrame);
+    stage.frameRequest = isDue ? requestAnimationFrame(onFrame) : null;
   }
   stage.frameRequest = stage.frameRequest ?? requestAnimationFrame(onFrame);
 }
@@ -110,12 +120,13 @@ function requestFrame(stage) {
 /** Calls `change(scene, now)`, then sees to whatever that has made due. */
 export function perform(stage, change) {
   if (stage) {
-    change(stage.scene, Date.now());
-    if (stage.scene.view && !stage.hasFailed) {
-      askForInk(stage);
-      requestFrame(stage);
-    }
-    emptyOutbox(stage);
+    guarded(stage, ({scene}, now) => {
+      change(scene, now);
+      if (scene.view && !stage.hasFailed) {
+        askForInk(stage);
+        requestFrame(stage);
+      }
+    });
   }
 }
 

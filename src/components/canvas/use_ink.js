@@ -1,7 +1,8 @@
 import {useEffect, useRef} from 'react';
 import {changeInk} from '../../canvas/ink/ink';
 import {receiveInk} from '../../canvas/ink/repaint';
-import {showStep, spotsOf} from '../../canvas/scene/steps';
+import {showStep, spotsOfStep} from '../../canvas/scene/steps';
+import {pack, unpack} from './packing';
 
 const idsOf = marks => marks.map(({id}) => id);
 
@@ -13,15 +14,19 @@ export function followMarkup(markup, firstOwnId, changeScene) {
   const sent = new Set();
   function follow(step) {
     const {added, removed, mustBeSeen} = step;
-    const spots = mustBeSeen ? spotsOf(step) : [];
+    const spots = mustBeSeen ? spotsOfStep(step) : [];
     const unknown = added.filter(
       mark => mark.id < firstOwnId && !sent.has(mark),
     );
     unknown.forEach(mark => sent.add(mark));
-    const change = {unknown, added: idsOf(added), removed: idsOf(removed)};
-    changeScene(scene => {
+    const change = pack({
+      unknown,
+      added: idsOf(added),
+      removed: idsOf(removed),
+    });
+    changeScene((scene, now) => {
       'worklet';
-      showStep(scene, spots, () => changeInk(scene, change));
+      showStep(scene, spots, () => changeInk(scene, unpack(change)), now);
     });
   }
   follow({added: markup.marks, removed: []});
