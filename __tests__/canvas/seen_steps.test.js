@@ -1,4 +1,5 @@
-import {toScreen} from '../../src/canvas/geometry/viewport';
+import {toImage, toScreen} from '../../src/canvas/geometry/viewport';
+import {PEN_COLORS} from '../../src/utils/pen';
 import {line, openCanvas} from './replay';
 
 function openLongPage() {
@@ -65,6 +66,66 @@ test('two quick taps show each step in turn', () => {
     ['ink', 'bare'],
     ['ink', 'bare'],
   ]);
+});
+
+test('after eight quick taps each step was seen, and the view is soon still', () => {
+  const canvas = openLongPage();
+  const rows = Array.from({length: 8}, (_, at) => 200 + 900 * at);
+  rows.forEach(() => [canvas.underline(), canvas.scrollBy(900)]);
+  const seen = rows.map(() => new Set());
+  function watch(ms) {
+    for (let left = ms; left > 0; left -= 16) {
+      canvas.wait(16);
+      const {y} = toImage(canvas.scene.view, {x: 0, y: 200});
+      const at = rows.findIndex(row => Math.abs(row - y) < 30);
+      seen[at]?.add(canvas.shownAt(rows[at]));
+    }
+  }
+  rows.forEach((_, tap) => [canvas.press('undo'), watch(tap < 7 ? 96 : 496)]);
+  expect(canvas.frame()).toBe(false);
+  expect(seen).toEqual(rows.map(() => new Set(['ink', 'bare'])));
+});
+
+test('a finger that lands finds every waiting step made', () => {
+  const canvas = openLongPage();
+  canvas.underline();
+  canvas.swipe(line([100, 100], [300, 100]));
+  canvas.scrollBy(3000);
+  canvas.press('undo');
+  canvas.press('undo');
+  canvas.scrollBy(-3000);
+  expect([100, 200].map(canvas.shownAt)).toEqual(['bare', 'bare']);
+});
+
+test.each(['pen', 'cover'])(
+  'a %s mark with 5 px at the edge is brought in first',
+  tool => {
+    const canvas = openLongPage();
+    canvas.pickUp(tool, {color: PEN_COLORS.red});
+    canvas.swipe(line([100, 150], [300, 250]));
+    canvas.scrollBy(245);
+    canvas.press('undo');
+    expect(canvas.watch(600, 200)).toEqual([['ink', 'bare']]);
+  },
+);
+
+test('a mark that is whole at the edge goes at once', () => {
+  const canvas = openLongPage();
+  canvas.underline();
+  canvas.scrollBy(188);
+  const {view} = canvas.scene;
+  canvas.press('undo');
+  expect(canvas.watch(400, 200)).toEqual([['bare']]);
+  expect(canvas.scene.view).toBe(view);
+});
+
+test('a zoom into the corner of a cover has it in view', () => {
+  const canvas = openCanvas();
+  canvas.press('chooseTool', 'cover');
+  canvas.swipe(line([50, 50], [350, 350]));
+  canvas.zoomBy({x: 340, y: 60}, 4);
+  canvas.press('undo');
+  expect(canvas.scene.steps).toEqual([]);
 });
 
 test('a step that is partly in view shows at once, and moves nothing', () => {

@@ -96,7 +96,7 @@ const Markup = types
       accept(action) {
         if (action.mark) {
           takeStep({added: [action.mark]});
-          self.next_id = Number(action.mark.id) + 1;
+          self.next_id = action.mark.id + 1;
         } else if (action.erasedIds) {
           erase(new Set(action.erasedIds));
         } else if (action.tidied) {
