@@ -122,7 +122,7 @@ test('Details edits an item, asks before dropping changes, and deletes it', asyn
   });
   await app.tap('save');
   await app.byText(/moved to .?Travel/i).waitFor();
-  await named(app, 'crumb', 'All categories').tap();
+  await named(app, 'crumb', 'All').tap();
   await expectRows(app, 'item-row', [/^Edited example\.net A note /]);
   await expectRows(app, 'category-chip', [/Research 0/, /Travel 1/]);
 

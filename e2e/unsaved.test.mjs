@@ -51,7 +51,7 @@ test('a batch keeps its category through a kill, and the rest are saved with the
   const app = await openApp(t);
   await addLink(app, {url: 'example.org', path: ['Recipes']});
   await addLink(app, {url: 'example.net', path: ['Work']});
-  await named(app, 'crumb', 'All categories').tap();
+  await named(app, 'crumb', 'All').tap();
   await named(app, 'category-chip', 'Recipes').tap();
   await chooseImage(app, filesOf(3));
   await app.tap('editor-save');

@@ -1,7 +1,7 @@
 import '../support/phone';
 import {act, renderHook} from '@testing-library/react-native';
 import Repository from '../../src/api/archive/Repository';
-import {useStoredUri} from '../../src/components/cells/use_stored_uri';
+import {useStoredUri} from '../../src/components/cells/item_picture';
 
 /** Renders the hook as a recycled row does. The test answers each loan. */
 function renderRow(firstPath) {

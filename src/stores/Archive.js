@@ -114,12 +114,6 @@ const Archive = types
 
       searchEverywhere: () => self.show({category_id: null, type: null}),
 
-      /** The words stay if they find anything once the other filters are gone. */
-      clearFilters: () =>
-        self.listing.hidden_count > 0
-          ? self.searchEverywhere()
-          : self.showCategory(null),
-
       typeSearch(text) {
         self.search = text;
         clearTimeout(self.search_timer);

@@ -6,6 +6,10 @@ export const formatDate = time => dayjs(time).format('D MMM YYYY');
 
 export const formatMoment = time => dayjs(time).format('D MMM YYYY, HH:mm');
 
+/** Whether `text` is only what `formatMoment` gives, numbered or not. */
+export const isMoment = text =>
+  /^\d\d? [A-Z][a-z]{2} \d{4}, \d\d:\d\d( \(\d+\))?$/.test(text);
+
 export const formatSize = ({width, height}) => `${width} × ${height} px`;
 
 export const formatNumber = number =>

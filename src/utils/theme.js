@@ -48,7 +48,7 @@ export const VIEWER_PALETTE = {
 
 export const FONTS = {regular: 'Inter-Regular', bold: 'Inter-Bold'};
 
-export const TEXT_SIZES = {title: 18, body: 15, small: 13, tab: 12};
+export const TEXT_SIZES = {title: 18, row: 16, body: 15, small: 13, tiny: 12};
 
 export const SIZES = {
   gutter: 12,

@@ -21,6 +21,9 @@ import {
   thumbnailFrame,
 } from './sizes';
 
+// How far rounding may move the end of a reduced image's thumbnail.
+const ROUNDING_PX = 4;
+
 export const longAxisOf = ({w, h}) => (h > w ? DOWN : ACROSS);
 
 /** A rect around the ink of each mark that shows in the frame. */
@@ -95,8 +98,25 @@ export function screenfulAt(frame, inked) {
   return {...screenful, [start]: at};
 }
 
-/** The rect of a stored image that its thumbnail shows. */
+/** The rect of a stored image that its thumbnail holds. */
 export function thumbnailAreaOf(image) {
-  const [start] = longAxisOf(rectOf(image));
-  return {...thumbnailFrame(image), [start]: image.thumbStart ?? 0};
+  const whole = rectOf(image);
+  const [start, length] = longAxisOf(whole);
+  const area = thumbnailFrame(image);
+  const last = whole[length] - area[length];
+  return {...area, [start]: Math.min(image.thumbStart ?? 0, last)};
+}
+
+/** Which part of its thumbnail a shorter place shows: from 0, the top, to 1. */
+export function thumbnailPositionOf(image) {
+  const {width, height, thumbStart} = image;
+  const {y, h} = thumbnailAreaOf(image);
+  if (!thumbStart || height <= width) {
+    return 0;
+  }
+  if (h === height) {
+    return Math.min(1, thumbStart / (height - width));
+  }
+  // A screenful has what matters in its middle, unless the page ends first.
+  return y + h < height - ROUNDING_PX ? 0.5 : 1;
 }

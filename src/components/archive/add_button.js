@@ -1,8 +1,24 @@
 import {StyleSheet} from 'react-native';
+import Editor from '../../stores/Editor';
 import usePalette from '../controls/use_palette';
 import IconButton from '../header/icon_button';
 import {ask} from '../sheets/ask';
-import {ADD_CHOICES} from './add_choices';
+
+/** The two ways to add an item. */
+export const ADD_CHOICES = [
+  {
+    id: 'add-image',
+    icon: 'image',
+    label: 'Add image',
+    start: () => Editor.importImage(),
+  },
+  {
+    id: 'add-link',
+    icon: 'link',
+    label: 'Add link',
+    start: () => Editor.addLink(),
+  },
+];
 
 const DIAMETER = 56;
 const MARGIN = 16;

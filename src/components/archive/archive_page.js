@@ -2,16 +2,42 @@ import {observer} from 'mobx-react-lite';
 import {Keyboard, StyleSheet} from 'react-native';
 import Archive from '../../stores/Archive';
 import Selection from '../../stores/Selection';
+import Settings from '../../stores/Settings';
 import {formatNumber} from '../../utils/format';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
 import Page from '../frame/page';
-import {attempt} from '../sheets/ask';
-import SortButton from './sort_button';
+import IconButton from '../header/icon_button';
+import {ask, attempt} from '../sheets/ask';
+
+const ORDERS = {new: 'Newest first', old: 'Oldest first', title: 'Title A–Z'};
+
+const chooseOrder = () =>
+  ask({
+    title: 'Sort by',
+    choices: Object.entries(ORDERS).map(([id, label]) => ({
+      id,
+      label,
+      selected: id === Settings.sort,
+      testID: `sort-${id}`,
+      action: () => attempt('The order was not remembered', Archive.sortBy(id)),
+    })),
+  });
+
+const SortButton = observer(function SortButton() {
+  return (
+    <IconButton
+      icon="sort"
+      label={`Sort: ${ORDERS[Settings.sort]}`}
+      testID="sort"
+      onPress={chooseOrder}
+    />
+  );
+});
 
 const TextButton = ({label, ...props}) => (
   <Tappable style={styles.button} {...props}>
-    <Label bold inBar style={styles.label}>
+    <Label inBar style={styles.label}>
       {label}
     </Label>
   </Tappable>
@@ -26,7 +52,7 @@ const toggleAll = () =>
   attempt('The items were not selected', Selection.toggleAll());
 
 /** Archive's page, whose header changes while rows are being selected. */
-export default observer(function ArchivePage({children}) {
+export default observer(function ArchivePage({bars, children}) {
   const isEmpty = Archive.listing.count === 0;
   const header = Archive.is_selecting
     ? {
@@ -59,7 +85,11 @@ export default observer(function ArchivePage({children}) {
         ),
         right: <SortButton />,
       };
-  return <Page {...header}>{children}</Page>;
+  return (
+    <Page {...header} bars={bars}>
+      {children}
+    </Page>
+  );
 });
 
 const styles = StyleSheet.create({

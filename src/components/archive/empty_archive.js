@@ -2,20 +2,48 @@ import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
 import Archive from '../../stores/Archive';
 import Categories from '../../stores/Categories';
+import {countOf} from '../../utils/format';
 import Button from '../controls/button';
 import {FullNotice} from '../controls/notice';
 import {restoreBackup} from '../settings/backup_actions';
-import {ADD_BUTTON_ROOM} from './add_button';
-import {ADD_CHOICES} from './add_choices';
+import {ADD_BUTTON_ROOM, ADD_CHOICES} from './add_button';
 
-function whyNoMatches({query: {categoryId, type, search}, hidden_count}) {
+/** What to say when the filters leave nothing, and the one button that helps. */
+function describeMiss({query: {categoryId, type, search}, hidden_count}) {
   const place = categoryId ? Categories.fullName(categoryId) : 'your archive';
-  if (!search) {
-    return `There are no ${type}s in ${place}.`;
+  if (hidden_count > 0) {
+    return {
+      message: `No ${type ?? 'item'} in ${place} has these words, but other items do.`,
+      button: {
+        label: `Show ${countOf(hidden_count, 'match', 'matches')}`,
+        testID: 'search-everywhere',
+        onPress: () => Archive.searchEverywhere(),
+      },
+    };
   }
-  return hidden_count > 0
-    ? `No ${type ?? 'item'} in ${place} has these words, but other items do.`
-    : 'No title, note or address has these words. Try fewer, or shorter ones.';
+  const named = Categories.namedBy(search);
+  if (named.length > 0) {
+    return {
+      icon: 'category',
+      title: countOf(named.length, 'category matches', 'categories match'),
+      message: 'No item has these words.',
+      button: {
+        label: `Open ${Categories.shortName(named[0].id)}`,
+        testID: 'open-category',
+        onPress: () => Archive.showCategory(named[0].id),
+      },
+    };
+  }
+  return {
+    message: search
+      ? 'No item has these words. Try fewer, or shorter ones.'
+      : `There are no ${type}s in ${place}.`,
+    button: {
+      label: 'Clear filters',
+      testID: 'clear-filters',
+      onPress: () => Archive.showCategory(null),
+    },
+  };
 }
 
 /** Says why the list has no rows, and offers the way on. */
@@ -61,17 +89,14 @@ export default observer(function EmptyArchive() {
       </FullNotice>
     );
   }
+  const {button, ...words} = describeMiss(Archive.listing);
   return (
     <FullNotice
       style={styles.clear}
       icon="search"
       title="No matches"
-      message={whyNoMatches(Archive.listing)}>
-      <Button
-        label="Clear filters"
-        testID="clear-filters"
-        onPress={() => Archive.clearFilters()}
-      />
+      {...words}>
+      <Button {...button} />
     </FullNotice>
   );
 });

@@ -1,9 +1,13 @@
 import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Archive from '../../stores/Archive';
-import {SIZES} from '../../utils/theme';
+import {BAR_TEXT_SCALE, SIZES} from '../../utils/theme';
+import Icon from '../controls/icon';
+import Input from '../controls/input';
 import Pill from '../controls/pill';
-import SearchBox from './search_box';
+import usePalette from '../controls/use_palette';
+import IconButton from '../header/icon_button';
 
 const TYPES = [
   {type: null, label: 'All'},
@@ -11,9 +15,52 @@ const TYPES = [
   {type: 'link', label: 'Links'},
 ];
 
-export default observer(function FilterBar() {
+/** Once it has words, its icon gives them its room. */
+const SearchBox = observer(function SearchBox() {
+  const {accent, input} = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const isEmpty = Archive.search === '';
   return (
-    <View style={styles.bar}>
+    <View style={[styles.box, !isEmpty && styles.filledBox]}>
+      <View
+        style={[
+          styles.pill,
+          {backgroundColor: input, borderColor: isFocused ? accent : input},
+        ]}>
+        {isEmpty && <Icon name="search" size={16} tone="muted" />}
+      </View>
+      <Input
+        role="searchbox"
+        aria-label="Search the archive"
+        placeholder="Search"
+        returnKeyType="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        testID="search"
+        value={Archive.search}
+        style={[styles.input, isEmpty && styles.afterIcon]}
+        onChangeText={Archive.typeSearch}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+      />
+      {!isEmpty && (
+        <IconButton
+          icon="close"
+          size={16}
+          tone="muted"
+          label="Clear search"
+          testID="search-clear"
+          onPress={() => Archive.show({search: ''})}
+        />
+      )}
+    </View>
+  );
+});
+
+export default observer(function FilterBar({style}) {
+  return (
+    <View style={[styles.bar, style]}>
       <SearchBox />
       <View role="radiogroup" aria-label="Type" style={styles.types}>
         {TYPES.map(({type, label}) => (
@@ -32,15 +79,37 @@ export default observer(function FilterBar() {
 });
 
 const styles = StyleSheet.create({
-  // The types move to a second line when the search needs the whole first one.
+  // The types move to a second line where they leave the search too little room.
   bar: {
-    minHeight: SIZES.bar,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 8,
+    columnGap: 6,
     paddingHorizontal: SIZES.gutter,
-    paddingVertical: 3,
   },
-  types: {flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  types: {flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 4},
+  box: {flexGrow: 1, flexBasis: 96, flexDirection: 'row', alignItems: 'center'},
+  filledBox: {flexBasis: 136},
+  // As tall as a pill, behind a target as tall as a thumb.
+  pill: {
+    position: 'absolute',
+    top: 5,
+    right: 0,
+    bottom: 5,
+    left: 0,
+    justifyContent: 'center',
+    paddingLeft: 10,
+    borderWidth: 1,
+    borderRadius: 999,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.target,
+    paddingVertical: 0,
+    paddingLeft: 14,
+    paddingRight: 0,
+    position: 'relative',
+  },
+  afterIcon: {paddingLeft: 32},
 });

@@ -1,38 +1,55 @@
+import {useEffect, useMemo, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {thumbnailFrame} from '../../canvas/output/sizes';
-import {SIZES} from '../../utils/theme';
-import Icon from '../controls/icon';
+import {thumbnailAreaOf, thumbnailPositionOf} from '../../canvas/output/plan';
+import Archive from '../../stores/Archive';
 import usePalette from '../controls/use_palette';
-import {useStoredUri} from './use_stored_uri';
 
-// Taller than wide, as most screenshots are.
-const FRAME = {width: 80, height: 102};
-const LINK_SIDE = 56;
+/** An address for an `<Image>`; null until it is ready, or if the file is gone. */
+export function useStoredUri(path) {
+  // New for each change of path, so that a recycled row, which still has the
+  // last item's state, shows neither its picture nor a released address.
+  const request = useMemo(() => ({path}), [path]);
+  const [answer, setAnswer] = useState(null);
 
-/** All of an image's thumbnail, as large as fits, in the middle of the frame. */
-function fitted(image) {
-  const {w, h} = thumbnailFrame(image);
-  const ratio = w / h;
-  const fittedWidth = Math.min(FRAME.width, FRAME.height * ratio);
-  return {
-    width: fittedWidth,
-    height: fittedWidth / ratio,
-    marginHorizontal: (FRAME.width - fittedWidth) / 2,
-  };
+  useEffect(() => {
+    if (!request.path) {
+      return;
+    }
+    let isWanted = true;
+    const loan = Archive.openImageUri(request.path).catch(() => null);
+    loan.then(file => isWanted && file && setAnswer({request, uri: file.uri}));
+    return () => {
+      isWanted = false;
+      loan.then(file => file?.release());
+    };
+  }, [request]);
+
+  return answer?.request === request ? answer.uri : null;
 }
 
-/** An image's whole thumbnail, or the mark of a link. */
-export default function ItemPicture({item: {image}}) {
+/** Where a thumbnail lies in a place that is `ratio` times as tall as wide. */
+function placeIn(ratio, image) {
+  const {w, h} = thumbnailAreaOf(image);
+  const height = Math.max(100, (100 * h) / w / ratio);
+  const top = (100 - height) * thumbnailPositionOf(image);
+  return {top: `${top}%`, height: `${height}%`};
+}
+
+/**
+ * An image's thumbnail, as wide as its place. One that is taller fills it with
+ * the part that matters, and any other shows whole.
+ */
+export default function ItemPicture({image, ratio, style}) {
   const {input, divider} = usePalette();
-  const uri = useStoredUri(image?.thumbPath);
+  const uri = useStoredUri(image.thumbPath);
   return (
     <View
       testID="item-picture"
       style={[
-        image ? [styles.outline, fitted(image)] : styles.link,
-        {backgroundColor: input, borderColor: divider},
+        styles.place,
+        {aspectRatio: 1 / ratio, backgroundColor: input, borderColor: divider},
+        style,
       ]}>
-      {!image && <Icon name="link" size={26} tone="accent" />}
       {uri && (
         <Image
           // On iOS a reused Image shows its last picture until the next has loaded.
@@ -41,7 +58,7 @@ export default function ItemPicture({item: {image}}) {
           resizeMode="contain"
           fadeDuration={0}
           testID="thumbnail"
-          style={StyleSheet.absoluteFill}
+          style={[styles.image, placeIn(ratio, image)]}
         />
       )}
     </View>
@@ -49,13 +66,6 @@ export default function ItemPicture({item: {image}}) {
 }
 
 const styles = StyleSheet.create({
-  outline: {borderWidth: 1},
-  link: {
-    width: LINK_SIDE,
-    height: LINK_SIDE,
-    marginHorizontal: (FRAME.width - LINK_SIDE) / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: SIZES.radius,
-  },
+  place: {borderWidth: 1, borderRadius: 8, overflow: 'hidden'},
+  image: {position: 'absolute', width: '100%'},
 });

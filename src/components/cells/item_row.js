@@ -1,92 +1,79 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
+import {clamp} from '../../canvas/geometry/rect';
 import Archive from '../../stores/Archive';
 import Categories from '../../stores/Categories';
-import Selection from '../../stores/Selection';
-import {addressExcerptOf, excerptOf, splitAtMatches} from '../../utils/excerpt';
-import {formatDate} from '../../utils/format';
+import {addressExcerptOf} from '../../utils/excerpt';
 import {SIZES} from '../../utils/theme';
-import Label from '../controls/label';
-import Tappable from '../controls/tappable';
+import Icon from '../controls/icon';
 import usePalette from '../controls/use_palette';
 import IconButton from '../header/icon_button';
-import CheckCircle from './check_circle';
+import ItemCell, {Caption, MatchLabel, wordsOf} from './item_cell';
 import ItemPicture from './item_picture';
-import MatchLabel from './match_label';
 
-const ACTIONS = [{name: 'longpress', label: 'Details'}];
+const PICTURE = {width: 96, leastHeight: 48, height: 104};
+const PADDING = 8;
 
-const REMARKS = {saved: 'Just saved', renamed: 'Renamed'};
-
-/** When and where the item is filed, or why its row is out of order. */
-function filingOf({title, categoryId, createdAt, displacement}) {
-  const date = formatDate(createdAt);
-  return [
-    REMARKS[displacement] ?? (!title.startsWith(date) && date),
-    Categories.shortName(categoryId),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
+/** The picture's place has the image's own shape, as far as the row allows. */
+const ratioOf = ({width, height}) =>
+  clamp(
+    height / width,
+    PICTURE.leastHeight / PICTURE.width,
+    PICTURE.height / PICTURE.width,
+  );
 
 export default observer(function ItemRow({item, search, onOpen, onInspect}) {
-  const {divider} = usePalette();
-  const excerpt = excerptOf(item.note, search);
-  const isOutOfPlace = Boolean(item.displacement);
-  const {is_selecting} = Archive;
-  const isSelected = is_selecting && Selection.ids.has(item.id);
-  const tap = is_selecting
-    ? {
-        role: 'checkbox',
-        'aria-checked': isSelected,
-        canRepeat: true,
-        onPress: () => Selection.toggle(item),
-      }
-    : {role: item.link ? 'link' : 'button', onPress: () => onOpen(item)};
+  const {divider, input} = usePalette();
+  const {image, link} = item;
+  const {heading, note, date} = wordsOf(item, search);
 
   return (
-    <Tappable
-      {...tap}
-      testID="item-row"
-      style={[styles.row, {borderColor: divider}]}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={() => onInspect(item)}
-      onLongPress={() => onInspect(item)}>
-      <ItemPicture item={item} />
+    <ItemCell
+      item={item}
+      style={[styles.row, image && styles.tall, {borderColor: divider}]}
+      tickStyle={styles.tick}
+      onOpen={onOpen}
+      onInspect={onInspect}>
+      {image ? (
+        <ItemPicture
+          image={image}
+          ratio={ratioOf(image)}
+          style={styles.picture}
+        />
+      ) : (
+        <View style={[styles.picture, styles.link, {backgroundColor: input}]}>
+          <Icon name="link" tone="accent" />
+        </View>
+      )}
       <View style={styles.words}>
         <MatchLabel
-          pieces={splitAtMatches(item.title, search)}
-          size="title"
+          pieces={heading}
+          size="row"
+          bold
           numberOfLines={2}
-          style={styles.title}
+          style={styles.line}
         />
-        {item.link && (
-          <MatchLabel
-            pieces={addressExcerptOf(item.link, search)}
-            size="small"
-            tone="muted"
-            numberOfLines={1}
-            style={styles.fact}
-          />
-        )}
-        {excerpt.some(Boolean) && (
-          <MatchLabel
-            pieces={excerpt}
-            numberOfLines={2}
-            style={styles.excerpt}
-          />
-        )}
-        <Label
+        <MatchLabel
+          pieces={link && addressExcerptOf(link, search)}
           size="small"
-          tone={isOutOfPlace ? 'text' : 'muted'}
-          bold={isOutOfPlace}
-          numberOfLines={2}
-          style={styles.fact}>
-          {filingOf(item)}
-        </Label>
+          tone="muted"
+          numberOfLines={1}
+          style={styles.smallLine}
+        />
+        <MatchLabel
+          pieces={note}
+          numberOfLines={image || search ? 2 : 1}
+          style={styles.line}
+        />
+        <Caption
+          item={item}
+          date={date}
+          place={Categories.shortName(item.categoryId)}
+          size="small"
+          style={styles.smallLine}
+        />
       </View>
-      {is_selecting && <CheckCircle checked={isSelected} />}
-      {item.link && !is_selecting && (
+      {link && !Archive.is_selecting && (
         <IconButton
           icon="details"
           size={20}
@@ -97,25 +84,31 @@ export default observer(function ItemRow({item, search, onOpen, onInspect}) {
           onPress={() => onInspect(item)}
         />
       )}
-    </Tappable>
+    </ItemCell>
   );
 });
 
 const styles = StyleSheet.create({
   row: {
-    // Nearly every row fits this. Equal rows spare the list a second layout.
-    minHeight: 120,
     flexDirection: 'row',
     paddingHorizontal: SIZES.gutter,
-    paddingVertical: 8,
+    paddingVertical: PADDING,
     borderBottomWidth: StyleSheet.hairlineWidth,
-    // A long press opens the details, and must not select the words too.
-    userSelect: 'none',
   },
-  words: {flex: 1, gap: 2, marginLeft: SIZES.gutter},
+  // Nearly every image's row fits this. Equal rows spare the list a second layout.
+  tall: {minHeight: PICTURE.height + 2 * PADDING + 1},
+  picture: {width: PICTURE.width},
+  link: {
+    height: PICTURE.leastHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 8,
+  },
+  words: {flex: 1, gap: 1, marginLeft: SIZES.gutter},
   // Right-to-left text, too, stays beside its picture.
-  title: {lineHeight: 22, textAlign: 'left'},
-  excerpt: {lineHeight: 19, textAlign: 'left'},
-  fact: {lineHeight: 17, textAlign: 'left'},
+  line: {lineHeight: 20, textAlign: 'left'},
+  smallLine: {lineHeight: 17, textAlign: 'left'},
   details: {alignSelf: 'stretch', marginRight: -SIZES.gutter},
+  // It takes as much of a row as the Details button, so no words move.
+  tick: {marginLeft: 8},
 });

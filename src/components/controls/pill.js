@@ -25,7 +25,7 @@ export default function Pill({label, selected, ...props}) {
 
 const styles = StyleSheet.create({
   pill: {
-    minHeight: 32,
+    minHeight: 34,
     justifyContent: 'center',
     paddingHorizontal: 12,
     borderRadius: 999,

@@ -9,7 +9,7 @@ export default function Hint({isUpright, children}) {
   return (
     <Label
       tone="muted"
-      size="tab"
+      size="tiny"
       maxFontSizeMultiplier={MOST_TEXT_SCALE}
       numberOfLines={isUpright ? undefined : 2}
       adjustsFontSizeToFit

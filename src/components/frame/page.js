@@ -19,10 +19,10 @@ export function useBottomBarStyle() {
 }
 
 /**
- * A screen: its header, its content, and a footer that rides on the keyboard.
+ * A screen: its header with any `bars`, its content, and a footer that rides on the keyboard.
  * Android draws edge to edge, so neither system makes room by itself.
  */
-export default function Page({title, left, right, footer, children}) {
+export default function Page({title, left, right, bars, footer, children}) {
   const footerStyle = useBottomBarStyle();
   const insets = useSafeAreaInsets();
   const sides = {paddingLeft: insets.left, paddingRight: insets.right};
@@ -32,7 +32,9 @@ export default function Page({title, left, right, footer, children}) {
       // The keyboard covers the home bar, which the footer has made room for.
       keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={styles.fill}>
-      <HeaderBar title={title} left={left} right={right} />
+      <HeaderBar title={title} left={left} right={right}>
+        {bars}
+      </HeaderBar>
       <View style={[styles.fill, sides]}>{children}</View>
       {footer && (
         <View style={footerStyle}>

@@ -29,7 +29,7 @@ export default function TabBar({state, navigation}) {
             }}>
             <Icon name={id} size={24} tone={isCurrent ? 'accent' : 'muted'} />
             <Label
-              size="tab"
+              size="tiny"
               bold={isCurrent}
               tone={isCurrent ? 'text' : 'muted'}
               inBar>

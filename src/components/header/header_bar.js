@@ -19,7 +19,7 @@ export function BackArrow() {
 }
 
 /** A screen's top bar, clear of the status bar and of a notch at the side. */
-export default function HeaderBar({title, left, right}) {
+export default function HeaderBar({title, left, right, children}) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
@@ -51,6 +51,7 @@ export default function HeaderBar({title, left, right}) {
           {right}
         </View>
       </View>
+      {children}
     </View>
   );
 }

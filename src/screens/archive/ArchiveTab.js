@@ -1,32 +1,28 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import AddButton from '../../components/archive/add_button';
-import Announcement from '../../components/archive/announcement';
 import ArchivePage from '../../components/archive/archive_page';
-import Breadcrumb from '../../components/archive/breadcrumb';
-import CategoryChips from '../../components/archive/category_chips';
+import CategoryBar from '../../components/archive/category_bar';
 import FilterBar from '../../components/archive/filter_bar';
-import HiddenMatches from '../../components/archive/hidden_matches';
 import ItemList from '../../components/archive/item_list';
+import ListRemark from '../../components/archive/list_remark';
 import SelectionBar from '../../components/archive/selection_bar';
-import usePalette from '../../components/controls/use_palette';
 import ResumeOffer from '../../components/editor/resume_offer';
 import Archive from '../../stores/Archive';
 
 export default observer(function ArchiveTab() {
-  const {divider} = usePalette();
   return (
-    <ArchivePage>
+    <ArchivePage
+      bars={
+        <View style={styles.bars}>
+          <FilterBar style={styles.bar} />
+          <CategoryBar style={styles.bar} />
+        </View>
+      }>
       <ResumeOffer />
-      <View style={[styles.filters, {borderColor: divider}]}>
-        <FilterBar />
-        <Breadcrumb />
-        <CategoryChips />
-      </View>
-      <HiddenMatches />
       <View style={styles.list}>
         <ItemList />
-        <Announcement />
+        <ListRemark />
         {!Archive.is_selecting && <AddButton />}
       </View>
       {Archive.is_selecting && <SelectionBar />}
@@ -35,6 +31,8 @@ export default observer(function ArchiveTab() {
 });
 
 const styles = StyleSheet.create({
-  filters: {borderBottomWidth: StyleSheet.hairlineWidth},
+  // Side by side where both fit, as in landscape.
+  bars: {flexDirection: 'row', flexWrap: 'wrap', paddingBottom: 4},
+  bar: {flexGrow: 1, flexShrink: 1, flexBasis: 350},
   list: {flex: 1},
 });

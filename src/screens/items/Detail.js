@@ -56,7 +56,9 @@ export default observer(function Detail() {
       footer={<SaveButton edit={edit} />}>
       <FormScroll>
         <View style={styles.summary}>
-          <ItemPicture item={item} />
+          {item.image && (
+            <ItemPicture image={item.image} ratio={1} style={styles.picture} />
+          )}
           <ItemFacts item={item} draft={edit.draft} />
         </View>
         {item.link && (
@@ -75,5 +77,6 @@ export default observer(function Detail() {
 });
 
 const styles = StyleSheet.create({
+  picture: {width: 96},
   summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
 });
