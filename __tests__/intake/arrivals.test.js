@@ -5,7 +5,11 @@ import fs from 'node:fs';
 import {AppState} from 'react-native';
 import Intake from '../../src/api/intake/Intake';
 import {UNCOPIED, UNLOADABLE} from '../support/fakes/image_picker';
-import {leaveShare} from '../support/fakes/share_menu';
+import {
+  leaveCaptioned,
+  leaveShare,
+  shareText,
+} from '../support/fakes/share_menu';
 
 // The fakes never wait for the disk, so one turn of the event loop drains them.
 const settle = () => new Promise(resolve => setTimeout(resolve));
@@ -29,15 +33,23 @@ function pick(...photos) {
   return sources.then(Intake.receive);
 }
 
+const stops = [];
+afterEach(() => stops.splice(0).forEach(stop => stop()));
+
 function listen() {
-  const received = [];
-  Intake.listen(async sources =>
-    received.push(...contentsOf(await Intake.receive(sources))),
+  const [records, received] = [[], []];
+  stops.push(
+    Intake.listen(async sources => {
+      const arrival = await Intake.receive(sources);
+      records.push(...arrival);
+      received.push(...contentsOf(arrival));
+    }),
   );
   const [, onChange] = AppState.addEventListener.mock.lastCall;
   return {
     returnToApp: () => onChange('active'),
     received: () => settle().then(() => received),
+    typed: () => settle().then(() => records.map(({typed}) => typed)),
   };
 }
 
@@ -83,6 +95,15 @@ describe.each(['ios', 'android'])('on %s', os => {
     app.returnToApp();
     expect(await app.received()).toEqual(['1', '2', '3', '4']);
     expect(await listen().received()).toEqual([]);
+  });
+
+  test('a caption is each image’s note, once, and goes with a discard', async () => {
+    leaveCaptioned({subject: 'Tide', text: 'Tide tables'}, '1', '2');
+    const app = listen();
+    app.returnToApp();
+    expect(await app.typed()).toEqual(Array(2).fill({note: 'Tide tables'}));
+    await Promise.all((await Intake.restore()).map(Intake.discard));
+    expect(isOnDevice('Tide')).toBe(false);
   });
 
   test('shares that an earlier version left waiting arrive', async () => {
@@ -171,6 +192,52 @@ test('on iOS, a share that cannot be taken stays for the next return', async () 
   expect(await app.received()).toEqual(['2', 'no-space']);
   app.returnToApp();
   expect(await app.received()).toEqual(['2', 'no-space', '1']);
+});
+
+test('on iOS, a kill at any step leaves an image once, with its link', async () => {
+  for (let steps = 0; steps < 24; steps++) {
+    device.wipe('ios');
+    leaveCaptioned({url: 'https://example.org/a'}, '1');
+    let left = steps;
+    device.beforeStep = () =>
+      left-- <= 0 && Promise.reject(new Error('killed'));
+    await listen().received();
+    device.beforeStep = () => {};
+    const kept = (await Intake.restore()).map(({typed}) => typed);
+    expect([...kept, ...(await listen().typed())]).toEqual([
+      {note: 'https://example.org/a'},
+    ]);
+    expect(filesIn(device.group)).toEqual([]);
+  }
+});
+
+test('on iOS, looking in the inbox brings new shares, and repeats no failure', async () => {
+  const repeat = jest.spyOn(global, 'setInterval');
+  leaveShare('1');
+  failOnce('move file');
+  const app = listen();
+  expect(await app.received()).toEqual(['no-space']);
+  leaveShare('2');
+  const [look, , options] = repeat.mock.lastCall;
+  await look(options);
+  expect(await app.received()).toEqual(['no-space', '2']);
+});
+
+test.each(['text/*', '*/*'])(
+  'on Android, text of type %s is a link',
+  async mimeType => {
+    device.wipe('android');
+    shareText('https://example.org/a', {mimeType});
+    expect(await listen().typed()).toMatchObject([
+      {url: 'https://example.org/a'},
+    ]);
+  },
+);
+
+test('on Android, the subject that every screenshot has is no note', async () => {
+  device.wipe('android');
+  leaveCaptioned({subject: 'Screenshot (10 Jan)'}, '1');
+  expect(await listen().typed()).toEqual([undefined]);
 });
 
 test.each(['copy file', 'move file'])(

@@ -1,6 +1,7 @@
 import {
   dieAfter,
   find,
+  image,
   isSheetOpen,
   kill,
   launch,
@@ -12,16 +13,17 @@ import {
   tap,
   type,
   valueOf,
+  wait,
   withCategory,
 } from './app';
 import {screen} from '@testing-library/react-native';
-import {shareText} from '../support/fakes/share_menu';
+import {leaveCaptioned, shareText} from '../support/fakes/share_menu';
 import {device, isOnDevice} from './support';
 
 const shown = () => ['url', 'title', 'note'].map(id => valueOf(`field-${id}`));
 
 function shareLink(text, subject) {
-  shareText(text, subject);
+  shareText(text, {subject});
   return returnToApp();
 }
 
@@ -72,6 +74,25 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(shown()).toEqual(['https://example.org/b', 'Second', '']);
   });
 
+  test('a message with two addresses opens the form, and a paste replaces it, also after a kill', async () => {
+    const text = 'Soup\nhttps://example.org/a\n\nOur app: https://example.com';
+    await shareLink(text);
+    expect(shown()).toEqual(['https://example.org/a', 'Soup', text]);
+    await relaunch();
+    await tap('resume-edit');
+    await type('field-url', 'Stew https://example.org/b');
+    expect(shown()).toEqual(['https://example.org/b', 'Stew', '']);
+  });
+
+  test('the text that comes with an image is saved as its note', async () => {
+    leaveCaptioned({text: 'Look https://example.org/a'}, image(1));
+    await returnToApp();
+    await tap('editor-save', 'save');
+    expect(await savedItems()).toMatchObject([
+      {type: 'image', note: 'Look https://example.org/a'},
+    ]);
+  });
+
   test('text with no address is refused, and kept nowhere', async () => {
     await shareLink('Buy more lentils');
     expect(screen.getByText(/no web address/)).toBeTruthy();
@@ -80,6 +101,14 @@ describe.each(['ios', 'android'])('on %s', os => {
       [false, null, false],
     );
   });
+});
+
+test('on iOS, the sender’s own link is taken, with no return to the app', async () => {
+  await launchOn('ios');
+  const text = 'Soup from https://example.com';
+  shareText(text, {url: 'https://example.org/a'});
+  await wait(4000);
+  expect(shown()).toEqual(['https://example.org/a', text, '']);
 });
 
 test('on iOS, a kill at any step of taking a link in leaves it exactly once', async () => {

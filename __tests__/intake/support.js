@@ -13,16 +13,13 @@ jest.mock('@bam.tech/react-native-image-resizer', () => ({
 }));
 
 // Jest would always choose the iOS file.
-jest.mock('../../src/api/intake/ShareInbox', () => {
-  const {device: phone} = require('../support/fakes/device');
-  const inbox = () =>
-    jest.requireActual(`../../src/api/intake/ShareInbox.${phone.os}.js`)
-      .default;
-  return {
-    locate: () => inbox().locate(),
-    takeIntent: () => inbox().takeIntent(),
-  };
-});
+jest.mock('../../src/api/intake/ShareIn', () => ({
+  subscribe(take) {
+    const {os} = require('../support/fakes/device').device;
+    const file = `../../src/api/intake/ShareIn.${os}.js`;
+    return jest.requireActual(file).default.subscribe(take);
+  },
+}));
 
 export {device};
 

@@ -58,7 +58,7 @@ export function checkBundle(platform) {
   });
 
   test("holds this system's share-in, and no browser-only module", () => {
-    expect(ours).toContain(`src/api/intake/ShareInbox.${platform}.js`);
+    expect(ours).toContain(`src/api/intake/ShareIn.${platform}.js`);
     expect(modules.filter(path => BROWSER_ONLY.test(path))).toEqual([]);
   });
 

@@ -77,7 +77,7 @@ test('the extension takes images and links, into the folder that the app empties
   expect(sourceOf(extension)).toContain(classNamed(NSExtensionPrincipalClass));
 
   const [, folder] = sourceOf(extension).match(/"(\w+)", isDirectory/);
-  expect(read('src/api/intake/ShareInbox.ios.js')).toContain(`}/${folder}\``);
+  expect(read('src/api/intake/ShareIn.ios.js')).toContain(`}/${folder}\``);
 });
 
 test.each(['Debug', 'Release'])('both targets agree in %s', configuration => {

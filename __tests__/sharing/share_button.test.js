@@ -14,6 +14,7 @@ import {device, reinstall, shareSheets} from '../support/phone';
 import Repository from '../../src/api/archive/Repository';
 import ShareButton from '../../src/components/sharing/share_button';
 import {currentSheet, present} from '../../src/components/sheets/present';
+import Archive from '../../src/stores/Archive';
 import Upkeep from '../../src/stores/Upkeep';
 import {background} from '../editor/thread_fakes';
 import {
@@ -135,6 +136,12 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(currentSheet()).toBeNull();
   });
 
+  test('cancelling in the chosen app says nothing', async () => {
+    const sheet = await share(await addLink(inbox));
+    await act(async () => sheet.cancelInApp());
+    expect(currentSheet()).toBeNull();
+  });
+
   test('taps while it prepares open one sheet, and one that never answers blocks nothing', async () => {
     press(await addPicture([40]));
     fireEvent.press(screen.getByTestId('share'));
@@ -201,21 +208,26 @@ describe.each(['ios', 'android'])('on %s', os => {
   test.each([
     ['deleted', ({id}) => Repository.deleteItem(id)],
     ['edited again', ({id}) => Repository.saveItem({id, image: imageOf()})],
-    [
-      'renamed',
-      ({id}) =>
-        Repository.saveItem({id, title: 'New'}).then(Upkeep.removeTraces),
-    ],
-  ])('a copy goes once its item is %s, and others stay', async (_, change) => {
-    const item = await addPicture([40]);
-    const [copy] = (await share(item)).files;
-    const [other] = (await share(await addPicture([40]))).files;
-    const stop = Upkeep.watchRemovals();
-    await change(item).finally(stop);
-    await until(() => expect(fs.existsSync(copy.path)).toBe(false));
-    await Upkeep.removeTraces();
-    expect(fs.existsSync(other.path)).toBe(true);
-  });
+    ['renamed', ({id}) => Repository.saveItem({id, title: 'New'})],
+  ])(
+    'a copy goes once its item is %s, and one only moved stays',
+    async (_, change) => {
+      const item = await addPicture([40]);
+      const [copy] = (await share(item)).files;
+      const other = await addPicture([40]);
+      const [otherCopy] = (await share(other)).files;
+      const [categoryId] = await addPath('Later');
+      await Archive.show();
+      const stop = Upkeep.watchRemovals();
+      await Repository.saveItem({id: other.id, categoryId, note: 'New'});
+      await change(item)
+        .then(() => Archive.refresh())
+        .finally(stop);
+      await until(() => expect(fs.existsSync(copy.path)).toBe(false));
+      await Upkeep.removeTraces();
+      expect(fs.existsSync(otherCopy.path)).toBe(true);
+    },
+  );
 
   test('a copy goes after a day', async () => {
     await share(await addPicture([40]));

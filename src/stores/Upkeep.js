@@ -1,7 +1,9 @@
+import {reaction} from 'mobx';
 import {types} from 'mobx-state-tree';
 import Repository from '../api/archive/Repository';
 import Backups from '../api/backup/Backups';
 import Sharing from '../api/sharing/Sharing';
+import Archive from './Archive';
 
 /** Clearing up. None of it loses anything by failing, and it is tried again later. */
 const Upkeep = types.model('Upkeep').actions(() => ({
@@ -15,8 +17,8 @@ const Upkeep = types.model('Upkeep').actions(() => ({
       .then(Repository.wipeErasedText)
       .catch(() => {}),
 
-  /** Has shared copies go along with their image. Returns how to stop. */
-  watchRemovals: () => Repository.onFilesRemoved(Sharing.sweep),
+  /** Has shared copies go along with their picture or title. Returns how to stop. */
+  watchRemovals: () => reaction(() => Archive.revision, Sharing.sweep),
 }));
 
 export default Upkeep.create();

@@ -35,6 +35,8 @@ export default {
           failOnCancel
             ? reject(new Error('User did not share'))
             : resolve({dismissedAction: true, success: false}),
+        // On iOS, as Save to Files does.
+        cancelInApp: () => reject(new Error('activityError')),
         fail: reject,
       });
     }),

@@ -14,23 +14,31 @@ function leaveIn(folder, name, bytes) {
 const inbox = () => `${device.group}/SharedImages`;
 const nextName = () => `${1e15 + shareCount++}-${randomUUID()}`;
 
+const jsonOf = ({text, subject, url}) =>
+  JSON.stringify({text: text ?? '', subject: subject ?? '', url: url ?? ''});
+
 /** As Inbox.swift does on iOS, or as another app's intent does on Android. */
-export function leaveShare(...images) {
+export function leaveCaptioned({text = null, subject = null, url}, ...images) {
   const folder = device.os === 'ios' ? inbox() : device.provider;
-  const addresses = images
-    .map(bytes => leaveIn(folder, nextName(), bytes))
-    .map(name => `content://${name}`);
+  const addresses = images.map(bytes => {
+    const name = nextName();
+    if (device.os === 'ios' && (text || subject || url)) {
+      leaveIn(folder, `${name}.note`, jsonOf({text, subject, url}));
+    }
+    return `content://${leaveIn(folder, name, bytes)}`;
+  });
   const data = images.length > 1 ? addresses : addresses[0];
-  device.intent = {mimeType: 'image/*', data};
+  device.intent = {mimeType: 'image/*', data, text, subject};
 }
 
-/** The same for a page or a message. On Android a text file has a `text` of null. */
-export function shareText(text, subject = null) {
+export const leaveShare = (...images) => leaveCaptioned({}, ...images);
+
+/** The same for a page or a message. Only iOS names a `url`. */
+export function shareText(text, {subject = null, url, mimeType} = {}) {
   if (device.os === 'ios') {
-    const json = JSON.stringify({text, subject: subject ?? ''});
-    leaveIn(inbox(), `${nextName()}.json`, json);
+    leaveIn(inbox(), `${nextName()}.json`, jsonOf({text, subject, url}));
   } else {
-    device.intent = {mimeType: 'text/plain', data: text, subject};
+    device.intent = {mimeType: mimeType ?? 'text/plain', text, subject};
   }
 }
 

@@ -4,10 +4,11 @@ const isInField = ({target}) => target.matches?.('input, textarea');
 
 function sourcesOf(event) {
   const data = event.dataTransfer ?? event.clipboardData;
+  const words = data.getData('text/plain');
   if (data.files.length > 0) {
-    return [...data.files].map(sourceOf);
+    return [...data.files].map(file => ({...sourceOf(file), note: words}));
   }
-  const text = data.getData('text/plain') || data.getData('url');
+  const text = words || data.getData('url');
   return text && !isInField(event) ? [{share: {text}}] : [];
 }
 

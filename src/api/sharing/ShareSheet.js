@@ -13,5 +13,11 @@ function optionsFor({files, type, url}) {
 
 export default {
   /** On Android this may never settle. */
-  open: contents => Share.open({...optionsFor(contents), failOnCancel: false}),
+  open: contents =>
+    Share.open({...optionsFor(contents), failOnCancel: false}).catch(error => {
+      // All that iOS says when the chosen app was cancelled, or told of its own failure.
+      if (error.message !== 'activityError') {
+        throw error;
+      }
+    }),
 };
