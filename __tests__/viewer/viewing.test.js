@@ -40,7 +40,7 @@ function view(item) {
 
 const swipe = (swipedTo = 'next') => viewing.accept({swipedTo});
 
-const pageIds = () => viewing.pages(() => null).list.map(({id}) => id);
+const pageIds = () => viewing.pages().list.map(({id}) => id);
 const idsOf = items => items.map(({image}) => image.thumbPath);
 
 // Inside a describe, this comes before the check that no pixels are left.
@@ -54,7 +54,7 @@ describe('the Viewer', () => {
     await full.reached;
     await settle();
     expect(pageIds()).toEqual(idsOf(items));
-    for (const {photo} of viewing.pages(() => null).list) {
+    for (const {photo} of viewing.pages().list) {
       expect(photo.overview).not.toBeNull();
     }
     expect(viewing.viewed.photo).toMatchObject({sourceId: null, width: 200});

@@ -114,9 +114,9 @@ export default types
         }
       },
 
-      showDetails(item) {
+      showDetails(item, focus) {
         if (!self.session && self.shown.at(-1)?.item?.id !== item.id) {
-          show(createEdit({form: 'details', item}));
+          show(createEdit({form: 'details', item, focus}));
         }
       },
 

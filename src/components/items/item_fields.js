@@ -67,6 +67,7 @@ export default observer(function ItemFields({edit}) {
         label="Note"
         placeholder="Optional"
         fill="note"
+        autoFocus={edit.focus === 'note'}
         multiline
         minHeight={110}
         // It grows instead, so the form is what scrolls to the caret.

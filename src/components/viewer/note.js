@@ -1,81 +1,115 @@
+// Why the image was kept: the note's start, or after a tap all of it.
 import {observer} from 'mobx-react-lite';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, Text, useWindowDimensions} from 'react-native';
+import Editor from '../../stores/Editor';
+import {findAddresses} from '../../utils/addresses';
+import {excerptOf} from '../../utils/excerpt';
 import {SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
+import {takeTap} from '../controls/tap_shield';
 import Tappable from '../controls/tappable';
-import IconButton from '../header/icon_button';
-import {NOTE_HEIGHT} from './bar_sizes';
+import {attempt} from '../sheets/ask';
 
 // An open note takes no more of the screen's height, and scrolls.
 const NOTE_MAX_SHARE = 0.4;
-// More than two lines hold, so that a long note is not laid out in vain.
-const START_LENGTH = 400;
 // Larger text has room for one line only.
-const TWO_LINE_TEXT_SCALE = 1.3;
+const TWO_LINE_TEXT_SCALE = 1.2;
 
-function NoteStart({note, onOpen, style}) {
+function buttonOf({item, is_note_open, toggleNote}) {
+  const [start] = excerptOf(item.note, '');
+  if (is_note_open) {
+    return {
+      icon: 'collapse',
+      label: 'Close note',
+      'aria-expanded': true,
+      testID: 'viewer-note-close',
+      onPress: toggleNote,
+    };
+  }
+  return start
+    ? {
+        icon: 'expand',
+        label: start,
+        tone: 'text',
+        'aria-expanded': false,
+        testID: 'viewer-note',
+        onPress: toggleNote,
+      }
+    : {
+        icon: 'add',
+        label: 'Add a note',
+        testID: 'viewer-add-note',
+        onPress: () => Editor.showDetails(item, 'note'),
+      };
+}
+
+/** Opens the note, closes it, or starts one. */
+export const NoteButton = observer(function NoteButton({viewing}) {
   const {fontScale} = useWindowDimensions();
-  const start = note.trim().slice(0, START_LENGTH).replace(/\s+/g, ' ');
+  const {icon, label, tone = 'muted', ...button} = buttonOf(viewing);
   return (
-    <Tappable
-      aria-expanded={false}
-      testID="viewer-note"
-      style={[styles.start, style]}
-      onPress={onOpen}>
+    <Tappable style={styles.button} {...button}>
+      <Icon name={icon} size={18} tone="muted" />
       <Label
         size="small"
+        tone={tone}
         numberOfLines={fontScale > TWO_LINE_TEXT_SCALE ? 1 : 2}
         inBar
-        style={styles.text}>
-        {start}
+        style={styles.start}>
+        {label}
       </Label>
-      <View style={styles.chevron}>
-        <Icon name="expand" />
-      </View>
     </Tappable>
-  );
-}
-
-function WholeNote({note, onClose, style}) {
-  const maxHeight = useWindowDimensions().height * NOTE_MAX_SHARE;
-  return (
-    <View style={[styles.whole, style]}>
-      <ScrollView
-        testID="viewer-note"
-        indicatorStyle="white"
-        style={[styles.text, {maxHeight}]}
-        contentContainerStyle={styles.scrolled}>
-        <Label selectable style={styles.note}>
-          {note}
-        </Label>
-      </ScrollView>
-      <IconButton
-        icon="collapse"
-        label="Close note"
-        aria-expanded
-        testID="viewer-note-close"
-        onPress={onClose}
-      />
-    </View>
-  );
-}
-
-/** Why the image was kept: the note's start, or after a tap all of it. */
-export default observer(function Note({viewing, style}) {
-  const {item, is_note_open, toggleNote} = viewing;
-  return is_note_open ? (
-    <WholeNote note={item.note} style={style} onClose={toggleNote} />
-  ) : (
-    <NoteStart note={item.note} style={style} onOpen={toggleNote} />
   );
 });
 
+/** `note` as text, with each address in it as a link. */
+function withLinks(note, open) {
+  const addresses = findAddresses(note);
+  return [
+    note.slice(0, addresses[0]?.start),
+    ...addresses.flatMap(({start, end, url}, index) => [
+      <Text
+        key={start}
+        role="link"
+        style={styles.link}
+        onPress={event =>
+          takeTap(event, () =>
+            attempt('The link could not be opened', open(url)),
+          )
+        }>
+        {note.slice(start, end)}
+      </Text>,
+      note.slice(end, addresses[index + 1]?.start),
+    ]),
+  ];
+}
+
+export function WholeNote({note, onOpenAddress}) {
+  const maxHeight = useWindowDimensions().height * NOTE_MAX_SHARE;
+  return (
+    <ScrollView
+      testID="viewer-note"
+      indicatorStyle="white"
+      style={{maxHeight}}
+      contentContainerStyle={styles.whole}>
+      <Label selectable style={styles.note}>
+        {withLinks(note, onOpenAddress)}
+      </Label>
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
-  start: {flexDirection: 'row', height: NOTE_HEIGHT},
-  whole: {flexDirection: 'row', alignItems: 'flex-start'},
-  note: {lineHeight: 21},
-  scrolled: {paddingVertical: 10},
-  text: {flex: 1, marginLeft: SIZES.gutter},
-  chevron: {width: SIZES.target, alignItems: 'center'},
+  button: {
+    flex: 1,
+    height: SIZES.target,
+    flexDirection: 'row',
+    gap: 6,
+    paddingLeft: SIZES.gutter,
+  },
+  start: {flex: 1, textAlign: 'left'},
+  whole: {paddingHorizontal: SIZES.gutter, paddingTop: SIZES.gutter},
+  note: {lineHeight: 22},
+  link: {textDecorationLine: 'underline'},
 });

@@ -1,19 +1,74 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {VIEWER_PALETTE} from '../../utils/theme';
+import Categories from '../../stores/Categories';
+import Editor from '../../stores/Editor';
+import {isolate} from '../../utils/isolate';
+import {SIZES, VIEWER_PALETTE} from '../../utils/theme';
+import Icon from '../controls/icon';
+import Label from '../controls/label';
+import {BackArrow} from '../header/header_bar';
+import IconButton from '../header/icon_button';
 import ViewerFooter from './viewer_footer';
-import ViewerHeader from './viewer_header';
 
 const FADE = {duration: 150};
 // With no GPU, Chromium blanks a canvas at the mirror image of an opaque layer.
 const SHOWN_OPACITY = 0.999;
 const SIDE_PADDING = 4;
+// Both lines of the caption still fit the bar's height.
+const TEXT_SCALE = 1.4;
+
+/** What the item is and where it is filed: in full while the note is open. */
+const Caption = observer(function Caption({item, isWhole}) {
+  const line = {
+    numberOfLines: isWhole ? undefined : 1,
+    maxFontSizeMultiplier: TEXT_SCALE,
+  };
+  return (
+    <View style={[styles.caption, isWhole && styles.whole]}>
+      <Label bold role="heading" {...line}>
+        {isolate(item.title)}
+      </Label>
+      <View style={styles.path}>
+        <Icon name="category" size={13} tone="muted" />
+        <Label
+          size="small"
+          tone="muted"
+          ellipsizeMode="head"
+          testID="viewer-path"
+          style={styles.caption}
+          {...line}>
+          {Categories.fullName(item.categoryId)}
+        </Label>
+      </View>
+    </View>
+  );
+});
+
+const ViewerHeader = observer(function ViewerHeader({viewing}) {
+  const {item} = viewing;
+  return (
+    <View style={styles.header}>
+      <BackArrow />
+      {item && (
+        <>
+          <Caption item={item} isWhole={viewing.is_note_open} />
+          <IconButton
+            icon="details"
+            label="Details"
+            testID="details"
+            onPress={() => Editor.showDetails(item)}
+          />
+        </>
+      )}
+    </View>
+  );
+});
 
 /** Lies over the canvas, so the picture stays put as the bar comes and goes. */
 function Bar({isShown, style, children}) {
@@ -56,6 +111,10 @@ export default observer(function ViewerBars({viewing}) {
 });
 
 const styles = StyleSheet.create({
+  header: {minHeight: SIZES.bar, flexDirection: 'row', alignItems: 'center'},
+  caption: {flex: 1},
+  whole: {paddingVertical: 8},
+  path: {flexDirection: 'row', alignItems: 'center', gap: 5},
   bar: {
     position: 'absolute',
     left: 0,

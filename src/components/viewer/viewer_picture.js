@@ -3,12 +3,13 @@ import {useEffect} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {HOW_TO_MEND} from '../../utils/stored_problems';
+import {SIZES} from '../../utils/theme';
 import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
 import Notice from '../controls/notice';
 import usePalette from '../controls/use_palette';
 import {confirmDeleteItem} from '../sheets/ask';
-import {barsOf, useIsWide} from './bar_sizes';
+import {useFooterHeight} from './viewer_footer';
 
 const STILL_HERE = 'Its title and note are still here, under Details.';
 
@@ -43,9 +44,9 @@ function Failure({viewed, item}) {
 export default observer(function ViewerPicture({viewing}) {
   const {accent} = usePalette();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWide();
+  const bars = {top: SIZES.bar, bottom: useFooterHeight()};
   const {item, viewed} = viewing;
-  const pages = viewing.pages(shown => barsOf(shown, isWide));
+  const pages = viewing.pages(bars);
   // After the canvas's own effects, which make it let go of those images.
   useEffect(() => viewing.releasePassed(pages.list), [viewing, pages]);
 

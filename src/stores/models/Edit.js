@@ -23,6 +23,8 @@ const Edit = types
     /** A new item's image, as `{file, origin, isLent}`. */
     original: types.frozen(null),
     draft: ItemDraft,
+    /** The field that it was opened to type in. */
+    focus: types.maybe(types.string),
   })
   .volatile(() => ({
     /** Why its image did not open: {message, isRetryable}. */

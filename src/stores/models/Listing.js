@@ -14,6 +14,17 @@ const isNotAmong = items => {
 
 const isImage = row => row.type === 'image';
 
+/** Matches by category, descendants included. Under null are all of them. */
+function totalsOf({byCategory}) {
+  const totals = new Map();
+  for (const [id, count] of Object.entries(byCategory)) {
+    for (const holder of [{id: null}, ...Categories.pathTo(id)]) {
+      totals.set(holder.id, (totals.get(holder.id) ?? 0) + count);
+    }
+  }
+  return totals;
+}
+
 /**
  * What one query has found so far. A row is an item, as plain data. So that it
  * stays in view, a row may stand out of order, with the `displacement` 'saved'
@@ -31,6 +42,8 @@ const Listing = types
     next: null,
     /** For a type or a search: `{byCategory, everywhere}`, in any category. */
     counts: null,
+    /** How many of its items are images, once the Viewer has asked. */
+    image_count: null,
     /** `{id, index}` of the row removed last, which the Viewer may still show. */
     removed: null,
     /** The item saved or viewed last, until the list has gone there. */
@@ -65,15 +78,12 @@ const Listing = types
       };
     },
 
-    /** Matches by category, descendants included. Under null are all of them. */
+    /** A row's place among the images, from 1. It is 0 for no row. */
+    imageNumberOf: id =>
+      self.rows.filter(isImage).findIndex(row => row.id === id) + 1,
+
     get totals() {
-      const totals = new Map();
-      for (const [id, count] of Object.entries(self.counts.byCategory)) {
-        for (const holder of [{id: null}, ...Categories.pathTo(id)]) {
-          totals.set(holder.id, (totals.get(holder.id) ?? 0) + count);
-        }
-      }
-      return totals;
+      return totalsOf(self.counts);
     },
 
     /** How many items choosing this category would list. */
@@ -98,6 +108,9 @@ const Listing = types
         self.counts &&= yield Repository.countItems(self.query);
       } catch (error) {
         self.problem = explain(error);
+      }
+      if (self.image_count !== null) {
+        yield self.countImages();
       }
     }
 
@@ -130,6 +143,14 @@ const Listing = types
         } catch (error) {
           self.problem = explain(error);
         }
+      }),
+
+      countImages: flow(function* () {
+        const query = {...self.query, type: 'image'};
+        // The images can be looked through without their count.
+        const counts = yield Repository.countItems(query).catch(() => null);
+        self.image_count =
+          counts && (totalsOf(counts).get(query.categoryId) ?? 0);
       }),
 
       async readNextPage() {

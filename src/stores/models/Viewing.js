@@ -1,5 +1,6 @@
 import {observable} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
+import {launchUrl} from '../../api/Links';
 import Pixels from '../../api/pixels/Pixels';
 import {createQueue} from '../../utils/queue';
 import Archive from '../Archive';
@@ -34,14 +35,14 @@ const Viewing = types
       const {previous, next} = self.beside;
       return [previous, self.item, next].filter(Boolean);
     },
-    /** What the canvas shows. `barsOf(item)` is how much of it the bars cover. */
-    pages: barsOf => ({
+    /** What the canvas shows. `bars` is how much of it the bars cover. */
+    pages: bars => ({
       id: pageIdOf(self.item),
       swipes: self.swipes,
       list: self.items_in_reach.map(item => ({
         id: pageIdOf(item),
         photo: self.images.get(pageIdOf(item)).photo,
-        bars: barsOf(item),
+        bars,
       })),
     }),
   }))
@@ -124,6 +125,8 @@ const Viewing = types
       toggleNote() {
         self.is_note_open = !self.is_note_open;
       },
+
+      openAddress: launchUrl,
 
       /** Frees the images that are out of reach, and not among the canvas's pages. */
       releasePassed(pages = []) {
