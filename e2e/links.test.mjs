@@ -139,6 +139,11 @@ test('a paste gives its address and title, and the note grows with its text', as
   await fillIn(app, {url: 'word '.repeat(200000)});
   await app.byText('This text is too long').waitFor();
 
+  const message = 'The flat https://d.test/42 is nice.\nApp: https://e.test';
+  await fillIn(app, {url: message});
+  assert.equal(await valueOf(app, 'title'), 'The flat');
+  assert.equal(await valueOf(app, 'note'), message);
+
   const note = 'A line\n'.repeat(40);
   await fillIn(app, {url: 'https://c.test/z great read', note});
   assert.equal(await valueOf(app, 'url'), 'https://c.test/z');

@@ -153,11 +153,11 @@ test('paging skips and repeats nothing, among equals and during changes', async 
   );
 });
 
-/** How SQLite would run the first statement of `action`. */
+/** How SQLite would run the last statement of `action`. */
 async function planOf(action) {
   device.beforeStep = jest.fn();
   await action();
-  const [[statement]] = device.beforeStep.mock.calls;
+  const [statement] = device.beforeStep.mock.lastCall;
   return query(`EXPLAIN QUERY PLAN ${statement}`)
     .map(({detail}) => detail)
     .join('\n');
@@ -176,6 +176,13 @@ test.each(['new', 'old', 'title'])(
     expect(plan).not.toMatch(/SCAN (Item|ImageAsset|LinkData)/);
   },
 );
+
+test('more than a page of matches is ordered without reading their rows', async () => {
+  await addMany(60, index => ({title: `Item ${index}`, categoryId: ai}));
+  expect(await planOf(() => Repository.findItems({search: 'item'}))).toContain(
+    'SCAN Item USING COVERING INDEX Item_createdAt',
+  );
+});
 
 test('matches are counted from one index, with nothing sorted', async () => {
   const plan = await planOf(() => Repository.countItems({search: 'one two'}));

@@ -158,6 +158,7 @@ test.each([
   ['https://www.bank.test/München/?id=1', true],
   ['http://bank.test/M%C3%BCnchen?utm_source=mail&id=1', true],
   ['https://bank.te', true],
+  ['(https://bank.test/München).', true],
   ['https://bank.test/München,', true],
   ['https://bank.test/München?id=1&b=', true],
   ['https://bank.test/München?id=2', false],

@@ -9,6 +9,7 @@ test.each([
   ['see example.org.', ['example.org']],
   ['see notes.txt, e.g. at Example.org', ['Example.org']],
   ['www.c.test or c.test/a?b=1, twice', ['www.c.test', 'c.test/a?b=1']],
+  ['WWW.C.TEST or example.org#top', ['WWW.C.TEST', 'example.org#top']],
   ['Node.js/React at 12.50/hour, the end.It is', []],
   ['Ask first.me@example.org', []],
   ['get ftp://example.org/a', []],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import {matchedRanges} from '../../src/utils/excerpt';
 import {isSpelledIn, searchTextOf, termsOf} from '../../src/utils/search';
-import {matchedRanges} from '../../src/utils/search_ranges';
 import {fold} from '../../src/utils/text';
 
 const marked = (text, search) =>

@@ -9,7 +9,7 @@ const NEXT_ADDRESS = /https?:\/\/(?<=^[^?#]*[^/=?#]https?:\/\/)/i;
 const SCHEME = /(?:https?[:：][/／]{2})+(?: (?=[^\s.]+\.\S))?(?=\S)/;
 // A word with dots that is no part of an email address, and the start of a page.
 const SITE =
-  /(?<![\wÀ-ԯ.@/-])(?![\w.+-]*@)([\wÀ-ԯ-]+(?:\.[\wÀ-ԯ-]+)+(?::\d+)?)(\/|\?\w+=)?/;
+  /(?<![\wÀ-ԯ.@/-])(?![\w.+-]*@)([\wÀ-ԯ-]+(?:\.[\wÀ-ԯ-]+)+(?::\d+)?)(\/|#\w|\?\w+=)?/;
 const START = new RegExp(`${SCHEME.source}|${SITE.source}`, 'gi');
 
 // Chinese and Japanese go on from an address with no space.
@@ -59,10 +59,10 @@ function endOf(text, start, host) {
 
 /** "example.org" ends in a real top-level domain, and "notes.txt" does not. */
 const isSite = (name, hasPage) =>
+  /^www\./i.test(name) ||
   // In lower case, since "Node.js/React" and "the end.It" are prose.
-  name === name.toLowerCase()
-    ? hasPage || name.startsWith('www.') || isLink(name, 'url')
-    : /\.[a-z]+$/.test(name) && isLink(name, 'url');
+  (hasPage && name === name.toLowerCase()) ||
+  (!/\.\p{Lu}[^.]*$/u.test(name) && isLink(name, 'url'));
 
 function addressesAmongWords(text) {
   const found = [];

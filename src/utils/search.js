@@ -1,7 +1,8 @@
 // What a search means, and the text that is stored for it. That text is a key,
 // so a change to it needs a migration.
+import {findAddresses} from './addresses';
 import {linkKey} from './link_key';
-import {readableAddress, readLink} from './links';
+import {readableAddress, urlOf} from './links';
 import {fold, spellingsOf} from './text';
 
 // Past these a search is as good as exact, and SQLite has limits of its own.
@@ -112,7 +113,7 @@ function addressOf(word) {
   }
   const typed = word.replace(PUNCTUATION, '');
   // It may be half typed, or an address that only an earlier release would save.
-  const key = readLink(typed).link?.key ?? linkKey(typed);
+  const key = linkKey(findAddresses(typed)[0]?.url ?? urlOf(typed) ?? typed);
   const [page, ...parts] = key.match(/^[^?#]*[?#]?|[^&#]+/g);
   return page ? {page, parts: parts.slice(0, MAX_PARTS)} : null;
 }

@@ -123,20 +123,17 @@ export const countItems = async (sql, {type, search}) =>
 
 /** A page with its `counts`, for the cost of reading the text once. */
 export async function findItems(sql, query) {
-  const {search, sort, after, limit} = query;
-  const match = conditionOf(search);
+  const match = conditionOf(query.search);
   const {counts, listed, serials} = await scanMatches(sql, match, query);
   if (listed === 0) {
     return {items: [], next: null, counts};
   }
-  // Sorting more than a page would read their rows, which may still be on disk.
-  const index = listed <= PAGE_LENGTH ? 'NOT INDEXED' : undefined;
-  const page = await (serials
-    ? readPage(
-        sql,
-        {sort, after, limit},
-        {match: isIn('serial', `[${serials}]`), index},
-      )
-    : readPage(sql, query, {match}));
-  return {...page, counts};
+  const source = serials
+    ? {
+        match: isIn('serial', `[${serials}]`),
+        // To sort more than a page would read rows that may still be on disk.
+        index: listed <= PAGE_LENGTH ? 'NOT INDEXED' : undefined,
+      }
+    : {match};
+  return {...(await readPage(sql, query, source)), counts};
 }
