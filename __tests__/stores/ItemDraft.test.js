@@ -5,7 +5,7 @@ import Repository from '../../src/api/archive/Repository';
 import Pixels from '../../src/api/pixels/Pixels';
 import Archive from '../../src/stores/Archive';
 import Settings from '../../src/stores/Settings';
-import {createEdit} from '../../src/stores/models/create_edit';
+import {createEdit} from '../../src/stores/models/EditQueue';
 import {Problem} from '../../src/utils/problem';
 import {addImage, addLink, addPath, titlesOf} from '../storage/support';
 

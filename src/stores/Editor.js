@@ -5,9 +5,8 @@ import {explain} from '../utils/problem';
 import {notBroughtIn, notSaved} from '../utils/unsaved_words';
 import Archive from './Archive';
 import BatchSave from './models/BatchSave';
-import {createEdit} from './models/create_edit';
 import {startingCategory} from './models/draft_snapshot';
-import EditQueue from './models/EditQueue';
+import EditQueue, {createEdit} from './models/EditQueue';
 import Offer from './models/Offer';
 
 /** Every edit, whether shown, waiting or offered. Navigation follows `shown`. */
@@ -133,7 +132,7 @@ export default types
         const item = yield session.save();
         if (item) {
           self.batch = BatchSave.create();
-          self.batch.fileBeside(item, position.rest, position.number + 1);
+          self.batch.fileBeside(session, position.number, position.rest);
           // Only then are its pixels freed, and two images may not fit in memory.
           yield when(() => !self.shown.includes(session));
           tell(...notSaved(yield self.batch.run()));
@@ -147,7 +146,7 @@ export default types
 
       /** Its screen has gone. What was neither saved nor discarded is offered. */
       release(edit) {
-        edit.close(edit.outcome ?? 'put off');
+        edit.close('put off');
         edit.dispose();
         self.shown = self.shown.filter(other => other !== edit);
         self.queue.remove(edit);

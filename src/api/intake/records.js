@@ -2,8 +2,10 @@
 //   id        also the id of the item that it makes
 //   form      'image', 'link' or 'details'
 //   typed     the fields that were changed
+//   initial   all the fields as they were before that
 //   category  the category that a new item starts in
 //   itemId    the stored item that is being changed
+//   marked    the file of that item's image, once it has unsaved marks or a crop
 //   file      a new item's unmarked image, which lies beside the record
 //   origin    that image's `name`, if known, and its `number` among `total`
 import {fieldsOfShare} from '../../utils/message';
@@ -26,9 +28,10 @@ export const recordOfShare = share => ({
 });
 
 /** Writes the new record beside the old, which then goes. Never rejects. */
-export async function writeRecord({id, form, typed, category, itemId, origin}) {
+export async function writeRecord(record) {
+  const {id, form, typed, initial, category, itemId, marked, origin} = record;
   try {
-    const stored = {form, typed, category, itemId, origin};
+    const stored = {form, typed, initial, category, itemId, marked, origin};
     const path = await writeJson(id, 'json', stored);
     const own = await list(file => file.id === id && file.path !== path);
     await removeAll(own.filter(({kind}) => kind !== 'image'));

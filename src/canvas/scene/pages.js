@@ -8,7 +8,7 @@ import {glideTo, moveView, restingView} from '../touch/glide';
 // The Viewer's `pages` are {list, id, swipes}: the image on show with those on
 // each side of it, the id of the one on show, and how many swipes have asked
 // for another. A page is {id, photo, bars}, where `bars` is how many px of the
-// screen they cover at its {top, bottom}.
+// screen they cover at its {top, bottom}. It opens at any `place` that it has.
 
 const GAP_PX = 16;
 
@@ -66,7 +66,7 @@ function open(scene, page, now) {
   scene.limits = limitsOf(scene, page);
   scene.glide = null;
   scene.slidFrom = null;
-  moveView(scene, viewAt(scene.limits, places.get(page.id)), now);
+  moveView(scene, viewAt(scene.limits, places.get(page.id) ?? page.place), now);
 }
 
 /** Makes `page` the one on show, and lets it slide the rest of the way in. */

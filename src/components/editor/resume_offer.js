@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react-lite';
 import {StyleSheet} from 'react-native';
 import Editor from '../../stores/Editor';
+import {listOf} from '../../utils/format';
 import {quoted} from '../../utils/isolate';
 import Button from '../controls/button';
 import {ask} from '../sheets/ask';
@@ -21,12 +22,23 @@ function subjectOf(records) {
 }
 
 function whatWasKept(records) {
-  if (!records.some(({form}) => form === 'image')) {
-    return 'You can go on where you left off.';
-  }
-  return records.some(({typed}) => typed?.title || typed?.note)
-    ? 'What you typed was kept. Marks and crop were not.'
-    : 'You can go on. Marks and crop were not kept.';
+  const marked = records.filter(record => record.marked);
+  const titles = listOf(marked.map(({item}) => quoted(item.title)));
+  const which =
+    records.length > 1
+      ? `${titles} ${marked.length > 1 ? 'look' : 'looks'}`
+      : 'the image looks';
+  const sentences = [
+    marked.length > 0 &&
+      `Your marks and crop were not saved, so ${which} as before.`,
+    records.some(({typed}) => typed?.title || typed?.note) &&
+      'What you typed was kept.',
+    records.some(({file}) => file) &&
+      'You can go on. Marks and crop were not kept.',
+  ];
+  return (
+    sentences.filter(Boolean).join(' ') || 'You can go on where you left off.'
+  );
 }
 
 // The first can go alone, since it may be what ran the app out of memory.

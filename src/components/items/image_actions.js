@@ -1,7 +1,10 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
+import {clamp} from '../../canvas/geometry/rect';
 import Editor from '../../stores/Editor';
+import {listOf} from '../../utils/format';
+import {quoted} from '../../utils/isolate';
 import Button from '../controls/button';
 import Label from '../controls/label';
 import ProgressBar from '../controls/progress_bar';
@@ -11,8 +14,17 @@ import SaveButton from './save_button';
 const othersOf = count =>
   count > 1 ? `the other ${count} images` : 'the other image';
 
-const partUnderWay = ({done, total}) =>
-  `Saving part ${Math.min(done + 1, total)} of ${total}…`;
+const partUnderWay = ({done, total}) => `Saving part ${done + 1} of ${total}…`;
+
+/** What saving over the stored item does to it. */
+function describeReplacement({item, draft, markup: {crop, bounds}, replaced}) {
+  const kept = crop && (crop.w * crop.h) / (bounds.w * bounds.h);
+  const subject = draft.isChanged('title') ? ` of ${quoted(item.title)}` : '';
+  const loss = crop
+    ? `, and the crop cuts off ${clamp(Math.round(100 - 100 * kept), 1, 99)}% of the image`
+    : '';
+  return `Saving replaces the ${listOf(replaced)}${subject} for good${loss}. A copy keeps both.`;
+}
 
 const SecondButton = observer(function SecondButton({session, canStop}) {
   if (canStop) {
@@ -26,7 +38,7 @@ const SecondButton = observer(function SecondButton({session, canStop}) {
     );
   }
   return (
-    session.replaces_image && (
+    session.replaced.length > 0 && (
       <Button
         kind="plain"
         label="Save a copy"
@@ -41,7 +53,8 @@ const SecondButton = observer(function SecondButton({session, canStop}) {
 
 /** The ways to save an image: alone, with those behind it, or as a copy. */
 export default observer(function ImageActions({session}) {
-  const {is_saving, replaces_image, encoding} = session;
+  const {is_saving, encoding} = session;
+  const replaces = session.replaced.length > 0;
   const [savesRest, setSavesRest] = useState(false);
   const restCount = Editor.position?.rest.length;
   const progress = is_saving ? encoding.progress : null;
@@ -58,9 +71,9 @@ export default observer(function ImageActions({session}) {
           onChange={setSavesRest}
         />
       )}
-      {replaces_image && (
+      {replaces && (
         <Label size="small" tone="muted" inBar>
-          Saving replaces the image for good. A copy keeps both.
+          {describeReplacement(session)}
         </Label>
       )}
       {progress && (
@@ -72,7 +85,7 @@ export default observer(function ImageActions({session}) {
       <SaveButton
         edit={session}
         save={savesRest ? Editor.saveWithRest : session.save}
-        label={replaces_image ? 'Replace' : undefined}
+        label={replaces ? 'Replace' : undefined}
         busyLabel={progress ? partUnderWay(progress) : undefined}>
         <SecondButton session={session} canStop={Boolean(progress)} />
       </SaveButton>

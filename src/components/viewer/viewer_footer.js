@@ -65,7 +65,7 @@ const Position = observer(function Position({id}) {
 });
 
 export default observer(function ViewerFooter({viewing}) {
-  const {item, viewed, viewpoint} = viewing;
+  const {item, viewed} = viewing;
   const isLost = viewed.failure?.isRetryable === false;
   const isWide = useIsWide();
   return (
@@ -90,7 +90,7 @@ export default observer(function ViewerFooter({viewing}) {
             testID="edit-again"
             disabled={Boolean(viewed.failure)}
             style={styles.edit}
-            onPress={() => Editor.editAgain(item, viewpoint)}
+            onPress={() => Editor.editAgain(item, viewing)}
           />
           <IconButton
             icon="delete"

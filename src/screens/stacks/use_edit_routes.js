@@ -36,7 +36,7 @@ function followEditor(navigation) {
 
   const pop = edit =>
     navigation.dispatch(
-      edit.outcome === 'saved' && edit.form !== 'details'
+      edit.is_revealed
         ? StackActions.popTo('Tabs', {screen: 'Archive'})
         : StackActions.pop(depthOf(edit)),
     );

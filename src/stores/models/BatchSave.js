@@ -1,22 +1,28 @@
 import {flow, types} from 'mobx-state-tree';
 import {numberedTitle} from '../../utils/item_rules';
 
+const NUMBERED = /^(.+) \((\d+)\)$/;
+
 /** Saves waiting images as they are, one at a time, and each for good. */
 const BatchSave = types
   .model('BatchSave', {done_count: 0, is_stopped: false})
   .volatile(() => ({edits: []}))
   .actions(self => ({
     /**
-     * Files `edits` beside `item`, numbered from `firstNumber`. It is done for
-     * all at once, so that those which a kill or Stop cuts off still have it.
+     * Files `edits` beside the saved `first`, which is image `number` of them all.
+     * It is done at once, so that those which a kill or Stop cuts off still have
+     * it. Their titles are only suggested, so a later batch can give them others.
      */
-    fileBeside(item, edits, firstNumber) {
+    fileBeside(first, number, edits) {
+      const {title, category, is_title_suggested} = first.draft;
+      const [, stem = title.trim(), count = number] =
+        (is_title_suggested && NUMBERED.exec(title)) || [];
       self.edits = edits;
       edits.forEach(({draft}, index) => {
-        draft.change('category', item.categoryId);
-        if (draft.is_title_suggested) {
-          draft.change('title', numberedTitle(item.title, firstNumber + index));
-        }
+        draft.change('category', category);
+        draft.startWith({
+          title: numberedTitle(stem, Number(count) + index + 1),
+        });
       });
     },
 

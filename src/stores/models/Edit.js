@@ -3,12 +3,20 @@ import {flow, types} from 'mobx-state-tree';
 import uuid from 'react-native-uuid';
 import Repository from '../../api/archive/Repository';
 import Intake from '../../api/intake/Intake';
+import {copyTitle} from '../../utils/item_rules';
 import Archive from '../Archive';
 import ItemDraft from './ItemDraft';
 
-// An edit goes through these in order. Only an image is ever opening or
-// failed, and a save that does not succeed goes back to the state before it.
-const STATES = ['waiting', 'opening', 'failed', 'open', 'saving', 'closed'];
+// Each state, and those that may follow it. Only an image is ever opening or
+// failed. A save that does not succeed goes back to the state before it.
+const NEXT_STATES = {
+  waiting: ['opening', 'open', 'saving', 'closed'],
+  opening: ['open', 'failed', 'closed'],
+  failed: ['opening', 'closed'],
+  open: ['saving', 'closed'],
+  saving: ['waiting', 'open', 'closed'],
+  closed: [],
+};
 
 /** One form's life, from its arrival until it is saved, discarded or put off. */
 const Edit = types
@@ -16,7 +24,10 @@ const Edit = types
     /** A new item takes this id, by which a later launch knows that it was saved. */
     id: types.optional(types.string, () => uuid.v4()),
     form: types.enumeration(['image', 'link', 'details']),
-    state: types.optional(types.enumeration(STATES), 'waiting'),
+    state: types.optional(
+      types.enumeration(Object.keys(NEXT_STATES)),
+      'waiting',
+    ),
     outcome: types.maybe(types.enumeration(['saved', 'discarded', 'put off'])),
     /** The stored item that it changes. */
     item: types.frozen(null),
@@ -31,6 +42,8 @@ const Edit = types
     failure: null,
     /** Stops the save that is under way. */
     controller: null,
+    /** Whether its save has had Archive show the item, and so leads there. */
+    is_revealed: false,
   }))
   .views(self => ({
     get is_saving() {
@@ -49,15 +62,19 @@ const Edit = types
     },
     /** What has to outlast a kill, if anything: see api/intake/records.js. */
     get record() {
-      const {id, form, item, original, draft, outcome} = self;
+      const {id, form, item, original, draft, outcome, marked} = self;
       const isOver = outcome === 'saved' || outcome === 'discarded';
-      return !isOver && !self.is_refused && (original || draft.has_changes)
+      return !isOver &&
+        !self.is_refused &&
+        (original || marked || draft.has_changes)
         ? {
             id,
             form,
             typed: draft.typed,
+            initial: draft.initial,
             category: draft.initial.category,
             itemId: item?.id,
+            marked,
             ...original,
           }
         : null;
@@ -67,6 +84,10 @@ const Edit = types
     function* store({allowDuplicate, asCopy}, signal) {
       const {draft} = self;
       const values = asCopy ? draft.all_values : draft.values;
+      const title =
+        asCopy && !draft.isChanged('title')
+          ? copyTitle(values.title)
+          : values.title;
       if (values.url && !allowDuplicate) {
         const found = yield Repository.findDuplicates(values.url, {
           exceptId: values.id,
@@ -76,9 +97,9 @@ const Edit = types
           return null;
         }
       }
-      const image = yield self.encode(signal);
+      const image = yield self.encode({signal, asCopy});
       return yield Repository.saveItem(
-        {...values, newId: self.id, image},
+        {...values, title, newId: self.id, image},
         {signal},
       );
     }
@@ -91,9 +112,17 @@ const Edit = types
         );
       },
 
-      open() {
-        self.state = 'open';
+      /** The one way to change state. Returns false for a step that is out of order. */
+      enter(state) {
+        const isNext = NEXT_STATES[self.state].includes(state);
+        self.state = isNext ? state : self.state;
+        return isNext;
       },
+
+      open: () => self.enter('open'),
+
+      /** Returns whether the screen under this edit goes on with the saved `item`. */
+      handBack: () => self.form === 'details',
 
       /** Only an image has anything to encode, or to free. */
       encode: async () => undefined,
@@ -102,23 +131,26 @@ const Edit = types
       /** Resolves to the stored item, or to null with the reason in the draft. */
       save: flow(function* (options = {}) {
         const before = self.state;
-        if (!['waiting', 'open'].includes(before) || !self.draft.check()) {
+        if (!self.enter('saving')) {
           return null;
         }
-        self.state = 'saving';
         self.controller = new AbortController();
         try {
-          const item = yield* store(options, self.controller.signal);
+          const item =
+            self.draft.check() &&
+            (yield* store(options, self.controller.signal));
           if (item) {
-            const keepsView = self.form === 'details' || before === 'waiting';
-            yield keepsView ? Archive.itemChanged(item) : Archive.reveal(item);
+            self.is_revealed = before === 'open' && !self.handBack(item);
+            yield self.is_revealed
+              ? Archive.reveal(item)
+              : Archive.itemChanged(item);
             self.close('saved');
             return item;
           }
         } catch (error) {
           self.draft.showFailure(error);
         }
-        self.state = self.outcome ? 'closed' : before;
+        self.enter(before);
         return null;
       }),
 
@@ -131,10 +163,12 @@ const Edit = types
         self.close(self.failure?.isRetryable ? 'put off' : 'discarded');
       },
 
+      /** A save that was past stopping counts, whatever closed the edit meanwhile. */
       close(outcome) {
         self.stopSaving();
-        self.state = 'closed';
-        self.outcome = outcome;
+        if (self.enter('closed') || outcome === 'saved') {
+          self.outcome = outcome;
+        }
       },
     };
   });

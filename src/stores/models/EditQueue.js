@@ -1,6 +1,21 @@
 import {types} from 'mobx-state-tree';
-import {createEdit} from './create_edit';
-import {startingCategory} from './draft_snapshot';
+import {draftSnapshot, startingCategory} from './draft_snapshot';
+import Edit from './Edit';
+import EditSession from './EditSession';
+
+/** A waiting edit, from a record and the stored `item` that it names, if any. */
+export function createEdit(record) {
+  const {id, form, item, focus, file, origin, isLent, marked} = record;
+  return (form === 'image' ? EditSession : Edit).create({
+    id,
+    form,
+    item,
+    focus,
+    original: file && {file, origin, isLent},
+    has_lost_marks: Boolean(marked),
+    draft: draftSnapshot(record),
+  });
+}
 
 /** The edits that arrived, or were resumed, and are opened one after another. */
 const EditQueue = types

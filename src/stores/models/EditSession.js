@@ -15,13 +15,15 @@ const EditSession = Edit.named('EditSession')
   .props({
     markup: types.maybe(Markup),
     encoding: types.optional(Encoding, {}),
+    /** It goes on from an edit whose marks a kill has cost. */
+    has_lost_marks: false,
   })
   .volatile(() => ({
     /** The image's pixels in the background, and its `photo` for the canvas. */
     source: null,
     photo: null,
     cutTile: Pixels.cutTile,
-    /** The Viewer's `Viewpoint`, when an item is edited again from it. */
+    /** The `Viewing`, when an item is edited again from the Viewer. */
     viewer: null,
   }))
   .views(self => ({
@@ -31,11 +33,17 @@ const EditSession = Edit.named('EditSession')
     get has_changes() {
       return self.draft.has_changes || self.has_marked_up;
     },
-    /** An unchanged image keeps its files, since every encode dulls the ink. */
-    get replaces_image() {
-      const {item, encoding} = self;
+    /** Names the stored image while there are marks that it lacks. */
+    get marked() {
+      const isLacking = self.has_marked_up || self.has_lost_marks;
+      return isLacking ? self.item?.image.thumbPath : undefined;
+    },
+    /** What a save would replace of the stored item: its image, and fields. */
+    get replaced() {
+      const {item, draft, encoding, has_marked_up} = self;
       const isReduced = item?.image.parts.length > 1 && !encoding.wants_parts;
-      return Boolean(item) && (self.has_marked_up || isReduced);
+      const image = has_marked_up || isReduced ? ['image'] : [];
+      return item ? [...image, ...Object.keys(draft.typed)] : [];
     },
   }))
   .actions(self => {
@@ -45,8 +53,10 @@ const EditSession = Edit.named('EditSession')
     return {
       /** Also how to try again after a failure. */
       open: flow(function* () {
+        if (!self.enter('opening')) {
+          return;
+        }
         self.dispose();
-        self.state = 'opening';
         self.failure = null;
         self.source = self.item
           ? Pixels.openStored(self.item.image, Repository, {isForEditing: true})
@@ -54,19 +64,14 @@ const EditSession = Edit.named('EditSession')
         const [{value: photo, reason}] = yield Promise.allSettled([
           self.source.ready,
         ]);
-        if (self.state !== 'opening') {
-          return;
-        }
-        if (photo) {
+        if (photo && self.enter('open')) {
           self.photo = photo;
           self.markup = {
             bounds: rectOf(photo),
-            viewpoint: {place: self.viewer?.place ?? null},
+            viewpoint: {place: self.viewer?.viewpoint.place ?? null},
           };
-          self.state = 'open';
-        } else if (reason) {
+        } else if (reason && self.enter('failed')) {
           self.failure = failureOf(reason);
-          self.state = 'failed';
         }
       }),
 
@@ -74,7 +79,23 @@ const EditSession = Edit.named('EditSession')
         self.viewer = viewer;
       },
 
-      /** Freezes the edit, and starts the slow part of saving it. */
+      /** The Viewer opens the new image at the same place. A copy is a new item. */
+      handBack(item) {
+        const isViewed = Boolean(self.viewer) && item.id === self.item.id;
+        if (isViewed) {
+          const {frame, viewpoint} = self.markup;
+          const scale = item.image.width / frame.w;
+          const {x, y, zoom} = viewpoint.place ?? {...frame, zoom: 1};
+          self.viewer.returnTo(item, {
+            x: (x - frame.x) * scale,
+            y: (y - frame.y) * scale,
+            zoom,
+          });
+        }
+        return isViewed;
+      },
+
+      /** Freezes the markup, and starts the slow part of saving it. */
       prepareToSave() {
         self.encoding.start(self.source, self.markup);
       },
@@ -92,18 +113,18 @@ const EditSession = Edit.named('EditSession')
       },
 
       /** An image that is still waiting is saved as it is. */
-      encode(signal) {
+      encode({signal, asCopy}) {
         if (!self.source) {
           const quality = Settings.webpQuality;
           return Pixels.encodeFile(locate, {quality, signal});
         }
         self.prepareToSave();
-        return self.encoding.finish(signal);
+        return self.encoding.finish(signal, asCopy);
       },
 
       close(outcome) {
         if (self.state === 'open') {
-          self.viewer?.goTo(self.markup.viewpoint.place);
+          self.viewer?.returnTo(self.item, self.markup.viewpoint.place);
         }
         close(outcome);
       },

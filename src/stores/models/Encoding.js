@@ -76,12 +76,17 @@ const Encoding = types
       self.preview_uri = preview_uri;
     },
 
-    /** Resolves to the image for the repository, or to nothing if the stored one stands. */
-    finish: flow(function* (signal) {
+    /**
+     * Resolves to the image for the repository, or to nothing if the stored one
+     * stands, since every encode dulls the ink.
+     */
+    finish: flow(function* (signal, isForCopy) {
       const {isUnchanged, image} = self.work;
       self.is_awaited = true;
       try {
-        return isUnchanged ? undefined : yield unlessCancelled(image, signal);
+        return isUnchanged && !isForCopy
+          ? undefined
+          : yield unlessCancelled(image, signal);
       } finally {
         self.is_awaited = false;
       }

@@ -3,9 +3,9 @@ import Repository from '../../api/archive/Repository';
 import Intake from '../../api/intake/Intake';
 import {lostOnTheWay} from '../../utils/import_problems';
 import {failureOf} from '../../utils/open_failure';
-import {unsavedFields} from './draft_snapshot';
+import {fieldsOf, unsavedFields} from './draft_snapshot';
 
-/** The record with its stored item, or null once it has nothing left to save. */
+/** The record with its stored item, or null once it has nothing left to save or tell. */
 async function bringUpToDate(record) {
   const {id, itemId} = record;
   // A kill can come between a save and the removal of its record.
@@ -16,8 +16,15 @@ async function bringUpToDate(record) {
     return record;
   }
   const item = await Repository.getItem(itemId);
-  const fields = item ? unsavedFields({...record, item}) : {};
-  return Object.keys(fields).length > 0 ? {...record, item} : null;
+  if (!item) {
+    return null;
+  }
+  const typed = unsavedFields({...record, item});
+  const marked =
+    record.marked === item.image?.thumbPath ? record.marked : undefined;
+  return marked || Object.keys(typed).length > 0
+    ? {...record, item, typed, marked, initial: fieldsOf(item)}
+    : null;
 }
 
 /** Why a new image can never be opened, if that shows without decoding it. */
@@ -52,19 +59,22 @@ const Offer = types
         }
       }
       self.records = [...self.records, ...whole];
+      whole.filter(({item}) => item).forEach(Intake.keep);
       self.discard(lost);
       return lost.filter(({problem}) => problem);
     }),
 
-    /** After items change: text typed for a deleted one has to go with it. */
+    /** After items change: text that was deleted or replaced goes from here too. */
     refresh: flow(function* () {
       for (const old of self.records.filter(({itemId}) => itemId)) {
         const record = yield bringUpToDate(old).catch(() => old);
-        if (record) {
-          self.records = self.records.map(each =>
-            each.id === old.id ? record : each,
+        const index = self.records.findIndex(({id}) => id === old.id);
+        if (index >= 0 && record) {
+          self.records = self.records.map((each, at) =>
+            at === index ? record : each,
           );
-        } else {
+          Intake.keep(record);
+        } else if (index >= 0) {
           self.discard([old]);
         }
       }
@@ -74,10 +84,13 @@ const Offer = types
       self.records = [record, ...self.records];
     },
 
+    /** A second edit of one item stays, until it is known what the first saves. */
     takeAll() {
       const {records} = self;
-      self.records = [];
-      return records;
+      const isFirst = ({itemId}, index) =>
+        !itemId || records.findIndex(each => each.itemId === itemId) === index;
+      self.records = records.filter((record, index) => !isFirst(record, index));
+      return records.filter(isFirst);
     },
 
     discard(records) {

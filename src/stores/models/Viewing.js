@@ -24,6 +24,8 @@ const Viewing = types
     /** Null before the first is read, and once the Viewer has closed. */
     item: null,
     beside: {},
+    /** Where each image that an edit has made opens, by its page's id. */
+    first_places: new Map(),
     cutTile: Pixels.cutTile,
     images: observable.map({}, {deep: false}),
   }))
@@ -42,6 +44,7 @@ const Viewing = types
       list: self.items_in_reach.map(item => ({
         id: pageIdOf(item),
         photo: self.images.get(pageIdOf(item)).photo,
+        place: self.first_places.get(pageIdOf(item)),
         bars,
       })),
     }),
@@ -103,6 +106,15 @@ const Viewing = types
           self.is_note_open = false;
           Archive.noteSeen(item.id);
           self.show(item);
+        }
+      },
+
+      /** After Edit again. Call it before an `item` with a new image is shown. */
+      returnTo(item, place) {
+        if (pageIdOf(item) === pageIdOf(self.item)) {
+          self.viewpoint.goTo(place);
+        } else {
+          self.first_places.set(pageIdOf(item), place);
         }
       },
 

@@ -20,20 +20,26 @@ export const startingCategory = kept =>
     Categories.newest_item_in,
   ].find(Categories.find) ?? null;
 
-const initialFields = ({form, item, category}) =>
+const initialFields = ({form, item, category, initial}) =>
   fieldsOf(
     item ?? {
-      title: form === 'image' ? formatMoment(Date.now()) : '',
+      title:
+        form === 'image' ? (initial?.title ?? formatMoment(Date.now())) : '',
       categoryId: startingCategory(category),
       note: '',
     },
   );
 
-/** A record's typed fields, less what has been saved or deleted since. */
+/**
+ * A record's typed fields, less those that were deleted or saved since. What was
+ * typed before a save must not replace it unseen.
+ */
 export function unsavedFields(record) {
-  const initial = initialFields(record);
+  const now = initialFields(record);
+  const then = (record.item && record.initial) ?? now;
   const isUnsaved = ([field, value]) =>
-    (field === 'title' ? value.trim() : value) !== initial[field] &&
+    then[field] === now[field] &&
+    (field === 'title' ? value.trim() : value) !== now[field] &&
     (field !== 'category' || Categories.find(value));
   return Object.fromEntries(
     Object.entries(record.typed ?? {}).filter(isUnsaved),
