@@ -1,5 +1,5 @@
 import {rectOf} from '../../canvas/geometry/rect';
-import {bandsOf} from '../../canvas/photo/bands';
+import {bandsOf} from '../../canvas/photo/tile_grid';
 import {stopIfCancelled} from '../../utils/cancelling';
 import {damagedImage} from '../../utils/import_problems';
 import {isLasting} from '../../utils/open_failure';

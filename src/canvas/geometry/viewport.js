@@ -22,16 +22,18 @@ export const toImage = (view, {x, y}) => ({
   y: (y - view.y) / view.scale,
 });
 
-export const rectToScreen = (view, rect) => ({
-  ...toScreen(view, rect),
-  w: rect.w * view.scale,
-  h: rect.h * view.scale,
+export const rectToScreen = (view, {x, y, w, h}) => ({
+  x: x * view.scale + view.x,
+  y: y * view.scale + view.y,
+  w: w * view.scale,
+  h: h * view.scale,
 });
 
-export const rectToImage = (view, rect) => ({
-  ...toImage(view, rect),
-  w: rect.w / view.scale,
-  h: rect.h / view.scale,
+export const rectToImage = (view, {x, y, w, h}) => ({
+  x: (x - view.x) / view.scale,
+  y: (y - view.y) / view.scale,
+  w: w / view.scale,
+  h: h / view.scale,
 });
 
 export const magnify = ({scale, x, y}, by) => ({

@@ -2,7 +2,8 @@
 
 import {contains, inflate, overlaps, union} from '../geometry/rect';
 import {boundsAround} from '../marks/kinds';
-import {DIRECT, dropStopgap, isKept, LEAVING, marksNear, WAITING} from './ink';
+import {DIRECT, isKept, LEAVING, marksNear, WAITING} from './ink';
+import {dropStopgap} from './stopgap';
 
 // What frames draw themselves until the tiles catch up, so that a change shows
 // at once however slow the background is:

@@ -1,11 +1,10 @@
 'worklet';
 
-import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
 import {inflate, intersection, overlaps, union} from '../geometry/rect';
 import {rectToImage, rectToScreen} from '../geometry/viewport';
 import {drawPiece, isTint, layerOf, LAYERS} from '../marks/kinds';
 import {layInk} from '../marks/paint';
-import {clipOut, clipTo} from '../skia/drawing';
+import {clipOut, clipTo, drawImage} from '../skia/drawing';
 import {marksOnTop, piecesIn} from './direct';
 import {gridsFor} from './grids';
 import {TILED} from './ink';
@@ -21,16 +20,7 @@ function drawTiles(canvas, grids, part, isDue) {
       grids.slice(0, index).forEach(({area}) => clipOut(canvas, area));
       canvas.scale(1 / view.scale, 1 / view.scale);
       canvas.translate(-view.x, -view.y);
-      for (const {image, rect} of due) {
-        const {x, y} = rect;
-        canvas.drawImageOptions(
-          image,
-          x,
-          y,
-          FilterMode.Linear,
-          MipmapMode.None,
-        );
-      }
+      due.forEach(({image, rect}) => drawImage(canvas, image, rect));
       canvas.restore();
     }
   });

@@ -2,7 +2,8 @@
 
 import {magnify} from '../geometry/viewport';
 import {boundsAround, isCached, layerOf, piecesOf} from '../marks/kinds';
-import {createGrid, dropGrids, releaseGrid} from './grids';
+import {createGrid, dropGrids} from './grids';
+import {dropStopgap} from './stopgap';
 
 // The UI thread's copy of the marks, which tools and the store change. Nothing
 // here paints: a change is noted, and repaint.js has the background paint it.
@@ -57,7 +58,7 @@ export const createInk = nextId => ({
   told: {isKept: [], newest: null, bounds: null},
   /** The {tiles, isUpdate, isPainted} of the job under way. */
   job: null,
-  /** How many of warm_up.js's samples have been drawn. */
+  /** How many of the GPU's samples have been drawn: see scene/paint_scene.js. */
   warmedUp: 0,
 });
 
@@ -122,13 +123,6 @@ export function keepErase({ink: {underEraser}, outbox}) {
   if (underEraser.size > 0) {
     outbox.push({erasedIds: Array.from(underEraser.keys())});
     underEraser.clear();
-  }
-}
-
-export function dropStopgap(scene, holder) {
-  if (holder?.stopgap) {
-    releaseGrid(scene, holder.stopgap.grid);
-    holder.stopgap = null;
   }
 }
 

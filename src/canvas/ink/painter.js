@@ -2,15 +2,14 @@
 
 import {boundsAround, layerOf, LAYERS, piecesOf} from '../marks/kinds';
 import {makeBrush, releaseBrush} from '../marks/paint';
-import {withDisposal} from '../skia/raster';
-import {paintTile, pixelsUnder, touching} from './paint_tile';
+import {paintTile, startsWith, touching} from './paint_tile';
 
 // The background's copy of one canvas's ink, and of the tiles that it painted.
 
 function keepGrids(grids, ids) {
   grids.forEach((held, id) => {
     if (!ids.includes(id)) {
-      held.forEach(({image}) => image.dispose());
+      held.forEach(({base}) => base.dispose());
       grids.delete(id);
     }
   });
@@ -19,7 +18,7 @@ function keepGrids(grids, ids) {
 
 function createPainter(Skia) {
   const brush = makeBrush(Skia);
-  /** By a grid's id, the {image, rect, pieces} last painted under each name. */
+  /** By a grid's id, what was last painted for each image's name. */
   const grids = new Map();
   function dispose() {
     keepGrids(grids, []);
@@ -40,46 +39,26 @@ function follow({marks}, {unknown, added, removed}) {
   removed.forEach(id => (marks[id].isKept = false));
 }
 
-function missingFrom(pieces, others) {
-  const present = new Set(pieces);
-  return others.filter(piece => !present.has(piece));
-}
-
-/** The least to clear and draw, for a tile with the pieces `before` to have `pieces`. */
-function differenceOf(tile, before, pieces) {
-  if (before.every((piece, at) => piece === pieces[at])) {
-    return {pieces: pieces.slice(before.length)};
-  }
-  const changed = missingFrom(pieces, before).concat(
-    missingFrom(before, pieces),
-  );
-  const cleared = pixelsUnder(tile, boundsAround(changed));
-  return {cleared, pieces: touching(tile, cleared, pieces)};
-}
-
 /** Null if there is no ink. Its `image` is null if the last one still holds. */
 function imageOf({brush, grids}, tile, name, marks) {
   const held = grids.get(tile.gridId);
   const last = held.get(name);
   const all = marks.flatMap(mark => mark.pieces);
   const pieces = touching(tile, tile.rect, all);
-  if (pieces.length === 0) {
-    last?.image.dispose();
+  if (
+    last?.pieces.length === pieces.length &&
+    startsWith(pieces, last.pieces)
+  ) {
+    return {name, image: null};
+  }
+  const next = pieces.length > 0 ? paintTile(brush, tile, pieces, last) : null;
+  last?.base.dispose();
+  if (!next) {
     held.delete(name);
     return null;
   }
-  const due = differenceOf(tile, last?.pieces ?? [], pieces);
-  if (!due.cleared && due.pieces.length === 0) {
-    return {name, image: null};
-  }
-  const inked = pixelsUnder(tile, boundsAround(pieces));
-  const {surface, rect} = paintTile(brush, tile, {inked, last, ...due});
-  last?.image.dispose();
-  // The two snapshots share their pixels, and each thread disposes of its own.
-  return withDisposal(surface, () => {
-    held.set(name, {image: surface.makeImageSnapshot(), rect, pieces});
-    return {name, image: surface.makeImageSnapshot(), rect};
-  });
+  held.set(name, next);
+  return {name, image: next.image, rect: next.rect};
 }
 
 /**

@@ -1,28 +1,41 @@
 'worklet';
 
-import {overlaps, union} from '../geometry/rect';
-import {layerOf} from '../marks/kinds';
-import {withDisposal} from '../skia/raster';
+import {
+  intersection,
+  offsetOf,
+  overlaps,
+  toSkiaRect,
+  union,
+} from '../geometry/rect';
+import {drawPiece, layerOf} from '../marks/kinds';
+import {applyView} from '../skia/drawing';
+import {makeClearSurface} from '../skia/raster';
 import {fitsInFrame, uploadSoon} from '../skia/uploads';
-import {discardUnless, showPainted} from './grids';
-import {paintTile, pixelsUnder} from './paint_tile';
+import {discardUnless, releaseGrid, showPainted} from './grids';
+import {areaAround, pixelsUnder} from './paint_tile';
 
 // A new mark's stopgap is a `grid` of its own, with its first `count` pieces,
 // until the tiles have the mark. The UI thread paints it, so drawing costs the
 // same however long the stroke is, and however busy the other threads are.
 
 function paintPiece(scene, tile, piece, pixels) {
-  const {view, leastWidth} = tile.grid;
-  const [last] = tile.painted;
-  const {surface, rect} = paintTile(
-    scene.brush,
-    {view, leastWidth, rect: tile.rect},
-    {inked: union(last?.rect ?? pixels, pixels), last, pieces: [piece]},
-  );
-  const image = withDisposal(surface, () => surface.makeImageSnapshot());
-  discardUnless(scene, tile.painted, tile.grid.shown);
+  const {brush, uploads} = scene;
+  const {grid, rect: whole} = tile;
+  tile.surface = tile.surface ?? makeClearSurface(brush.Skia, whole);
+  const canvas = tile.surface.getCanvas();
+  canvas.save();
+  canvas.translate(-whole.x, -whole.y);
+  applyView(canvas, grid.view);
+  drawPiece(canvas, piece, brush, grid.leastWidth, areaAround(grid, whole));
+  canvas.restore();
+
+  const inked = union(tile.painted[0]?.rect ?? pixels, pixels);
+  const rect = intersection(whole, inked);
+  const part = toSkiaRect({...rect, ...offsetOf(whole, rect)});
+  const image = tile.surface.makeImageSnapshot(part);
+  discardUnless(scene, tile.painted, grid.shown);
   tile.painted = [{image, rect, layer: layerOf(piece.mark), piece}];
-  uploadSoon(scene.uploads, image);
+  uploadSoon(uploads, image);
   scene.needsPaint = true;
 }
 
@@ -47,4 +60,12 @@ export function extendStopgap(scene) {
     stopgap.count++;
   }
   return true;
+}
+
+export function dropStopgap(scene, holder) {
+  if (holder?.stopgap) {
+    holder.stopgap.grid.tiles.forEach(({surface}) => surface?.dispose());
+    releaseGrid(scene, holder.stopgap.grid);
+    holder.stopgap = null;
+  }
 }

@@ -9,8 +9,13 @@ import {swapInk} from '../ink/swap';
 import {leastWidthAt} from '../marks/paint';
 import {savedScale} from '../output/sizes';
 import {fitsInFrame} from '../skia/uploads';
-import {followMotion} from '../touch/motion';
+import {TOOLS} from '../tools/tools';
+import {announceRest} from '../touch/gesture';
+import {glideOn} from '../touch/glide';
+import {reportLoneTap} from '../touch/taps';
+import {endSlide} from './pages';
 import {visiblePart} from './scene';
+import {takeDueSteps} from './steps';
 
 // Fingers that stay this still get a sharp picture before they lift.
 const REST_MS = 200;
@@ -32,6 +37,25 @@ function sharpen(scene) {
     });
   }
   scene.isSharp = true;
+}
+
+/** Runs what goes on with no finger moving. Returns whether more is to come. */
+function followMotion(scene, now) {
+  const {gesture} = scene;
+  if (takeDueSteps(scene, now)) {
+    announceRest(scene);
+  }
+  if (scene.glide) {
+    glideOn(scene, now);
+  }
+  endSlide(scene);
+  reportLoneTap(scene, now);
+  const action = gesture?.action;
+  const isHolding =
+    action && TOOLS[action.tool].hold?.(scene, action.state, now);
+  return Boolean(
+    isHolding || scene.glide || scene.lastTap || scene.steps.length > 0,
+  );
 }
 
 /** Moves time on. Returns whether it should be called again next frame. */

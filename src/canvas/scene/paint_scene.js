@@ -1,16 +1,48 @@
 'worklet';
 
-import {applyView, clipTo} from '../skia/drawing';
+import {Skia} from '@shopify/react-native-skia';
+import {VIEWER_PALETTE} from '../../utils/theme';
 import {centreOf} from '../geometry/rect';
 import {drawInk} from '../ink/draw_ink';
-import {drawWarmUp, needsWarmUp} from '../ink/warm_up';
-import {drawPhoto} from '../photo/tiles';
+import {drawPiece, layerOf, piecesOf, SAMPLES} from '../marks/kinds';
+import {layInk} from '../marks/paint';
+import {drawOverview, drawPhoto, isPhotoSharp} from '../photo/tiles';
+import {applyView, clipTo} from '../skia/drawing';
 import {drawUploads} from '../skia/uploads';
-import {visiblePart} from './scene';
-import {drawSurround} from './surround';
+import {outline} from '../tools/outline';
 import {TOOLS} from '../tools/tools';
+import {scrollbarOf} from '../touch/scrollbar';
+import {pageInSight} from './pages';
+import {visiblePart} from './scene';
 
 const SPECK = {x: 0, y: 0, w: 2, h: 2};
+// Shows on a white page and on a black one.
+const SCROLLBAR_COLOR = '#B4B8C0';
+const SCROLLBAR_WIDTH_PX = 4;
+const HELD_SCROLLBAR_WIDTH_PX = 8;
+const PAGE_GROUND = VIEWER_PALETTE.background;
+
+// The GPU compiles a shader for each way of drawing when it first meets it,
+// which would stall the first stroke. So as an image opens, each frame draws one
+// sample where it cannot be seen.
+
+/** A Viewer has no tool, and draws no ink. The photo and the fingers come first. */
+export const needsWarmUp = scene =>
+  scene.ink.warmedUp < SAMPLES.length &&
+  Boolean(scene.tool) &&
+  !scene.gesture &&
+  isPhotoSharp(scene);
+
+/** Draws the next sample, and with the last, the eraser's ring. */
+function drawWarmUp(canvas, {ink, brush}) {
+  const sample = SAMPLES[ink.warmedUp++];
+  layInk(canvas, layerOf(sample), brush, SPECK, () =>
+    piecesOf(sample).forEach(piece => drawPiece(canvas, piece, brush, 0)),
+  );
+  if (ink.warmedUp === SAMPLES.length) {
+    TOOLS.eraser.draw(canvas, {brush}, {finger: SPECK});
+  }
+}
 
 /** Gives the GPU work ahead of time, in a speck that the photo then hides. */
 function drawUnseen(canvas, scene, visible) {
@@ -20,9 +52,38 @@ function drawUnseen(canvas, scene, visible) {
   clipTo(canvas, SPECK);
   drawUploads(canvas, scene.uploads);
   if (needsWarmUp(scene)) {
-    drawWarmUp(canvas, scene, SPECK);
+    drawWarmUp(canvas, scene);
   }
   canvas.restore();
+}
+
+/** Either page may be zoomed in, and so wider than its `slot` of the screen. */
+function drawPage(canvas, {photo, limits, view, slot}) {
+  canvas.save();
+  clipTo(canvas, slot);
+  canvas.drawColor(Skia.Color(PAGE_GROUND));
+  applyView(canvas, view);
+  clipTo(canvas, limits.frame);
+  drawOverview(canvas, photo);
+  canvas.restore();
+}
+
+/** What a scene shows around its own image. */
+function drawSurround(canvas, scene) {
+  const page = pageInSight(scene);
+  const bar = scrollbarOf(scene);
+  if (page) {
+    drawPage(canvas, page);
+  } else if (bar) {
+    const {paint} = scene.brush;
+    const isHeld = scene.gesture?.scrollbar;
+    outline(
+      paint,
+      SCROLLBAR_COLOR,
+      isHeld ? HELD_SCROLLBAR_WIDTH_PX : SCROLLBAR_WIDTH_PX,
+      () => canvas.drawLine(bar.x, bar.top, bar.x, bar.bottom, paint),
+    );
+  }
 }
 
 /** Draws one frame on a canvas in screen px: photo, ink, then the tool. */

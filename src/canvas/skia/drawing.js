@@ -2,6 +2,10 @@
 
 // This runs in a Web Worker too, where the package's root cannot be imported.
 import {ClipOp} from '@shopify/react-native-skia/lib/module/skia/types/Canvas';
+import {
+  FilterMode,
+  MipmapMode,
+} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
 import {toSkiaRect} from '../geometry/rect';
 
 /** Makes the canvas take image coordinates, placed as `view` says. */
@@ -15,3 +19,7 @@ export const clipTo = (canvas, rect) =>
 
 export const clipOut = (canvas, rect) =>
   canvas.clipRect(toSkiaRect(rect), ClipOp.Difference, false);
+
+/** Draws an image with its top left at a point, filtered but with no mipmaps. */
+export const drawImage = (canvas, image, {x, y}) =>
+  canvas.drawImageOptions(image, x, y, FilterMode.Linear, MipmapMode.None);

@@ -7,6 +7,7 @@ import {
   FilterMode,
   MipmapMode,
 } from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
+import {rectOf} from '../geometry/rect';
 
 // How each EXIF orientation is put right: degrees of rotation, then a mirroring.
 const ROTATIONS = {3: 180, 4: 180, 5: 90, 6: 90, 7: 270, 8: 270};
@@ -23,18 +24,18 @@ export function withDisposal(object, read) {
   }
 }
 
-/** A surface in ordinary memory, which Skia hands over transparent. */
-export function makeClearSurface(Skia, {width, height}) {
-  const surface = Skia.Surface.Make(width, height);
+/** A surface of a rect's size in ordinary memory. Skia hands it over transparent. */
+export function makeClearSurface(Skia, {w, h}) {
+  const surface = Skia.Surface.Make(w, h);
   if (!surface) {
     throw new Error('there is not enough memory');
   }
   return surface;
 }
 
-/** The same in white. */
+/** A white one, of an image's size. */
 export function makeSurface(Skia, size) {
-  const surface = makeClearSurface(Skia, size);
+  const surface = makeClearSurface(Skia, rectOf(size));
   surface.getCanvas().clear(Skia.Color('white'));
   return surface;
 }

@@ -1,6 +1,6 @@
 'worklet';
 
-import {FilterMode, MipmapMode} from '@shopify/react-native-skia';
+import {drawImage} from './drawing';
 
 // An image goes to the GPU in the first frame that draws it, and many at once
 // drop that frame. So new images wait in a list, and each frame draws a few of
@@ -39,6 +39,6 @@ export const fitsInFrame = uploads => countThatFits(uploads) === uploads.length;
 /** Draws this frame's share at the origin, for the photo to be drawn over. */
 export function drawUploads(canvas, uploads) {
   for (const {image} of uploads.splice(0, countThatFits(uploads))) {
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None);
+    drawImage(canvas, image, {x: 0, y: 0});
   }
 }

@@ -3,6 +3,7 @@
 import {clamp, contains, distance} from '../geometry/rect';
 import {zoomTo} from '../geometry/viewport';
 import {
+  announceRest,
   beginGesture,
   decideGesture,
   followGesture,
@@ -11,7 +12,6 @@ import {
   releaseGesture,
 } from './gesture';
 import {letGo, moveView} from './glide';
-import {announceRest} from './motion';
 import {endSwipe, startSwipe} from './swipe';
 import {isTap, takeTap} from './taps';
 

@@ -1,5 +1,6 @@
 'worklet';
 
+import {placeOf} from '../geometry/place';
 import {contains, offsetOf, shifted} from '../geometry/rect';
 import {takeAllSteps} from '../scene/steps';
 import {TOOLS} from '../tools/tools';
@@ -11,7 +12,6 @@ import {
   restingView,
 } from './glide';
 import {focusOf, followGrip, takeGrip} from './grip';
-import {announceRest} from './motion';
 import {followScrollbar, isOnScrollbar, takeScrollbar} from './scrollbar';
 import {followSwipe, startSwipe} from './swipe';
 import {TAP_SLOP_PX} from './taps';
@@ -21,6 +21,17 @@ import {TAP_SLOP_PX} from './taps';
 // which may be a `swipe`. From the moment that a second lands, it is a grip.
 
 export const heldPoints = gesture => Array.from(gesture.fingers.values());
+
+/** Lets the store and the tool know where the view will come to rest. */
+export function announceRest(scene) {
+  const view = restingView(scene);
+  const place = placeOf(scene.limits, view);
+  if (['x', 'y', 'zoom'].some(key => place[key] !== scene.place?.[key])) {
+    scene.place = place;
+    scene.outbox.push({place});
+  }
+  TOOLS[scene.tool?.name]?.rest?.(scene, view);
+}
 
 /** Fingers on the canvas stop whatever it was doing by itself. */
 function takeOver(scene) {

@@ -4,14 +4,12 @@ import {Skia} from '@shopify/react-native-skia';
 import {scheduleOnRN} from 'react-native-worklets';
 import {takeInkJob} from '../../canvas/ink/repaint';
 import {isInkShown} from '../../canvas/ink/swap';
-import {needsWarmUp} from '../../canvas/ink/warm_up';
 import {advance} from '../../canvas/scene/advance';
-import {paintScene} from '../../canvas/scene/paint_scene';
+import {needsWarmUp, paintScene} from '../../canvas/scene/paint_scene';
 import {takeMovedGaps} from '../../canvas/photo/gaps';
 import {isPhotoSharp, takeTileRequest} from '../../canvas/photo/tiles';
 import {releaseScene} from '../../canvas/scene/scene';
 import {interrupt} from '../../canvas/touch/fingers';
-import {pack} from './packing';
 
 // A stage runs a scene on the UI thread. It paints at most once a frame, hands
 // the picture straight to a Skia view, and tells the JS thread what happened.
@@ -20,6 +18,35 @@ import {pack} from './packing';
 // the photo's tiles for it would arrive only to be replaced.
 const ZOOM_STEP = 0.1;
 const ZOOM_PAUSE_MS = 150;
+
+// A list crosses threads with a native call for each of its numbers, which for a
+// long stroke takes several frames. A typed array crosses in one.
+
+/** A copy of plain data, with each list of numbers in it converted. */
+function mapNumberLists(data, convert) {
+  function copyOf(value) {
+    if (typeof value !== 'object' || value === null) {
+      return value;
+    }
+    if (typeof value[0] === 'number') {
+      return convert(value);
+    }
+    if (Array.isArray(value)) {
+      return value.map(copyOf);
+    }
+    const copy = {};
+    for (const key in value) {
+      copy[key] = copyOf(value[key]);
+    }
+    return copy;
+  }
+  return copyOf(data);
+}
+
+export const pack = data =>
+  mapNumberLists(data, list => new Float64Array(list));
+
+export const unpack = data => mapNumberLists(data, list => Array.from(list));
 
 /** `onEvent(name, detail)` belongs to the JS thread, and gets each detail packed. */
 export const createStage = (scene, showPicture, onEvent) => ({

@@ -1,25 +1,55 @@
 import {reaction} from 'mobx';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
+import {changeInk} from '../../canvas/ink/ink';
+import {receiveInk} from '../../canvas/ink/repaint';
 import {receiveGap} from '../../canvas/photo/gaps';
 import {receiveTile} from '../../canvas/photo/tiles';
 import {createScene, glideToPlace} from '../../canvas/scene/scene';
+import {showStep, spotsOfStep} from '../../canvas/scene/steps';
 import {interrupt} from '../../canvas/touch/fingers';
-import useInk from './use_ink';
+import {pack, unpack} from './stage';
 import useStage from './use_stage';
 
-/** Glides to each place that the store asks for. */
-function useViewpoint(viewpoint, changeScene) {
-  useEffect(() => {
-    function follow() {
-      const {place} = viewpoint;
-      changeScene(scene => {
-        'worklet';
-        glideToPlace(scene, place);
-      });
-    }
-    return reaction(() => viewpoint?.revision, follow);
-  }, [viewpoint, changeScene]);
+const idsOf = marks => marks.map(({id}) => id);
+
+/**
+ * Shows the store's marks in a scene, and returns how to stop. Points cross to
+ * the UI thread only once, and never those that it drew itself.
+ */
+export function followMarkup(markup, firstOwnId, changeScene) {
+  const sent = new Set();
+  function follow(step) {
+    const {added, removed, mustBeSeen} = step;
+    const spots = mustBeSeen ? spotsOfStep(step) : [];
+    const unknown = added.filter(
+      mark => mark.id < firstOwnId && !sent.has(mark),
+    );
+    unknown.forEach(mark => sent.add(mark));
+    const change = pack({
+      unknown,
+      added: idsOf(added),
+      removed: idsOf(removed),
+    });
+    changeScene((scene, now) => {
+      'worklet';
+      showStep(scene, spots, () => changeInk(scene, unpack(change)), now);
+    });
+  }
+  follow({added: markup.marks, removed: []});
+  return markup.followHistory(follow);
 }
+
+const deliverInk = (changeScene, results) =>
+  changeScene(
+    scene => {
+      'worklet';
+      receiveInk(scene, results);
+    },
+    () => {
+      'worklet';
+      results.flat().forEach(({image}) => image?.dispose());
+    },
+  );
 
 const deliverTile = (changeScene, tile, image) =>
   changeScene(
@@ -49,6 +79,7 @@ export default function useScene({
   onFailure,
 }) {
   const [isShown, setIsShown] = useState(false);
+  const painter = useRef(null);
   const [gaps, setGaps] = useState([]);
   const [nextId] = useState(() => markup?.next_id ?? 0);
   const [firstPlace] = useState(() => viewpoint?.place ?? null);
@@ -69,7 +100,10 @@ export default function useScene({
           image => deliverTile(changeScene, tile, image),
           fail,
         ),
-      inkWanted: job => paintInk(job),
+      inkWanted: job =>
+        painter.current
+          ?.paint(job)
+          .then(results => deliverInk(changeScene, results), fail),
     },
   );
 
@@ -78,7 +112,28 @@ export default function useScene({
     onFailure(error);
   }
 
-  const paintInk = useInk(markup, nextId, changeScene, fail);
-  useViewpoint(viewpoint, changeScene);
+  useEffect(() => {
+    if (markup) {
+      painter.current = markup.openInkPainter();
+      const stop = followMarkup(markup, nextId, changeScene);
+      return () => {
+        stop();
+        painter.current.close();
+        painter.current = null;
+      };
+    }
+  }, [markup, nextId, changeScene]);
+
+  useEffect(() => {
+    function glideToAsked() {
+      const {place} = viewpoint;
+      changeScene(scene => {
+        'worklet';
+        glideToPlace(scene, place);
+      });
+    }
+    return reaction(() => viewpoint?.revision, glideToAsked);
+  }, [viewpoint, changeScene]);
+
   return {stage, viewId, changeScene, isShown, gaps};
 }

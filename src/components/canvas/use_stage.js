@@ -1,7 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useSharedValue} from 'react-native-reanimated';
-import {unpack} from './packing';
-import {closeStage, createStage, perform} from './stage';
+import {closeStage, createStage, perform, unpack} from './stage';
 
 // Skia numbers its own views from 1,000.
 let nextViewId = 1000000;

@@ -8,38 +8,49 @@ import useRepeatingPress from './use_repeating_press';
 
 const SCREEN_READER_ACTIONS = [{name: 'activate'}];
 
-const HistoryButton = observer(function HistoryButton({
+/** Only this is rendered again as the history changes, within the tap's own task. */
+const Face = observer(function Face({
   name,
   label,
   isEnabled,
   onPress,
-  style,
+  children,
 }) {
-  const {gesture, isPressed} = useRepeatingPress(onPress);
+  const enabled = isEnabled();
+  return (
+    <View
+      accessible
+      focusable
+      role="button"
+      aria-label={label}
+      aria-disabled={!enabled}
+      testID={name}
+      accessibilityActions={SCREEN_READER_ACTIONS}
+      onAccessibilityAction={() => onPress()}
+      style={[styles.face, !enabled && styles.disabled]}>
+      {children}
+    </View>
+  );
+});
+
+function HistoryButton({style, ...props}) {
+  const {gesture, isPressed} = useRepeatingPress(props.onPress);
   const pressedStyle = useAnimatedStyle(() => ({
     opacity: isPressed.value ? OPACITY.pressed : 1,
   }));
-  const enabled = isEnabled();
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        focusable
-        role="button"
-        aria-label={label}
-        aria-disabled={!enabled}
-        testID={name}
-        accessibilityActions={SCREEN_READER_ACTIONS}
-        onAccessibilityAction={() => onPress()}
-        style={[styles.button, style, !enabled && styles.disabled]}>
-        <Animated.View style={pressedStyle}>
-          <CaptionedIcon name={name} caption={label} />
-        </Animated.View>
+      <View collapsable={false} style={[styles.button, style]}>
+        <Face {...props}>
+          <Animated.View style={pressedStyle}>
+            <CaptionedIcon name={props.name} caption={props.label} />
+          </Animated.View>
+        </Face>
       </View>
     </GestureDetector>
   );
-});
+}
 
 export default function HistoryButtons({markup, style}) {
   return (
@@ -63,6 +74,7 @@ export default function HistoryButtons({markup, style}) {
 }
 
 const styles = StyleSheet.create({
-  button: {minWidth: SIZES.target, height: SIZES.bar, justifyContent: 'center'},
+  button: {minWidth: SIZES.target, height: SIZES.bar},
+  face: {flex: 1, justifyContent: 'center'},
   disabled: {opacity: OPACITY.disabled},
 });

@@ -2,7 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {StyleSheet, View} from 'react-native';
 import {TOOLS} from '../../canvas/tools/tools';
 import {SIZES} from '../../utils/theme';
-import BottomBar from '../canvas/bottom_bar';
+import {useBottomBarStyle} from '../frame/page';
 import {Divider, Option, SideBar} from './bar_parts';
 import CaptionedIcon from './captioned_icon';
 import {SaveButton} from './editor_header';
@@ -73,10 +73,12 @@ export const SideToolbar = observer(function SideToolbar({session}) {
 
 /** One size for every tool, so that changing tools never resizes the canvas. */
 export const ToolRows = ({options, children}) => (
-  <BottomBar style={styles.bar}>
-    <View style={styles.optionRow}>{options}</View>
-    <View style={styles.row}>{children}</View>
-  </BottomBar>
+  <View style={[useBottomBarStyle(), styles.bar]}>
+    <View style={styles.rows}>
+      <View style={styles.optionRow}>{options}</View>
+      <View style={styles.row}>{children}</View>
+    </View>
+  </View>
 );
 
 export const Toolbar = ({session}) => (
@@ -94,8 +96,15 @@ export const Toolbar = ({session}) => (
 );
 
 const styles = StyleSheet.create({
+  bar: {alignItems: 'center'},
   // The narrowest phone has no width to spare, so margins come from what is left.
-  bar: {paddingHorizontal: 0, paddingTop: 2, paddingBottom: 6, gap: 2},
+  rows: {
+    width: '100%',
+    maxWidth: SIZES.column,
+    paddingTop: 2,
+    paddingBottom: 6,
+    gap: 2,
+  },
   margin: {flexGrow: 0.5},
   share: {flexGrow: 1},
   row: {flexDirection: 'row', height: SIZES.bar},
