@@ -2,8 +2,7 @@
 
 import {distance} from '../geometry/rect';
 import {endOf, isStraight, spanOf} from './legs';
-import {levelled} from './level';
-import {axesAt, DEGREE, directionOf, lengthOf} from './path';
+import {axesAt, DEGREE, directionOf, lengthOf, levelled} from './path';
 
 // An arrow is a straight shaft, and at one end a head that reaches back on both
 // sides of it. The head may be two barbs or a triangle, drawn in any order.

@@ -2,9 +2,14 @@
 
 import {distance} from '../geometry/rect';
 import {endOf, spanOf} from './legs';
-import {LEVEL_WITHIN, levelledAngle} from './level';
 import {loopOf, momentsOf, spreadAlong} from './loop';
-import {axesAt, directionOf, lengthOf} from './path';
+import {
+  axesAt,
+  directionOf,
+  lengthOf,
+  LEVEL_WITHIN,
+  levelledAngle,
+} from './path';
 
 // A box and an ellipse are each given the centre and the spread of the area that
 // the stroke encloses. The one that then lies nearer to the stroke is taken.

@@ -2,8 +2,16 @@
 
 import {distance} from '../geometry/rect';
 import {bendBetween, endOf, isStraight, spanOf} from './legs';
-import {LEVEL_WITHIN, levelled, levelledAngle} from './level';
-import {axesAt, bendAt, DEGREE, directionOf, meanOf} from './path';
+import {
+  axesAt,
+  bendAt,
+  DEGREE,
+  directionOf,
+  LEVEL_WITHIN,
+  levelled,
+  levelledAngle,
+  meanOf,
+} from './path';
 
 // Past any of these, a line with corners is a scribble.
 const MOST_LEGS = 6;

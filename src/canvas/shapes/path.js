@@ -5,6 +5,7 @@ import {distance} from '../geometry/rect';
 // A path is a stroke as evenly spaced {x, y} points, in screen px.
 
 export const DEGREE = Math.PI / 180;
+export const LEVEL_WITHIN = 5 * DEGREE;
 
 export const directionOf = (from, to) =>
   Math.atan2(to.y - from.y, to.x - from.x);
@@ -44,24 +45,19 @@ export function axesAt(origin, angle) {
   };
 }
 
-/**
- * The path of x, y pairs, or null if it would have over `most` points. Steps
- * are measured straight, so a finger that trembles in one place adds none.
- */
-export function resample(pairs, px, step, most) {
-  let x = pairs[0] / px;
-  let y = pairs[1] / px;
-  const path = [{x, y}];
-  for (let at = 2; at < pairs.length && path.length <= most; at += 2) {
-    const dx = pairs[at] / px - x;
-    const dy = pairs[at + 1] / px - y;
-    const steps = Math.sqrt(dx * dx + dy * dy) / step;
-    for (let taken = 1; taken <= steps; taken++) {
-      x += dx / steps;
-      y += dy / steps;
-      path.push({x, y});
-    }
-  }
-  path.push({x: pairs[pairs.length - 2] / px, y: pairs[pairs.length - 1] / px});
-  return path.length <= most ? path : null;
+/** `angle`, made level or upright if it is `within` that of either. */
+export function levelledAngle(angle, within) {
+  const nearest = (Math.round(angle / (Math.PI / 2)) * Math.PI) / 2;
+  return Math.abs(angle - nearest) <= within ? nearest : angle;
+}
+
+/** The end of a line, moved to make the line level or upright if it nearly is. */
+export function levelled(start, end) {
+  const slope = Math.tan(LEVEL_WITHIN);
+  const across = Math.abs(end.x - start.x);
+  const down = Math.abs(end.y - start.y);
+  return {
+    x: across <= down * slope ? start.x : end.x,
+    y: down <= across * slope ? start.y : end.y,
+  };
 }
