@@ -72,6 +72,26 @@ test('a held box, ellipse and arrow are saved neat, and each is one step', async
   assertNear(shaft - barb.middle, other.middle - shaft, 1);
 });
 
+test('a held 45 px box and an arrow with a bowed shaft are saved neat', async t => {
+  const app = await openApp(t);
+  const canvas = await importImage(app, pageWith());
+  for (const path of [
+    through([60, 60], [105, 61], [104, 106], [61, 104], [60, 58]),
+    [
+      ...through([160, 300], [200, 318], [240, 324], [280, 318], [320, 300]),
+      ...through([320, 300], [280, 285], [320, 300], [300, 345]),
+    ],
+  ]) {
+    await drawAndHold(app, canvas, path);
+  }
+  const {image} = await saveEdit(app);
+
+  const sides = expectInk(image.row(70), [60, 105], 5);
+  expectInk(image.row(95), sides, 0.5);
+  const shaft = expectInk(image.column(180), [300], 5);
+  expectInk(image.column(240), shaft, 0.5);
+});
+
 test('two images that differ only under a cover give the same files', async t => {
   const app = await openApp(t);
   const saved = [];

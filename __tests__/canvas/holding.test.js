@@ -186,7 +186,8 @@ test('a slow line that never rests stays as it is drawn', () => {
 
 test.each([
   ['a dot', pairs(200, 200, 200, 201)],
-  ['the stem of a letter', line([200, 200], [202, 230])],
+  ['a dash of 16 px', line([200, 200], [216, 202])],
+  ['a small L', [...line([200, 200], [200, 240]), [212, 240], [225, 240]]],
   ['an arc', curve(30, n => [100 + 5 * n, 200 - 25 * Math.sin(n / 9.55)])],
   [
     'a wavy underline',

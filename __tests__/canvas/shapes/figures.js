@@ -24,6 +24,26 @@ function around(outline, dice) {
   );
 }
 
+function boxOf(w, h, skew, dice) {
+  const [x, y] = [w / 2, h / 2];
+  const corners = pairsOf(
+    [-x, -y, x, -y, x, y, -x, y].map(at => at + dice.between(-skew, skew)),
+  );
+  return around([...corners, corners[0]], dice);
+}
+
+function ellipseOf(w, h, dice) {
+  const [bulge, phase] = [dice.between(0, 0.04), dice.between(0, TURN)];
+  const outline = curveOf(120, share => {
+    const reach = (1 + bulge * Math.sin(3 * TURN * share + phase)) / 2;
+    return [
+      w * reach * Math.cos(TURN * share),
+      h * reach * Math.sin(TURN * share),
+    ];
+  });
+  return around(outline, dice);
+}
+
 export const SHAPES = {
   line({between}) {
     const length = between(90, 360);
@@ -59,31 +79,16 @@ export const SHAPES = {
   },
 
   box(dice) {
-    const {between} = dice;
-    const [x, y] = [between(40, 170), between(14, 130)];
-    const skew = Math.min(x, y) * 0.12;
-    const corners = pairsOf(
-      [-x, -y, x, -y, x, y, -x, y].map(value => value + between(-skew, skew)),
-    );
+    const [w, h] = [dice.between(80, 340), dice.between(28, 260)];
     return {
-      figure: around([...corners, corners[0]], dice),
-      roundingPx: Math.min(0.7 * x, 0.7 * y, 24),
+      figure: boxOf(w, h, 0.06 * Math.min(w, h), dice),
+      roundingPx: Math.min(0.35 * w, 0.35 * h, 24),
     };
   },
 
-  ellipse(dice) {
-    const {between} = dice;
-    const [x, y] = [between(40, 170), between(16, 130)];
-    const [bulge, phase] = [between(0, 0.04), between(0, TURN)];
-    const outline = curveOf(120, share => {
-      const reach = 1 + bulge * Math.sin(3 * TURN * share + phase);
-      return [
-        x * reach * Math.cos(TURN * share),
-        y * reach * Math.sin(TURN * share),
-      ];
-    });
-    return {figure: around(outline, dice)};
-  },
+  ellipse: dice => ({
+    figure: ellipseOf(dice.between(80, 340), dice.between(32, 260), dice),
+  }),
 
   arrow(dice) {
     const {between, oneOf} = dice;
@@ -105,11 +110,67 @@ export const SHAPES = {
   },
 };
 
+/** An arrow whose shaft bows by a share of its length, and whose barbs are a share of it. */
+function wideArrow(bow, share, {between}) {
+  const length = between(90, 200);
+  const shaft = curveOf(20, at => [
+    (at - 1) * length,
+    4 * bow * length * at * (1 - at),
+  ]);
+  const [left, right] = [-1, 1].map(
+    side =>
+      rotated([[-share * length, 0]], side * between(0.6, 1) - 2 * bow)[0],
+  );
+  return {figure: rotated([...shaft, left, [0, 0], right], between(0, TURN))};
+}
+
+// A thumb slows down for what is small.
+const slowly = (figure, px) => ({figure, roundingPx: px / 2, fastestPx: px});
+
+/** Shapes that are easily missed, as [name, kind, draw]. */
+export const HARD_SHAPES = [
+  [
+    'box around a line of text',
+    'box',
+    dice => slowly(boxOf(230, 26, 2.5, dice), 16),
+  ],
+  ['45 px box', 'box', dice => slowly(boxOf(45, 45, 2.5, dice), 10)],
+  ['45 px circle', 'ellipse', dice => slowly(ellipseOf(45, 45, dice), 10)],
+  ['24 px box', 'box', dice => slowly(boxOf(24, 24, 1, dice), 5)],
+  ['24 px circle', 'ellipse', dice => slowly(ellipseOf(24, 24, dice), 5)],
+  [
+    '24 px line',
+    'line',
+    ({between}) => slowly(rotated(pairsOf([0, 0, 24, 0]), between(0, TURN)), 5),
+  ],
+  [
+    'arrow with a bowed shaft',
+    'arrow',
+    dice => wideArrow(dice.between(0.1, 0.2), 0.3, dice),
+  ],
+  [
+    'arrow with long barbs',
+    'arrow',
+    dice => wideArrow(0, dice.between(0.6, 0.9), dice),
+  ],
+];
+
+/** A loop around a line of text, whose ends are half circles. */
+export function roundEnded(dice) {
+  const [x, y] = [dice.between(60, 140), dice.between(13, 22)];
+  const end = curveOf(20, share => [
+    x + y * Math.sin(Math.PI * share),
+    y * Math.cos(Math.PI * share),
+  ]);
+  return slowly(around([...end, ...rotated(end, Math.PI), end[0]], dice), 16);
+}
+
 export function pairsOf(numbers) {
   return numbers.flatMap((x, at) => (at % 2 ? [] : [[x, numbers[at + 1]]]));
 }
 
-// One stroke each. A pair of digits is a point on a grid of 10 by 10.
+// One stroke each, without the I, O and 0 that are shapes. A pair of digits is a
+// point on a grid of 10 by 10.
 const LETTERS = {
   A: '09 50 99 75 25',
   B: '09 00 60 82 64 14 75 97 79 09',
@@ -117,25 +178,25 @@ const LETTERS = {
   D: '00 09 59 87 94 82 50 00',
   E: '90 00 04 64 04 09 99',
   G: '91 60 30 03 06 39 79 95 55',
-  I: '50 59',
   J: '70 77 59 29 07',
   L: '00 09 99',
   M: '09 10 56 80 99',
   N: '09 00 99 90',
-  O: '50 21 03 06 28 59 88 96 93 81 50',
   P: '09 00 60 92 74 05',
   R: '09 00 60 92 64 05 99',
+  Q: '50 21 03 06 28 59 88 96 93 81 50 66 99',
   S: '91 60 20 02 24 75 97 79 39 08',
+  T: '59 50 00 90',
   U: '00 06 28 59 78 96 90',
   V: '00 59 90',
   W: '00 29 53 79 90',
   Z: '00 90 09 99',
   a: '84 43 15 18 49 87 83 88 99',
+  b: '00 09 05 54 87 59 09',
   e: '16 85 73 33 15 18 49 88',
   h: '10 19 16 44 75 79',
 };
 const DIGITS = [
-  '50 21 14 17 49 78 85 82 50',
   '22 50 59',
   '12 30 70 92 75 09 99',
   '11 50 82 44 86 88 49 08',
@@ -161,6 +222,26 @@ export const OTHERS = {
   letter: dice => glyph(dice.oneOf(Object.values(LETTERS)), dice),
 
   digit: dice => glyph(dice.oneOf(DIGITS), dice),
+
+  dot: ({between}) =>
+    slowly(
+      curveOf(6, () => [between(0, 12), between(0, 12)]),
+      4,
+    ),
+
+  'question mark'({between}) {
+    const [size, hook, neck] = [
+      between(22, 50),
+      between(0.4, 0.65),
+      between(0.1, 0.2),
+    ];
+    const bowl = curveOf(30, share => {
+      const angle = TURN * (hook + (1 + neck - hook) * share);
+      return [size * Math.cos(angle), size * Math.sin(angle)];
+    });
+    const stem = pairsOf([0, 1.2 * size, 0, between(1.8, 2.6) * size]);
+    return slowly([...bowl, ...stem], 12);
+  },
 
   word({between, oneOf}) {
     const cell = between(1.5, 5);

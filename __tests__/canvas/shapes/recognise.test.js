@@ -4,7 +4,7 @@ import {
   recogniseShape,
   sampleStroke,
 } from '../../../src/canvas/shapes/recognise';
-import {OTHERS, pairsOf, SHAPES} from './figures';
+import {HARD_SHAPES, OTHERS, pairsOf, roundEnded, SHAPES} from './figures';
 import {curveOf, densely, diceOf, rotated, strokeOf, touchesOf} from './thumb';
 
 const shapeOf = (points, px) => recogniseShape(sampleStroke(points, px));
@@ -19,12 +19,12 @@ const touchesFor = (draw, seed) => {
   return touchesOf(draw(dice), dice);
 };
 
-function shareOf(draw, kind) {
+function shareOf(draw, ...wanted) {
   const kinds = Array.from(
     {length: STROKES},
     (_, at) => shapeOf(strokeOf(touchesFor(draw, FIRST_SEED + at)), 1)?.kind,
   );
-  return kinds.filter(found => found === kind).length / STROKES;
+  return kinds.filter(found => wanted.includes(found)).length / STROKES;
 }
 
 /** What a steady hand's figure becomes, with each point once and in whole px. */
@@ -61,7 +61,20 @@ test.each(Object.keys(SHAPES))(
   },
 );
 
-test.each(['letter', 'digit', 'word', 'scribble'])(
+test.each(HARD_SHAPES)(
+  'a thumb’s %s is recognised 95 times in 100',
+  (_, kind, draw) => {
+    expect(shareOf(draw, kind)).toBeGreaterThanOrEqual(0.95);
+  },
+);
+
+test('a round-ended loop stays as drawn or becomes an ellipse, 97 times in 100', () => {
+  expect(shareOf(roundEnded, undefined, 'ellipse')).toBeGreaterThanOrEqual(
+    0.97,
+  );
+});
+
+test.each(['letter', 'digit', 'question mark', 'word', 'scribble', 'dot'])(
   'a %s stays as drawn 99 times in 100',
   name => {
     expect(shareOf(OTHERS[name], undefined)).toBeGreaterThanOrEqual(0.99);
@@ -157,6 +170,20 @@ test('an arrow has an even head at the end where it was drawn', () => {
   }
 });
 
+test('an arrow with a bowed shaft runs from its tail to its tip', () => {
+  const shaft = curveOf(20, at => [160 * at, 100 * at * (1 - at)]);
+  const head = pairsOf([120, -5, 160, 0, 145, 38]);
+  const {kind, points} = tidied([...shaft, ...head]);
+  expect([kind, points[0]]).toEqual(['arrow', [0, 0]]);
+  expect(gapTo([points[1]], [160, 0])).toBeLessThan(3);
+});
+
+test('a short side where a line crosses itself is no rounded corner', () => {
+  const figure = pairsOf([0, 0, 160, 0, 160, 20, 100, -60]);
+  const {kind, points} = tidied(figure);
+  expect(gapTo(kind ? points : figure, [160, 20])).toBeLessThan(5);
+});
+
 test('a bracket keeps its ends', () => {
   const {kind, points} = tidied(pairsOf([0, 12, 0, 0, 300, 0, 300, 12]));
   expect([kind, ...points.flat()]).toEqual([
@@ -175,6 +202,10 @@ test('a bracket keeps its ends', () => {
 test.each([
   ['a line', (w, leg) => pairsOf([w, 0, 0, 0, 0, leg])],
   ['a box', (w, leg) => [...boxOf(w, 120), [-leg, 0]]],
+  [
+    'an arrow',
+    (w, leg) => pairsOf([w - 30, 20, w, 0, w - 30, -20, w, 0, 0, 0, 0, leg]),
+  ],
   ['an ellipse', (w, leg) => [...ellipseOf(w / 2, 70), [w / 2 + leg, 0]]],
 ])('a leg of 10 px at either end of %s is never dropped', (_, figureOf) => {
   fc.assert(
@@ -204,6 +235,7 @@ test.each([
   ],
   ['three turns of a loop', ellipseOf(80, 50, 3)],
   ['a star', pairsOf([100, 0, 160, 180, 5, 70, 195, 70, 40, 180, 100, 0])],
+  ['a line drawn twice', ellipseOf(60, 3)],
   ['a line and back', pairsOf([0, 0, 300, 0, 200, 3])],
   [
     'a wavy underline',

@@ -1,124 +1,93 @@
 'worklet';
 
 import {distance} from '../geometry/rect';
-import {endOf, spanOf} from './legs';
-import {loopOf, momentsOf, spreadAlong} from './loop';
-import {
-  axesAt,
-  directionOf,
-  lengthOf,
-  LEVEL_WITHIN,
-  levelledAngle,
-} from './path';
+import {boxOf, ellipseOf, loopOf, momentsOf} from './loop';
+import {bendAt, DEGREE, lengthOf, spanOf} from './path';
 
-// A box and an ellipse are each given the centre and the spread of the area that
-// the stroke encloses. The one that then lies nearer to the stroke is taken.
+// A loop that bends at four corners, and not between them, is a box, however its
+// sides lean or drift. Any other is an ellipse, if that lies clearly nearer to it.
 
-// Both are shares of the loop's length. A wider gap makes a C.
-const MOST_GAP = 0.16;
-const MOST_DETOUR = 0.12;
+// Both are shares of the loop's length. A wider gap makes a U or a C.
+const MOST_GAP = {box: 0.16, ellipse: 0.2};
+const MOST_DETOUR = 0.2;
 // How far the stroke may lie from the outline, as shares of the shape's radius.
-const MOST_MEAN_OFFSET = 0.07;
+const MOST_MEAN_OFFSET = {box: 0.17, ellipse: 0.09};
 const MOST_OFFSET = 0.3;
-const WOBBLE_PX = 2;
-// The nearer shape's offset over the other's. Any closer call is in doubt.
-const MOST_DOUBT = 0.88;
-// An ellipse whose axes differ by less than this share was meant as a circle.
-const ROUND_WITHIN = 0.1;
-const ELLIPSE_SPANS = 72;
-// A side's direction is taken over this many steps, which evens out tremor.
-const SIDE_STEPS = 6;
+// A leg that starts farther from the outline is only the curl of a fast hand.
+const ON_OUTLINE_PX = 5;
+// Roundness is the box's mean offset over the ellipse's, and asks for sharper
+// corners. A small shape must be surer, or it may be a D or an a.
+const LIMITS = {corner: 37 * DEGREE, roundness: 1.25, slackPx: 8};
+const SMALL_LIMITS = {corner: 46 * DEGREE, roundness: 1.5, slackPx: 2};
+const CORNER_PER_ROUNDNESS = 10 * DEGREE;
+// A bend is taken between arms of this share of the box's shorter side. A loop
+// thinner than the least arm is a line that was drawn twice.
+const ARM_SHARE = 0.35;
+const LEAST_ARM_PX = 8;
 
-/** The angle that most of a loop runs along or across. */
-function angleOfSides(loop) {
-  let cos = 0;
-  let sin = 0;
-  for (let at = SIDE_STEPS; at < loop.length; at += 2) {
-    const angle = 4 * directionOf(loop[at - SIDE_STEPS], loop[at]);
-    cos += Math.cos(angle);
-    sin += Math.sin(angle);
+/** How much more a loop bends at its corners than midway between them. */
+function sharpnessOf(loop, {side, toLocal}) {
+  const points = loop.map(toLocal);
+  const outermost = (right, down) => {
+    const reaches = points.map(({x, y}) => right * x + down * y);
+    return reaches.indexOf(Math.max(...reaches));
+  };
+  const corners = [1, -1].flatMap(x => [outermost(x, 1), outermost(x, -1)]);
+  corners.sort((a, b) => a - b);
+  const step = distance(loop[0], loop[1]);
+  const arm = Math.round(Math.max(ARM_SHARE * side, LEAST_ARM_PX) / step);
+  const around = at => loop.at(at % loop.length);
+  const bendOf = at => bendAt(around(at - arm), around(at), around(at + arm));
+  let sum = 0;
+  for (const [index, at] of corners.entries()) {
+    const next = corners[index + 1] ?? corners[0] + loop.length;
+    // The tip of a flat ellipse is sharp too, but it is not two corners.
+    if (distance(around(at), around(next)) < side / 2) {
+      return 0;
+    }
+    sum += bendOf(at) - bendOf(Math.floor((at + next) / 2));
   }
-  return Math.atan2(sin, cos) / 4;
+  return Math.abs(sum) / 4;
 }
 
-/** Measures a stroke at the angle it was drawn, and places its shape level. */
-const levellingAxes = (centre, angle) => ({
-  toLocal: axesAt(centre, angle).toLocal,
-  fromLocal: axesAt(centre, levelledAngle(angle, LEVEL_WITHIN)).fromLocal,
-});
-
-function boxOf(loop, moments) {
-  const angle = angleOfSides(loop);
-  const {toLocal, fromLocal} = levellingAxes(moments.centre, angle);
-  const x = Math.sqrt(3) * spreadAlong(moments, angle);
-  const y = Math.sqrt(3) * spreadAlong(moments, angle + Math.PI / 2);
-  const corners = [
-    {x: -x, y: -y},
-    {x, y: -y},
-    {x, y},
-    {x: -x, y},
-  ].map(fromLocal);
-  const offsetOf = point => {
-    const local = toLocal(point);
-    return Math.max(Math.abs(local.x) - x, Math.abs(local.y) - y);
-  };
-  return {
-    shape: {kind: 'box', corners: [...corners, corners[0]]},
-    radius: Math.sqrt(x * y),
-    offsetOf,
-  };
+function withOffsets(loop, outline) {
+  const offsets = loop.map(outline.offsetOf).map(Math.abs);
+  const mean = offsets.reduce((sum, offset) => sum + offset) / loop.length;
+  return {...outline, mean, worst: Math.max(...offsets)};
 }
-
-function ellipseOf(moments) {
-  const {centre, xx, yy, xy} = moments;
-  const angle = Math.atan2(2 * xy, xx - yy) / 2;
-  const long = 2 * spreadAlong(moments, angle);
-  const short = 2 * spreadAlong(moments, angle + Math.PI / 2);
-  const radius = Math.sqrt(long * short);
-  const isRound = short >= (1 - ROUND_WITHIN) * long;
-  const {toLocal, fromLocal} = levellingAxes(centre, angle);
-  const curve = Array.from({length: ELLIPSE_SPANS + 1}, (_, at) => {
-    const around = (2 * Math.PI * (at % ELLIPSE_SPANS)) / ELLIPSE_SPANS;
-    return fromLocal({
-      x: (isRound ? radius : long) * Math.sin(around),
-      y: (isRound ? radius : short) * Math.cos(around),
-    });
-  });
-  const offsetOf = point => {
-    const {x, y} = toLocal(point);
-    const reach = Math.hypot(x / long, y / short);
-    const slope = Math.hypot(x / (long * long), y / (short * short)) / reach;
-    return (reach - 1) / slope;
-  };
-  return {shape: {kind: 'ellipse', curve}, radius, offsetOf};
-}
-
-const meanOffsetOf = (loop, {offsetOf}) =>
-  loop.reduce((sum, point) => sum + Math.abs(offsetOf(point)), 0) / loop.length;
 
 /** Whether a leg leads away from the outline, which then could not stand for it. */
 const leadsAway = (corner, end, offsetOf) =>
+  Math.abs(offsetOf(corner)) < ON_OUTLINE_PX &&
   Math.abs(offsetOf(end)) - Math.abs(offsetOf(corner)) >
-  0.8 * distance(corner, end);
+    0.8 * distance(corner, end);
 
-export function fitClosed(path, legs) {
-  const loop = loopOf(path);
+/** Gives false for a loop with round ends, which is no line with corners either. */
+export function fitClosed(path, legs, isSmall) {
+  const {loop, ends} = loopOf(path);
   const length = lengthOf(loop);
-  if (spanOf(loop) > MOST_GAP * length) {
+  if (spanOf(loop) > MOST_GAP.ellipse * length) {
     return null;
   }
+  const limit = isSmall ? SMALL_LIMITS : LIMITS;
   const moments = momentsOf(loop);
-  const [best, other] = [boxOf(loop, moments), ellipseOf(moments)]
-    .map(fit => ({...fit, offset: meanOffsetOf(loop, fit)}))
-    .sort((a, b) => a.offset - b.offset);
-  const {shape, radius, offset, offsetOf} = best;
-  const mostOffset = MOST_OFFSET * radius + 4 * WOBBLE_PX;
-  const isSure =
-    offset <= MOST_DOUBT * other.offset &&
-    offset <= MOST_MEAN_OFFSET * radius + WOBBLE_PX &&
+  const box = withOffsets(loop, boxOf(loop, moments));
+  const ellipse = withOffsets(loop, ellipseOf(moments));
+  const roundness = box.mean / ellipse.mean;
+  const isBox =
+    sharpnessOf(loop, box) >= limit.corner + CORNER_PER_ROUNDNESS * roundness;
+  const shape = isBox ? box : ellipse;
+  const {radius, offsetOf} = shape;
+  const most = MOST_OFFSET * radius + limit.slackPx;
+  const isNear =
+    box.side >= LEAST_ARM_PX &&
+    spanOf(loop) <= MOST_GAP[shape.kind] * length &&
+    shape.mean <= MOST_MEAN_OFFSET[shape.kind] * radius &&
     length <= (1 + MOST_DETOUR) * lengthOf(shape.corners ?? shape.curve) &&
-    path.every(point => Math.abs(offsetOf(point)) <= mostOffset) &&
-    !leadsAway(endOf(legs[0]), path[0], offsetOf) &&
-    !leadsAway(endOf(legs)[0], endOf(path), offsetOf);
-  return isSure ? shape : null;
+    shape.worst <= most &&
+    // A fast hand's ends curl far inward, but at a letter's size so does a G's.
+    ends.map(offsetOf).every(off => (isSmall ? Math.abs(off) : off) <= most) &&
+    !leadsAway(legs[0].at(-1), path[0], offsetOf) &&
+    !leadsAway(legs.at(-1)[0], path.at(-1), offsetOf);
+  return isNear ? (isBox || roundness >= limit.roundness) && shape : null;
 }

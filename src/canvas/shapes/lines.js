@@ -1,16 +1,16 @@
 'worklet';
 
 import {distance} from '../geometry/rect';
-import {bendBetween, endOf, isStraight, spanOf} from './legs';
 import {
   axesAt,
   bendAt,
   DEGREE,
   directionOf,
-  LEVEL_WITHIN,
+  isStraight,
   levelled,
   levelledAngle,
-  meanOf,
+  nearestOn,
+  spanOf,
 } from './path';
 
 // Past any of these, a line with corners is a scribble.
@@ -31,25 +31,24 @@ const LEVEL_WITHIN_PX = 4;
 
 export function fitLine(path, legs) {
   return legs.length === 1 && isStraight(path)
-    ? {kind: 'line', corners: [path[0], levelled(path[0], endOf(path))]}
+    ? {kind: 'line', corners: [path[0], levelled(path[0], path.at(-1))]}
     : null;
 }
+
+const meanOf = points => ({
+  x: points.reduce((sum, {x}) => sum + x, 0) / points.length,
+  y: points.reduce((sum, {y}) => sum + y, 0) / points.length,
+});
 
 /** The axes along a leg's middle, which its rounded ends do not tilt. */
 function axesOf(leg) {
   const skipped = Math.floor(leg.length / 8);
   const middle = leg.slice(skipped, leg.length - skipped);
   const half = Math.ceil(middle.length / 2);
-  const angle = directionOf(
-    meanOf(middle.slice(0, half)),
-    meanOf(middle.slice(-half)),
-  );
-  const within = Math.max(LEVEL_WITHIN, LEVEL_WITHIN_PX / spanOf(leg));
-  return axesAt(meanOf(middle), levelledAngle(angle, within));
+  const [from, to] = [middle.slice(0, half), middle.slice(-half)].map(meanOf);
+  const within = LEVEL_WITHIN_PX / spanOf(leg);
+  return axesAt(meanOf(middle), levelledAngle(directionOf(from, to), within));
 }
-
-const nearestOn = (axes, point) =>
-  axes.fromLocal({x: axes.toLocal(point).x, y: 0});
 
 function crossingOf(axes, other) {
   const offsetAt = x => other.toLocal(axes.fromLocal({x, y: 0})).y;
@@ -57,21 +56,31 @@ function crossingOf(axes, other) {
 }
 
 /** Whether a leg only cuts across the corner of two longer ones. */
-const isRounding = (before, leg, after) =>
-  spanOf(leg) < Math.min(spanOf(before), spanOf(after)) &&
-  bendBetween(before, leg) * bendBetween(leg, after) > 0 &&
-  distance(crossingOf(axesOf(before), axesOf(after)), meanOf(leg)) <=
-    MOST_ROUNDING_PX;
+function isRounding(leg, at, legs) {
+  const [before, after] = [legs[at - 1], legs[at + 1]];
+  if (!before || !after) {
+    return false;
+  }
+  const into = bendAt(before[0], leg[0], after[0]);
+  const outOf = bendAt(leg[0], after[0], after.at(-1));
+  return (
+    into * outOf > 0 &&
+    Math.abs(into + outOf) < Math.PI &&
+    spanOf(leg) < Math.min(spanOf(before), spanOf(after)) &&
+    distance(crossingOf(axesOf(before), axesOf(after)), meanOf(leg)) <=
+      MOST_ROUNDING_PX
+  );
+}
 
 /** The bend from one side to the next, or Infinity if they meet in no corner. */
 function cornerBend(side, next) {
   const shorter = Math.min(spanOf(side), spanOf(next));
   const reach = Math.max(CORNER_REACH_PX, CORNER_REACH_SHARE * shorter);
-  const corner = meanOf([endOf(side), next[0]]);
+  const corner = meanOf([side.at(-1), next[0]]);
   const isClear = point => distance(point, corner) >= reach;
   const before = side.filter(isClear).pop() ?? side[0];
-  const after = next.find(isClear) ?? endOf(next);
-  const bend = Math.abs(bendAt(side[0], corner, endOf(next)));
+  const after = next.find(isClear) ?? next.at(-1);
+  const bend = Math.abs(bendAt(side[0], corner, next.at(-1)));
   const isCorner =
     Math.abs(bendAt(before, corner, after)) >= LEAST_SHARE_OF_BEND * bend &&
     (bend >= CLEAR_BEND || spanOf(side) + spanOf(next) >= CLEAR_SIDES_PX);
@@ -83,14 +92,7 @@ export function fitPolyline(path, legs) {
   if (legs.length < 2 || legs.length >= 2 * MOST_LEGS) {
     return null;
   }
-  const sides = legs.filter(
-    (leg, at) =>
-      !(
-        legs[at - 1] &&
-        legs[at + 1] &&
-        isRounding(legs[at - 1], leg, legs[at + 1])
-      ),
-  );
+  const sides = legs.filter((leg, at) => !isRounding(leg, at, legs));
   const bends = sides.slice(1).map((next, at) => cornerBend(sides[at], next));
   if (
     sides.length > MOST_LEGS ||
@@ -102,12 +104,10 @@ export function fitPolyline(path, legs) {
   }
   const axes = sides.map(axesOf);
   const inner = axes.slice(1).map((next, at) => crossingOf(axes[at], next));
-  const ends = [
-    nearestOn(axes[0], path[0]),
-    nearestOn(endOf(axes), endOf(path)),
-  ];
+  const [first, last] = [axes[0], axes.at(-1)];
+  const ends = [nearestOn(first, path[0]), nearestOn(last, path.at(-1))];
   // Ends that nearly meet, as a triangle's do, make one more corner.
-  const meeting = crossingOf(axes[0], endOf(axes));
+  const meeting = crossingOf(first, last);
   const isClosed = ends.every(end => distance(end, meeting) <= CORNER_REACH_PX);
   const [start, end] = isClosed ? [meeting, meeting] : ends;
   return {kind: 'polyline', corners: [start, ...inner, end]};

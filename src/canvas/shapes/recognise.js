@@ -3,38 +3,30 @@
 import {hullOf} from '../marks/curve';
 import {fitArrow} from './arrow';
 import {fitClosed} from './closed';
-import {legsOf} from './legs';
 import {fitLine, fitPolyline} from './lines';
+import {legsOf, spanOf} from './path';
 
-// Only size tells an I, an O or a W from a shape. So a shape must be taller than
-// a thumb writes, or else wider than the letters that look like it.
-const LETTER_HEIGHT_PX = 72;
-const LETTER_WIDTH_PX = {
-  line: 40,
-  arrow: 56,
-  box: 56,
-  ellipse: 56,
-  polyline: 90,
-};
-
+// A shape may be as small as 24 px, which a hand misses by a little.
+const LEAST_SIZE_PX = 21;
+// A thumb writes smaller than this. Only size tells an L from a line with corners.
+const LETTER_PX = 72;
+const WIDE_LETTER_PX = 90;
 // These bound the work. No shape is 4 times as long as its diagonal.
 const LEAST_STEP_PX = 2;
 const STEPS_A_DIAGONAL = 130;
 const MOST_STEPS = 4 * STEPS_A_DIAGONAL;
 
-/** A stroke's curve breaks at a point that is given twice. */
-const withSharpCorners = corners =>
-  corners.flatMap(corner => [corner, corner]).slice(1, -1);
-
 /**
- * The path of x, y pairs, or null if it would have over `most` points. Steps
- * are measured straight, so a finger that trembles in one place adds none.
+ * The path and size of x, y pairs, where `px` is a screen px in their units.
+ * Steps are measured straight, so a finger that trembles in one place adds none.
  */
-function resample(pairs, px, step, most) {
-  let x = pairs[0] / px;
-  let y = pairs[1] / px;
+export function sampleStroke(pairs, px) {
+  const hull = hullOf(pairs, 0, pairs.length);
+  const [w, h] = [hull.w / px, hull.h / px];
+  const step = Math.max(Math.hypot(w, h) / STEPS_A_DIAGONAL, LEAST_STEP_PX);
+  let [x, y] = [pairs[0] / px, pairs[1] / px];
   const path = [{x, y}];
-  for (let at = 2; at < pairs.length && path.length <= most; at += 2) {
+  for (let at = 2; at < pairs.length && path.length <= MOST_STEPS; at += 2) {
     const dx = pairs[at] / px - x;
     const dy = pairs[at + 1] / px - y;
     const steps = Math.sqrt(dx * dx + dy * dy) / step;
@@ -44,40 +36,28 @@ function resample(pairs, px, step, most) {
       path.push({x, y});
     }
   }
-  path.push({x: pairs[pairs.length - 2] / px, y: pairs[pairs.length - 1] / px});
-  return path.length <= most ? path : null;
+  path.push({x: pairs.at(-2) / px, y: pairs.at(-1) / px});
+  return {path, w, h, px};
 }
 
-/** Points are x, y pairs, and `px` is a screen px in their units. */
-export function sampleStroke(points, px) {
-  const {w, h} = hullOf(points, 0, points.length);
-  const step = Math.max(
-    Math.hypot(w, h) / px / STEPS_A_DIAGONAL,
-    LEAST_STEP_PX,
+/** A stroke's curve breaks at a point that is given twice. */
+const pairsOf = ({curve, corners}, px) =>
+  (curve ?? corners.flatMap(corner => [corner, corner]).slice(1, -1)).flatMap(
+    ({x, y}) => [x * px, y * px],
   );
-  return {path: resample(points, px, step, MOST_STEPS), w, h, px};
-}
 
 /** The `{kind, points}` that a sampled stroke nearly is, or null if in doubt. */
 export function recogniseShape({path, w, h, px}) {
-  if (!path) {
+  const size = Math.max(w, h, spanOf(path));
+  if (path.length > MOST_STEPS || size < LEAST_SIZE_PX) {
     return null;
   }
   const legs = legsOf(path);
+  const isSmall = Math.max(w, h) < LETTER_PX;
   const shape =
     fitLine(path, legs) ??
-    fitArrow(path, legs) ??
-    fitClosed(path, legs) ??
-    fitPolyline(path, legs);
-  if (
-    !shape ||
-    (h < LETTER_HEIGHT_PX * px && w < LETTER_WIDTH_PX[shape.kind] * px)
-  ) {
-    return null;
-  }
-  const outline = shape.curve ?? withSharpCorners(shape.corners);
-  return {
-    kind: shape.kind,
-    points: outline.flatMap(({x, y}) => [x * px, y * px]),
-  };
+    fitArrow(path, legs, isSmall) ??
+    fitClosed(path, legs, isSmall) ??
+    (w < WIDE_LETTER_PX && h < LETTER_PX ? null : fitPolyline(path, legs));
+  return shape ? {kind: shape.kind, points: pairsOf(shape, px)} : null;
 }

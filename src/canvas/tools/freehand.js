@@ -4,16 +4,9 @@ import {distance, overlaps} from '../geometry/rect';
 import {toImage} from '../geometry/viewport';
 import {addPiece, clearMark, keepMark, setTip, startMark} from '../ink/ink';
 import {pieceOf, spanCount, SPANS_PER_PIECE} from '../marks/curve';
-import {recogniseShape} from '../shapes/recognise';
+import {recogniseShape, sampleStroke} from '../shapes/recognise';
 import {areaInSight} from './in_sight';
-import {
-  addPoint,
-  createSketch,
-  pointsOf,
-  sampleSketch,
-  settledCount,
-  takeShape,
-} from './sketch';
+import {addPoint, createSketch, pointsOf, takeShape} from './sketch';
 
 // A finger that stays this near for this long tidies its stroke.
 const HOLD_SLOP_PX = 5;
@@ -30,8 +23,9 @@ function addSpans(scene, drawing, end) {
 function show(scene, drawing) {
   const {stroke, sketch} = drawing;
   stroke.points = pointsOf(sketch);
+  const settled = sketch.shape ? 0 : sketch.trace.settled;
   // A span bends toward the point after its end, so that must have settled too.
-  while (drawing.added + SPANS_PER_PIECE + 1 < settledCount(sketch)) {
+  while (drawing.added + SPANS_PER_PIECE + 1 < settled) {
     addSpans(scene, drawing, drawing.added + SPANS_PER_PIECE);
   }
   setTip(scene, [pieceOf(stroke, drawing.added, spanCount(stroke))]);
@@ -48,26 +42,6 @@ function move(scene, drawing, finger, now) {
   }
 }
 
-function start(scene, kind, finger, now) {
-  const {view, tool} = scene;
-  const drawing = {
-    stroke: startMark(scene, {
-      tool: kind,
-      color: tool.color,
-      width: tool.width / view.scale,
-      points: [],
-      clip: areaInSight(scene, tool.width / 2),
-    }),
-    sketch: createSketch(1 / view.scale),
-    /** How many spans are final, and whether any of them is in sight. */
-    added: 0,
-    shows: false,
-    rest: {finger, isTimed: false},
-  };
-  move(scene, drawing, finger, now);
-  return drawing;
-}
-
 function showShape(scene, drawing, shape) {
   takeShape(drawing.sketch, shape);
   clearMark(scene, drawing.stroke);
@@ -82,7 +56,10 @@ function hold(scene, drawing, now) {
   const {sketch, rest} = drawing;
   if (rest.isTimed && now - rest.since >= HOLD_MS) {
     if (!rest.sampled) {
-      rest.sampled = sampleSketch(sketch, rest.drawn);
+      // The rest of the trace is only how the resting finger trembled.
+      const drawn = sketch.trace.points.slice(0, rest.drawn);
+      drawn.push(sketch.finger.x, sketch.finger.y);
+      rest.sampled = sampleStroke(drawn, sketch.px);
     } else if (!rest.shape) {
       rest.shape = recogniseShape(rest.sampled);
       rest.isTimed = Boolean(rest.shape);
@@ -114,7 +91,23 @@ function up(scene, drawing) {
 export function freehand(kind) {
   function down(scene, finger, now) {
     'worklet';
-    return start(scene, kind, finger, now);
+    const {view, tool} = scene;
+    const drawing = {
+      stroke: startMark(scene, {
+        tool: kind,
+        color: tool.color,
+        width: tool.width / view.scale,
+        points: [],
+        clip: areaInSight(scene, tool.width / 2),
+      }),
+      sketch: createSketch(1 / view.scale),
+      /** How many spans are final, and whether any of them is in sight. */
+      added: 0,
+      shows: false,
+      rest: {finger, isTimed: false},
+    };
+    move(scene, drawing, finger, now);
+    return drawing;
   }
   return {down, move, hold, up, cancel};
 }

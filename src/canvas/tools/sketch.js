@@ -1,7 +1,7 @@
 'worklet';
 
 import {distance, offsetOf, shifted} from '../geometry/rect';
-import {sampleStroke} from '../shapes/recognise';
+import {axesAt, DEGREE, directionOf} from '../shapes/path';
 import {addSample, createTrace} from './smoothing';
 
 // The points of a stroke while it is drawn: a calmed trace of the finger, or the
@@ -13,9 +13,8 @@ const LEAVING_PX = 9;
 // closes that gap by this much for each px drawn, and so makes no hook.
 const CATCH_UP = 0.25;
 // A finger that keeps within this slope of a tidied line is going along it.
-const ALONG_SLOPE = Math.tan((12 * Math.PI) / 180);
-// A turn goes this far off course, as the short barb of an arrow does, and it
-// began where the finger was last this near.
+const ALONG_SLOPE = Math.tan(12 * DEGREE);
+// A turn goes this far off course, and began where the finger was last this near.
 const TURN_PX = 6;
 const CORNER_PX = 1.35;
 
@@ -32,9 +31,6 @@ export const createSketch = px => ({
 
 export const pointsOf = ({shape, trace}) => (shape ?? trace).points;
 
-/** How many of the points will never move again. */
-export const settledCount = ({shape, trace}) => (shape ? 0 : trace.settled);
-
 function extendTrace(sketch, point) {
   const {gap, finger} = sketch;
   if (gap) {
@@ -46,64 +42,41 @@ function extendTrace(sketch, point) {
   sketch.finger = point;
 }
 
-/** The last leg of a tidied line, whose end follows the finger along it. */
-function lastLegOf(points, heldAt) {
-  const [startX, startY, x, y] = points.slice(-4);
-  const length = distance({x: startX, y: startY}, {x, y});
-  return {
-    end: {x, y},
-    length,
-    unit: {x: (x - startX) / length, y: (y - startY) / length},
-    /** The finger's places since it last went along the leg. */
-    stretch: [heldAt],
-  };
-}
-
-const along = ({unit}, from, to) =>
-  (to.x - from.x) * unit.x + (to.y - from.y) * unit.y;
-
-const across = ({unit}, from, to) =>
-  Math.abs((to.y - from.y) * unit.x - (to.x - from.x) * unit.y);
-
+/** Moves a line's end along its last leg, as far as the finger has gone that way. */
 function moveEnd({points, leg, heldAt}, finger) {
-  const {end, unit, length} = leg;
-  const gained = Math.max(along(leg, heldAt, finger), -length);
-  const moved = {x: end.x + unit.x * gained, y: end.y + unit.y * gained};
-  points.splice(-2, 2, moved.x, moved.y);
-  return moved;
+  const gone = axesAt(heldAt, leg.angle).toLocal(finger).x;
+  const x = Math.max(leg.length + gone, 0);
+  const end = axesAt(leg.start, leg.angle).fromLocal({x, y: 0});
+  points.splice(-2, 2, end.x, end.y);
+  return end;
 }
 
 /** Ends the tidied line at a corner, and draws on through the places `passed`. */
 function turnAway(sketch, [corner, ...passed]) {
   const end = moveEnd(sketch.shape, corner);
   // The curve breaks at a point that is given twice.
-  sketch.trace = createTrace(sketch.px, [...sketch.shape.points, end.x, end.y]);
-  sketch.shape = null;
-  sketch.finger = corner;
-  sketch.gap = offsetOf(corner, end);
+  const trace = createTrace(sketch.px, [...sketch.shape.points, end.x, end.y]);
+  const gap = offsetOf(corner, end);
+  Object.assign(sketch, {trace, gap, finger: corner, shape: null});
   passed.forEach(point => extendTrace(sketch, point));
 }
 
 /** The course is judged a stretch at a time, so a slow drift is never a turn. */
 function followLine(sketch, finger) {
   const {shape, px} = sketch;
-  const {leg} = shape;
-  const {stretch} = leg;
-  const offCourse = point => across(leg, stretch[0], point);
-  stretch.push(finger);
+  const {stretch, angle} = shape.leg;
+  const {toLocal} = axesAt(stretch[0], angle);
+  const offCourse = point => Math.abs(toLocal(point).y);
   const hasLeft = distance(stretch[0], finger) >= LEAVING_PX * px;
-  if (hasLeft && offCourse(finger) >= TURN_PX * px) {
-    const corner = stretch
-      .map(point => offCourse(point) <= CORNER_PX * px)
-      .lastIndexOf(true);
-    turnAway(sketch, stretch.slice(corner));
-    return;
-  }
-  const gone = Math.abs(along(leg, stretch[0], finger));
-  if (hasLeft && offCourse(finger) <= gone * ALONG_SLOPE) {
-    leg.stretch = [finger];
-  }
+  const gone = Math.abs(toLocal(finger).x);
+  stretch.push(finger);
   moveEnd(shape, finger);
+  if (hasLeft && offCourse(finger) >= TURN_PX * px) {
+    const corner = stretch.findLastIndex(at => offCourse(at) <= CORNER_PX * px);
+    turnAway(sketch, stretch.slice(corner));
+  } else if (hasLeft && offCourse(finger) <= gone * ALONG_SLOPE) {
+    shape.leg.stretch = [finger];
+  }
 }
 
 export function addPoint(sketch, point) {
@@ -117,19 +90,13 @@ export function addPoint(sketch, point) {
   }
 }
 
-/** Past its first `drawn` numbers, the trace is only how the resting finger trembled. */
-export function sampleSketch({trace, finger, px}, drawn) {
-  const points = trace.points.slice(0, drawn);
-  points.push(finger.x, finger.y);
-  return sampleStroke(points, px);
-}
-
+/** A leg's `stretch` is the finger's places since it last went along the leg. */
 export function takeShape(sketch, {kind, points}) {
   const {finger} = sketch;
+  const pointAt = at => ({x: points.at(at), y: points.at(at + 1)});
+  const [start, end] = [pointAt(-4), pointAt(-2)];
+  const angle = directionOf(start, end);
+  const leg = {start, angle, length: distance(start, end), stretch: [finger]};
   const isLine = kind === 'line' || kind === 'polyline';
-  sketch.shape = {
-    points,
-    heldAt: finger,
-    leg: isLine ? lastLegOf(points, finger) : null,
-  };
+  sketch.shape = {points, heldAt: finger, leg: isLine ? leg : null};
 }

@@ -22,9 +22,7 @@ export function createTrace(px, fixed = []) {
     px,
     samples: [...fixed],
     /** How far along the line each sample is, from the last fixed point. */
-    along: Array.from({length: count}, (_, index) =>
-      index < count - 1 ? -Infinity : 0,
-    ),
+    along: Array(count).fill(-Infinity).fill(0, -1),
     blurred: [...fixed],
     /** The result, as x, y pairs. The first `settled` never move again. */
     points: [...fixed],
@@ -69,11 +67,8 @@ function append({samples, along, px}, {x, y}) {
   const at = replacesTip ? last : last + 1;
   samples[2 * at] = x;
   samples[2 * at + 1] = y;
-  along[at] =
-    at === 0
-      ? 0
-      : along[at - 1] +
-        Math.hypot(x - samples[2 * at - 2], y - samples[2 * at - 1]);
+  const step = Math.hypot(x - samples[2 * at - 2], y - samples[2 * at - 1]);
+  along[at] = at === 0 ? 0 : along[at - 1] + step;
 }
 
 /** Ends the line at a new sample, and reworks the points that are near it. */
