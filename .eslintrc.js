@@ -71,7 +71,7 @@ module.exports = {
     layer('api/backup', [
       ...OUTER,
       ...ours(...JOBS),
-      ...entriesOf('archive'),
+      ...entriesOf('archive', 'pixels'),
       ...['fields', 'image_check', 'layout'].map(
         file => `!../**/archive/${file}`,
       ),

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
 import {backUp, chooseBackup, fixture} from './support/backups.mjs';
-import {allImageFiles, storedFiles} from './support/editor.mjs';
+import {allImageFiles, importImage, storedFiles} from './support/editor.mjs';
 import {
   answer,
   expectRows,
@@ -11,11 +11,15 @@ import {
   named,
   openDetails,
 } from './support/filing.mjs';
-import {database, quit, spoilFile} from './support/stored.mjs';
+import {fillArchive, numberedLinks} from './support/filled_archive.mjs';
+import {makeImage} from './support/images.mjs';
+import {database, quit, spoilFile, zeroInside} from './support/stored.mjs';
+import {line} from './support/touch.mjs';
 
 const ZIP = fixture('version_1/browser');
 const CHART = 'Chart 📈';
 const PAGE_BYTES = 8192;
+const VERSION_BYTE = 63;
 
 async function openRestored(t) {
   const app = await openApp(t);
@@ -33,36 +37,104 @@ async function expectChartToOpen(app) {
   await app.byId('viewer-canvas').waitFor();
 }
 
-test('a newer version is named, and can be left or taken', async t => {
-  const old = await openRestored(t);
-  await openDetails(old, CHART);
-  await fileAs(old, {note: 'Written later'});
-  await old.tap('tab-settings');
-  const newer = await backUp(old);
-
+test('a later version comes as a copy, and an earlier one only when switched on', async t => {
   const app = await openRestored(t);
-  const note = app.byId('item-row').getByText('Written later');
-  for (const [choice, result, count] of [
-    ['restore-keep-mine', /you kept yours: .*Chart/, 0],
-    ['restore-confirm', /Took 1 newer version\.$/, 1],
-  ]) {
-    await app.tap('tab-settings');
-    await chooseBackup(app, newer);
-    await app.byText(/Newer in the backup: .*Chart/).waitFor();
-    await answer(app, choice);
-    await expectRows(app, 'restore', [result]);
-    await app.tap('tab-archive');
-    await named(app, 'item-row', CHART).waitFor();
-    assert.equal(await note.count(), count);
-  }
-
+  await openDetails(app, CHART);
+  await fileAs(app, {note: 'Written later'});
   await app.tap('tab-settings');
+  const later = await backUp(app);
   await chooseBackup(app, ZIP);
-  await app.byText(/Newer here, and so kept: .*Chart/).waitFor();
-  assert.equal(await app.byText('already here').count(), 0);
+  await expectRows(app, 'restore-entry', [/Chart.*Its note differs/]);
+  assert.ok(await app.byId('restore-confirm').isDisabled());
+  await app.tap('restore-earlier');
+  await app.byText('Add 1 copy?').waitFor();
+  await answer(app, 'restore-confirm');
+  await expectRows(app, 'restore', [/Added 1 copy\.$/]);
+  await chooseBackup(app, later);
+  await app.byText('Everything in this backup is already here').waitFor();
+
+  const other = await openRestored(t);
+  await other.tap('tab-settings');
+  await chooseBackup(other, later);
+  await answer(other, 'restore-confirm');
+  await other.tap('tab-archive');
+  await named(other, 'item-row', `${CHART} (copy)`)
+    .getByText('Written later')
+    .waitFor();
+  assert.equal(
+    await other.byId('item-row').getByText('Written later').count(),
+    1,
+  );
+  assert.equal(await other.byId('item-row').count(), 4);
 });
 
-test('a cut image is named by Back up, and mended by an earlier backup', async t => {
+test('at 320 px, 14 changed items scroll between the date and the buttons', async t => {
+  const viewport = {width: 320, height: 568};
+  const [app, other] = [await openApp(t, {viewport}), await openApp(t)];
+  const links = numberedLinks(14, 'Inbox');
+  await fillArchive(app, ['Inbox'], links);
+  await fillArchive(
+    other,
+    ['Inbox'],
+    links.map(link => ({...link, url: 'https://example.org/moved'})),
+  );
+  await other.tap('tab-settings');
+  await app.tap('tab-settings');
+  await chooseBackup(app, await backUp(other));
+
+  const isInView = async locator => {
+    const {y, height} = await locator.boundingBox();
+    return y >= 0 && y + height <= viewport.height;
+  };
+  const date = app.byText(/^Backup of \d+ \w+ \d{4}, \d\d:\d\d$/);
+  const last = app.byId('restore-entry').getByText('Link 14');
+  await app.byId('restore-confirm').tap({trial: true});
+  assert.equal(await isInView(last), false);
+  for (let swipes = 0; swipes < 3; swipes++) {
+    await app.fingers.slide(line([160, 440], [160, 180]));
+  }
+  for (const shown of [
+    date,
+    last,
+    app.byId('restore-confirm'),
+    app.byId('sheet-cancel'),
+  ]) {
+    assert.ok(await isInView(shown));
+  }
+});
+
+test('zeros inside an image are repaired, and never taken from a backup', async t => {
+  const app = await openApp(t);
+  const blocks = Array.from({length: 40}, (_, at) => [
+    at * 19,
+    at * 13,
+    9,
+    200,
+    '#C03',
+  ]);
+  await importImage(app, makeImage({blocks}));
+  await app.tap('editor-save');
+  await fileAs(app, {title: CHART, path: ['Inbox']});
+  await app.tap('tab-settings');
+  const [good, files] = [await backUp(app), await storedFiles(app)];
+  const [name, bytes] = [...files].find(([path]) => !path.includes('thumb'));
+  await zeroInside(app, name, Math.floor(bytes.length / 4));
+  const spoiled = await backUp(app);
+
+  await chooseBackup(app, good);
+  await app.byText('Repair 1 image?').waitFor();
+  await answer(app, 'restore-confirm');
+  await expectRows(app, 'restore', [/Repaired 1 image\.$/]);
+  await chooseBackup(app, spoiled);
+  await app.byText('Damaged in the backup').waitFor();
+  assert.equal(await app.byId('restore-confirm').count(), 0);
+  assert.deepEqual(
+    new Set((await storedFiles(app)).values()),
+    new Set(files.values()),
+  );
+});
+
+test('a cut image is named by Back up, and repaired by an earlier backup', async t => {
   const app = await openRestored(t);
   const files = await storedFiles(app);
   for (const [name, bytes] of files) {
@@ -71,13 +143,13 @@ test('a cut image is named by Back up, and mended by an earlier backup', async t
   await app.page.reload();
   await app.tap('tab-settings');
   await backUp(app);
-  await app.byText(/damaged on this device.*Chart/).waitFor();
+  await app.byText(/damaged on this device[^]*Chart/).waitFor();
   await answer(app, 'sheet-cancel');
 
   await chooseBackup(app, ZIP);
-  await app.byText('Mend 1 image?').waitFor();
+  await app.byText('Repair 1 image?').waitFor();
   await answer(app, 'restore-confirm');
-  await expectRows(app, 'restore', [/Mended 1 image\.$/]);
+  await expectRows(app, 'restore', [/Repaired 1 image\.$/]);
   assert.deepEqual(
     new Set((await storedFiles(app)).values()),
     new Set(files.values()),
@@ -90,7 +162,8 @@ test('a changed bit costs only its image, which is named before the user agrees'
   const changed = Buffer.from(ZIP);
   changed[changed.indexOf('WEBPVP8') + 40]++;
   await chooseBackup(app, changed, 'empty-restore');
-  await app.byText(/damaged in the backup: .*Chart/).waitFor();
+  await app.byText('Damaged in the backup (1)').waitFor();
+  assert.equal(await app.byId('restore-entry').first().innerText(), CHART);
   await answer(app, 'restore-confirm');
   await named(app, 'item-row', CHART).waitFor();
   assert.equal(await app.byId('item-row').count(), 3);
@@ -123,7 +196,21 @@ test('an archive that does not open is set aside by a restore, until it is remov
   await expectChartToOpen(app);
 });
 
-test('a restore finds damage that the launch did not, and has the same way out', async t => {
+test('with no backup, the way on is to start empty', async t => {
+  const app = await openRestored(t);
+  const relaunch = await quit(app);
+  await database(app, {at: VERSION_BYTE, bytes: [1]});
+  await relaunch();
+  await app.byText('The archive is damaged').waitFor();
+  await app.tap('start-empty');
+  await answer(app, 'start-empty-confirm');
+  await app.byId('empty-add-image').waitFor();
+  await app.tap('tab-settings');
+  await app.byId('remove-set-aside').waitFor();
+  assert.equal((await allImageFiles(app)).length, 2);
+});
+
+test('with a damaged index, Back up saves every item, and restoring that is the way on', async t => {
   const app = await openRestored(t);
   const relaunch = await quit(app);
   // The index of addresses, which only the check for duplicates reads.
@@ -134,12 +221,13 @@ test('a restore finds damage that the launch did not, and has the same way out',
   });
   await relaunch();
   await app.tap('tab-settings');
-  await chooseBackup(app, ZIP);
+  const zip = await backUp(app);
+  await app.byText('database is damaged').waitFor();
+  await answer(app, 'sheet-cancel');
+  await chooseBackup(app, zip);
   await app.byText('It will be set aside').waitFor();
   await answer(app, 'restore-confirm');
 
-  await app.tap('tab-settings');
   await app.byId('remove-set-aside').waitFor();
-  await backUp(app);
-  await expectRows(app, 'back-up', [/Backed up 3 items and 4 categories$/]);
+  await expectRows(app, 'storage-used', [/Images 1 Links 2$/]);
 });

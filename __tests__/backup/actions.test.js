@@ -21,7 +21,7 @@ async function moveToNewPhone() {
   return zip;
 }
 
-test('a long list of images is named in part, and counted', async () => {
+test('every image that a backup lacks is named, however many', async () => {
   const [inbox] = await addPath('Inbox');
   for (const title of 'ABCDEFGHIJKL') {
     fs.rmSync(archivePath((await addImage(inbox, {title})).image.filePath));
@@ -29,9 +29,7 @@ test('a long list of images is named in part, and counted', async () => {
   const told = playSheets();
   await actions.backUp();
   expect(told).toEqual([
-    expect.stringMatching(
-      /12 images not whole: .*“A”, “B”, .*“J” and 2 more\./,
-    ),
+    expect.stringMatching(/without 12 whole images: .*:\n“A”\n“B”\n[^]*\n“L”$/),
   ]);
 });
 

@@ -1,24 +1,25 @@
-// Damage in the archive's files, in its database, and in the backup.
+// Damage in the archive's files, and in the backup's.
 import {Buffer} from 'node:buffer';
 import fs from 'node:fs';
-import {device, quit} from '../support/phone';
-import {launch, shownTitles} from '../support/stores';
-import {CANCEL, playSheets, tapRestore} from './sheets';
+import '../support/stores';
+import {playSheets, tapRestore} from './sheets';
 import Repository from '../../src/api/archive/Repository';
+import Pixels from '../../src/api/pixels/Pixels';
 import * as actions from '../../src/components/settings/backup_actions';
-import Launch from '../../src/stores/Launch';
-import Settings from '../../src/stores/Settings';
+import {damagedFile} from '../../src/utils/stored_problems';
 import {
   addImage,
   addParts,
   archivePath,
   imageOf,
   namedFiles,
+  partOf,
   storedFiles,
 } from '../storage/support';
 import {readZip, writeZip} from '../support/zip_files';
 import {
   backUp,
+  backupAfter,
   furnish,
   HARMS,
   holdings,
@@ -26,7 +27,6 @@ import {
   lyingEntry,
   userFiles,
   withFlippedBit,
-  zeroOnePage,
 } from './support';
 
 let saved, page, zip, whole;
@@ -37,7 +37,7 @@ beforeEach(async () => {
 });
 
 test.each(Object.keys(HARMS))(
-  'an image, a thumbnail, a part and an overview that were %s are mended',
+  'an image, a thumbnail, a part and an overview that were %s are repaired',
   async harm => {
     const paths = [
       saved.chart.image.filePath,
@@ -46,11 +46,11 @@ test.each(Object.keys(HARMS))(
       page.image.overviewPath,
     ];
     paths.forEach(path => HARMS[harm](archivePath(path)));
-    const {question, result} = await tapRestore(zip);
-    expect(question).toMatch(
-      /^Mend 3 images\? .*“Chart 📈”, “..\/Photo” and “Page”/,
-    );
-    expect([result, await holdings()]).toEqual(['Mended 3 images.', whole]);
+    const {question, lists, result} = await tapRestore(zip);
+    expect(await holdings()).toEqual(whole);
+    expect(question).toMatch(/^Repair 3 images\?/);
+    expect(lists).toEqual({repaired: ['Chart 📈', '../Photo', 'Page']});
+    expect(result).toBe('Repaired 3 images.');
     // Under its old name, a cache could still show the damaged file.
     expect(storedFiles().filter(path => paths.includes(path))).toEqual([]);
     expect(storedFiles()).toEqual(namedFiles());
@@ -58,21 +58,66 @@ test.each(Object.keys(HARMS))(
   },
 );
 
-test('an older backup mends the same image, but never brings back an older one', async () => {
+test('an older backup repairs the files that an edit has kept', async () => {
+  const parts = [page.image.parts[0], partOf(9)];
   await Repository.saveItem({id: saved.chart.id, note: 'Later'});
-  const covered = await Repository.saveItem({
-    id: saved.photo.id,
-    image: imageOf(9),
-  });
-  [saved.chart, covered].forEach(({image}) =>
+  await Repository.saveItem({id: page.id, image: {...imageOf(9, 2), parts}});
+  const before = await holdings();
+  [saved.chart, page].forEach(({image}) =>
     fs.rmSync(archivePath(image.filePath)),
   );
-  expect((await tapRestore(zip)).result).toMatch(
-    /^Mended 1 image\. Still damaged here.*: “..\/Photo”\. Newer here/,
-  );
-  const [chart, photo] = await holdings();
-  expect(chart).toMatchObject({note: 'Later', files: whole[0].files});
-  expect(photo.files[0]).toBeNull();
+  expect((await tapRestore(zip)).result).toBe('Repaired 2 images.');
+  expect(await holdings()).toEqual(before);
+});
+
+describe('where the bytes differ, and both files pass the check', () => {
+  const chartPath = () => archivePath(saved.chart.image.filePath);
+  const scramble = path =>
+    fs.writeFileSync(
+      path,
+      fs.readFileSync(path).fill('SCRAMBLED BY THE DISK 0123456789', 100, 400),
+    );
+
+  test('zeros that were backed up replace no whole image', async () => {
+    const spoiled = await backupAfter(() =>
+      HARMS['zeroed inside'](chartPath()),
+    );
+    const {question, lists} = await tapRestore(spoiled);
+    expect([question, lists]).toEqual([
+      'Nothing to restore',
+      {lost: ['Chart 📈']},
+    ]);
+    expect(await holdings()).toEqual(whole);
+  });
+
+  test('the one that does not decode is the damaged one', async () => {
+    jest.spyOn(Pixels, 'open').mockImplementation(locate => ({
+      ready: locate().then(({file}) => {
+        if (fs.readFileSync(file).includes('SCRAMBLED')) {
+          throw damagedFile();
+        }
+      }),
+      close() {},
+    }));
+    scramble(chartPath());
+    const spoiled = await backUp();
+    expect((await tapRestore(zip)).result).toBe('Repaired 1 image.');
+    expect((await tapRestore(spoiled)).lists).toEqual({lost: ['Chart 📈']});
+    expect(await holdings()).toEqual(whole);
+  });
+
+  test('with no sign of which is damaged, the backup’s comes once as a copy', async () => {
+    scramble(chartPath());
+    const before = await holdings();
+    expect((await tapRestore(zip)).lists).toEqual({
+      later: ['Chart 📈: Its picture differs'],
+    });
+    expect(await holdings()).toMatchObject([
+      ...before,
+      {files: whole[0].files},
+    ]);
+    expect((await tapRestore(zip)).question).toMatch(/already here/);
+  });
 });
 
 test('a backup names each image that it could not save whole', async () => {
@@ -83,17 +128,18 @@ test('a backup names each image that it could not save whole', async () => {
   await actions.backUp();
   expect(told).toEqual([
     expect.stringMatching(
-      /3 images not whole: .*“Chart 📈” and “Page”\.\s+Only the preview .*“..\/Photo”/,
+      /without 2 whole images: .*\n“Chart 📈”\n“..\/Photo” \(only its preview\)\n“Page”$/,
     ),
   ]);
   expect(userFiles()).toHaveLength(1);
-  expect((await tapRestore(await backUp())).question).toMatch(
-    /^Nothing to restore Image .* in the backup: “Chart 📈” and “Page”/,
-  );
+  expect(await tapRestore(await backUp())).toMatchObject({
+    question: 'Nothing to restore',
+    lists: {lost: ['Chart 📈', '../Photo: Only its preview', 'Page']},
+  });
 });
 
 describe.each(['ios', 'android'])('on %s, damage in a backup', os => {
-  test('costs two images of 200, which a good copy then mends', async () => {
+  test('costs two images of 200, which a good copy then repairs', async () => {
     const items = [];
     for (let number = 0; number < 196; number++) {
       items.push(
@@ -106,14 +152,15 @@ describe.each(['ios', 'android'])('on %s, damage in a backup', os => {
     const [good, all] = [await backUp(), await holdings()];
     const paths = [70, 195].map(number => items[number].image.filePath);
     await install(os);
-    const {question} = await tapRestore(await withFlippedBit(good, ...paths));
-    expect(question).toMatch(
-      /^Add 200 items .* damaged in the backup: “No. 70” and “No. 195”\./,
+    const {question, lists} = await tapRestore(
+      await withFlippedBit(good, ...paths),
     );
+    expect(question).toMatch(/^Add 200 items/);
+    expect(lists.lost).toEqual(['No. 70', 'No. 195']);
     expect(namedFiles().filter(path => !storedFiles().includes(path))).toEqual(
       paths.sort(),
     );
-    expect((await tapRestore(good)).result).toBe('Mended 2 images.');
+    expect((await tapRestore(good)).result).toBe('Repaired 2 images.');
     expect(await holdings()).toEqual(all);
   });
 
@@ -125,69 +172,11 @@ describe.each(['ios', 'android'])('on %s, damage in a backup', os => {
   ])('costs only an image that is %s', async (_, spoil) => {
     const files = await readZip(zip);
     await install(os);
-    const {question} = await tapRestore(
+    const {lists} = await tapRestore(
       await writeZip(files.with(1, spoil(files[1]))),
     );
-    expect(question).toMatch(
-      /^Add 4 items .* damaged in the backup: “Chart 📈”\./,
-    );
+    expect(lists.lost).toEqual(['Chart 📈']);
     const [chart, ...others] = await holdings();
     expect([chart.files[0], others]).toEqual([null, whole.slice(1)]);
-  });
-});
-
-describe.each([
-  [
-    'is no database',
-    true,
-    () => fs.writeFileSync(archivePath('archive.sqlite'), 'x'.repeat(9000)),
-  ],
-  ['is missing', true, () => fs.rmSync(archivePath('archive.sqlite'))],
-  ['has a page of zeros', false, zeroOnePage],
-])('when the database %s', (_, isFoundAtLaunch, harm) => {
-  const oldFiles = () =>
-    fs.readdirSync(`${device.documents}/archive/images`).sort();
-  const oldDatabase = () =>
-    fs.readFileSync(`${device.documents}/archive/archive.sqlite`, 'base64');
-  beforeEach(async () => {
-    await addImage(saved.ai, {title: 'Not backed up'});
-    quit();
-    await harm();
-    await launch();
-    expect(Launch.needs_restore).toBe(isFoundAtLaunch);
-  });
-
-  test('a restore sets the archive aside whole, until the user removes it', async () => {
-    const before = [oldFiles(), oldDatabase()];
-    const {question} = await tapRestore(zip);
-    expect(question).toMatch(
-      /^Restore 4 items .* damaged\. It will be set aside/,
-    );
-    expect([Launch.is_open, shownTitles().length]).toEqual([true, 4]);
-
-    quit();
-    await launch();
-    await Repository.sweep();
-    expect([oldFiles(), oldDatabase()]).toEqual(before);
-    await Settings.measureUsage();
-    expect(Settings.usage.setAsideBytes).toBeGreaterThan(6000);
-    await Settings.removeSetAside();
-    expect(Settings.usage.setAsideBytes).toBeNull();
-    expect(await holdings()).toEqual(whole);
-  });
-
-  test('declining leaves it in place, with Restore on offer', async () => {
-    await tapRestore(zip, CANCEL);
-    expect([Launch.is_open, Launch.needs_restore]).toEqual([false, true]);
-    expect(archivePath()).toBe(`${device.documents}/archive`);
-  });
-
-  test('a backup saves nothing, and leads to Restore', async () => {
-    const told = playSheets();
-    await actions.backUp();
-    expect(told).toEqual([
-      expect.stringMatching(/^No backup .* is (damaged|missing)/),
-    ]);
-    expect([userFiles(), Launch.needs_restore]).toEqual([[], true]);
   });
 });

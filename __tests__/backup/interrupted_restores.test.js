@@ -12,6 +12,7 @@ import {addParts, archivePath, imageOf, storedFiles} from '../storage/support';
 import {attempt} from '../support/interruptions';
 import {
   backUp,
+  backupAfter,
   cancelledAt,
   furnish,
   HARMS,
@@ -30,14 +31,16 @@ const TRACELESS = /^\s*(SELECT|PRAGMA|CREATE|read|list)/;
 
 /** Each prepares the phone from a furnished archive, and gives the zip to restore. */
 const KINDS = {
-  async 'adds, replaces and mends'({ai, chart, photo}) {
-    const goBack = await keepPhone();
-    await Repository.saveItem({id: chart.id, note: 'New', image: imageOf(7)});
-    await Repository.renameCategory(ai, 'ML');
-    await addParts(ai, 2);
-    const zip = await backUp();
-    await goBack();
-    HARMS.halved(archivePath(photo.image.filePath));
+  async 'adds, copies and repairs'({ai, chart, photo}) {
+    const zip = await backupAfter(async () => {
+      await Repository.saveItem({id: chart.id, image: imageOf(7)});
+      await Repository.saveItem({id: photo.id, note: 'New'});
+      await addParts(
+        (await Repository.createCategory({name: 'ML', parentId: ai})).id,
+        2,
+      );
+    });
+    HARMS['zeroed inside'](archivePath(photo.image.filePath));
     return zip;
   },
 
@@ -57,7 +60,8 @@ async function stateAfterLaunch() {
   return {
     isOpen: Launch.is_open,
     categories: await Repository.listCategories(),
-    items: await holdings(),
+    // A copy's id is new each time.
+    items: (await holdings()).map(item => ({...item, id: null})),
     fileCount: storedFiles().length,
     settings: getSnapshot(Settings),
     folders: fs.readdirSync(device.documents),
@@ -66,7 +70,7 @@ async function stateAfterLaunch() {
 }
 
 describe.each([
-  ['ios', 'adds, replaces and mends'],
+  ['ios', 'adds, copies and repairs'],
   ['android', 'sets the archive aside and brings settings'],
 ])('on %s, a restore that %s', (os, kind) => {
   let zip, goBack, before, after, steps;
@@ -176,7 +180,7 @@ test.each(['open source', 'copy file'])(
         goOn();
       }
     };
-    expect(await restore(zip)).toMatchObject({itemCount: 3, lost: []});
+    expect(await restore(zip)).toMatchObject({absent: {length: 3}, lost: []});
     expect([copies.length, strays()]).toEqual([1, []]);
   },
 );

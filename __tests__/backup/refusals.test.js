@@ -203,3 +203,15 @@ test('what the first release could store is taken, and keys are made afresh', as
   ]);
   expect((await Repository.listItems({search: 'planted'})).items).toEqual([]);
 });
+
+test('a link’s domain and the backup’s date may be left out', async () => {
+  const bare = await edited(zip, manifest => {
+    delete manifest.createdAt;
+    delete manifest.items[2].link.domain;
+  });
+  await install();
+  expect(await restore(bare)).toMatchObject({createdAt: null});
+  expect((await Repository.listItems({type: 'link'})).items).toMatchObject([
+    {link: {domain: 'example.org'}},
+  ]);
+});

@@ -4,6 +4,7 @@ import {restoreBackup} from '../../src/components/settings/backup_actions';
 import {
   describeOffer,
   describeRestored,
+  detailOf,
 } from '../../src/components/settings/backup_words';
 import {present} from '../../src/components/sheets/present';
 import Backup from '../../src/stores/Backup';
@@ -26,21 +27,37 @@ export function playSheets(act = () => {}) {
   return told;
 }
 
-const TAKE_NEWER = job => job.confirm({takesNewer: true});
-export const KEEP_MINE = job => job.confirm({takesNewer: false});
-export const CANCEL = job => job.cancel();
+const AT_FIRST = {absent: true, later: true, earlier: false};
+const LISTS = ['lost', 'repaired', 'absent', 'categories', 'later', 'earlier'];
 
-/** Restores a zip, and gives the `question`, the `result` and what else was `told`. */
-export async function tapRestore(zip, answer = TAKE_NEWER) {
-  let question;
+export const CANCEL = job => job.cancel();
+export const switching = changes => job =>
+  job.confirm({...AT_FIRST, ...changes});
+
+const entriesOf = list =>
+  list.map(entry => [entry.title, detailOf(entry)].filter(Boolean).join(': '));
+
+/**
+ * Restores a zip. Gives the `question`, its `lists` that are not empty, the
+ * `result`, and what else was `told`.
+ */
+export async function tapRestore(zip, answer = switching({})) {
+  let asked;
   const told = playSheets(async job => {
     await when(() => job.stage === 'asking');
-    const {title, message, canRestore} = describeOffer(job.offer);
-    question = `${title} ${message}`.replace(/\n+/g, ' ');
-    (canRestore ? answer : CANCEL)(job);
+    const {offer} = job;
+    const {title, note, canAdd} = describeOffer(offer, AT_FIRST);
+    const shown = LISTS.filter(name => offer[name].length > 0);
+    asked = {
+      question: `${title} ${note}`.trim(),
+      lists: Object.fromEntries(
+        shown.map(name => [name, entriesOf(offer[name])]),
+      ),
+    };
+    (canAdd ? answer : CANCEL)(job);
   });
   offerFile(zip);
   await restoreBackup();
-  const result = Backup.restored && describeRestored(Backup.restored).text;
-  return {question, result, told};
+  const result = Backup.restored && describeRestored(Backup.restored);
+  return {...asked, result, told};
 }

@@ -28,7 +28,7 @@ global.setTimeout = (then, ms) => wait(then, ms === 500 ? 0 : ms);
 export const watcher = overrides => ({
   signal: new AbortController().signal,
   onProgress() {},
-  confirm: () => ({takesNewer: true}),
+  confirm: () => ({absent: true, later: true, earlier: true}),
   ...overrides,
 });
 
@@ -144,19 +144,31 @@ export async function keepPhone() {
   };
 }
 
+/** A backup of another phone, which had the same archive and then `change`. */
+export async function backupAfter(change) {
+  const goBack = await keepPhone();
+  await change();
+  const zip = await backUp();
+  await goBack();
+  return zip;
+}
+
 export const HARMS = {
   removed: path => fs.rmSync(path),
   emptied: path => fs.truncateSync(path),
   halved: path => fs.truncateSync(path, Math.floor(fs.statSync(path).size / 2)),
   zeroed: path => fs.writeFileSync(path, fs.readFileSync(path).fill(0)),
+  'zeroed inside': path =>
+    fs.writeFileSync(path, fs.readFileSync(path).fill(0, 40)),
 };
 
-/** Spoils an index that no launch reads. */
-export async function zeroOnePage() {
+/** Spoils the first page of a table or an index. No launch reads this index. */
+export async function zeroOnePage(name = 'LinkData_urlKey') {
   await Repository.open();
   const [{rootpage: page, page_size: size}] = query(
     `SELECT rootpage, page_size FROM sqlite_schema, pragma_page_size
-    WHERE name = 'LinkData_urlKey'`,
+    WHERE name = ?`,
+    [name],
   );
   quit();
   const path = archivePath('archive.sqlite');

@@ -60,7 +60,7 @@ describe.each(['version_1', 'version_2', 'version_3'])('%s', version => {
     const rows = await Repository.withAllRows(all => all);
     reinstall();
     await Repository.open();
-    await Repository.restoreRows(() => rows);
+    await Repository.restoreRows(rows);
     expect(keys()).toEqual(stored);
   });
 

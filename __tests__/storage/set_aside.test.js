@@ -108,12 +108,12 @@ test('setting aside on a disk that fills is all or nothing', async () => {
   expect([...outcomes]).toEqual(['no-space', undefined]);
 });
 
-test('the check of the database finds any zeroed page, and damage is reported once', async () => {
+test('the sweep finds any zeroed page, and damage is reported once', async () => {
   await Repository.open();
   const [inbox] = await addPath('Inbox');
   await addLink(inbox, {note: '語'.repeat(5000)});
   await addImage(inbox);
-  await Repository.checkDatabase();
+  fs.writeFileSync(archivePath('images/stray.webp'), 'x');
   const [{page_count: count, page_size: size}] = query(
     'SELECT * FROM pragma_page_count, pragma_page_size',
   );
@@ -126,7 +126,7 @@ test('the check of the database finds any zeroed page, and damage is reported on
     );
     const onDamage = jest.fn();
     await Repository.open({onDamage}).catch(onDamage);
-    await expect(Repository.checkDatabase()).rejects.toThrow('damaged');
+    await expect(Repository.sweep()).rejects.toThrow('damaged');
     await expect(Repository.listItems()).rejects.toThrow('damaged');
     expect(onDamage).toHaveBeenCalledTimes(1);
   }

@@ -63,9 +63,9 @@ const contentsOf = bytes => ({
 export const readStored = path =>
   contentsOf(fs.readFileSync(archivePath(path)));
 
-/** Stands in for an encoded image: a WEBP's header, and then only `mark`. */
+/** Stands in for an encoded image: a WEBP's header, and then `mark` over and over. */
 function webpOf(mark, length, {width, height}) {
-  const bytes = Buffer.alloc(length, mark);
+  const bytes = Buffer.alloc(length, `${mark} abcdefghijklmnopqrstuvwxyz `);
   bytes.write('RIFF....WEBPVP8 ');
   bytes.writeUInt32LE(length - 8, 4);
   bytes.writeUInt16LE(width, 26);

@@ -42,17 +42,29 @@ export async function database({page}, patch) {
   return Buffer.from(bytes);
 }
 
-/** Cuts a stored image's file down to `size` bytes. */
-export const spoilFile = ({page}, name, size = 0) =>
+/** Gives a stored image's file one of the commands that a writable stream takes. */
+const changeFile = ({page}, name, change) =>
   page.evaluate(
-    async ([fileName, bytes]) => {
+    async ([fileName, command]) => {
       const root = await navigator.storage.getDirectory();
       const archive = await root.getDirectoryHandle('archive');
       const images = await archive.getDirectoryHandle('images');
       const handle = await images.getFileHandle(fileName);
       const file = await handle.createWritable({keepExistingData: true});
-      await file.truncate(bytes);
+      await file.write(command);
       await file.close();
     },
-    [name, size],
+    [name, change],
   );
+
+/** Cuts a stored image's file down to `size` bytes. */
+export const spoilFile = (app, name, size = 0) =>
+  changeFile(app, name, {type: 'truncate', size});
+
+/** Writes `length` zeros into it, that far from its start. */
+export const zeroInside = (app, name, length) =>
+  changeFile(app, name, {
+    type: 'write',
+    position: length,
+    data: '\0'.repeat(length),
+  });

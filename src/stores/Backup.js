@@ -27,7 +27,7 @@ const Backup = types
     restore: flow(function* (job, file) {
       self.forgetResults();
       const restored = yield job.watch(watcher =>
-        Backups.restore(file, watcher),
+        Backups.restore(file, watcher, {isUnreadable: !Launch.is_open}),
       );
       if (!restored) {
         return null;

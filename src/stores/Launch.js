@@ -1,9 +1,11 @@
 import {flow, types} from 'mobx-state-tree';
 import Repository from '../api/archive/Repository';
-import Backups from '../api/backup/Backups';
 import Archive from './Archive';
 import Categories from './Categories';
 import Settings from './Settings';
+
+// In these the archive is sound, and another would open no better.
+const OBSTACLES = ['already-open', 'no-space', 'unsupported'];
 
 /** Opens the archive, and holds the reason when it cannot be used. */
 const Launch = types
@@ -14,8 +16,8 @@ const Launch = types
     progress: null,
   }))
   .views(self => ({
-    get needs_restore() {
-      return Boolean(self.problem) && Backups.needsSettingAside(self.problem);
+    get can_set_aside() {
+      return Boolean(self.problem) && !OBSTACLES.includes(self.problem.kind);
     },
   }))
   .actions(self => ({
@@ -33,6 +35,15 @@ const Launch = types
         self.fail(error);
       }
       self.progress = null;
+    }),
+
+    /** Sets the archive aside, and opens an empty one. */
+    startEmpty: flow(function* () {
+      yield Repository.setAside(() =>
+        Settings.change({defaultCategoryId: null}),
+      );
+      yield Archive.showAll();
+      yield self.open();
     }),
 
     fail(problem) {

@@ -1,6 +1,7 @@
 // react-native-fs over a temporary folder, with each system's own behaviour and
 // errors as FS.common.js, RNFSManager.m and RNFSManager.java give them.
 import {Buffer} from 'node:buffer';
+import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import {dirname} from 'node:path';
 import {appGroup} from '../../../app.json';
@@ -157,6 +158,12 @@ const RNFS = {
     const file = existing(streamed(path));
     holdInMemory(sizeOf(file));
     return fs.readFileSync(file, ENCODINGS[encoding]);
+  },
+
+  async hash(path, algorithm) {
+    await device.beforeStep('read hash');
+    const bytes = fs.readFileSync(existing(plain(path)));
+    return createHash(algorithm).update(bytes).digest('hex');
   },
 
   /** A length of 0 means the rest on iOS, and nothing on Android. */

@@ -28,7 +28,7 @@ import {
 import * as items from './items';
 import {removeSetAside, setAsideBytes} from './layout';
 import {saveItem} from './saving';
-import {assertIntact, toProblem, wipeErasedText} from './schema';
+import {damagedProblem, isIntact, toProblem, wipeErasedText} from './schema';
 
 const locked =
   action =>
@@ -62,16 +62,16 @@ async function sweep() {
     const unnamed = listed.filter(
       path => !named.has(path) && !imageFiles.isBeingSaved(path),
     );
-    if (unnamed.length > 0) {
-      // In a damaged database, they may belong to rows that cannot be read.
-      await assertIntact(sql);
+    // In a damaged database, they may belong to rows that cannot be read.
+    if (unnamed.length > 0 && !(await isIntact(sql))) {
+      throw damagedProblem();
     }
     return unnamed;
   });
   await imageFiles.removeFiles(strays);
 }
 
-export {toProblem};
+export {damagedProblem, toProblem};
 
 export default {
   open,
@@ -82,7 +82,6 @@ export default {
     const bytes = usage.bytes + (await reservedBytes());
     return {...usage, bytes, setAsideBytes: await setAsideBytes()};
   }),
-  checkDatabase: locked(assertIntact),
   setAside,
   removeSetAside: locked(removeSetAside),
 
@@ -116,9 +115,12 @@ export default {
   storeWords: inTransaction(imageWords.storeWords),
   placesOfWords: locked(imageWords.placesOfWords),
 
-  ...Object.fromEntries(
-    Object.entries(allRows).map(([name, action]) => [name, locked(action)]),
-  ),
+  /** No row changes while `task(rows)` works on the files. */
+  withAllRows: task =>
+    withLock(sql => allRows.readAllRows(sql).then(task), {readsDamage: true}),
+  restoreRows: locked(allRows.restoreRows),
+  restoredSettings: locked(allRows.restoredSettings),
+  forgetRestoredSettings: locked(allRows.forgetRestoredSettings),
 
   locateOverview,
   locatePart,

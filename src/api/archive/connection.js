@@ -159,10 +159,13 @@ export async function setAside(fill) {
   }
 }
 
-/** Runs `task(sql)` with nothing else in between. Rejects with a Problem. */
-export const withLock = task =>
+/**
+ * Runs `task(sql)` with nothing else in between. Rejects with a Problem. Only a
+ * task that `readsDamage` runs on a database that is known to be damaged.
+ */
+export const withLock = (task, {readsDamage} = {}) =>
   enqueue(async () => {
-    if (refusal) {
+    if (refusal && !(readsDamage && refusal.kind === 'damaged')) {
       throw refusal;
     }
     try {

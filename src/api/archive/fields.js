@@ -57,8 +57,8 @@ export const filesOf = image =>
 
 export const pathsOf = image => filesOf(image).map(({filePath}) => filePath);
 
-const sumOf = (parts, field) =>
-  parts.reduce((sum, part) => sum + part[field], 0);
+export const sumOf = (records, field) =>
+  records.reduce((sum, record) => sum + record[field], 0);
 
 /** An item's `image`, from the rows of its files. */
 export const describeImage = ({parts, thumbnail, overview, quality}) => ({
@@ -75,3 +75,16 @@ export const describeImage = ({parts, thumbnail, overview, quality}) => ({
   quality,
   parts: parts.map(part => fieldsOf('part', part)),
 });
+
+/** The image with each of `filesOf(image)` replaced by `change(file, index)`. */
+export function mapFiles(image, change) {
+  const files = filesOf(image).map(change);
+  const parts = files.slice(0, image.parts.length);
+  const [thumbnail, overview] = files.slice(parts.length);
+  return describeImage({
+    parts,
+    thumbnail: {...thumbnail, start: image.thumbStart},
+    overview,
+    quality: image.quality,
+  });
+}

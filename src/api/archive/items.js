@@ -3,31 +3,26 @@ import {parseLink} from '../../utils/links';
 import {searchTextOf} from '../../utils/search';
 import {sortKey} from '../../utils/text';
 import {FIELDS, fieldsOf} from './fields';
-import {upsert} from './rows';
-
-const pairsOf = kind => FIELDS[kind].map(field => `'${field}', ${field}`);
+import {pairsOf, upsert} from './rows';
 
 const PARTS = `(
-  SELECT json_group_array(json_object(${pairsOf('part')}))
-  FROM (SELECT * FROM ImagePart WHERE itemId = id ORDER BY position)
+  SELECT json_group_array(json_object(${pairsOf('part')})) FROM (
+    SELECT * FROM ImagePart WHERE itemId = ImageAsset.itemId ORDER BY position
+  )
 )`;
 
+export const IMAGE = `json_object(${pairsOf('image')}, 'parts', json(${PARTS}))`;
+
 // An item crosses from SQLite as one text, which is quicker than twenty values.
-const selecting = (...more) => `
-  SELECT ${['serial', 'createdAt', 'titleKey', ...more]}, json_object(
+export const SELECT_ITEMS = `
+  SELECT serial, createdAt, titleKey, headline, words, json_object(
     ${pairsOf('item')},
-    'image', iif(type = 'image',
-      json_object(${pairsOf('image')}, 'parts', json(${PARTS})), NULL),
+    'image', iif(type = 'image', ${IMAGE}, NULL),
     'link', iif(type = 'link', json_object(${pairsOf('link')}), NULL)
   ) AS item
   FROM Item
   LEFT JOIN ImageAsset ON ImageAsset.itemId = id
-  LEFT JOIN LinkData ON LinkData.itemId = id`;
-
-/** Without what was read in their images, which no backup holds. */
-export const SELECT_RECORDS = selecting();
-
-export const SELECT_ITEMS = `${selecting('headline', 'words')}
+  LEFT JOIN LinkData ON LinkData.itemId = id
   LEFT JOIN ImageWords ON ImageWords.itemId = id`;
 
 export const toItem = ({item, headline, words}) =>

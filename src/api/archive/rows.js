@@ -1,4 +1,9 @@
 // Table and column names come from our code. Only values come from users.
+import {FIELDS} from './fields';
+
+/** The arguments of `json_object` for a kind of record. */
+export const pairsOf = kind =>
+  FIELDS[kind].map(field => `'${field}', ${field}`);
 
 /** Inserts rows of one shape, or updates those that have the same `key` column. */
 export async function upsert(sql, table, key, rows) {

@@ -61,14 +61,13 @@ export async function migrate(sql, version, onProgress) {
 }
 
 /** Reads every page of the database, so it is slow on a large archive. */
-export async function assertIntact(sql) {
-  const [{integrity_check: verdict}] = await sql('PRAGMA integrity_check(1)');
-  if (verdict !== 'ok') {
-    throw damagedProblem(new Error(verdict));
-  }
-  const [orphan] = await sql('SELECT * FROM pragma_foreign_key_check LIMIT 1');
-  if (orphan) {
-    throw damagedProblem(new Error(`A row of ${orphan.parent} is gone`));
+export async function isIntact(sql) {
+  try {
+    const [{integrity_check: verdict}] = await sql('PRAGMA integrity_check(1)');
+    const orphans = await sql('SELECT 1 FROM pragma_foreign_key_check LIMIT 1');
+    return verdict === 'ok' && orphans.length === 0;
+  } catch (error) {
+    return DAMAGE.test(error.message) ? false : Promise.reject(error);
   }
 }
 

@@ -3,11 +3,11 @@
 import {createQueue} from '../../utils/queue';
 import {toProblem} from '../archive/Repository';
 import Dialogs from './Dialogs';
+import Zip from './Zip';
 import {packArchive} from './back_up';
 import {trackProgress} from './progress';
 import {readBackup} from './read_backup';
-import {needsSettingAside, previewRestore, restore} from './restore';
-import {clearStaging} from './staging';
+import {planRestore, restore} from './restore';
 
 // Jobs and the sweep share the staging folder.
 const enqueue = createQueue();
@@ -21,13 +21,13 @@ const runJob = ({signal, onProgress}, job) =>
       return progress;
     }
     try {
-      await clearStaging();
+      await Zip.clearStaging();
       return await job(begin);
     } catch (error) {
       // Clearing frees space, which would hide a full disk.
       throw await toProblem(error);
     } finally {
-      await clearStaging();
+      await Zip.clearStaging();
     }
   });
 
@@ -44,23 +44,26 @@ export default {
   pickFile: () => Dialogs.pickFile(),
 
   /**
-   * `watcher.confirm(summary)` answers with `{takesNewer}`, or with null to change
-   * nothing. Resolves to the summary of what was done, or else to null.
+   * `watcher.confirm(offer)` answers with `{absent, later, earlier}`, the lists to
+   * add, or with null to change nothing. Resolves to the offer with that `choice`,
+   * or to null. An archive that `isUnreadable` is set aside.
    */
-  restore: (file, watcher) =>
+  restore: (file, watcher, {isUnreadable = false} = {}) =>
     runJob(watcher, async begin => {
       const reading = begin('reading');
       const backup = await readBackup(file, reading.part(0, 0.3));
-      const offer = await previewRestore(backup, reading.part(0.3, 1));
-      const choice = await watcher.confirm(offer);
-      const {setsAside} = offer;
-      return (
-        choice && restore(backup, {...choice, setsAside}, begin('restoring'))
+      const plan = await planRestore(
+        backup,
+        isUnreadable,
+        reading.part(0.3, 1),
       );
+      const choice = await watcher.confirm(plan.offer);
+      if (choice) {
+        await restore(plan, choice, begin('restoring'));
+      }
+      return choice && {...plan.offer, choice};
     }).finally(() => Dialogs.releaseFile(file)),
 
-  needsSettingAside,
-
   /** Removes what a killed job left. Never rejects. */
-  sweep: () => enqueue(clearStaging),
+  sweep: () => enqueue(Zip.clearStaging),
 };

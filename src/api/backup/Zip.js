@@ -1,15 +1,32 @@
 // Zips on a phone. No byte of an image passes through JavaScript.
-import {forEachFile} from '../../utils/queue';
+import uuid from 'react-native-uuid';
 import * as Native from 'react-native-zip-archive';
-import Disk, {absolutePath} from '../disk/Disk';
+import {stopIfCancelled} from '../../utils/cancelling';
+import {forEachFile} from '../../utils/queue';
+import {sumOf} from '../archive/fields';
+import Disk, {absolutePath, appendText, pathAt} from '../disk/Disk';
+import {assertRoom} from '../disk/failures';
 import {MANIFEST_NAME} from './format';
-import {localPathOf} from './local_copy';
-import {unknownCompression, unlistable} from './refusals';
-import {totalSize} from './room';
-import {makeStagingFolder} from './staging';
-import {readText, writeText} from './text_files';
+import {notUtf8, unknownCompression, unlistable} from './refusals';
 
 const [STORED, DEFLATED] = [0, 8];
+const POLL_MS = 250;
+const TEXT_BYTES_AT_ONCE = 1e6;
+
+// For work in progress. A cache could be emptied halfway through.
+const STAGING = 'staging';
+const STAGING_OF_FIRST_RELEASE = 'archive/staging';
+
+/** Never rejects: what stays behind goes at the next launch. */
+const clearStaging = () =>
+  Promise.allSettled([STAGING, STAGING_OF_FIRST_RELEASE].map(Disk.remove));
+
+/** A new folder, which the late writes of a cancelled job cannot reach. */
+async function makeStagingFolder() {
+  const folder = `${STAGING}/${uuid.v4()}`;
+  await Disk.makeFolder(folder);
+  return folder;
+}
 
 /**
  * Runs a call of the library's. Its own `signal` option would answer before
@@ -23,7 +40,7 @@ async function run(call, progress) {
   try {
     await call();
   } catch (error) {
-    progress.stopIfCancelled();
+    stopIfCancelled(progress.signal);
     throw error;
   } finally {
     progress.signal.removeEventListener('abort', cancel);
@@ -36,7 +53,10 @@ async function pack({fileName, manifest, files}, progress) {
   const [path, manifestPath] = [fileName, MANIFEST_NAME].map(
     name => `${folder}/${name}`,
   );
-  await writeText(manifestPath, manifest, progress.part(0, 0.1));
+  for (const [index, piece] of manifest.entries()) {
+    progress.part(0, 0.1).reach(index / manifest.length);
+    await appendText(manifestPath, piece);
+  }
   const sources = [manifestPath, ...files.map(({file}) => file)];
   await run(
     () => Native.zip(sources, path, Native.NO_COMPRESSION),
@@ -44,8 +64,8 @@ async function pack({fileName, manifest, files}, progress) {
   );
 
   // On iOS, a read or write that fails only leaves its file short.
-  const expected = totalSize(files) + (await Disk.sizeOf(manifestPath));
-  if (totalSize(await Native.listContents(path)) !== expected) {
+  const expected = sumOf(files, 'size') + (await Disk.sizeOf(manifestPath));
+  if (sumOf(await Native.listContents(path), 'size') !== expected) {
     throw new Error('Part of the zip was not written');
   }
   return path;
@@ -88,6 +108,25 @@ const list = path =>
     throw unlistable(isEmpty ? '' : await Disk.readRange(path, 0, 4), cause);
   });
 
+/**
+ * Android lends only a stream, which is copied to `path`. No copy reports on
+ * itself, so it is watched. After Cancel the staging folder goes, which stops it.
+ */
+async function localPathOf({uri, size}, path, progress) {
+  if (uri.startsWith('file://')) {
+    return pathAt(uri);
+  }
+  await assertRoom(size ?? 0);
+  const copying = Disk.copyIn(uri, path).then(() => true);
+  const pause = () => new Promise(resolve => setTimeout(resolve, POLL_MS));
+  while (!(await Promise.race([copying, pause()]))) {
+    // A cloud drive may fetch all of the file before the copy starts.
+    const copied = await Disk.locate(path).catch(() => ({size: 0}));
+    progress.reach(size ? copied.size / size : 0);
+  }
+  return absolutePath(path);
+}
+
 async function open(picked, progress) {
   const folder = await makeStagingFolder();
   const path = await localPathOf(picked, `${folder}/picked.zip`, progress);
@@ -102,18 +141,43 @@ async function open(picked, progress) {
 
   return {
     entries,
+    /** The file of each entry that is not corrupt, by entry. */
     async unpack(wanted, unpacking) {
       const into = absolutePath(`${folder}/unpacked`);
-      const files = await unpack(path, into, wanted, unpacking.part(0, 0.9));
+      const files =
+        wanted.length > 0 ? await unpack(path, into, wanted, unpacking) : [];
+      const moved = new Map();
       // Android reads a path as an address, which a folder's # or % would spoil.
       await forEachFile(files, async (file, index) => {
-        unpacking.part(0.9, 1).reach(index / files.length);
-        files[index] =
-          file && (await Disk.moveIn(file, `${folder}/${count++}`));
+        const plain = `${folder}/${count++}`;
+        moved.set(wanted[index], file && (await Disk.moveIn(file, plain)));
       });
-      return files;
+      return moved;
     },
   };
 }
 
-export default {pack, open, readText, place: Disk.moveIn};
+/** These built-ins are native, where react-native-fs would loop in JavaScript. */
+function decode(bytes) {
+  try {
+    return decodeURIComponent(escape(bytes));
+  } catch (cause) {
+    throw notUtf8(cause);
+  }
+}
+
+async function readText(file, size, progress) {
+  const pieces = [];
+  let rest = '';
+  for (let start = 0; start < size; start += TEXT_BYTES_AT_ONCE) {
+    progress.reach(start / size);
+    rest += await Disk.readRange(file, start, TEXT_BYTES_AT_ONCE);
+    // A comma is never part of another character.
+    const end = rest.lastIndexOf(',') + 1;
+    pieces.push(decode(rest.slice(0, end)));
+    rest = rest.slice(end);
+  }
+  return pieces.join('') + decode(rest);
+}
+
+export default {pack, open, readText, place: Disk.moveIn, clearStaging};

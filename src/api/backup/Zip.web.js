@@ -2,6 +2,7 @@ import {
   BlobReader,
   BlobWriter,
   configure,
+  Reader,
   Uint8ArrayReader,
   Uint8ArrayWriter,
   ZipReader,
@@ -9,7 +10,6 @@ import {
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 import {FILES_AT_ONCE, forEachFile} from '../../utils/queue';
 import Disk from '../disk/Disk';
-import BlockReader from './block_reader';
 import {MANIFEST_NAME} from './format';
 import {notUtf8, unlistable} from './refusals';
 
@@ -17,6 +17,44 @@ import {notUtf8, unlistable} from './refusals';
 const READABLE_METHODS = [0, 8, 9];
 
 configure({useWebWorkers: false, maxWorkers: FILES_AT_ONCE});
+
+const BLOCK_BYTES = 2 ** 21;
+
+/**
+ * Reads a file for zip.js a block at a time. Its own reader asks the browser
+ * three times for each entry, which takes longer than writing that entry.
+ */
+class BlockReader extends Reader {
+  blocks = new Map();
+
+  constructor(file) {
+    super();
+    this.file = file;
+    this.size = file.size;
+  }
+
+  async readRange(start, length) {
+    const range = this.file.slice(start, start + length);
+    return new Uint8Array(await range.arrayBuffer());
+  }
+
+  async readUint8Array(offset, length) {
+    const start = offset - (offset % BLOCK_BYTES);
+    if (offset + length > start + BLOCK_BYTES) {
+      return this.readRange(offset, length);
+    }
+    if (!this.blocks.has(start)) {
+      this.blocks.set(start, this.readRange(start, BLOCK_BYTES));
+    }
+    // One for each file that is being read.
+    if (this.blocks.size > FILES_AT_ONCE) {
+      this.blocks.delete(this.blocks.keys().next().value);
+    }
+    const block = await this.blocks.get(start);
+    // A copy, since zip.js keeps parts of headers and they would hold the block.
+    return block.slice(offset - start, offset - start + length);
+  }
+}
 
 /** The browser keeps a large Blob on disk, so the zip is never all in memory. */
 async function pack({manifest, files}, progress) {
@@ -40,7 +78,6 @@ const blobOf = ({source}) =>
     error => (error instanceof DOMException ? Promise.reject(error) : null),
   );
 
-/** The file of each entry, or null for a corrupt one. */
 async function unpack(entries, progress) {
   const blobs = new Map();
   const inZipOrder = entries.toSorted(
@@ -50,7 +87,7 @@ async function unpack(entries, progress) {
     progress.reach(index / entries.length);
     blobs.set(entry, await blobOf(entry));
   });
-  return entries.map(entry => blobs.get(entry));
+  return blobs;
 }
 
 async function readText(file) {
@@ -81,4 +118,7 @@ async function open(file) {
   return {entries, unpack};
 }
 
-export default {pack, open, readText, place: Disk.copyIn};
+// Nothing is staged on the disk.
+async function clearStaging() {}
+
+export default {pack, open, readText, place: Disk.copyIn, clearStaging};

@@ -1,30 +1,53 @@
 /* global TextEncoder */
 import dayjs from 'dayjs';
-import Repository from '../archive/Repository';
-import {filesOf, pathsOf} from '../archive/fields';
+import uuid from 'react-native-uuid';
+import Repository, {damagedProblem} from '../archive/Repository';
+import {pathsOf, sumOf} from '../archive/fields';
+import {assertRoom} from '../disk/failures';
 import Zip from './Zip';
 import {MAX_MANIFEST_BYTES, writeManifest} from './format';
-import {checkStoredFiles, nameOf} from './images';
+import {checkStoredFiles, lossesOf, nameOf} from './images';
 import {tooMuchText} from './refusals';
-import {assertRoom, totalSize} from './room';
 
 // Its two headers, each with its name.
 const ZIP_BYTES_PER_FILE = 300;
 
-function findLosses(items, wholePaths) {
-  const isWhole = ({filePath}) => wholePaths.has(filePath);
-  const losses = {lost: [], lostPreviews: []};
-  for (const {title, image} of items) {
-    if (!filesOf(image).every(isWhole)) {
-      losses[image.parts.every(isWhole) ? 'lostPreviews' : 'lost'].push({
-        title,
-      });
+/** Items whose category could not be read are filed under a new one. */
+function withSoundTree({categories, items}) {
+  const sound = new Map([[null, {depth: -1}]]);
+  for (const category of categories) {
+    if (sound.get(category.parentId)?.depth === category.depth - 1) {
+      sound.set(category.id, category);
     }
   }
-  return losses;
+  const spare = {
+    id: uuid.v4(),
+    name: 'Recovered',
+    parentId: null,
+    depth: 0,
+    sortOrder: categories.length,
+    createdAt: Date.now(),
+    updatedAt: Date.now(),
+    aliases: [],
+  };
+  const isFiled = item => sound.has(item.categoryId);
+  return {
+    categories: [
+      ...categories.filter(({id}) => sound.has(id)),
+      ...(items.every(isFiled) ? [] : [spare]),
+    ],
+    items: items.map(item =>
+      isFiled(item) ? item : {...item, categoryId: spare.id},
+    ),
+  };
 }
 
-async function pack({settings, categories, items}, fileName, progress) {
+async function pack(rows, settings, progress) {
+  const {isDamaged} = rows;
+  const {categories, items} = isDamaged ? withSoundTree(rows) : rows;
+  if (isDamaged && items.length === 0) {
+    throw damagedProblem();
+  }
   const {listed, wholePaths} = await checkStoredFiles(
     items,
     progress.part(0, 0.15),
@@ -49,23 +72,22 @@ async function pack({settings, categories, items}, fileName, progress) {
   }
   // A phone writes the manifest once before it goes into the zip.
   await assertRoom(
-    2 * manifestBytes + totalSize(files) + files.length * ZIP_BYTES_PER_FILE,
+    2 * manifestBytes +
+      sumOf(files, 'size') +
+      files.length * ZIP_BYTES_PER_FILE,
   );
 
+  const fileName = `screenshot-notes-${dayjs().format('YYYY-MM-DD-HHmm')}.zip`;
   return {
     zip: await Zip.pack({fileName, manifest, files}, progress.part(0.2, 1)),
+    fileName,
+    isDamaged,
     itemCount: items.length,
     categoryCount: categories.length,
-    ...findLosses(items, wholePaths),
+    lost: lossesOf(items, wholePaths),
   };
 }
 
 /** Zips the archive under the repository's lock, so nothing changes meanwhile. */
-export async function packArchive(settings, progress) {
-  const fileName = `screenshot-notes-${dayjs().format('YYYY-MM-DD-HHmm')}.zip`;
-  await Repository.checkDatabase();
-  const packed = await Repository.withAllRows(rows =>
-    pack({settings, ...rows}, fileName, progress),
-  );
-  return {fileName, ...packed};
-}
+export const packArchive = (settings, progress) =>
+  Repository.withAllRows(rows => pack(rows, settings, progress));

@@ -1,6 +1,6 @@
 // The JSON file of a backup. docs/backup.md is its reference.
-import {FIELDS} from '../archive/fields';
-import {mapFiles, nameOf} from './images';
+import {FIELDS, mapFiles} from '../archive/fields';
+import {nameOf} from './images';
 import {inBatches} from './progress';
 
 export const MANIFEST_NAME = 'backup.json';

@@ -1,7 +1,5 @@
 // Finds a backup in a zip, and checks it before anything changes.
-import {forEachFile} from '../../utils/queue';
 import {filesOf} from '../archive/fields';
-import {isWhole} from '../archive/image_check';
 import Zip from './Zip';
 import {MANIFEST_NAME, MAX_MANIFEST_BYTES} from './format';
 import {readManifest} from './read_manifest';
@@ -43,54 +41,27 @@ function findManifest(entries) {
   return entry;
 }
 
-/** By path, the entry of each of the items' files that the zip lists at the right size. */
+/** Each of the items' files, with its `entry` if the zip lists it at the right size. */
 function findFiles(items, entryAt) {
-  const entries = new Map();
-  for (const file of items.flatMap(({image}) => filesOf(image))) {
-    const entry = entryAt(file.filePath);
-    if (entry?.size === file.bytes) {
-      assertReadable(entry);
-      entries.set(file.filePath, entry);
-    }
-  }
-  return entries;
-}
-
-/** Each call takes one of `filesOf(image)`. Nothing else is ever unpacked. */
-function accessFiles(zip, entries) {
-  const unpacked = new Map();
-  return {
-    /** True until unpacking shows that the file is damaged. */
-    holds: file => entries.has(file.filePath),
-    isPacked: file => !unpacked.has(file.filePath),
-
-    async unpack(files, progress) {
-      if (files.length === 0) {
-        return;
+  return items
+    .flatMap(({image}) => filesOf(image))
+    .map(row => {
+      const entry = entryAt(row.filePath);
+      if (entry?.size !== row.bytes) {
+        return {row};
       }
-      const wanted = files.map(file => entries.get(file.filePath));
-      const copies = await zip.unpack(wanted, progress.part(0, 0.8));
-      await forEachFile(files, async (row, index) => {
-        progress.part(0.8, 1).reach(index / files.length);
-        const file = copies[index];
-        if (file && (await isWhole({file, size: row.bytes}, row))) {
-          unpacked.set(row.filePath, file);
-        } else {
-          entries.delete(row.filePath);
-        }
-      });
-    },
-
-    place: (file, path) => Zip.place(unpacked.get(file.filePath), path),
-  };
+      assertReadable(entry);
+      return {row, entry};
+    });
 }
 
-/** `{settings, categories, items, manifestBytes}`, and the calls of `accessFiles`. */
+/** The manifest's records, the `files` that they name, and how to `unpack` those. */
 export async function readBackup(picked, progress) {
   const zip = await Zip.open(picked, progress.part(0, 0.6));
   zip.entries.forEach(entry => assertInside(entry.name));
   const manifest = findManifest(zip.entries);
-  const [file] = await zip.unpack([manifest], progress.part(0.6, 0.65));
+  const unpacked = await zip.unpack([manifest], progress.part(0.6, 0.65));
+  const file = unpacked.get(manifest);
   if (!file) {
     throw refusals.unreadableManifest();
   }
@@ -111,6 +82,7 @@ export async function readBackup(picked, progress) {
   return {
     ...records,
     manifestBytes: manifest.size,
-    ...accessFiles(zip, findFiles(records.items, entryAt)),
+    files: findFiles(records.items, entryAt),
+    unpack: zip.unpack,
   };
 }

@@ -2,12 +2,11 @@
 import {storedNameRefusal} from '../../utils/category_tree';
 import {storedTextRefusal} from '../../utils/item_rules';
 import {describeLink} from '../../utils/links';
-import {pathsOf} from '../archive/fields';
+import {mapFiles, pathsOf} from '../archive/fields';
 import {FORMAT, MANIFEST_NAME, VERSION} from './format';
-import {mapFiles} from './images';
 import {inBatches} from './progress';
 import * as refusals from './refusals';
-import {assertInside, readFields, refuse} from './rules';
+import {assertInside, isTime, readFields, refuse} from './rules';
 
 // No release has stored an address with no host, a space or a control character.
 const ADDRESS = /^https?:\/\/(?![/\\?#])[!-~\x80-\uffff]+$/;
@@ -103,7 +102,7 @@ function fromVersion1({settings, categories, items}, sizeOf) {
 }
 
 /**
- * The `{settings, categories, items}` of a manifest's text, or a refusal.
+ * The `{createdAt, settings, categories, items}` of a manifest's text, or a refusal.
  * `sizeOf(path)` is the size of a file beside it.
  */
 export async function readManifest(text, sizeOf, progress) {
@@ -130,10 +129,11 @@ export async function readManifest(text, sizeOf, progress) {
     itemIds: new Set(),
     paths: new Set([MANIFEST_NAME]),
   };
-  const batches = await inBatches(records.items, progress, (batch, first) =>
+  const items = await inBatches(records.items, progress, (batch, first) =>
     batch.map((record, index) =>
       readItem(record, `item ${first + index + 1}`, known),
     ),
   );
-  return {settings, categories, items: batches.flat()};
+  const createdAt = isTime(manifest.createdAt) ? manifest.createdAt : null;
+  return {createdAt, settings, categories, items};
 }

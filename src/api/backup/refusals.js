@@ -41,7 +41,7 @@ export const outsideFolder = path =>
 
 export const unknownCompression = cause =>
   refusal(
-    'This zip uses a kind of compression that the app cannot read, such as BZip2, LZMA or Deflate64. Unpack it, and zip it again with Deflate or no compression.',
+    'This zip uses a kind of compression that the app cannot read on this device. Unpack it, and zip it again with Deflate or no compression.',
     cause,
   );
 
@@ -65,10 +65,4 @@ export const unreadableManifest = cause =>
 export const tooMuchText = limit =>
   refusal(
     `A backup can hold at most ${formatBytes(limit)} of titles, notes and links.`,
-  );
-
-export const noRoom = missingBytes =>
-  new Problem(
-    'no-space',
-    `Not enough space. Free ${formatBytes(missingBytes)} on this device and try again.`,
   );

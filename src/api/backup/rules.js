@@ -1,4 +1,6 @@
 // What each field of a manifest may hold.
+import {MAX_SAVED_SIDE_PX} from '../../canvas/output/sizes';
+import {MAX_DEPTH} from '../../utils/category_tree';
 import {isValidSetting} from '../Preferences';
 import {MANIFEST_FIELDS, manifestFields} from './format';
 import {damaged, outsideFolder} from './refusals';
@@ -16,10 +18,10 @@ const isId = value => isText(value) && UUID.test(value);
 const isRecord = value => value?.constructor === Object;
 const between = (least, most) => value =>
   Number.isInteger(value) && value >= least && value <= most;
-const isTime = between(-LATEST, LATEST);
+export const isTime = between(-LATEST, LATEST);
 const isCount = between(0, Number.MAX_SAFE_INTEGER);
 const isFileSize = between(0, MAX_FILE_BYTES);
-const isSide = between(1, 4096);
+const isSide = between(1, MAX_SAVED_SIDE_PX);
 const orNull = accepts => value => value === null || accepts(value);
 const setting = name => value => isValidSetting(name, value);
 
@@ -28,7 +30,7 @@ const RULES = {
   name: isText,
   parentId: orNull(isId),
   aliases: value => Array.isArray(value) && value.every(isId),
-  depth: between(0, 2),
+  depth: between(0, MAX_DEPTH),
   sortOrder: between(0, 2 ** 31),
   createdAt: isTime,
   updatedAt: isTime,
@@ -50,7 +52,8 @@ const RULES = {
   format: value => value === 'webp',
   quality: setting('webpQuality'),
   url: isText,
-  domain: isText,
+  // It is worked out from the address.
+  domain: () => true,
   webpQuality: setting('webpQuality'),
   defaultCategoryId: setting('defaultCategoryId'),
   sort: setting('sort'),

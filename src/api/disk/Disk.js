@@ -113,6 +113,9 @@ export default {
 
   sizeOf,
 
+  /** Equal for two files with the same bytes. */
+  hashOf: file => RNFS.hash(file, 'sha256'),
+
   /** One character for each byte. */
   readRange: async (file, position, length) =>
     atob(await RNFS.read(file, length, position, 'base64')),

@@ -106,6 +106,14 @@ export default {
 
   sizeOf: async file => file.size,
 
+  async hashOf(file) {
+    const hash = await crypto.subtle.digest(
+      'SHA-256',
+      await file.arrayBuffer(),
+    );
+    return new Uint8Array(hash).join();
+  },
+
   readRange: (file, position, length) =>
     new Promise((resolve, reject) => {
       const reader = new FileReader();

@@ -1,5 +1,20 @@
+import {formatBytes} from '../../utils/format';
 import {Problem} from '../../utils/problem';
 import Disk from './Disk';
+
+const noSpace = (amount, cause) =>
+  new Problem(
+    'no-space',
+    `Not enough space. Free ${amount} on this device and try again.`,
+    {cause},
+  );
+
+export async function assertRoom(bytes) {
+  const missingBytes = Math.ceil(bytes - (await Disk.freeBytes()));
+  if (bytes > 0 && missingBytes > 0) {
+    throw noSpace(formatBytes(missingBytes));
+  }
+}
 
 /**
  * What to tell the user about an error from the disk. Ask before clearing up,
@@ -10,8 +25,7 @@ export async function toProblem(cause) {
     return cause;
   }
   if (await Disk.isDiskFull(cause).catch(() => false)) {
-    const message = 'Not enough space. Free some on this device and try again.';
-    return new Problem('no-space', message, {cause});
+    return noSpace('some', cause);
   }
   const message = `The device’s storage failed: ${cause.message}`;
   return new Problem('storage', message, {cause});

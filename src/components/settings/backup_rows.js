@@ -15,8 +15,7 @@ const iconOf = isWhole => (isWhole ? 'check' : 'warning');
 /** Each row says what it does, and afterwards what it did. */
 export default observer(function BackupRows() {
   const palette = usePalette();
-  const {saved} = Backup;
-  const restored = Backup.restored && describeRestored(Backup.restored);
+  const {saved, restored} = Backup;
   // A tick that stayed would vouch for items saved since.
   useFocusEffect(useCallback(() => () => Backup.forgetResults(), []));
 
@@ -33,9 +32,13 @@ export default observer(function BackupRows() {
           onPress={backUp}
         />
         <MenuRow
-          icon={restored ? iconOf(restored.isWhole) : 'restore'}
+          icon={restored ? iconOf(restored.lost.length === 0) : 'restore'}
           label="Restore"
-          hint={restored?.text ?? 'Add, update and mend from a backup file'}
+          hint={
+            restored
+              ? describeRestored(restored)
+              : 'Add and repair from a backup file'
+          }
           testID="restore"
           style={[styles.second, {borderColor: palette.divider}]}
           onPress={restoreBackup}

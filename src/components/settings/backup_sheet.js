@@ -6,8 +6,7 @@ import Button from '../controls/button';
 import ProgressBar from '../controls/progress_bar';
 import usePalette from '../controls/use_palette';
 import {SheetFrame, SheetHeading, useSheet} from '../sheets/sheet';
-import {SheetScroll} from '../sheets/sheet_scroll';
-import {describeOffer} from './backup_words';
+import RestoreQuestion from './restore_question';
 
 const KEEP_OPEN = 'Keep the app open until it is done.';
 const WORDS = {
@@ -17,40 +16,34 @@ const WORDS = {
   restoring: {title: 'Restoring', message: KEEP_OPEN},
 };
 
-const Progress = observer(function Progress({job, label}) {
+const Progress = observer(function Progress({job}) {
   const {accent} = usePalette();
-  return (
-    <View style={styles.progress}>
-      {job.stage === 'saving' ? (
-        // The system writes the file, and does not say how far it is.
-        <ActivityIndicator color={accent} />
-      ) : (
-        <ProgressBar share={job.percent / 100} label={label} />
-      )}
-    </View>
-  );
-});
-
-function Answers({job}) {
-  const hasChoice = job.offer.newerThere.length > 0;
+  const words = WORDS[job.stage];
+  // The system writes the file, and neither says how far it is nor stops.
+  const isSaving = job.stage === 'saving';
   return (
     <>
-      <Button
-        label={hasChoice ? 'Restore and take newer' : 'Restore'}
-        testID="restore-confirm"
-        onPress={() => job.confirm({takesNewer: true})}
-      />
-      {hasChoice && (
+      <SheetHeading {...words} />
+      <View style={styles.controls}>
+        <View style={styles.progress}>
+          {isSaving ? (
+            <ActivityIndicator color={accent} />
+          ) : (
+            <ProgressBar share={job.percent / 100} label={words.title} />
+          )}
+        </View>
         <Button
           kind="plain"
-          label="Restore but keep mine"
-          testID="restore-keep-mine"
-          onPress={() => job.confirm({takesNewer: false})}
+          label="Cancel"
+          busy={job.is_cancelled}
+          disabled={isSaving}
+          testID="sheet-cancel"
+          onPress={() => job.cancel()}
         />
-      )}
+      </View>
     </>
   );
-}
+});
 
 /** Shows a BackupJob from its start to its end, and then closes. */
 export default observer(function BackupSheet({payload: {job, run}}) {
@@ -63,11 +56,6 @@ export default observer(function BackupSheet({payload: {job, run}}) {
     }
   }, [sheet.isShown]);
 
-  const isAsking = job.stage === 'asking';
-  const {canRestore, ...words} = isAsking
-    ? describeOffer(job.offer)
-    : WORDS[job.stage];
-
   // A stray touch may dismiss a question, but not minutes of work.
   function onRequestClose() {
     if (job.stage === 'asking') {
@@ -78,27 +66,20 @@ export default observer(function BackupSheet({payload: {job, run}}) {
 
   return (
     <SheetFrame {...sheet.frameProps} onRequestClose={onRequestClose}>
-      <SheetScroll>
-        <SheetHeading {...words} />
-        <View style={styles.controls}>
-          {!isAsking && <Progress job={job} label={words.title} />}
-          {canRestore && <Answers job={job} />}
-          <Button
-            kind="plain"
-            label={isAsking && !canRestore ? 'OK' : 'Cancel'}
-            busy={job.is_cancelled && !isAsking}
-            disabled={job.stage === 'saving'}
-            testID="sheet-cancel"
-            onPress={() => job.cancel()}
-          />
-        </View>
-      </SheetScroll>
+      {job.stage === 'asking' ? (
+        <RestoreQuestion
+          offer={job.offer}
+          onConfirm={job.confirm}
+          onCancel={() => job.cancel()}
+        />
+      ) : (
+        <Progress job={job} />
+      )}
     </SheetFrame>
   );
 });
 
 const styles = StyleSheet.create({
   controls: {gap: 8, padding: SIZES.gutter},
-  // As tall as the button that takes its place, so Cancel stays where it is.
   progress: {height: SIZES.target, justifyContent: 'center'},
 });

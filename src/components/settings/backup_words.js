@@ -1,134 +1,106 @@
-import {countOf, formatNumber} from '../../utils/format';
+import {countOf, formatMoment, listOf} from '../../utils/format';
 import {quoted} from '../../utils/isolate';
-
-const MOST_NAMED = 10;
 
 const nonEmpty = list => list.filter(Boolean);
 
-function joined(words) {
-  const others = words.slice(0, -1).join(', ');
-  return nonEmpty([others, words.at(-1)]).join(' and ');
-}
-
-function namesOf(records) {
-  const rest = records.length - MOST_NAMED;
-  const names = records
-    .slice(0, MOST_NAMED)
-    .map(({title, isCategory}) =>
-      isCategory ? `the category ${quoted(title)}` : quoted(title),
-    );
-  return joined(rest > 0 ? [...names, `${formatNumber(rest)} more`] : names);
-}
-
-/** A sentence for each list of the summary that has a heading and is not empty. */
-const nameEach = (summary, headings) =>
-  Object.entries(headings)
-    .filter(([list]) => summary[list].length > 0)
-    .map(([list, heading]) => `${heading}: ${namesOf(summary[list])}.`);
-
-const LEFT_BEHIND = {
-  lost: 'Image missing or damaged in the backup',
-  lostPreviews: 'Only the preview is missing or damaged in the backup',
-  unmended:
-    'Still damaged here, as the backup has another version of the image',
-  newerHere: 'Newer here, and so kept',
-  differing: 'Different in the backup but no newer, and so kept',
-  unmovable: 'Moved in the backup to a place that cannot take it here',
-  adjusted: 'Given another name or place, to fit in here',
-};
-
-const countsOf = ({itemCount, categoryCount}) =>
-  joined(
+/** "2 items and 1 category", of those that there are. */
+const countsOf = ({itemCount, copyCount, categoryCount}) =>
+  listOf(
     nonEmpty([
       itemCount > 0 && countOf(itemCount, 'item'),
+      copyCount > 0 && countOf(copyCount, 'copy', 'copies'),
       categoryCount > 0 && countOf(categoryCount, 'category', 'categories'),
     ]),
   );
 
 export function describeSaved(saved) {
-  const lost = saved.lost.length;
+  const lost = saved.lost.filter(({isPreview}) => !isPreview).length;
   const without = lost > 0 ? `, without ${countOf(lost, 'whole image')}` : '';
   return `Backed up ${countsOf(saved) || 'an empty archive'}${without}`;
 }
 
-/** The `{title, message}` after a backup that is not whole, or else null. */
+/** The `{title, message}` after a backup that may not be whole, or else null. */
 export function describeUnsaved(saved) {
-  const sentences = nameEach(saved, {
-    lost: 'Image missing or damaged on this device',
-    lostPreviews: 'Only the preview is missing or damaged',
+  const names = saved.lost.map(
+    ({title, isPreview}) =>
+      `${quoted(title)}${isPreview ? ' (only its preview)' : ''}`,
+  );
+  const message = nonEmpty([
+    saved.isDamaged &&
+      'The archive’s database is damaged. The backup holds all of it that could be read, and restoring it gives you a sound archive. Keep your earlier backups, which may hold more.',
+    names.length > 0 &&
+      `These images are missing or damaged on this device. Their titles and notes are in the backup, and restoring an earlier one may repair them:\n${names.join('\n')}`,
+  ]).join('\n\n');
+  return message ? {title: describeSaved(saved), message} : null;
+}
+
+/** What a restore adds with this `choice` of lists, as `countsOf` words it. */
+function additionsOf(offer, {absent, later, earlier}) {
+  const countIf = (isChosen, list) => (isChosen ? list.length : 0);
+  return countsOf({
+    itemCount: countIf(absent, offer.absent),
+    copyCount: countIf(later, offer.later) + countIf(earlier, offer.earlier),
+    categoryCount: countIf(absent, offer.categories),
   });
-  const count = saved.lost.length + saved.lostPreviews.length;
-  const advice =
-    'Everything else is in the backup, titles and notes included. Keep your earlier backups: restoring one may mend these.';
-  return count > 0
-    ? {
-        title: `Backed up, with ${countOf(count, 'image')} not whole`,
-        message: [...sentences, advice].join('\n\n'),
-      }
-    : null;
 }
 
-function questionOf(offer) {
-  const {newerThere, mended} = offer;
-  if (countsOf(offer)) {
-    return `${offer.setsAside ? 'Restore' : 'Add'} ${countsOf(offer)}?`;
+/** The question for this `choice`, or null if it would change nothing. */
+export function questionOf(offer, choice) {
+  const added = additionsOf(offer, choice);
+  const repairs =
+    offer.repaired.length > 0 && countOf(offer.repaired.length, 'image');
+  if (!added) {
+    return repairs ? `Repair ${repairs}?` : null;
   }
-  if (newerThere.length > 0) {
-    return `Take ${countOf(newerThere.length, 'newer version')}?`;
-  }
-  return mended.length > 0 && `Mend ${countOf(mended.length, 'image')}?`;
+  const verb = offer.setsAside ? 'Restore' : 'Add';
+  return `${verb} ${added}${repairs ? `, and repair ${repairs}` : ''}?`;
 }
 
-/** The question before a restore, as `{title, message, canRestore}`. */
-export function describeOffer(offer) {
-  const {newerThere, presentCount} = offer;
-  const leftBehind = nameEach(offer, LEFT_BEHIND);
-  const title = questionOf(offer);
-  if (!title) {
-    const verdict =
-      presentCount > 0
-        ? 'Everything in this backup is already here.'
-        : 'This backup holds no items.';
-    return {
-      title: 'Nothing to restore',
-      message: leftBehind.join('\n\n') || verdict,
-    };
-  }
-  const sentences = [
-    offer.setsAside &&
-      'The archive here is damaged. It will be set aside whole, and you will see only what is in this backup.',
-    ...nameEach(offer, {
-      newerThere: 'Newer in the backup',
-      mended: 'Missing or damaged here, and will be mended',
-    }),
-    ...leftBehind,
-    nonEmpty([
-      presentCount > 0 &&
-        `${countOf(presentCount, 'item is', 'items are')} already here.`,
-      offer.settings && 'The backup’s settings are restored too.',
-      newerThere.length > 0
-        ? 'Taking the newer versions replaces yours, and cannot be undone.'
-        : 'Nothing is deleted.',
-    ]).join(' '),
-  ];
-  return {title, message: nonEmpty(sentences).join('\n\n'), canRestore: true};
-}
-
-/** What a restore did and left behind, as `{text, isWhole}`. */
-export function describeRestored(restored) {
-  const {newerThere, mended, takesNewer} = restored;
-  const taken = takesNewer ? newerThere.length : 0;
-  const done = nonEmpty([
-    countsOf(restored) && `Added ${countsOf(restored)}.`,
-    taken > 0 && `Took ${countOf(taken, 'newer version')}.`,
-    mended.length > 0 && `Mended ${countOf(mended.length, 'image')}.`,
-  ]);
-  const leftBehind = nameEach(restored, {
-    ...(!takesNewer && {newerThere: 'Newer in the backup, but you kept yours'}),
-    ...LEFT_BEHIND,
-  });
+/** The question's `{title, date, note}`, and whether the backup `canAdd` or repair anything. */
+export function describeOffer(offer, choice) {
+  const canAdd = Boolean(
+    questionOf(offer, {absent: true, later: true, earlier: true}),
+  );
+  const verdict = offer.isEmpty
+    ? 'This backup holds no items.'
+    : 'Everything in this backup is already here.';
+  const notes = canAdd
+    ? [
+        offer.setsAside
+          ? 'The archive here is damaged or cannot be read. It will be set aside whole, and you will see only what is in this backup.'
+          : 'Nothing that is here is replaced or deleted.',
+        offer.settings && 'The backup’s settings are restored too.',
+      ]
+    : [offer.lost.length === 0 && verdict];
   return {
-    text: [...done, ...leftBehind].join(' '),
-    isWhole: leftBehind.length === 0,
+    title:
+      questionOf(offer, choice) ??
+      (canAdd ? 'Choose what to add' : 'Nothing to restore'),
+    date:
+      offer.createdAt !== null && `Backup of ${formatMoment(offer.createdAt)}`,
+    note: nonEmpty(notes).join(' '),
+    canAdd,
   };
+}
+
+/** What there is to say under a title in one of the question's lists. */
+export function detailOf({differences, isDamagedHere, isPreview, isCategory}) {
+  return nonEmpty([
+    isCategory && 'Category',
+    differences &&
+      `Its ${listOf(differences)} ${differences.length > 1 ? 'differ' : 'differs'}`,
+    isDamagedHere && 'The picture here is missing or damaged',
+    isPreview && 'Only its preview',
+  ]).join('. ');
+}
+
+export function describeRestored({choice, ...offer}) {
+  const added = additionsOf(offer, choice);
+  const {repaired, lost} = offer;
+  return nonEmpty([
+    added && `Added ${added}.`,
+    repaired.length > 0 && `Repaired ${countOf(repaired.length, 'image')}.`,
+    lost.length > 0 &&
+      `${countOf(lost.length, 'image is', 'images are')} not whole in the backup.`,
+  ]).join(' ');
 }

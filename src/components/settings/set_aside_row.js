@@ -8,23 +8,23 @@ import {attempt, confirmDelete} from '../sheets/ask';
 
 const confirmRemoval = () =>
   confirmDelete({
-    title: 'Remove the damaged archive?',
+    title: 'Remove the old archive?',
     message:
-      'It may hold images and notes that were not in your backup. They will be removed from this device. This cannot be undone.',
+      'It may hold images and notes that are nowhere else. They will be removed from this device. This cannot be undone.',
     label: 'Remove',
     action: () =>
-      attempt('The damaged archive was not removed', Settings.removeSetAside()),
+      attempt('The old archive was not removed', Settings.removeSetAside()),
   });
 
-/** The damaged archive that a restore set aside. */
+/** An archive that could not be read. */
 export default function SetAsideRow({bytes}) {
   return (
     <View style={[boxStyle(usePalette(), {}), styles.box]}>
       <MenuRow
         icon="delete"
         kind="danger"
-        label="Remove the damaged archive"
-        hint={`A restore set it aside. It takes another ${formatBytes(bytes)}.`}
+        label="Remove the old archive"
+        hint={`It was set aside, and takes another ${formatBytes(bytes)}.`}
         testID="remove-set-aside"
         onPress={confirmRemoval}
       />

@@ -47,7 +47,7 @@ export default types
       });
     },
 
-    /** `choice` is `{takesNewer}`. */
+    /** `choice` is `{absent, later, earlier}`: the lists to add. */
     confirm: choice => self.answer(choice),
 
     cancel() {

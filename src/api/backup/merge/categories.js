@@ -1,95 +1,84 @@
+// Where a backup's categories are here, and which to add. Mine never change.
+import {childrenOf, freeName, MAX_DEPTH} from '../../../utils/category_tree';
 import {nameKey} from '../../../utils/text';
-import {arrange} from './tree';
-import {compareDates} from './versions';
 
-const placeOf = (parentId, name) => `${parentId}/${nameKey(name)}`;
+const ROOT = {id: null, depth: -1};
 
-/**
- * The id here of each of their categories: the one that it is, or that it was
- * once merged with, or else its namesake under the same parent. No two share one.
- */
-function findHomes(backedUp, here) {
-  const homes = new Map([[null, null]]);
-  const unclaimed = new Set(here.map(({id}) => id));
-  const owners = new Map(
-    here.flatMap(({id, aliases}) => aliases.map(alias => [alias, id])),
+/** Mine for each of theirs that it is, or that it was once merged with. */
+function findKnown(backedUp, here) {
+  const byId = new Map([
+    ...here.flatMap(mine => mine.aliases.map(alias => [alias, mine])),
+    ...here.map(mine => [mine.id, mine]),
+  ]);
+  return new Map(
+    backedUp.flatMap(({id, aliases}) => {
+      const known = [id, ...aliases].find(each => byId.has(each));
+      return known ? [[id, byId.get(known)]] : [];
+    }),
   );
-  const namesakes = new Map(
-    here.map(({id, parentId, name}) => [placeOf(parentId, name), id]),
-  );
-
-  function claim({id}, candidates, otherwise) {
-    const home = candidates.find(each => unclaimed.has(each)) ?? otherwise;
-    if (home && !homes.has(id)) {
-      homes.set(id, home);
-      unclaimed.delete(home);
-    }
-  }
-  backedUp.forEach(each => claim(each, [each.id]));
-  backedUp.forEach(each => claim(each, [owners.get(each.id)]));
-  backedUp.forEach(each => claim(each, each.aliases));
-  backedUp.forEach(each => {
-    const place = placeOf(homes.get(each.parentId), each.name);
-    claim(each, [namesakes.get(place)], each.id);
-  });
-  return {homes, owners};
 }
 
-/** Two that were merged by name may each keep their own spelling. */
-const isSame = (theirs, mine) =>
-  theirs.parentId === mine.parentId &&
-  (theirs.id === mine.id
-    ? theirs.name === mine.name
-    : nameKey(theirs.name) === nameKey(mine.name));
+/**
+ * The ids of those that absent items need, and of those that are empty in the
+ * backup. One that only holds items which are filed elsewhere here is nothing new.
+ */
+function findNeeded({categories, items}, absent, known) {
+  const parentIds = new Map(categories.map(({id, parentId}) => [id, parentId]));
+  const inUse = new Set([
+    ...parentIds.values(),
+    ...items.map(item => item.categoryId),
+  ]);
+  const needed = new Set([
+    ...absent.map(({theirs}) => theirs.categoryId),
+    ...[...parentIds.keys()].filter(id => !inUse.has(id)),
+  ]);
+  // A set's loop also reaches what is added to it.
+  needed.forEach(id => id && !known.has(id) && needed.add(parentIds.get(id)));
+  return needed;
+}
 
 /**
- * The `categories` to write, each with its new `aliases`, and `homes`, which
- * gives the id here for each id in the backup. Adds to the `summary`.
+ * The `categories` and `aliases` to add, and `homes`, which gives the category
+ * here for an id in the backup. Two of one name under one parent become one.
  */
-export function mergeCategories(backedUp, here, {summary, takesNewer}) {
-  const parentsFirst = [...backedUp].sort(
-    (a, b) => a.depth - b.depth || a.sortOrder - b.sortOrder,
-  );
-  const {homes, owners} = findHomes(parentsFirst, here);
-  const byId = new Map(here.map(category => [category.id, category]));
-  const note = (list, {name}) =>
-    summary[list].push({title: name, isCategory: true});
+export function mergeCategories(backup, here, absent) {
+  const homes = findKnown(backup.categories, here);
+  const needed = findNeeded(backup, absent, homes);
+  const unclaimed = new Set(here);
+  homes.forEach(mine => unclaimed.delete(mine));
+  const [categories, aliases] = [[], []];
 
-  const [added, newer, aliases] = [[], [], new Map()];
-  for (const category of parentsFirst) {
-    const theirs = {...category, parentId: homes.get(category.parentId)};
-    const mine = byId.get(homes.get(theirs.id));
-    if (!mine) {
-      added.push(theirs);
-      aliases.set(
-        theirs.id,
-        theirs.aliases.filter(id => !owners.has(id)),
-      );
+  const parentsFirst = backup.categories
+    .filter(({id}) => !homes.has(id))
+    .sort((a, b) => a.depth - b.depth || a.sortOrder - b.sortOrder);
+  for (const theirs of parentsFirst) {
+    const parent = theirs.parentId ? homes.get(theirs.parentId) : ROOT;
+    if (!parent) {
       continue;
     }
-    if (![theirs.id, owners.get(theirs.id)].includes(mine.id)) {
-      aliases.set(mine.id, [theirs.id]);
-    }
-    const verdict = !isSame(theirs, mine) && compareDates(theirs, mine);
-    if (verdict === 'newerThere') {
-      newer.push({...theirs, id: mine.id});
-    } else if (verdict) {
-      note(verdict, mine);
+    // Under a parent that is now on the last level, it goes beside that parent.
+    const parentId = parent.depth < MAX_DEPTH ? parent.id : parent.parentId;
+    const siblings = childrenOf([...here, ...categories], parentId);
+    const keys = siblings.map(({name}) => nameKey(name));
+    const namesake = siblings[keys.indexOf(nameKey(theirs.name))];
+    if (unclaimed.delete(namesake)) {
+      homes.set(theirs.id, namesake);
+      aliases.push({id: theirs.id, categoryId: namesake.id});
+    } else if (needed.has(theirs.id)) {
+      const added = {
+        ...theirs,
+        name: freeName(theirs.name, new Set(keys)),
+        parentId,
+        depth: Math.min(parent.depth + 1, MAX_DEPTH),
+        sortOrder: Math.max(
+          theirs.sortOrder,
+          (siblings.at(-1)?.sortOrder ?? -1) + 1,
+        ),
+      };
+      homes.set(added.id, added);
+      categories.push(added);
+      aliases.push(...added.aliases.map(id => ({id, categoryId: added.id})));
     }
   }
-
-  const withNewer = arrange(here, [...newer, ...added]);
-  newer.forEach(({id}) =>
-    note(
-      withNewer.unmovable.has(id) ? 'unmovable' : 'newerThere',
-      byId.get(id),
-    ),
-  );
-  summary.categoryCount = added.length;
-  const {tree, adjusted} = takesNewer ? withNewer : arrange(here, added);
-  adjusted.forEach(each => note('adjusted', each));
-  const categories = tree
-    .filter(each => each !== byId.get(each.id) || aliases.has(each.id))
-    .map(each => ({...each, aliases: aliases.get(each.id) ?? []}));
-  return {categories, homes};
+  return {categories, aliases, homes};
 }

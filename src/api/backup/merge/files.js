@@ -1,88 +1,149 @@
-// Which files of a backup are the archive's own, and which to bring. A file is
-// never changed, so its name stands for its contents.
+// How a backup's files compare with the archive's. A stored file never changes, so
+// two of one name began with the same bytes, and differ only through damage.
 import uuid from 'react-native-uuid';
-import {filesOf, pathsOf} from '../../archive/fields';
-import {IMAGE_FOLDER} from '../../archive/layout';
-import {mapFiles, nameOf} from '../images';
+import {forEachFile} from '../../../utils/queue';
+import {filesOf, pathsOf, sumOf} from '../../archive/fields';
+import {isWhole} from '../../archive/image_check';
+import {IMAGE_FOLDER, inArchive} from '../../archive/layout';
+import Disk from '../../disk/Disk';
+import {assertRoom} from '../../disk/failures';
+import Zip from '../Zip';
+import {checkStoredFiles, damagedOf, nameOf} from '../images';
+import {inBatches} from '../progress';
 
 const OWN_NAME =
   /^([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})(?:\.[\da-f]{8})?((?:\.thumb|\.overview)?\.webp)$/;
 
-/** The name without its tag, or undefined for one that the app did not give. */
-const idOf = file => OWN_NAME.exec(nameOf(file.filePath))?.slice(1).join('');
+/** A file's name without its tag. One that the app did not name is given a name. */
+const untaggedName = ({filePath, bytes}) =>
+  OWN_NAME.exec(nameOf(filePath))?.slice(1).join('') ??
+  `${uuid.v5(`${filePath} ${bytes}`, uuid.URL)}.webp`;
 
-/** A name that is taken gets a tag, so that no cache shows the damaged file. */
-function freePath({filePath}, taken) {
-  const name = OWN_NAME.test(filePath) ? filePath : `${uuid.v4()}.webp`;
-  const path = `${IMAGE_FOLDER}/${name}`;
-  if (taken.has(path)) {
-    const tagged = name.replace(OWN_NAME, `$1.${uuid.v4().slice(0, 8)}$2`);
-    return freePath({filePath: tagged}, taken);
-  }
-  taken.add(path);
-  return path;
-}
+const tagged = name => name.replace('.', `.${uuid.v4().slice(0, 8)}.`);
 
-export function createFilePlan(backup, {items, listed, wholePaths}) {
-  const taken = new Set([
-    ...listed.keys(),
-    ...items.flatMap(({image}) => pathsOf(image)),
-  ]);
-  const brought = [];
-  const isWholeHere = file => wholePaths.has(file?.filePath);
+/** In here, a `row` is one of `filesOf(image)` in the backup, and `own` one of ours. */
+export default class FileMerge {
+  /** By a row's path: the `file` with its bytes, whether that `isStored`, and its `paths` to be. */
+  sources = new Map();
+  /** The paths of the rows that are whole in the backup. */
+  heldPaths = new Set();
+  /** Two paths each, whose bytes differ with no sign of which is damaged. */
+  unlikePairs = new Set();
+  /** Our own files by their untagged name. */
+  namesakes = new Map();
+  /** By that name, a row that has a source. */
+  spares = new Map();
 
-  function bring(file) {
-    const path = freePath(file, taken);
-    if (backup.holds(file)) {
-      brought.push({file, path});
+  /** Checks every file of the backup, and the files of its `relatives` here. */
+  async compare(backup, items, relatives, progress) {
+    Object.assign(
+      this,
+      await checkStoredFiles(relatives, progress.part(0, 0.1)),
+    );
+    const named = items.flatMap(({image}) => pathsOf(image));
+    this.takenPaths = new Set([...this.listed.keys(), ...named]);
+    for (const own of relatives.flatMap(({image}) => filesOf(image))) {
+      const name = untaggedName(own);
+      this.namesakes.set(name, [...(this.namesakes.get(name) ?? []), own]);
     }
-    return {...file, filePath: path};
+
+    const lacking = backup.files.filter(
+      ({row, entry}) => entry && this.wholeNamesakesOf(row).length === 0,
+    );
+    await assertRoom(
+      sumOf(
+        lacking.map(({row}) => row),
+        'bytes',
+      ),
+    );
+    // In batches, so that the files that are here already never fill the disk.
+    await inBatches(
+      backup.files,
+      progress.part(0.1, 1),
+      async (batch, _, part) => {
+        const entries = batch.flatMap(({entry}) => entry ?? []);
+        const unpacked = await backup.unpack(entries, part.part(0, 0.8));
+        await forEachFile(batch, ({row, entry}, index) => {
+          part.part(0.8, 1).reach(index / batch.length);
+          return this.findSource(row, unpacked.get(entry));
+        });
+      },
+    );
   }
 
-  /** The files of an image on both sides, either of which may be null. */
-  function compare(theirs, mine) {
-    const myFiles = filesOf(mine);
-    const ownCopyOf = (file, index) =>
-      myFiles.find((own, ownIndex) =>
-        idOf(file)
-          ? // A version 1 backup gives a cut file's size as its size.
-            idOf(own) === idOf(file) &&
-            (own.bytes === file.bytes || !isWholeHere(own))
-          : ownIndex === index && own.bytes === file.bytes,
-      );
-    const ownCopies = filesOf(theirs).map(ownCopyOf);
-    const canBeWhole = (file, index) =>
-      isWholeHere(ownCopies[index]) || backup.holds(file);
-    const mendFor = own =>
-      !isWholeHere(own) &&
-      filesOf(theirs).find(
-        (file, index) =>
-          ownCopies[index]?.filePath === own.filePath && backup.holds(file),
-      );
-    const [theirParts, myParts] = [theirs?.parts ?? [], mine?.parts ?? []];
+  isWholeHere = ({filePath}) => this.wholePaths.has(filePath);
 
-    return {
-      isSame:
-        theirParts.length === myParts.length &&
-        myParts.every((part, index) => part === ownCopies[index]),
-      canBeTaken: theirParts.every(canBeWhole),
-      hasAllFiles: filesOf(theirs).every(canBeWhole),
-      mendsSome: myFiles.some(mendFor),
-      leavesDamage: myParts.some(part => !isWholeHere(part) && !mendFor(part)),
+  hasSource = ({filePath}) => this.sources.has(filePath);
 
-      /** Their image, from my files where those are whole. */
-      take: () =>
-        theirs &&
-        mapFiles(theirs, (file, index) =>
-          isWholeHere(ownCopies[index]) ? ownCopies[index] : bring(file),
-        ),
+  wholeNamesakesOf = row =>
+    this.namesakes.get(untaggedName(row))?.filter(this.isWholeHere) ?? [];
 
-      /** My image, with their files in place of those that are not whole. */
-      mend: () =>
-        mine &&
-        mapFiles(mine, own => (mendFor(own) ? bring(mendFor(own)) : own)),
-    };
+  isSameFile = (row, own) =>
+    untaggedName(row) === untaggedName(own) &&
+    !this.unlikePairs.has(`${row.filePath} ${own.filePath}`);
+
+  async findSource(row, unpacked) {
+    let isHeld =
+      unpacked && (await isWhole({file: unpacked, size: row.bytes}, row));
+    let stored;
+    for (const own of this.wholeNamesakesOf(row)) {
+      const {file, size} = this.listed.get(own.filePath);
+      const isEqual =
+        !isHeld || (await Disk.hashOf(file)) === (await Disk.hashOf(unpacked));
+      const damaged =
+        !isEqual &&
+        size === row.bytes &&
+        (await damagedOf([file, unpacked], size));
+      if (damaged === file) {
+        this.wholePaths.delete(own.filePath);
+      } else if (isEqual || damaged) {
+        [stored, isHeld] = [file, isHeld && isEqual];
+      } else {
+        this.unlikePairs.add(`${row.filePath} ${own.filePath}`);
+      }
+    }
+    if (isHeld) {
+      this.heldPaths.add(row.filePath);
+    }
+    if (stored || isHeld) {
+      const file = stored ?? unpacked;
+      this.sources.set(row.filePath, {
+        file,
+        isStored: Boolean(stored),
+        paths: [],
+      });
+      this.spares.set(untaggedName(row), row);
+    }
+    if (stored && unpacked) {
+      await Disk.release(unpacked);
+    }
   }
 
-  return {brought, compare};
+  /** The row that can take the place of one of ours, if ours is not whole. */
+  spareFor = own =>
+    !this.isWholeHere(own) && this.spares.get(untaggedName(own));
+
+  /** A row as it will be stored. A name that is taken gets a tag, so no cache goes stale. */
+  bring = row => {
+    let filePath = `${IMAGE_FOLDER}/${untaggedName(row)}`;
+    while (this.takenPaths.has(filePath)) {
+      filePath = `${IMAGE_FOLDER}/${tagged(untaggedName(row))}`;
+    }
+    this.takenPaths.add(filePath);
+    this.sources.get(row.filePath)?.paths.push(filePath);
+    return {...row, filePath};
+  };
+
+  /** Puts all that was brought in its place. An unpacked file is moved to its last. */
+  place(progress) {
+    const sources = [...this.sources.values()];
+    return forEachFile(sources, async ({file, isStored, paths}, index) => {
+      progress.reach(index / sources.length);
+      for (const path of paths) {
+        const put =
+          !isStored && path === paths.at(-1) ? Zip.place : Disk.copyIn;
+        await put(file, inArchive(path));
+      }
+    });
+  }
 }

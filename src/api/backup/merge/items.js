@@ -1,73 +1,87 @@
-import {compareDates} from './versions';
+// Which of a backup's items are new here. In this folder, `mine` is a record of
+// the archive and `theirs` one of the backup.
+import uuid from 'react-native-uuid';
+import {copyTitle} from '../../../utils/item_rules';
+import {filesOf, mapFiles} from '../../archive/fields';
+import {inBatches} from '../progress';
 
-const hasSameText = (theirs, mine) =>
-  theirs.title === mine.title &&
-  theirs.note === mine.note &&
-  theirs.categoryId === mine.categoryId &&
-  theirs.link?.url === mine.link?.url;
+const partsOf = ({image}) => image?.parts ?? [];
 
-/** Opening a link is no edit, so the later opening stands. */
-const lastOpeningOf = (theirs, mine) =>
-  theirs.link?.url === mine.link?.url && mine.lastOpenedAt > theirs.lastOpenedAt
-    ? mine.lastOpenedAt
-    : theirs.lastOpenedAt;
-
-function noteLosses({title}, image, summary) {
-  if (!image.canBeTaken) {
-    summary.lost.push({title});
-  } else if (!image.hasAllFiles) {
-    summary.lostPreviews.push({title});
-  }
+/** The names of all that differs between two versions. Where they are filed does not count. */
+function differencesOf(theirs, mine, files) {
+  const [theirParts, myParts] = [partsOf(theirs), partsOf(mine)];
+  const isAlike = {
+    title:
+      theirs.title === mine.title ||
+      copyTitle(theirs.title) === mine.title ||
+      theirs.title === copyTitle(mine.title),
+    note: theirs.note === mine.note,
+    address: theirs.link?.url === mine.link?.url,
+    picture:
+      theirParts.length === myParts.length &&
+      theirParts.every((part, index) => files.isSameFile(part, myParts[index])),
+  };
+  return Object.keys(isAlike).filter(name => !isAlike[name]);
 }
 
-/** My image, mended as far as the backup can. */
-function keepImage({title}, image, summary) {
-  if (image.mendsSome) {
-    summary.mended.push({title});
-  }
-  if (image.leavesDamage && !image.isSame) {
-    summary.unmended.push({title});
-  }
-  return image.mend();
+/**
+ * Gives `relativesOf(theirs)`: the item with its id, and the copies of either.
+ * A copy keeps its item's date of creation, by which any archive knows it.
+ */
+export function findRelatives(items) {
+  const byId = new Map(items.map(item => [item.id, item]));
+  const byDate = new Map(items.map(({createdAt}) => [createdAt, []]));
+  items.forEach(item => byDate.get(item.createdAt).push(item));
+  return ({id, createdAt}) => ({
+    mine: byId.get(id),
+    family: [byId.get(id) ?? [], byDate.get(createdAt) ?? []].flat(),
+  });
 }
 
-function takeNewer(theirs, mine, image, summary) {
-  const item = {...theirs, lastOpenedAt: lastOpeningOf(theirs, mine)};
-  if (image.canBeTaken && !image.isSame) {
-    return {...item, image: image.take()};
-  }
-  // A damaged image replaces none, and a whole copy of the backup stays newer.
-  const updatedAt = theirs.updatedAt - (image.isSame ? 0 : 1);
-  return {...item, updatedAt, image: keepImage(item, image, summary)};
-}
+/** The versions that are not here, as `{theirs, mine, differences}` in three lists. */
+export async function listVersions(items, relativesOf, files, progress) {
+  const lists = {absent: [], later: [], earlier: []};
 
-/** The item to write, or null if mine stays as it is. Adds to the `summary`. */
-export function mergeItem(theirs, mine, {summary, files, takesNewer}) {
-  const image = files.compare(theirs.image, mine?.image ?? null);
-  if (!mine) {
-    summary.itemCount++;
-    noteLosses(theirs, image, summary);
-    return {...theirs, image: image.take()};
-  }
-
-  const isSameText = hasSameText(theirs, mine);
-  const verdict =
-    theirs.type === mine.type ? compareDates(theirs, mine) : 'differing';
-  const isNewer = verdict === 'newerThere';
-  if (isNewer || image.isSame) {
-    noteLosses(theirs, image, summary);
-  }
-
-  if (isSameText && image.isSame) {
-    summary.presentCount += Number(image.hasAllFiles && !image.mendsSome);
-  } else if (!isNewer) {
-    summary[verdict].push({title: mine.title});
-  } else if (!isSameText || image.canBeTaken) {
-    summary.newerThere.push({title: mine.title});
-    if (takesNewer) {
-      return takeNewer(theirs, mine, image, summary);
+  function list(theirs) {
+    const {mine, family} = relativesOf(theirs);
+    if (family.some(each => differencesOf(theirs, each, files).length === 0)) {
+      return;
+    }
+    if (!mine) {
+      lists.absent.push({theirs});
+      return;
+    }
+    const differences = differencesOf(theirs, mine, files);
+    const isEarlier = family.some(each => each.updatedAt > theirs.updatedAt);
+    // Another picture, of which nothing is left, is nothing to add.
+    if (
+      differences.join() !== 'picture' ||
+      partsOf(theirs).some(files.hasSource)
+    ) {
+      lists[isEarlier ? 'earlier' : 'later'].push({theirs, mine, differences});
     }
   }
-  const kept = keepImage(mine, image, summary);
-  return image.mendsSome ? {...mine, image: kept} : null;
+
+  await inBatches(items, progress, batch => batch.forEach(list));
+  return lists;
 }
+
+/** The item to add for a version: itself, or else a copy beside mine. */
+export const itemFor = ({theirs, mine}, homes, files) => ({
+  ...theirs,
+  ...(mine && {id: uuid.v4(), title: copyTitle(theirs.title)}),
+  categoryId: mine?.categoryId ?? homes.get(theirs.categoryId).id,
+  image: theirs.image && mapFiles(theirs.image, files.bring),
+});
+
+export const canBeRepaired = ({image}, files) =>
+  filesOf(image).some(files.spareFor);
+
+export const repairOf = ({id, image}, files) => ({
+  id,
+  files: new Map(
+    filesOf(image)
+      .filter(files.spareFor)
+      .map(own => [own.filePath, files.bring(files.spareFor(own))]),
+  ),
+});
