@@ -1,4 +1,5 @@
-// The background's answers come late, among later strokes, undos and zooms.
+// The background's answers come late or never, among later strokes, undos and zooms.
+import {act, fireEvent} from '@testing-library/react-native';
 import fc from 'fast-check';
 import {toScreen} from '../../src/canvas/geometry/viewport';
 import {flattened} from '../support/photos';
@@ -19,6 +20,7 @@ const anyCommand = fc.oneof(
     tool: fc.constantFrom('pen', 'pen', 'highlighter'),
     // A long mark has too many pieces to be drawn directly, and crosses others.
     isLong: fc.constantFrom(false, false, true),
+    hasFrames: fc.boolean(),
   }),
   command('erase', 2, {pick: fc.nat(), end: fc.constantFrom('up', 'cancel')}),
   command('undo', 4),
@@ -26,18 +28,27 @@ const anyCommand = fc.oneof(
   command('zoom', 1, {factor: fc.constantFrom(0.5, 1.002)}),
   command('answer', 5),
   command('finish', 1),
+  command('fail', 1),
 );
 
 function playersFor(canvas, look) {
   const fingerOn = spot => Object.values(toScreen(canvas.scene.view, spot));
   return {
-    draw({tool, isLong}) {
+    draw({tool, isLong, hasFrames}) {
       const index = canvas.markup.next_id;
       if (index < SPOTS) {
         const [x, y] = fingerOn(spotOf(index));
         const across = line([x, 80], [x + (x < 320 ? 300 : -300), 90], 150);
         canvas.pickUp(tool, {size: 4});
-        canvas.swipe([...line([x, y], [x, 80], 2), ...(isLong ? across : [])]);
+        const path = [...line([x, y], [x, 80], 2), ...(isLong ? across : [])];
+        canvas.down(path[0]);
+        path.forEach((point, at) => {
+          canvas.move(point);
+          if (hasFrames && at % 10 === 0) {
+            canvas.frame();
+          }
+        });
+        canvas.up(path.at(-1));
         expect(look()[index]).toBe(true);
       }
     },
@@ -51,6 +62,17 @@ function playersFor(canvas, look) {
     redo: () => canvas.press('redo'),
     zoom: ({factor}) => canvas.zoomBy({x: 320, y: 50}, factor),
     answer: () => inkThread.waiting.shift()?.answer(),
+    /** For good, so that the canvas is opened again from the store. */
+    fail() {
+      const job = inkThread.waiting.shift();
+      if (job) {
+        act(() => job.fail(new Error('its worker stopped')));
+        canvas.catchUp();
+        fireEvent.press(canvas.tree.getByTestId('canvas-retry'));
+        canvas.attach();
+        canvas.finishInk();
+      }
+    },
     finish: () => canvas.finishInk(look),
   };
 }
@@ -60,7 +82,7 @@ test('a mark only ever comes or goes as the edit says, and ends as in the file',
   fc.assert(
     fc.property(steps, played => {
       const canvas = openCanvas({...SIZE, screen: SIZE});
-      const {markup, scene} = canvas;
+      const {markup} = canvas;
       canvas.frame();
       inkThread.isSlow = true;
       let seen = Array(SPOTS).fill(false);
@@ -69,7 +91,7 @@ test('a mark only ever comes or goes as the edit says, and ends as in the file',
         const {at} = canvas.look();
         const kept = markup.marks.map(({id}) => id);
         seen = seen.map((was, index) => {
-          const {x, y} = toScreen(scene.view, spotOf(index));
+          const {x, y} = toScreen(canvas.scene.view, spotOf(index));
           const isSeen = at(x, y)[2] < 200;
           if (isSeen !== was && isSeen !== kept.includes(index)) {
             throw new Error(`Mark ${index} ${was ? 'vanished' : 'came back'}`);

@@ -15,23 +15,48 @@ const GLOBAL_ACCESS =
 // Only the UI thread's runtime has these, and only components are sure to run there.
 const UI_GLOBALS = ['requestAnimationFrame', 'cancelAnimationFrame'];
 
-/** Each platform calls this from its own file, so that both build at once. */
-export function checkBundle(platform) {
+/** Bundles the app before the tests, checks its worklets, and gives its path. */
+export function checkWorklets(platform, {isDevelopment}) {
   const bundle = `${scratchFolder()}/${platform}.js`;
-  let modules;
-  let ours;
 
   beforeAll(() => {
     reactNative(
       ...['bundle', '--entry-file', 'index.js', '--platform', platform],
-      ...['--dev', 'false', '--minify', 'false'],
+      ...['--dev', String(isDevelopment), '--minify', 'false'],
       ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
     );
+  }, BUNDLING_MS);
+
+  test("compiles each worklet, and ours use only their runtime's globals", () => {
+    const worklets = workletsIn(bundle);
+    const globalsIn = files =>
+      compileWorklets(
+        worklets.filter(({file}) => files.test(file)),
+        `${bundle}.worklets.js`,
+      );
+    expect(globalsIn(/^node_modules\//)).toContain('console');
+    expect(globalsIn(/^src\/components\//)).toEqual(UI_GLOBALS);
+    expect(globalsIn(/^src\/(?!components)/)).toEqual(
+      // Every runtime has it, and a worklet that makes another keeps a stack with it.
+      isDevelopment ? ['global'] : [],
+    );
+  });
+
+  return bundle;
+}
+
+/** Each platform calls this from its own file, so that both build at once. */
+export function checkBundle(platform) {
+  const bundle = checkWorklets(platform, {isDevelopment: false});
+  let modules;
+  let ours;
+
+  beforeAll(() => {
     modules = JSON.parse(read(`${bundle}.map`))
       .sources.filter(path => path.startsWith(process.cwd()))
       .map(path => relative('.', path).replaceAll('\\', '/'));
     ours = modules.filter(path => !path.startsWith('node_modules/'));
-  }, BUNDLING_MS);
+  });
 
   test(
     'compiles to Hermes bytecode',
@@ -44,18 +69,6 @@ export function checkBundle(platform) {
     },
     BUNDLING_MS,
   );
-
-  test("compiles each worklet, and ours use only their runtime's globals", () => {
-    const worklets = workletsIn(bundle);
-    const globalsIn = files =>
-      compileWorklets(
-        worklets.filter(({file}) => files.test(file)),
-        `${bundle}.worklets.js`,
-      );
-    expect(globalsIn(/^node_modules\//)).toContain('console');
-    expect(globalsIn(/^src\/components\//)).toEqual(UI_GLOBALS);
-    expect(globalsIn(/^src\/(?!components)/)).toEqual([]);
-  });
 
   test("holds this system's share-in, and no browser-only module", () => {
     expect(ours).toContain(`src/api/intake/ShareIn.${platform}.js`);
