@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
-import {addChild, addRoot, fromMenu} from './support/categories.mjs';
+import {addChild, addRoot, fromMenu, menuOf} from './support/categories.mjs';
 import {
   addLink,
   answer,
@@ -55,7 +55,7 @@ test('check 2: categories nest three deep, and a fourth level is refused', async
   await expectTree(app, ['Research, 0 items', 'Research > AI, 0 items']);
 
   await addChild(app, 'AI', 'Papers');
-  await named(app, 'category-row', 'Papers').tap();
+  await menuOf(named(app, 'category-row', 'Papers')).tap();
   assert.match(
     await app.byId('menu-add-child').innerText(),
     /at most 3 levels/,
@@ -160,7 +160,7 @@ test('a new category is scrolled to, shows its items, and is where the picker op
     await addRoot(app, name);
     await expectInView(app, named(app, 'category-row', name));
   }
-  await fromMenu(app, 'G', 'show-items');
+  await named(app, 'category-row', 'G').tap();
   await expectRows(app, 'crumb', [/All/, /G/]);
 
   await startLink(app);
@@ -190,10 +190,10 @@ test('a right-to-left name keeps its place in a path, and beside its icon', asyn
   const [nameLeft] = await leftsOf(row.getByText('מאמרים'), ['מאמרים']);
   assert.ok(nameLeft < 100, `the name is at ${nameLeft}`);
 
-  await row.tap();
+  await menuOf(row).tap();
   await answer(app, 'menu-add-child');
   await createNamed(app, '2024');
-  await named(app, 'category-row', '2024').tap();
+  await menuOf(named(app, 'category-row', '2024')).tap();
   const heading = app.page.getByRole('heading', {name: /2024/});
   const lefts = await leftsOf(heading, ['Work', 'מאמרים', '2024']);
   assert.deepEqual(

@@ -88,11 +88,11 @@ test('a double tap on Back in the Save sheet keeps the image', async t => {
   assert.equal(await app.byId('discard').count(), 0);
 });
 
-test('a double tap on a category opens its menu, and no tap falls between two sheets', async t => {
+test('a double tap opens a category’s menu, and no tap falls between two sheets', async t => {
   const app = await openApp(t);
   await addLink(app, PAGE);
   await app.tap('tab-categories');
-  await doubleTap(app, named(app, 'category-row', 'Inbox'));
+  await doubleTap(app, app.byId('category-menu'));
   await app.byId('menu-delete').waitFor();
 
   const exposure = await app.byId('category-row').evaluateHandle(row => {

@@ -43,6 +43,7 @@ test('a page in parts can be reduced to one image, and the sheet then offers a c
 
   await app.tap('save-as-one');
   await expectRows(app, 'preview-part', [/^$/]);
+  await app.byText('137 × 4096 px, WEBP. Reduced to 46%.').waitFor();
   await app.byId('save-copy').waitFor();
   await fileAs(app, {});
   const sizes = await storedSizes(app);
@@ -54,9 +55,10 @@ test('the sheet says that a 1080×60000 page was halved on import', async t => {
   await importImage(app, makeImage({width: 1080, height: 60000}));
   await app.tap('editor-save');
   assert.match(
-    await app.byId('save-in-parts').innerText(),
-    /8 parts\s+540 × 30000 px\s+Reduced to 50%/,
+    await app.byId('output-size').innerText(),
+    /540 × 30000 px, WEBP. Reduced to 50%/,
   );
+  assert.equal(await app.byId('save-in-parts').innerText(), 'In 8 parts');
 });
 
 test('an 8640×675 panorama shows in the Editor, the preview and the saved file', async t => {
@@ -96,7 +98,7 @@ test(
     await app.tap('editor-save');
     assert.match(
       await app.byId('output-size').innerText(),
-      /4096 × 3072 px. Reduced to 34%/,
+      /4096 × 3072 px, WEBP. Reduced to 34%/,
     );
   },
 );

@@ -79,10 +79,7 @@ test('a 1290×30000 page is one item, from import to restore', async t => {
     await scroll(app, editor, 380, [100, 200]);
     await drawDown(editor, 60, 620);
     await app.tap('editor-save');
-    assert.match(
-      await app.byId('output-size').innerText(),
-      /8 parts\s+1290 × 30000 px\s+At full size.*176 × 4096 px\s+Reduced to 14%/s,
-    );
+    assert.equal(await app.byId('output-size').innerText(), '1290 × 30000 px, WEBP');
     await app.byId('preview-part').nth(7).waitFor();
     await fileAs(app, {title: 'Essay', path: ['Inbox']});
     await expectRows(app, 'item-row', [/^Essay/]);

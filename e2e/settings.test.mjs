@@ -23,6 +23,11 @@ test('settings keep to their range, take effect and survive a restart', async t 
   await app.tap('tab-settings');
   await app.byText('Everything stays on this device').waitFor();
   await app.byText('uninstalling the app or losing the phone').waitFor();
+  assert.ok((await app.byId('privacy').boundingBox()).height < 120);
+  const fills = await app
+    .byId(/^(default-category|storage-used|privacy)$/)
+    .evaluateAll(all => all.map(box => getComputedStyle(box).backgroundColor));
+  assert.deepEqual(fills, Array(3).fill(fills[0]));
   for (const [button, steps, limit] of [
     ['up', 4, /^100$/],
     ['down', 10, /^50$/],

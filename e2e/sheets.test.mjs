@@ -4,7 +4,9 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
 import {addRoot, fromMenu} from './support/categories.mjs';
+import {eventually} from './support/eventually.mjs';
 import {addLink, answer, named, openDetails} from './support/filing.mjs';
+import {assertNear} from './support/looking.mjs';
 
 const LONGER_THAN_CLOSING_MS = 500;
 
@@ -94,4 +96,22 @@ test('a change that fails is explained in the next sheet, and can be tried again
   await fromMenu(app, 'A', 'delete');
   await answer(app, 'confirm-delete');
   assert.deepEqual(await treeOf(app), []);
+});
+
+test('an open sheet stays on screen as the phone turns, and keeps what was typed', async t => {
+  const app = await openApp(t);
+  await app.tap('tab-categories');
+  await app.tap('categories-add');
+  await app.byId('category-name').fill('Flats');
+  for (const [width, height] of [
+    [844, 390],
+    [390, 844],
+  ]) {
+    await app.page.setViewportSize({width, height});
+    await eventually(async () => {
+      const button = await app.byId('category-create').boundingBox();
+      assertNear(button.y + button.height, height - 12, 1);
+    });
+  }
+  assert.equal(await app.byId('category-name').inputValue(), 'Flats');
 });

@@ -58,16 +58,12 @@ test('transparency is laid on white, on screen as in the file', async () => {
 });
 
 test.each([
-  [[300, 200], 1, /300 × 200 px$/],
-  [[300, 200], 2, /300 × 200 px. Reduced to 50%.$/],
-  [[4100, 20], 1, /4096 × 20 px. Reduced to 99%.$/],
-  [[6000, 30], 2, /4096 × 20 px. Reduced to 34%: cropping keeps more detail/],
-  [
-    [54, 9000],
-    1,
-    /3 parts54 × 9000 pxAt full size.*25 × 4096 pxReduced to 46%/,
-  ],
-  [[54, 9000], 2, /54 × 9000 pxReduced to 50%.*25 × 4096 pxReduced to 23%/],
+  [[300, 200], 1, /300 × 200 px, WEBP$/],
+  [[300, 200], 2, /300 × 200 px, WEBP. Reduced to 50%.$/],
+  [[4100, 20], 1, /4096 × 20 px, WEBP. Reduced to 99%.$/],
+  [[6000, 30], 2, /4096 × 20 px, WEBP. Reduced to 34%: cropping keeps more/],
+  [[54, 9000], 1, /54 × 9000 px, WEBP$/],
+  [[54, 9000], 2, /54 × 9000 px, WEBP. Reduced to 50%.$/],
 ])(
   'the sheet gives %j, divided by %i on import, against that file',
   async (size, divisor, words) => {

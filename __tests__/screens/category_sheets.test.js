@@ -106,7 +106,7 @@ describe('a category that no longer exists', () => {
     expect(currentSheet()).toBeNull();
   });
 
-  test.each(['show-items', 'add-child', 'rename', 'move', 'delete'])(
+  test.each(['add-child', 'rename', 'move', 'delete'])(
     'leaves its menu’s %s with nothing to do',
     async action => {
       await openMenu(work);

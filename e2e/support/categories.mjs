@@ -1,8 +1,11 @@
 // What a user does in the Categories tab.
 import {answer, createNamed, named} from './filing.mjs';
 
+/** The “…” beside a category's row. */
+export const menuOf = row => row.locator('..').getByTestId('category-menu');
+
 export async function fromMenu(app, name, action) {
-  await named(app, 'category-row', name).last().tap();
+  await menuOf(named(app, 'category-row', name).last()).tap();
   await answer(app, `menu-${action}`);
 }
 

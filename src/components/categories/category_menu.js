@@ -38,7 +38,6 @@ function askForAction(id) {
   return ask({
     title: Categories.fullName(id),
     choices: [
-      {id: 'show-items', icon: 'archive', label: 'Show items'},
       {
         id: 'add-child',
         icon: 'addCategory',
@@ -54,11 +53,10 @@ function askForAction(id) {
 }
 
 /** Offers what can be done with a category, and does it unless it has gone. */
-export async function showCategoryMenu(id, {onShowItems, onPlaced}) {
+export async function showCategoryMenu(id, onPlaced) {
   const answer = Categories.find(id) && (await askForAction(id));
   const category = Categories.find(id);
   const actions = {
-    'show-items': () => onShowItems(id),
     'add-child': () => addCategory(id, onPlaced),
     rename: () => present('name', {category}),
     move: () => move(category, onPlaced),

@@ -4,6 +4,10 @@ import {thumbnailAreaOf, thumbnailPositionOf} from '../../canvas/output/plan';
 import Archive from '../../stores/Archive';
 import usePalette from '../controls/use_palette';
 
+// Any larger, and a thumbnail would blur.
+const WHOLE_SIDE = 220;
+const FLATTEST = 0.2;
+
 /** An address for an `<Image>`; null until it is ready, or if the file is gone. */
 export function useStoredUri(path) {
   // New for each change of path, so that a recycled row, which still has the
@@ -63,6 +67,14 @@ export default function ItemPicture({image, ratio, style}) {
       )}
     </View>
   );
+}
+
+/** All of a thumbnail, in its own shape. */
+export function WholePicture({image}) {
+  const {w, h} = thumbnailAreaOf(image);
+  const ratio = Math.max(FLATTEST, Math.min(h / w, image.height / image.width));
+  const width = WHOLE_SIDE / Math.max(1, ratio);
+  return <ItemPicture image={image} ratio={ratio} style={{width}} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,19 +3,29 @@ import Label from './label';
 import Tappable from './tappable';
 import usePalette from './use_palette';
 
-/** A chip. With `selected` set either way, it is one of a group of choices. */
-export default function Pill({label, selected, ...props}) {
-  const palette = usePalette();
+/**
+ * With `selected` set either way, it is one of a group of choices. In a group
+ * that `isQuiet`, the chosen one has an outline in place of the accent.
+ */
+export default function Pill({label, selected, isQuiet, ...props}) {
+  const {accent, background, input, muted} = usePalette();
   const choice =
     selected === undefined ? {} : {role: 'radio', 'aria-checked': selected};
+  const chosen = isQuiet
+    ? {backgroundColor: background, borderColor: muted}
+    : {backgroundColor: accent, borderColor: accent};
   return (
     <Tappable {...choice} {...props}>
       <View
         style={[
           styles.pill,
-          {backgroundColor: selected ? palette.accent : palette.input},
+          selected ? chosen : {backgroundColor: input, borderColor: input},
         ]}>
-        <Label tone={selected ? 'on_accent' : 'text'} numberOfLines={1} inBar>
+        <Label
+          size={isQuiet ? 'small' : 'body'}
+          tone={selected && !isQuiet ? 'on_accent' : 'text'}
+          numberOfLines={1}
+          inBar>
           {label}
         </Label>
       </View>
@@ -27,7 +37,8 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: 34,
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: 11,
+    borderWidth: 1,
     borderRadius: 999,
   },
 });

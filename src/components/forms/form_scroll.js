@@ -1,6 +1,7 @@
 import {createContext, use, useEffect, useRef, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {SIZES} from '../../utils/theme';
+import usePalette from '../controls/use_palette';
 
 const FormContext = createContext(null);
 
@@ -69,6 +70,15 @@ export function useKeepInView({isFocused, refusal}) {
   };
 }
 
+/** The ground for an item's picture. It is a form's first child, and reaches its edges. */
+export function FormPicture({children}) {
+  return (
+    <View style={[styles.picture, {backgroundColor: usePalette().input}]}>
+      {children}
+    </View>
+  );
+}
+
 /** A scrolling form. A field stays in view as it grows, or the keyboard opens. */
 export default function FormScroll({children}) {
   const scroll = useRef(null);
@@ -92,6 +102,13 @@ const styles = StyleSheet.create({
     maxWidth: SIZES.column,
     alignSelf: 'center',
     gap: 16,
+    padding: SIZES.gutter,
+  },
+  picture: {
+    alignItems: 'center',
+    gap: 8,
+    margin: -SIZES.gutter,
+    marginBottom: 0,
     padding: SIZES.gutter,
   },
 });

@@ -10,7 +10,6 @@ export default function TextField({
   error,
   refusal,
   fill,
-  minHeight,
   ref,
   onBlur,
   ...props
@@ -36,7 +35,7 @@ export default function TextField({
         aria-invalid={Boolean(error)}
         style={[
           boxStyle(palette, {fill, error, isFocused}),
-          minHeight && [styles.tall, {minHeight}],
+          props.multiline && styles.growing,
         ]}
         onFocus={onFocus}
         onBlur={() => {
@@ -50,5 +49,5 @@ export default function TextField({
 }
 
 const styles = StyleSheet.create({
-  tall: {textAlignVertical: 'top'},
+  growing: {lineHeight: 22, textAlignVertical: 'top'},
 });

@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {formatBytes, formatMoment, formatSize} from '../../utils/format';
 import {isolate} from '../../utils/isolate';
 import FactRow from '../cells/fact_row';
@@ -11,7 +11,7 @@ export default observer(function ItemFacts({item, draft}) {
   const lastOpenedAt =
     draft.last_opened_at ?? (shown?.url === link?.url && item.lastOpenedAt);
   return (
-    <View style={styles.facts}>
+    <View>
       {image && (
         <>
           <FactRow name="Format" value={image.format.toUpperCase()} />
@@ -32,5 +32,3 @@ export default observer(function ItemFacts({item, draft}) {
     </View>
   );
 });
-
-const styles = StyleSheet.create({facts: {flex: 1}});

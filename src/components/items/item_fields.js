@@ -4,12 +4,11 @@ import {MAX_PASTE_LENGTH} from '../../utils/links';
 import CategoryField from '../forms/category_field';
 import TextField from '../forms/text_field';
 
-/** An edit's fields. A new item starts with the first that needs typing focused. */
+/** An edit's fields. The keyboard waits for a tap, unless typing is all there is to do. */
 export default observer(function ItemFields({edit}) {
   const {draft} = edit;
   const title = useRef(null);
   const note = useRef(null);
-  const isNew = !draft.item_id;
   const isLink = draft.type === 'link';
 
   // What is being saved is frozen, so a later change would be shown and lost.
@@ -40,7 +39,7 @@ export default observer(function ItemFields({edit}) {
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}
-          autoFocus={isNew && !draft.url}
+          autoFocus={!draft.item_id && !draft.url}
           // Laying out a whole pasted document would freeze the screen.
           maxLength={Math.max(MAX_PASTE_LENGTH + 1, draft.initial.url.length)}
           // A field of one line would turn a paste's line breaks into spaces.
@@ -53,13 +52,14 @@ export default observer(function ItemFields({edit}) {
       <TextField
         ref={title}
         label="Title"
-        autoFocus={isNew && !isLink}
         selectTextOnFocus={draft.is_title_suggested}
         {...textField('title', note)}
       />
       <CategoryField
         label="Category"
         {...field('category')}
+        // With none chosen, Save opens the picker instead.
+        error={draft.category && draft.errors.category}
         onChange={id => change('category', id)}
       />
       <TextField
@@ -69,7 +69,6 @@ export default observer(function ItemFields({edit}) {
         fill="note"
         autoFocus={edit.focus === 'note'}
         multiline
-        minHeight={110}
         // It grows instead, so the form is what scrolls to the caret.
         scrollEnabled={false}
         {...textField('note')}

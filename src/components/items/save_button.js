@@ -6,7 +6,7 @@ import {countOf, listOf} from '../../utils/format';
 import {quoted} from '../../utils/isolate';
 import Button from '../controls/button';
 import {ErrorText} from '../forms/field';
-import {ask} from '../sheets/ask';
+import {ask, pickCategory} from '../sheets/ask';
 
 function askAboutDuplicates(duplicates) {
   const [{title}, ...others] = duplicates;
@@ -44,6 +44,12 @@ export default observer(function SaveButton({
 
   async function submit(options) {
     await save(options);
+    if (draft.refusal?.field === 'category') {
+      pickCategory({
+        title: 'Category',
+        onChoose: id => draft.change('category', id),
+      });
+    }
     const {duplicates} = draft;
     const answer =
       duplicates.length > 0 && (await askAboutDuplicates(duplicates));

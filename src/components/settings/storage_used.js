@@ -24,7 +24,7 @@ export default observer(function StorageUsed() {
 
   return (
     <Field label="Storage used">
-      <View testID="storage-used" style={boxStyle(palette, {fill: 'card'})}>
+      <View testID="storage-used" style={boxStyle(palette, {})}>
         {usage && (
           <>
             <FactRow name="Total" value={formatBytes(usage.bytes)} />

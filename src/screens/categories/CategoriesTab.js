@@ -17,7 +17,7 @@ export default observer(function CategoriesTab({navigation}) {
   const onPlaced = id => setPlaced({id});
   const addRoot = () => addCategory(null, onPlaced);
 
-  async function onShowItems(id) {
+  async function showItems(id) {
     await Archive.showCategory(id);
     navigation.navigate('Archive');
   }
@@ -36,7 +36,8 @@ export default observer(function CategoriesTab({navigation}) {
       {Categories.tree.length > 0 ? (
         <CategoryList
           placed={placed}
-          onPress={id => showCategoryMenu(id, {onShowItems, onPlaced})}
+          onOpen={showItems}
+ onMenu={id => showCategoryMenu(id, onPlaced)}
         />
       ) : (
         <FullNotice

@@ -1,10 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
-import ItemPicture from '../../components/cells/item_picture';
+import {WholePicture} from '../../components/cells/item_picture';
 import Button from '../../components/controls/button';
-import FormScroll from '../../components/forms/form_scroll';
+import FormScroll, {FormPicture} from '../../components/forms/form_scroll';
 import Page from '../../components/frame/page';
 import {BackArrow} from '../../components/header/header_bar';
 import IconButton from '../../components/header/icon_button';
@@ -55,12 +54,11 @@ export default observer(function Detail() {
       }
       footer={<SaveButton edit={edit} />}>
       <FormScroll>
-        <View style={styles.summary}>
-          {item.image && (
-            <ItemPicture image={item.image} ratio={1} style={styles.picture} />
-          )}
-          <ItemFacts item={item} draft={edit.draft} />
-        </View>
+        {item.image && (
+          <FormPicture>
+            <WholePicture image={item.image} />
+          </FormPicture>
+        )}
         {item.link && (
           <Button
             kind="plain"
@@ -71,12 +69,8 @@ export default observer(function Detail() {
           />
         )}
         <ItemFields edit={edit} />
+        <ItemFacts item={item} draft={edit.draft} />
       </FormScroll>
     </Page>
   );
-});
-
-const styles = StyleSheet.create({
-  picture: {width: 96},
-  summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
 });

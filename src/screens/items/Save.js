@@ -27,8 +27,8 @@ export default observer(function Save({navigation}) {
       left={<BackArrow />}
       footer={<ImageActions session={session} />}>
       <FormScroll>
-        <ItemFields edit={session} />
         <EncodingSummary encoding={encoding} disabled={is_saving} />
+        <ItemFields edit={session} />
       </FormScroll>
     </Page>
   );
