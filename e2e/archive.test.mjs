@@ -59,11 +59,17 @@ test('check 8: Links in Research shows only the link, and “zzz” has no match
     .waitFor();
   const tops = await Promise.all(
     [
-      ...['item-picture', 'field-title', 'field-category', 'field-note'].map(app.byId),
+      ...['item-picture', 'field-title', 'field-category', 'field-note'].map(
+        app.byId,
+      ),
       app.byText('File size'),
     ].map(async part => (await part.boundingBox()).y),
   );
-  assert.deepEqual(tops, tops.toSorted((a, b) => a - b), 'the order of Details');
+  assert.deepEqual(
+    tops,
+    tops.toSorted((a, b) => a - b),
+    'the order of Details',
+  );
   await fillIn(app, {path: ['Research', 'Empty']});
   await app.tap('back');
   await answer(app, 'discard');

@@ -79,7 +79,10 @@ test('a 1290×30000 page is one item, from import to restore', async t => {
     await scroll(app, editor, 380, [100, 200]);
     await drawDown(editor, 60, 620);
     await app.tap('editor-save');
-    assert.equal(await app.byId('output-size').innerText(), '1290 × 30000 px, WEBP');
+    assert.equal(
+      await app.byId('output-size').innerText(),
+      '1290 × 30000 px, WEBP',
+    );
     await app.byId('preview-part').nth(7).waitFor();
     await fileAs(app, {title: 'Essay', path: ['Inbox']});
     await expectRows(app, 'item-row', [/^Essay/]);

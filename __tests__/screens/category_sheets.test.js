@@ -15,7 +15,7 @@ const tree = () =>
 async function openMenu(id) {
   await showApp();
   act(() => {
-    showCategoryMenu(id, {onPlaced() {}});
+    showCategoryMenu(id, () => {});
   });
 }
 

@@ -77,7 +77,13 @@ export default observer(function CategoryList({placed, ...taps}) {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth},
-  category: {flex: 1, minHeight: SIZES.bar, flexDirection: 'row', gap: 12, paddingVertical: 8},
+  category: {
+    flex: 1,
+    minHeight: SIZES.bar,
+    flexDirection: 'row',
+    gap: 12,
+    paddingVertical: 8,
+  },
   menu: {width: SIZES.bar},
   name: {flex: 1},
 });

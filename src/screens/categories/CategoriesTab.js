@@ -37,7 +37,7 @@ export default observer(function CategoriesTab({navigation}) {
         <CategoryList
           placed={placed}
           onOpen={showItems}
- onMenu={id => showCategoryMenu(id, onPlaced)}
+          onMenu={id => showCategoryMenu(id, onPlaced)}
         />
       ) : (
         <FullNotice
