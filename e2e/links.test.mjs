@@ -78,7 +78,7 @@ test('the Save sheet explains each refusal, and loses no text unasked', async t 
   await alerts.first().waitFor();
   assert.match(
     (await alerts.allInnerTexts()).join('|'),
-    /http and https.*\|Enter a title\|Choose a category/,
+    /http and https.*\|Enter a title$/,
   );
   // As short as this, the form must scroll back up to its first refusal.
   await app.page.waitForFunction(() => {

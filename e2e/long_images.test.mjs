@@ -10,7 +10,7 @@ import {
   WITH_SAMPLES,
 } from './support/editor.mjs';
 import {eventually} from './support/eventually.mjs';
-import {expectRows, fileAs} from './support/filing.mjs';
+import {answer, expectRows} from './support/filing.mjs';
 import {isNear, makeImage, readPixels} from './support/images.mjs';
 
 /** Runs `change` in the worker that decodes images. */
@@ -45,7 +45,7 @@ test('a page in parts can be reduced to one image, and the sheet then offers a c
   await expectRows(app, 'preview-part', [/^$/]);
   await app.byText('137 × 4096 px, WEBP. Reduced to 46%.').waitFor();
   await app.byId('save-copy').waitFor();
-  await fileAs(app, {});
+  await answer(app, 'save');
   const sizes = await storedSizes(app);
   assert.deepEqual([sizes.length, sizes.includes('137×4096')], [3, true]);
 });
