@@ -18,6 +18,7 @@ import {
 
 const LEAST_SHAFT_PX = 40;
 const LEAST_BARB_PX = 6;
+const LEAST_SHARE_OF_OTHER_BARB = 0.3;
 const SHARP_TURN = 70 * DEGREE;
 // Shares of the shaft's length. A quarter circle bows by 0.21, and only a star
 // comes back nearer to its tail.
@@ -46,8 +47,7 @@ const isShaft = (shaft, head) =>
 
 /** The head's foremost point, and what reaches farthest back and out on each side. */
 function measureHead(shaft, head) {
-  // A head suits the way that a bowed shaft arrives. The shaft's very last point
-  // may be on the first barb already.
+  // A head suits the way a bowed shaft arrives, just before it turns.
   const middle = shaft[Math.floor(shaft.length / 2)];
   const axes = axesAt(middle, directionOf(middle, shaft.at(-2)));
   const points = head.map(axes.toLocal);
@@ -97,8 +97,9 @@ function fitFromTail(path, legs, limit) {
     return null;
   }
   const {tip, barbs} = measureHead(shaft, head);
-  const isBarb = ({length, angle}) =>
+  const isBarb = ({length, angle}, at) =>
     length >= LEAST_BARB_PX &&
+    length >= LEAST_SHARE_OF_OTHER_BARB * barbs[1 - at].length &&
     length <= limit.share * spanOf(shaft) &&
     angle >= limit.angle;
   const isArrow =

@@ -72,15 +72,13 @@ function angleOfSides(loop) {
   return Math.atan2(sin, cos) / 4;
 }
 
-/**
- * The area's standard deviations along and across `angle`. A stroke is measured
- * at that angle, and its shape is placed level if it nearly is.
- */
+/** The area's standard deviations along and across `angle`, and its axes there. */
 function spreadAt({centre, xx, yy, xy}, angle) {
   const skew = ((xx - yy) / 2) * Math.cos(2 * angle) + xy * Math.sin(2 * angle);
   return {
     along: Math.sqrt((xx + yy) / 2 + skew),
     across: Math.sqrt((xx + yy) / 2 - skew),
+    // A stroke is measured as it was drawn, and its shape is placed level.
     toLocal: axesAt(centre, angle).toLocal,
     place: axesAt(centre, levelledAngle(angle)).fromLocal,
   };
