@@ -31,7 +31,7 @@ const remove = () =>
     title: `Delete ${selectedItems()}?`,
     message: [
       hiddenItems(),
-      `${Selection.ids.size > 1 ? `All ${selectedItems()}` : 'It'} will be removed from this device. This cannot be undone.`,
+      `${selectedItems()} will be removed from this device. This cannot be undone.`,
     ]
       .filter(Boolean)
       .join(' '),
