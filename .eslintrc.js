@@ -30,6 +30,7 @@ const ENTRIES = {
   archive: 'Repository',
   backup: 'Backups',
   sharing: 'Sharing',
+  words: 'Words',
 };
 const JOBS = Object.keys(ENTRIES);
 const entriesOf = (...jobs) => jobs.map(job => `!../**/${job}/${ENTRIES[job]}`);
@@ -76,7 +77,7 @@ module.exports = {
         file => `!../**/archive/${file}`,
       ),
     ]),
-    layer('api/sharing', [
+    layer('api/{sharing,words}', [
       ...OUTER,
       ...ours(...JOBS),
       ...entriesOf('archive', 'pixels'),

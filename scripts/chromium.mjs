@@ -53,3 +53,10 @@ export const launchProfile = (folder, options) =>
     args: FLAGS,
     ...options,
   });
+
+/** Has a page do without the reader of words, which takes a core for seconds. */
+export async function refuseModels(page) {
+  const cdp = await page.context().newCDPSession(page);
+  await cdp.send('Network.enable');
+  await cdp.send('Network.setBlockedURLs', {urls: ['*.onnx', '*/ort-wasm*']});
+}

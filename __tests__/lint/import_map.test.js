@@ -28,6 +28,8 @@ test.each([
   ['src/stores/Any.js', '../api/disk/Disk', false],
   ['src/api/sharing/any.js', '../pixels/Pixels', true],
   ['src/api/sharing/any.js', '../archive/items', false],
+  ['src/api/words/any.js', '../pixels/Pixels', true],
+  ['src/stores/Any.js', '../api/words/Runtime', false],
   ['src/api/archive/any.js', '../backup/Backups', false],
   ['src/api/pixels/any.js', '../intake/Intake', false],
   ['src/api/intake/any.js', '../../stores/Editor', false],

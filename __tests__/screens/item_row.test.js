@@ -1,6 +1,7 @@
 // The phone's own list, rows and Links, over a system that the test plays.
 import '../support/stores';
 import {
+  act,
   fireEvent,
   render,
   screen,
@@ -14,7 +15,7 @@ import {present} from '../../src/components/sheets/present';
 import Archive from '../../src/stores/Archive';
 import {formatDate, formatMoment} from '../../src/utils/format';
 import {PALETTES} from '../../src/utils/theme';
-import {addImage, addLink, addPath} from '../storage/support';
+import {addImage, addLink, addPath, readNext} from '../storage/support';
 
 jest.mock('../../src/components/sheets/present');
 
@@ -48,6 +49,21 @@ describe('a row', () => {
     expect(screen.getByText(`${title} · AI`)).toHaveStyle({
       color: PALETTES.light.muted,
     });
+  });
+
+  test('with a date for its title leads with its headline, but not in title order', async () => {
+    const title = '12 Jan 2027, 14:02 (7)';
+    await addImage(ai, {title});
+    const item = await readNext('Glycolysis\nThe Krebs cycle');
+    const caption = `${title} · AI`;
+    expect(await showRow(item, {search: 'krebs'})).toHaveTextContent(
+      `GlycolysisThe Krebs cycle${caption}`,
+    );
+    expect(await showRow(item, {search: 'glyc'})).toHaveTextContent(
+      `Glycolysis${caption}`,
+    );
+    await act(() => Archive.sortBy('title'));
+    expect(await showRow(item)).toHaveTextContent(caption);
   });
 
   test.each([

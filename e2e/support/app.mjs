@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before} from 'node:test';
-import {launchChromium} from '../../scripts/chromium.mjs';
+import {launchChromium, refuseModels} from '../../scripts/chromium.mjs';
 import {serveBuild} from '../../scripts/site.mjs';
 import {makeFingers, PHONE} from './touch.mjs';
 
@@ -19,8 +19,11 @@ after(async () => {
   await site.close?.();
 });
 
-/** A fresh install of the app for test `t`, which fails on any page error. */
-export async function openApp(t, {prepare, ...options} = {}) {
+/**
+ * A fresh install of the app for test `t`, which fails on any page error. Unless
+ * it `readsWords`, the models fail to load, which must harm nothing.
+ */
+export async function openApp(t, {prepare, readsWords, ...options} = {}) {
   const context = await browser.newContext({...PHONE, ...options});
   context.setDefaultTimeout(30000);
   const page = await context.newPage();
@@ -34,6 +37,9 @@ export async function openApp(t, {prepare, ...options} = {}) {
   const byId = id => page.getByTestId(id).filter({visible: true});
   const byText = (text, match) =>
     page.getByText(text, match).filter({visible: true});
+  if (!readsWords) {
+    await refuseModels(page);
+  }
   await prepare?.(page);
   await page.goto(site.url);
   await byId('add').waitFor();

@@ -165,6 +165,17 @@ const Archive = types
         }
       }),
 
+      /** Its row gains the words in its image, or the search gains its row. */
+      wordsRead: flow(function* (item) {
+        const {listing} = self;
+        const {search} = listing.query;
+        if (listing.indexOf(item.id) >= 0) {
+          yield listing.update(item);
+        } else if (search && (yield isFoundBy(item, search))) {
+          yield* readListingAgain();
+        }
+      }),
+
       announce(text) {
         self.announcement = text && {text};
       },

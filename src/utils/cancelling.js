@@ -12,10 +12,11 @@ export function stopIfCancelled(...signals) {
 /** Settles as `promise` does, or rejects as soon as `signal` aborts. */
 export const unlessCancelled = (promise, signal) =>
   new Promise((resolve, reject) => {
-    stopIfCancelled(signal);
     const stop = () => reject(cancelled());
     signal?.addEventListener('abort', stop);
     promise
       .then(resolve, reject)
       .then(() => signal?.removeEventListener('abort', stop));
+    // Last, so that a later failure of `promise` is still handled.
+    stopIfCancelled(signal);
   });

@@ -79,9 +79,9 @@ function merged(ranges) {
 }
 
 /** Where a search's terms are in `text`: [start, end] offsets, in order. */
-export function matchedRanges(text, search) {
+export function rangesOfTerms(text, terms) {
   // Of a pasted address, a row shows only the site.
-  const spellings = termsOf(search)
+  const spellings = terms
     .flatMap(term => [...term.spellings, term.address?.page.split(/[:/?#]/)[0]])
     .filter(Boolean);
   if (spellings.length === 0) {
@@ -110,6 +110,9 @@ export function matchedRanges(text, search) {
     ]),
   );
 }
+
+export const matchedRanges = (text, search) =>
+  rangesOfTerms(text, termsOf(search));
 
 /** Cuts `text` at the edges of the ranges, which are sorted and apart. */
 function cut(text, ranges, start = 0, end = text.length) {

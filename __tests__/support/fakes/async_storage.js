@@ -10,17 +10,26 @@ const DISK_FULL = {
   android: 'database or disk is full (code 13 SQLITE_FULL)',
 };
 
+async function setMany(entries) {
+  await device.beforeStep('write settings');
+  if (device.freeBytes < BYTES_TO_WRITE) {
+    throw new Error(DISK_FULL[device.os]);
+  }
+  Object.entries(entries).forEach(entry => device.settings.set(...entry));
+}
+
 export default {
   async getItem(key) {
     await device.beforeStep('read setting');
     return device.settings.get(key) ?? null;
   },
 
-  async setMany(entries) {
-    await device.beforeStep('write settings');
-    if (device.freeBytes < BYTES_TO_WRITE) {
-      throw new Error(DISK_FULL[device.os]);
-    }
-    Object.entries(entries).forEach(entry => device.settings.set(...entry));
+  setMany,
+
+  setItem: (key, value) => setMany({[key]: value}),
+
+  async removeItem(key) {
+    await device.beforeStep('remove setting');
+    device.settings.delete(key);
   },
 };

@@ -3,7 +3,7 @@
 import {Buffer} from 'node:buffer';
 import {createHash} from 'node:crypto';
 import fs from 'node:fs';
-import {dirname} from 'node:path';
+import {dirname, resolve} from 'node:path';
 import {appGroup} from '../../../app.json';
 import {device} from './device';
 
@@ -113,6 +113,14 @@ const RNFS = {
 
   get TemporaryDirectoryPath() {
     return onEach({ios: `${device.temporary}/`, android: device.caches});
+  },
+
+  get MainBundlePath() {
+    return onEach({ios: resolve('assets')});
+  },
+
+  async copyFileAssets(asset, path) {
+    await put(path, fs.readFileSync(`assets/${asset}`), {step: 'copy asset'});
   },
 
   async pathForGroup(group) {

@@ -113,7 +113,6 @@ export default {
   nextUnread: locked(imageWords.nextUnread),
   noteReadFailed: locked(imageWords.noteReadFailed),
   storeWords: inTransaction(imageWords.storeWords),
-  placesOfWords: locked(imageWords.placesOfWords),
 
   /** No row changes while `task(rows)` works on the files. */
   withAllRows: task =>

@@ -43,12 +43,3 @@ export async function storeWords(sql, {id, files}, {headline, words, places}) {
   ]);
   return item;
 }
-
-/** Where the letters of an item's `words` are: see words/arrange.js. */
-export async function placesOfWords(sql, {id, words}) {
-  const [row] = await sql(
-    'SELECT places FROM ImageWords WHERE itemId = ? AND words = ?',
-    [id, words],
-  );
-  return JSON.parse(row?.places ?? '[]');
-}

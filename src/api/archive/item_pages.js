@@ -1,4 +1,4 @@
-import {SELECT_ITEMS, toItem} from './items';
+import {selectOf, toItem} from './items';
 import {allOf, conditionOf} from './matching';
 import {within} from './rows';
 
@@ -39,7 +39,7 @@ async function readPage(sql, query, {match, index}) {
 
   // One row more than asked for tells whether another page follows.
   const rows = await sql(
-    `${SELECT_ITEMS}
+    `${selectOf({withWords: query.search})}
     WHERE serial IN (
       SELECT serial FROM Item ${index ?? `INDEXED BY Item_${column}`}
       WHERE ${where} ORDER BY ${order} LIMIT ?

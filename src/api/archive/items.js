@@ -14,8 +14,10 @@ const PARTS = `(
 export const IMAGE = `json_object(${pairsOf('image')}, 'parts', json(${PARTS}))`;
 
 // An item crosses from SQLite as one text, which is quicker than twenty values.
-export const SELECT_ITEMS = `
-  SELECT serial, createdAt, titleKey, headline, words, json_object(
+// Only a search's rows need all that was read in their images.
+export const selectOf = ({withWords}) => `
+  SELECT serial, createdAt, titleKey, headline,
+  ${withWords ? 'words, places,' : ''} json_object(
     ${pairsOf('item')},
     'image', iif(type = 'image', ${IMAGE}, NULL),
     'link', iif(type = 'link', json_object(${pairsOf('link')}), NULL)
@@ -25,11 +27,13 @@ export const SELECT_ITEMS = `
   LEFT JOIN LinkData ON LinkData.itemId = id
   LEFT JOIN ImageWords ON ImageWords.itemId = id`;
 
-export const toItem = ({item, headline, words}) =>
-  words ? {...JSON.parse(item), headline, words} : JSON.parse(item);
+export const toItem = ({item, headline, words, places}) =>
+  headline || words
+    ? {...JSON.parse(item), headline, words, places}
+    : JSON.parse(item);
 
 async function selectItems(sql, clauses, params) {
-  const rows = await sql(`${SELECT_ITEMS} ${clauses}`, params);
+  const rows = await sql(`${selectOf({withWords: true})} ${clauses}`, params);
   return rows.map(toItem);
 }
 

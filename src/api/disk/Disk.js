@@ -64,6 +64,20 @@ export async function copyToCache(address, name) {
   }
 }
 
+/** Runs `task(file)` on one of the app's own files, which Android keeps in a zip. */
+export async function withAsset(path, task) {
+  if (RNFS.MainBundlePath) {
+    return task(`${RNFS.MainBundlePath}/${path}`);
+  }
+  const copy = `${RNFS.CachesDirectoryPath}/unpacked-asset`;
+  try {
+    await RNFS.copyFileAssets(path, copy);
+    return await task(copy);
+  } finally {
+    await release(copy);
+  }
+}
+
 export default {
   /** No system backup copies it. */
   makeFolder: path =>

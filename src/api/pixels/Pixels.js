@@ -155,6 +155,16 @@ async function cutTile(tile, onGap) {
   return image;
 }
 
+/** Opens an item's image for its pixels alone. A lost part is blank. */
+function openRaw(image, files) {
+  const source = new Source(partsOf(image, files));
+  return {
+    pixelsOf: (piece, signal) =>
+      source.draw('rawPixels', piece, {}, {signal, onLostPart() {}}),
+    close: () => source.close(),
+  };
+}
+
 /** Encodes a file as it is, with no canvas. */
 async function encodeFile(locate, {quality, signal}) {
   const source = new Source([{locate}]);
@@ -174,6 +184,7 @@ export default {
   open,
   openStored,
   openSmall,
+  openRaw,
   cutTile,
   encodeFile,
   convert,

@@ -119,6 +119,12 @@ const findCut = (host, id, input) =>
     bestCut(image, input.range, input.inked),
   );
 
+/** As bytes of RGBA. */
+const rawPixels = (host, id, input) =>
+  withDisposal(cut(host, id, input), image =>
+    image.readPixels(0, 0, {...input.size, ...PIXEL_FORMAT}),
+  );
+
 const toFile = (host, image, {quality}) => ({
   ...sizeOf(image),
   bytes: host.encode(image, ImageFormat.WEBP, quality),
@@ -141,6 +147,7 @@ export const JOBS = {
   drawBand,
   cut,
   findCut,
+  rawPixels,
   encode,
   preview,
   convert,

@@ -8,7 +8,8 @@ import {glideTo, moveView, restingView} from '../touch/glide';
 // The Viewer's `pages` are {list, id, swipes}: the image on show with those on
 // each side of it, the id of the one on show, and how many swipes have asked
 // for another. A page is {id, photo, bars}, where `bars` is how many px of the
-// screen they cover at its {top, bottom}. It opens at any `place` that it has.
+// screen they cover at its {top, bottom}. It opens at any `place` that it has,
+// and shows a box around each rect that is `found` in it.
 
 const GAP_PX = 16;
 

@@ -2,7 +2,7 @@
 
 import {Skia} from '@shopify/react-native-skia';
 import {VIEWER_PALETTE} from '../../utils/theme';
-import {centreOf} from '../geometry/rect';
+import {centreOf, toSkiaRect} from '../geometry/rect';
 import {drawInk} from '../ink/draw_ink';
 import {drawPiece, layerOf, piecesOf, SAMPLES} from '../marks/kinds';
 import {layInk} from '../marks/paint';
@@ -12,7 +12,7 @@ import {drawUploads} from '../skia/uploads';
 import {outline} from '../tools/outline';
 import {TOOLS} from '../tools/tools';
 import {scrollbarOf} from '../touch/scrollbar';
-import {pageInSight} from './pages';
+import {pageBeside, pageInSight} from './pages';
 import {visiblePart} from './scene';
 
 const SPECK = {x: 0, y: 0, w: 2, h: 2};
@@ -21,6 +21,9 @@ const SCROLLBAR_COLOR = '#B4B8C0';
 const SCROLLBAR_WIDTH_PX = 4;
 const HELD_SCROLLBAR_WIDTH_PX = 8;
 const PAGE_GROUND = VIEWER_PALETTE.background;
+const FOUND_TINT = `${VIEWER_PALETTE.accent}33`;
+const FOUND_WIDTH_PX = 2;
+const FOUND_RADIUS_PX = 3;
 
 // The GPU compiles a shader for each way of drawing when it first meets it,
 // which would stall the first stroke. So as an image opens, each frame draws one
@@ -55,6 +58,20 @@ function drawUnseen(canvas, scene, visible) {
     drawWarmUp(canvas, scene);
   }
   canvas.restore();
+}
+
+/** Boxes the words that a search found, as thickly at any zoom. */
+function drawFound(canvas, scene) {
+  const {view, brush} = scene;
+  for (const box of pageBeside(scene, 0).found ?? []) {
+    const radius = FOUND_RADIUS_PX / view.scale;
+    const shape = {rect: toSkiaRect(box), rx: radius, ry: radius};
+    brush.fill.setColor(Skia.Color(FOUND_TINT));
+    canvas.drawRRect(shape, brush.fill);
+    brush.paint.setColor(Skia.Color(VIEWER_PALETTE.accent));
+    brush.paint.setStrokeWidth(FOUND_WIDTH_PX / view.scale);
+    canvas.drawRRect(shape, brush.paint);
+  }
 }
 
 /** Either page may be zoomed in, and so wider than its `slot` of the screen. */
@@ -102,6 +119,9 @@ export function paintScene(canvas, scene) {
     }
     drawPhoto(canvas, scene, scale, visible);
     drawInk(canvas, scene, scale, visible);
+    if (scene.pages) {
+      drawFound(canvas, scene);
+    }
     canvas.restore();
   } else {
     // Nothing could hide them, so they go up when they are first shown.

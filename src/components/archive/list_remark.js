@@ -3,6 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import Archive from '../../stores/Archive';
+import Reading from '../../stores/Reading';
 import {countOf} from '../../utils/format';
 import {SIZES} from '../../utils/theme';
 import Label from '../controls/label';
@@ -11,6 +12,35 @@ import usePalette from '../controls/use_palette';
 import {ADD_BUTTON_ROOM} from './add_button';
 
 const SHOWN_MS = 4000;
+
+function describeUnread({waiting_count: count, problem}) {
+  if (!problem) {
+    return `${countOf(count, 'image is', 'images are')} still to be read`;
+  }
+  const cause =
+    problem.kind === 'no-space'
+      ? 'there is not enough space'
+      : 'the app cannot read words';
+  return `${countOf(count, 'picture is', 'pictures are')} not searched: ${cause}`;
+}
+
+/** Says how many images a search has not looked into. */
+export const UnreadLine = observer(function UnreadLine() {
+  const {divider} = usePalette();
+  const {search, type} = Archive.listing.query;
+  const isShown = search !== '' && type !== 'link' && Reading.waiting_count > 0;
+  return (
+    isShown && (
+      <Label
+        size="small"
+        tone="muted"
+        testID="unread"
+        style={[styles.unread, {borderColor: divider}]}>
+        {describeUnread(Reading)}
+      </Label>
+    )
+  );
+});
 
 /** Says that the filters hide some of a search's matches, and shows them. */
 const HiddenMatches = observer(function HiddenMatches() {
@@ -85,4 +115,9 @@ const styles = StyleSheet.create({
   },
   passing: {pointerEvents: 'none'},
   words: {flex: 1},
+  unread: {
+    paddingHorizontal: SIZES.gutter,
+    paddingVertical: 6,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
 });

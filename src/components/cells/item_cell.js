@@ -3,8 +3,10 @@ import {observer} from 'mobx-react-lite';
 import {StyleSheet, Text, View} from 'react-native';
 import Archive from '../../stores/Archive';
 import Selection from '../../stores/Selection';
+import Settings from '../../stores/Settings';
 import {excerptOf, splitAtMatches} from '../../utils/excerpt';
 import {formatDate, isMoment} from '../../utils/format';
+import {headlineOf, matchedLineOf} from '../../utils/picture_words';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
@@ -15,15 +17,21 @@ const ACTIONS = [{name: 'longpress', label: 'Details'}];
 const REMARKS = {saved: 'Just saved', renamed: 'Renamed'};
 
 /**
- * A cell's `heading`, `note` and `date`, each as pieces for a `MatchLabel`, or
- * null. A title that is only a date heads nothing, and stands as the date.
+ * A cell's `heading`, `note`, `date` and the line `found` in its picture, each as
+ * pieces for a `MatchLabel`, or null. A title that is only a date stands as the
+ * date, under the picture's headline unless the list is in order of title.
  */
-export function wordsOf(item, search) {
+export function textsOf(item, search) {
   const title = splitAtMatches(item.title, search);
   const note = excerptOf(item.note, search);
   const isUntitled = isMoment(item.title);
+  const headline = Settings.sort !== 'title' && headlineOf(item);
+  const found = matchedLineOf(item, search);
+  const isInHeadline = headline && found && headline.includes(found.join(''));
+  const heading = headline ? splitAtMatches(headline, search) : null;
   return {
-    heading: isUntitled ? null : title,
+    heading: isUntitled ? heading : title,
+    found: isInHeadline ? null : found,
     note: note.some(Boolean) ? note : null,
     date: isUntitled ? title : [formatDate(item.createdAt)],
   };
@@ -48,6 +56,20 @@ const marked = pieces =>
 /** A label of `pieces`, of which every second one matched a search. */
 export const MatchLabel = ({pieces, ...props}) =>
   pieces && <Label {...props}>{marked(pieces)}</Label>;
+
+/** The line of a picture that matched, after a sign that says where it is from. */
+export const FoundLine = ({pieces, iconSize, style, ...props}) =>
+  pieces && (
+    <View testID="found-line" style={styles.found}>
+      <Icon name="words" size={iconSize} tone="muted" />
+      <MatchLabel
+        {...props}
+        pieces={pieces}
+        numberOfLines={1}
+        style={[style, styles.rest]}
+      />
+    </View>
+  );
 
 /** The date, after the reason if the item stands out of order, and before `place`. */
 export function Caption({item, date, place, size, ...props}) {
@@ -111,6 +133,8 @@ export default observer(function ItemCell({
 const styles = StyleSheet.create({
   // A long press must not select the words too.
   cell: {userSelect: 'none'},
+  found: {flexDirection: 'row', alignItems: 'center', gap: 4},
+  rest: {flex: 1},
   tick: {
     width: 24,
     height: 24,

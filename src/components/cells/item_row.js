@@ -8,7 +8,7 @@ import {SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
 import usePalette from '../controls/use_palette';
 import IconButton from '../header/icon_button';
-import ItemCell, {Caption, MatchLabel, wordsOf} from './item_cell';
+import ItemCell, {Caption, FoundLine, MatchLabel, textsOf} from './item_cell';
 import ItemPicture from './item_picture';
 
 const PICTURE = {width: 96, leastHeight: 48, height: 104};
@@ -25,7 +25,7 @@ const ratioOf = ({width, height}) =>
 export default observer(function ItemRow({item, search, onOpen, onInspect}) {
   const {divider, input} = usePalette();
   const {image, link} = item;
-  const {heading, note, date} = wordsOf(item, search);
+  const {heading, found, note, date} = textsOf(item, search);
 
   return (
     <ItemCell
@@ -60,9 +60,10 @@ export default observer(function ItemRow({item, search, onOpen, onInspect}) {
           numberOfLines={1}
           style={styles.smallLine}
         />
+        <FoundLine pieces={found} iconSize={15} style={styles.line} />
         <MatchLabel
           pieces={note}
-          numberOfLines={image || search ? 2 : 1}
+          numberOfLines={(image || search) && !found ? 2 : 1}
           style={styles.line}
         />
         <Caption

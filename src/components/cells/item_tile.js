@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import ItemCell, {Caption, MatchLabel, wordsOf} from './item_cell';
+import ItemCell, {Caption, FoundLine, MatchLabel, textsOf} from './item_cell';
 import ItemPicture from './item_picture';
 
 export const TILE_MARGIN = 3;
@@ -7,8 +7,11 @@ export const TILE_MARGIN = 3;
 const PICTURE_RATIO = 1.25;
 const LINE_HEIGHT = 16;
 
+/** A tile has no room for the words before a match. */
+const fromMatch = ([lead, ...rest]) => [lead.replace(/.*\s/, '…'), ...rest];
+
 export default function ItemTile({item, search, onOpen, onInspect}) {
-  const {heading, note, date} = wordsOf(item, search);
+  const {heading, found, note, date} = textsOf(item, search);
   const line = {numberOfLines: 1, inBar: true, style: styles.line};
   return (
     <ItemCell
@@ -20,7 +23,16 @@ export default function ItemTile({item, search, onOpen, onInspect}) {
       <ItemPicture image={item.image} ratio={PICTURE_RATIO} />
       <View style={styles.words}>
         <MatchLabel pieces={heading} size="small" bold {...line} />
-        <MatchLabel pieces={note} size="tiny" {...line} />
+        {found ? (
+          <FoundLine
+            pieces={fromMatch(found)}
+            iconSize={12}
+            size="tiny"
+            {...line}
+          />
+        ) : (
+          <MatchLabel pieces={note} size="tiny" {...line} />
+        )}
         <Caption
           item={item}
           date={date}

@@ -27,6 +27,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
@@ -78,6 +79,7 @@ const GLYPHS = {
   subtract: Minus,
   undo: Undo2,
   warning: TriangleAlert,
+  words: ScanText,
 };
 
 // A list's recycled rows would otherwise draw the same icons again.

@@ -9,6 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Categories from '../../stores/Categories';
 import Editor from '../../stores/Editor';
 import {isolate} from '../../utils/isolate';
+import {headlineOf} from '../../utils/picture_words';
 import {SIZES, VIEWER_PALETTE} from '../../utils/theme';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
@@ -32,7 +33,7 @@ const Caption = observer(function Caption({item, isWhole}) {
   return (
     <View style={[styles.caption, isWhole && styles.whole]}>
       <Label bold role="heading" {...line}>
-        {isolate(item.title)}
+        {isolate(headlineOf(item) ?? item.title)}
       </Label>
       <View style={styles.path}>
         <Icon name="category" size={13} tone="muted" />

@@ -5,7 +5,7 @@ import ArchivePage from '../../components/archive/archive_page';
 import CategoryBar from '../../components/archive/category_bar';
 import FilterBar from '../../components/archive/filter_bar';
 import ItemList from '../../components/archive/item_list';
-import ListRemark from '../../components/archive/list_remark';
+import ListRemark, {UnreadLine} from '../../components/archive/list_remark';
 import SelectionBar from '../../components/archive/selection_bar';
 import ResumeOffer from '../../components/editor/resume_offer';
 import Archive from '../../stores/Archive';
@@ -20,6 +20,7 @@ export default observer(function ArchiveTab() {
         </View>
       }>
       <ResumeOffer />
+      <UnreadLine />
       <View style={styles.list}>
         <ItemList />
         <ListRemark />

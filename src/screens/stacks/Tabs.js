@@ -1,6 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useFocusEffect} from '@react-navigation/native';
 import ErrorBoundary from '../../components/frame/error_boundary';
 import TabBar from '../../components/frame/tab_bar';
+import Reading from '../../stores/Reading';
 import ArchiveTab from '../archive/ArchiveTab';
 import CategoriesTab from '../categories/CategoriesTab';
 import SettingsTab from '../settings/SettingsTab';
@@ -11,6 +13,7 @@ const drawTabBar = props => <TabBar {...props} />;
 const guardTab = ({children}) => <ErrorBoundary>{children}</ErrorBoundary>;
 
 export default function Tabs() {
+  useFocusEffect(Reading.watch);
   return (
     <Tab.Navigator
       tabBar={drawTabBar}

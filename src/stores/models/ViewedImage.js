@@ -5,7 +5,11 @@ import {failureOf} from '../../utils/open_failure';
 
 /** A stored image in the Viewer: its thumbnail, and once asked for, itself. */
 const ViewedImage = types
-  .model('ViewedImage', {image: types.frozen()})
+  .model('ViewedImage', {
+    image: types.frozen(),
+    /** The boxes around the words in it that a search found. */
+    found: types.frozen([]),
+  })
   .volatile(({image: {width, height}}) => ({
     blank: {width, height, overview: null},
     opening: {width, height, overview: null, isOpening: true},

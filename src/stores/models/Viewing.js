@@ -2,6 +2,8 @@ import {observable} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import {launchUrl} from '../../api/Links';
 import Pixels from '../../api/pixels/Pixels';
+import {centreOf} from '../../canvas/geometry/rect';
+import {matchedBoxesOf} from '../../utils/picture_words';
 import {createQueue} from '../../utils/queue';
 import Archive from '../Archive';
 import ViewedImage from './ViewedImage';
@@ -41,12 +43,12 @@ const Viewing = types
     pages: bars => ({
       id: pageIdOf(self.item),
       swipes: self.swipes,
-      list: self.items_in_reach.map(item => ({
-        id: pageIdOf(item),
-        photo: self.images.get(pageIdOf(item)).photo,
-        place: self.first_places.get(pageIdOf(item)),
-        bars,
-      })),
+      list: self.items_in_reach.map(pageIdOf).map(id => {
+        const {photo, found} = self.images.get(id);
+        const place =
+          self.first_places.get(id) ?? (found[0] && centreOf(found[0]));
+        return {id, photo, place, found, bars};
+      }),
     }),
   }))
   .actions(self => {
@@ -57,7 +59,8 @@ const Viewing = types
       self.beside = beside;
       for (const item of [self.item, beside.next, beside.previous]) {
         if (item && !self.images.has(pageIdOf(item))) {
-          const viewed = ViewedImage.create({image: item.image});
+          const found = matchedBoxesOf(item, Archive.query.search);
+          const viewed = ViewedImage.create({image: item.image, found});
           self.images.set(pageIdOf(item), viewed);
           viewed.openThumbnail();
         }
