@@ -177,7 +177,7 @@ describe('Back up saves all that can be read', () => {
     await zeroOnePage();
     await launch();
     const older = await tapRestore(zip, CANCEL);
-    expect(older.question).toMatch(/It will be set aside/);
+    expect(older.question).toMatch(/It will be set aside.* back up first/);
     await tapRestore((await tapBackUp()).bytes);
     expect(await holdings()).toEqual(before);
     expect((await tapBackUp()).told).toEqual([]);

@@ -27,12 +27,13 @@ export function playSheets(act = () => {}) {
   return told;
 }
 
-const AT_FIRST = {absent: true, later: true, earlier: false};
 const LISTS = ['lost', 'repaired', 'absent', 'categories', 'later', 'earlier'];
 
 export const CANCEL = job => job.cancel();
-export const switching = changes => job =>
-  job.confirm({...AT_FIRST, ...changes});
+export const switching = changes => job => {
+  job.choose(changes);
+  job.confirm();
+};
 
 const entriesOf = list =>
   list.map(entry => [entry.title, detailOf(entry)].filter(Boolean).join(': '));
@@ -46,7 +47,7 @@ export async function tapRestore(zip, answer = switching({})) {
   const told = playSheets(async job => {
     await when(() => job.stage === 'asking');
     const {offer} = job;
-    const {title, note, canAdd} = describeOffer(offer, AT_FIRST);
+    const {title, note, canAdd} = describeOffer(offer, job.choice);
     const shown = LISTS.filter(name => offer[name].length > 0);
     asked = {
       question: `${title} ${note}`.trim(),

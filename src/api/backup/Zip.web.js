@@ -80,10 +80,7 @@ const blobOf = ({source}) =>
 
 async function unpack(entries, progress) {
   const blobs = new Map();
-  const inZipOrder = entries.toSorted(
-    (a, b) => a.source.offset - b.source.offset,
-  );
-  await forEachFile(inZipOrder, async (entry, index) => {
+  await forEachFile(entries, async (entry, index) => {
     progress.reach(index / entries.length);
     blobs.set(entry, await blobOf(entry));
   });

@@ -41,18 +41,17 @@ function findManifest(entries) {
   return entry;
 }
 
-/** Each of the items' files, with its `entry` if the zip lists it at the right size. */
+/** The items' files in the zip's order, each with its `entry` if that has the right size. */
 function findFiles(items, entryAt) {
-  return items
+  const files = items
     .flatMap(({image}) => filesOf(image))
     .map(row => {
       const entry = entryAt(row.filePath);
-      if (entry?.size !== row.bytes) {
-        return {row};
-      }
-      assertReadable(entry);
-      return {row, entry};
+      return {...row, entry: entry?.size === row.bytes ? entry : null};
     });
+  files.forEach(({entry}) => entry && assertReadable(entry));
+  const placeOf = ({entry}) => entry?.place ?? -1;
+  return files.sort((a, b) => placeOf(a) - placeOf(b));
 }
 
 /** The manifest's records, the `files` that they name, and how to `unpack` those. */
@@ -68,10 +67,14 @@ export async function readBackup(picked, progress) {
 
   const folder = pathOf(manifest).slice(0, -MANIFEST_NAME.length);
   const byPath = new Map();
-  for (const entry of zip.entries.filter(each => !pathOf(each).endsWith('/'))) {
+  zip.entries.forEach((entry, place) => {
     // A phone would unpack both of two with one name, whatever their size.
-    byPath.set(pathOf(entry), byPath.has(pathOf(entry)) ? null : entry);
-  }
+    const path = pathOf(entry);
+    byPath.set(
+      path,
+      byPath.has(path) || path.endsWith('/') ? null : {...entry, place},
+    );
+  });
   const entryAt = path => byPath.get(folder + path);
 
   const records = await readManifest(

@@ -57,6 +57,7 @@ export async function planRestore(backup, isUnreadable, progress) {
       createdAt: backup.createdAt,
       isEmpty: backup.items.length === 0,
       setsAside,
+      isReadable: !isUnreadable,
       settings,
       categories: filing.categories.map(({name}) => ({title: name})),
       absent: lists.absent.map(describe),
@@ -82,10 +83,15 @@ export async function planRestore(backup, isUnreadable, progress) {
  * all that is left over is files that no row names.
  */
 export function restore({offer, files, changesFor}, choice, progress) {
+  const shares = {files: 0, rows: 0};
+  const reporting = name => share => {
+    shares[name] = share;
+    progress.reach((shares.files + shares.rows) / 2);
+  };
   const write = () =>
     Repository.restoreRows(changesFor(choice), {
-      placeFiles: () => files.place(progress),
-      onProgress: progress.reach,
+      placeFiles: () => files.place(reporting('files')),
+      onProgress: reporting('rows'),
     }).catch(async problem => {
       // If this fails too, the next launch sweeps.
       await Repository.sweep().catch(() => {});

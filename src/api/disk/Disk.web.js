@@ -41,11 +41,13 @@ async function bytesIn(folder) {
   return (await Promise.all(sizes)).reduce((sum, size) => sum + size, 0);
 }
 
-async function write(path, contents) {
+async function copyIn(file, path) {
   const handle = await handleOf(path, {create: true});
   // Piping closes the file, or aborts it on failure so that it can be removed.
-  await new Blob([contents]).stream().pipeTo(await handle.createWritable());
+  await file.stream().pipeTo(await handle.createWritable());
 }
+
+const write = (path, contents) => copyIn(new Blob([contents]), path);
 
 // A download that has started keeps its Blob.
 const DOWNLOAD_START_MS = 60000;
@@ -90,11 +92,11 @@ export default {
 
   readText: async path => (await fileAt(path)).text(),
 
-  copyIn: (file, path) => write(path, file),
+  copyIn,
 
   /** With no room for a copy, the lent file can still be used until a reload. */
   moveIn: (file, path) =>
-    write(path, file).then(
+    copyIn(file, path).then(
       () => fileAt(path),
       () => file,
     ),

@@ -6,7 +6,8 @@ import Button from '../controls/button';
 import ProgressBar from '../controls/progress_bar';
 import usePalette from '../controls/use_palette';
 import {SheetFrame, SheetHeading, useSheet} from '../sheets/sheet';
-import RestoreQuestion from './restore_question';
+import {describeOffer, questionOf} from './backup_words';
+import RestoreLists from './restore_lists';
 
 const KEEP_OPEN = 'Keep the app open until it is done.';
 const WORDS = {
@@ -16,32 +17,17 @@ const WORDS = {
   restoring: {title: 'Restoring', message: KEEP_OPEN},
 };
 
-const Progress = observer(function Progress({job}) {
+const Progress = observer(function Progress({job, label}) {
   const {accent} = usePalette();
-  const words = WORDS[job.stage];
-  // The system writes the file, and neither says how far it is nor stops.
-  const isSaving = job.stage === 'saving';
   return (
-    <>
-      <SheetHeading {...words} />
-      <View style={styles.controls}>
-        <View style={styles.progress}>
-          {isSaving ? (
-            <ActivityIndicator color={accent} />
-          ) : (
-            <ProgressBar share={job.percent / 100} label={words.title} />
-          )}
-        </View>
-        <Button
-          kind="plain"
-          label="Cancel"
-          busy={job.is_cancelled}
-          disabled={isSaving}
-          testID="sheet-cancel"
-          onPress={() => job.cancel()}
-        />
-      </View>
-    </>
+    <View style={styles.progress}>
+      {job.stage === 'saving' ? (
+        // The system writes the file, and does not say how far it is.
+        <ActivityIndicator color={accent} />
+      ) : (
+        <ProgressBar share={job.percent / 100} label={label} />
+      )}
+    </View>
   );
 });
 
@@ -56,6 +42,12 @@ export default observer(function BackupSheet({payload: {job, run}}) {
     }
   }, [sheet.isShown]);
 
+  const {offer, choice} = job;
+  const isAsking = job.stage === 'asking';
+  const {note, canAdd, ...words} = isAsking
+    ? describeOffer(offer, choice)
+    : WORDS[job.stage];
+
   // A stray touch may dismiss a question, but not minutes of work.
   function onRequestClose() {
     if (job.stage === 'asking') {
@@ -66,20 +58,35 @@ export default observer(function BackupSheet({payload: {job, run}}) {
 
   return (
     <SheetFrame {...sheet.frameProps} onRequestClose={onRequestClose}>
-      {job.stage === 'asking' ? (
-        <RestoreQuestion
-          offer={job.offer}
-          onConfirm={job.confirm}
-          onCancel={() => job.cancel()}
-        />
-      ) : (
-        <Progress job={job} />
+      <SheetHeading {...words} />
+      {isAsking && (
+        <RestoreLists {...{offer, note, choice}} onChoose={job.choose} />
       )}
+      <View style={styles.controls}>
+        {!isAsking && <Progress job={job} label={words.title} />}
+        {canAdd && (
+          <Button
+            label="Restore"
+            disabled={!questionOf(offer, choice)}
+            testID="restore-confirm"
+            onPress={() => job.confirm()}
+          />
+        )}
+        <Button
+          kind="plain"
+          label={isAsking && !canAdd ? 'OK' : 'Cancel'}
+          busy={job.is_cancelled && !isAsking}
+          disabled={job.stage === 'saving'}
+          testID="sheet-cancel"
+          onPress={() => job.cancel()}
+        />
+      </View>
     </SheetFrame>
   );
 });
 
 const styles = StyleSheet.create({
   controls: {gap: 8, padding: SIZES.gutter},
+  // As tall as the button that takes its place, so Cancel stays where it is.
   progress: {height: SIZES.target, justifyContent: 'center'},
 });

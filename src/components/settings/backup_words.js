@@ -56,7 +56,7 @@ export function questionOf(offer, choice) {
   return `${verb} ${added}${repairs ? `, and repair ${repairs}` : ''}?`;
 }
 
-/** The question's `{title, date, note}`, and whether the backup `canAdd` or repair anything. */
+/** The question's `{title, message, note}`, and whether the backup `canAdd` or repair anything. */
 export function describeOffer(offer, choice) {
   const canAdd = Boolean(
     questionOf(offer, {absent: true, later: true, earlier: true}),
@@ -69,6 +69,9 @@ export function describeOffer(offer, choice) {
         offer.setsAside
           ? 'The archive here is damaged or cannot be read. It will be set aside whole, and you will see only what is in this backup.'
           : 'Nothing that is here is replaced or deleted.',
+        offer.setsAside &&
+          offer.isReadable &&
+          'To keep newer items, cancel and back up first.',
         offer.settings && 'The backup’s settings are restored too.',
       ]
     : [offer.lost.length === 0 && verdict];
@@ -76,7 +79,7 @@ export function describeOffer(offer, choice) {
     title:
       questionOf(offer, choice) ??
       (canAdd ? 'Choose what to add' : 'Nothing to restore'),
-    date:
+    message:
       offer.createdAt !== null && `Backup of ${formatMoment(offer.createdAt)}`,
     note: nonEmpty(notes).join(' '),
     canAdd,

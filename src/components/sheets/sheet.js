@@ -85,12 +85,12 @@ export function SheetHeading({title, message}) {
 }
 
 /** A sheet's last row: Cancel, and the button whose props are `action`, if any. */
-export function SheetButtons({action, cancelLabel = 'Cancel', onCancel}) {
+export function SheetButtons({action, onCancel}) {
   return (
     <View style={styles.row}>
       <Button
         kind="plain"
-        label={cancelLabel}
+        label="Cancel"
         testID="sheet-cancel"
         style={styles.button}
         onPress={onCancel}

@@ -54,7 +54,13 @@ const Failure = ({problem, canSetAside}) => (
     title={TITLES[problem.kind] ?? 'The archive could not be opened'}
     message={canSetAside ? `${explain(problem)} ${WAY_ON}` : explain(problem)}>
     <View style={styles.column}>
-      <Button label="Try again" onPress={() => Launch.open()} />
+      {canSetAside && (
+        <Button
+          label="Restore a backup"
+          testID="restore"
+          onPress={restoreBackup}
+        />
+      )}
       {problem.kind === 'damaged' && (
         <Button
           kind="plain"
@@ -64,21 +70,18 @@ const Failure = ({problem, canSetAside}) => (
         />
       )}
       {canSetAside && (
-        <>
-          <Button
-            kind="plain"
-            label="Restore a backup"
-            testID="restore"
-            onPress={restoreBackup}
-          />
-          <Button
-            kind="plain"
-            label="Start empty"
-            testID="start-empty"
-            onPress={confirmStartingEmpty}
-          />
-        </>
+        <Button
+          kind="plain"
+          label="Start empty"
+          testID="start-empty"
+          onPress={confirmStartingEmpty}
+        />
       )}
+      <Button
+        kind={canSetAside ? 'plain' : 'primary'}
+        label="Try again"
+        onPress={() => Launch.open()}
+      />
     </View>
   </FullNotice>
 );

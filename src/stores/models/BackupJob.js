@@ -8,6 +8,8 @@ export default types
     stage: types.enumeration(STAGES),
     percent: 0,
     is_cancelled: false,
+    /** Which of a restore's lists are added. */
+    choice: types.frozen({absent: true, later: true, earlier: false}),
   })
   .volatile(() => ({
     controller: new AbortController(),
@@ -47,8 +49,11 @@ export default types
       });
     },
 
-    /** `choice` is `{absent, later, earlier}`: the lists to add. */
-    confirm: choice => self.answer(choice),
+    choose(changes) {
+      self.choice = {...self.choice, ...changes};
+    },
+
+    confirm: () => self.answer(self.choice),
 
     cancel() {
       self.is_cancelled = true;

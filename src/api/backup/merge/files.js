@@ -48,27 +48,19 @@ export default class FileMerge {
     }
 
     const lacking = backup.files.filter(
-      ({row, entry}) => entry && this.wholeNamesakesOf(row).length === 0,
+      row => row.entry && this.wholeNamesakesOf(row).length === 0,
     );
-    await assertRoom(
-      sumOf(
-        lacking.map(({row}) => row),
-        'bytes',
-      ),
-    );
+    await assertRoom(sumOf(lacking, 'bytes'));
+    const checkBatch = async (rows, _, part) => {
+      const entries = rows.flatMap(({entry}) => entry ?? []);
+      const unpacked = await backup.unpack(entries, part.part(0, 0.8));
+      await forEachFile(rows, (row, index) => {
+        part.part(0.8, 1).reach(index / rows.length);
+        return this.findSource(row, unpacked.get(row.entry));
+      });
+    };
     // In batches, so that the files that are here already never fill the disk.
-    await inBatches(
-      backup.files,
-      progress.part(0.1, 1),
-      async (batch, _, part) => {
-        const entries = batch.flatMap(({entry}) => entry ?? []);
-        const unpacked = await backup.unpack(entries, part.part(0, 0.8));
-        await forEachFile(batch, ({row, entry}, index) => {
-          part.part(0.8, 1).reach(index / batch.length);
-          return this.findSource(row, unpacked.get(entry));
-        });
-      },
-    );
+    await inBatches(backup.files, progress.part(0.1, 1), checkBatch);
   }
 
   isWholeHere = ({filePath}) => this.wholePaths.has(filePath);
@@ -135,15 +127,16 @@ export default class FileMerge {
   };
 
   /** Puts all that was brought in its place. An unpacked file is moved to its last. */
-  place(progress) {
+  async place(onProgress) {
     const sources = [...this.sources.values()];
-    return forEachFile(sources, async ({file, isStored, paths}, index) => {
-      progress.reach(index / sources.length);
+    await forEachFile(sources, async ({file, isStored, paths}, index) => {
+      onProgress(index / sources.length);
       for (const path of paths) {
         const put =
           !isStored && path === paths.at(-1) ? Zip.place : Disk.copyIn;
         await put(file, inArchive(path));
       }
     });
+    onProgress(1);
   }
 }

@@ -5,12 +5,11 @@ import {SIZES} from '../../utils/theme';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
 import SwitchRow from '../forms/switch_row';
-import {SheetButtons, SheetHeading} from '../sheets/sheet';
 import {SheetList} from '../sheets/sheet_scroll';
-import {describeOffer, detailOf, questionOf} from './backup_words';
+import {detailOf} from './backup_words';
 
 const HEADINGS = {
-  lost: ['Damaged in the backup', 'These images cannot be restored whole'],
+  lost: ['Damaged in the backup', 'It lacks all or part of these images'],
   repaired: ['Damaged here', 'These images will be repaired'],
   absent: ['Not here', 'Added as they are'],
   later: ['Changed later in the backup', 'Added as copies, beside yours'],
@@ -70,57 +69,37 @@ function Entry({entry}) {
   );
 }
 
-/** What a backup would add, in lists that scroll between the question and its answers. */
-export default function RestoreQuestion({offer, onConfirm, onCancel}) {
+/** What a backup would add, with a switch on each list that is a choice. */
+export default function RestoreLists({offer, note, choice, onChoose}) {
   const [rows] = useState(() => rowsOf(offer));
-  const [choice, setChoice] = useState({
-    absent: true,
-    later: true,
-    earlier: false,
-  });
-  const {title, date, note, canAdd} = describeOffer(offer, choice);
-
+  const borderColor = usePalette().divider;
   const renderItem = ({item}) =>
     item.list ? (
       <ListHeading
         {...item}
         value={choice[item.list]}
-        onChange={value => setChoice({...choice, [item.list]: value})}
+        onChange={value => onChoose({[item.list]: value})}
       />
     ) : (
       <Entry entry={item} />
     );
 
   return (
-    <>
-      <SheetHeading title={title} message={date} />
-      <SheetList
-        data={rows}
-        renderItem={renderItem}
-        initialNumToRender={20}
-        windowSize={5}
-        ListHeaderComponent={
-          note ? <Label style={styles.note}>{note}</Label> : null
-        }
-      />
-      <SheetButtons
-        cancelLabel={canAdd ? 'Cancel' : 'OK'}
-        onCancel={onCancel}
-        action={
-          canAdd && {
-            label: 'Restore',
-            testID: 'restore-confirm',
-            disabled: !questionOf(offer, choice),
-            onPress: () => onConfirm(choice),
-          }
-        }
-      />
-    </>
+    <SheetList
+      data={rows}
+      renderItem={renderItem}
+      initialNumToRender={20}
+      windowSize={5}
+      style={rows.length > 0 && [styles.lists, {borderColor}]}
+      ListHeaderComponent={
+        note ? <Label style={styles.entry}>{note}</Label> : null
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  note: {paddingHorizontal: SIZES.gutter, paddingBottom: 4},
+  lists: {borderBottomWidth: StyleSheet.hairlineWidth},
   heading: {marginTop: 8, paddingHorizontal: SIZES.gutter, paddingVertical: 6},
   entry: {paddingHorizontal: SIZES.gutter, paddingVertical: 6},
 });
