@@ -52,10 +52,13 @@ describe('react-native-fs', () => {
     );
   });
 
-  // A backup reads the header of every image.
-  test.each(['read', 'readFile'])('on Android %s closes its file', name => {
-    expect(methodOf(android, `void ${name}`)).toContain('try (InputStream');
-  });
+  // A backup reads the header of every image, and a restore hashes it.
+  test.each(['read', 'readFile', 'hash'])(
+    'on Android %s closes its file',
+    name => {
+      expect(methodOf(android, `void ${name}`)).toContain('try (InputStream');
+    },
+  );
 
   test('both give the usable space, which on iOS counts what can be purged', () => {
     expect(methodOf(android, 'getFSInfo')).toContain('"usableSpace"');
@@ -63,4 +66,19 @@ describe('react-native-fs', () => {
       /AvailableCapacityForImportantUsageKey[^]*"usableSpace"/,
     );
   });
+});
+
+test('on Android, a backup’s target is removed only once writing over it has begun', () => {
+  const folder =
+    '@react-native-documents/picker/android/src/main/java/com/reactnativedocumentpicker';
+  const writing = methodOf(
+    sourceOf(`${folder}/FileOperations.kt`),
+    'writeDocumentImpl',
+  );
+  expect(sourceOf(`${folder}/RNDocumentPickerModule.kt`)).not.toContain(
+    'deleteDocument',
+  );
+  expect(writing).toMatch(
+    /openInputStream[^]*openOutputStream[^]*try {\s*copyStreamToAnother[^}]*} catch[^}]*deleteDocument/,
+  );
 });
