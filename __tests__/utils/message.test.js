@@ -20,6 +20,8 @@ const type = (text, fields = BLANK) =>
 
 test.each([
   ['https://www.l.test/', 'l.test'],
+  ['localhost:3000/a', 'localhost/a'],
+  ['日本語.test', '日本語.test'],
   ['https://l.test/a%0Ab%20%D1%8F/?q=1#c', 'l.test/a b я'],
   ['https://l.test/100%', 'l.test/100%'],
   [`Two\nlines ${URL}`, 'Two lines'],
@@ -63,6 +65,10 @@ test.each([
 ])('the note holds %j as it came, pasted or shared', (text, title) => {
   expect(paste(text)).toMatchObject({url: URL, title, note: text});
   expect(fieldsOfShare({text})).toEqual(paste(text));
+});
+
+test('an address that only counts alone is no message', () => {
+  expect(paste('b.test', {title: 'Mine'})).toMatchObject({note: ''});
 });
 
 test('a typed title and note stay, and the message follows in the note, once', () => {

@@ -70,7 +70,8 @@ function titleFrom(stretches) {
 /** Unless the address and the title hold all its words, a message joins the note. */
 function withMessage(typed, {text, url, heading}) {
   const places = findAddresses(text).filter(address => address.url === url);
-  const stretches = around(text, places);
+  // Alone, "localhost:3000" is an address, though among words it is none.
+  const stretches = urlOf(text) === url ? [] : around(text, places);
   const offered = heading || titleFrom(stretches) || addressTitleOf(url);
   const title = typed.title || offered;
   const words = wordsOf(stretches);
