@@ -4,6 +4,7 @@ import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
+import {crc32, deflateRawSync} from 'node:zlib';
 import {
   TextWriter,
   Uint8ArrayReader,
@@ -100,7 +101,14 @@ test('a bad file is refused with its cause, and a phone’s backup then restores
     await answer(app, 'sheet-cancel');
   }
 
-  await chooseBackup(app, fixture('version_1/android'));
+  // With no repeats, the two kinds of Deflate are the same bytes.
+  const inDeflate64 = await zipOf(deflateRawSync(text, {level: 0}), {
+    passThrough: true,
+    compressionMethod: 9,
+    crc32: crc32(text),
+    uncompressedSize: Buffer.byteLength(text),
+  });
+  await chooseBackup(app, inDeflate64);
   await app.byId('restore-confirm').waitFor();
   await answer(app, 'sheet-cancel');
   await expectRows(app, 'storage-used', [/Images 0 Links 0$/]);

@@ -36,7 +36,7 @@ test('an empty category is listed, and comes only with its list', async () => {
   const before = everything();
   const {lists} = await tapRestore(later, switching({absent: false}));
   expect([lists, everything()]).toEqual([
-    {categories: ['Plans', 'Soon']},
+    {categories: ['Plans: Category', 'Soon: Category']},
     before,
   ]);
   expect((await tapRestore(later)).result).toBe('Added 2 categories.');
@@ -66,7 +66,9 @@ test('a category that was renamed, and a new one with its old name, stay two', a
     await Repository.renameCategory(saved.research, 'Last year');
     await addLink(...(await addPath('Research')), {title: 'New'});
   });
-  expect((await tapRestore(later)).lists.categories).toEqual(['Research (2)']);
+  expect((await tapRestore(later)).lists.categories).toEqual([
+    'Research (2): Category',
+  ]);
   expect(outline()).toContain('Research (2)/New');
 });
 

@@ -126,5 +126,4 @@ export default {
   locateThumbnail,
   openImageUri,
   listImageFiles: imageFiles.listImageFiles,
-  onFilesRemoved: imageFiles.onFilesRemoved,
 };

@@ -6,7 +6,6 @@ import {IMAGE_FOLDER, inArchive} from './layout';
 
 /** The files of saves under way, which no row names yet. */
 const unsaved = new Set();
-const removalListeners = new Set();
 
 const pathOf = name => `${IMAGE_FOLDER}/${name}`;
 
@@ -21,18 +20,9 @@ export async function listImageFiles() {
 
 export const isBeingSaved = path => unsaved.has(path);
 
-/** Has `listener` called after files are removed. Returns how to stop. */
-export function onFilesRemoved(listener) {
-  removalListeners.add(listener);
-  return () => removalListeners.delete(listener);
-}
-
 /** Never rejects: a file that stays behind goes in the next launch's sweep. */
 export async function removeFiles(paths) {
-  if (paths.length > 0) {
-    await Promise.allSettled(paths.map(path => Disk.remove(inArchive(path))));
-    removalListeners.forEach(listener => listener());
-  }
+  await Promise.allSettled(paths.map(path => Disk.remove(inArchive(path))));
 }
 
 /**

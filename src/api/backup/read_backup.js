@@ -4,7 +4,6 @@ import Zip from './Zip';
 import {MANIFEST_NAME, MAX_MANIFEST_BYTES} from './format';
 import {readManifest} from './read_manifest';
 import * as refusals from './refusals';
-import {assertInside} from './rules';
 
 // Ids keep the most repetitive real manifest far from this. Deflate ends at 1,032.
 const MAX_MANIFEST_RATIO = 500;
@@ -57,7 +56,7 @@ function findFiles(items, entryAt) {
 /** The manifest's records, the `files` that they name, and how to `unpack` those. */
 export async function readBackup(picked, progress) {
   const zip = await Zip.open(picked, progress.part(0, 0.6));
-  zip.entries.forEach(entry => assertInside(entry.name));
+  zip.entries.forEach(entry => refusals.assertInside(entry.name));
   const manifest = findManifest(zip.entries);
   const unpacked = await zip.unpack([manifest], progress.part(0.6, 0.65));
   const file = unpacked.get(manifest);

@@ -3,10 +3,11 @@ import {storedNameRefusal} from '../../utils/category_tree';
 import {storedTextRefusal} from '../../utils/item_rules';
 import {describeLink} from '../../utils/links';
 import {mapFiles, pathsOf} from '../archive/fields';
-import {FORMAT, MANIFEST_NAME, VERSION} from './format';
+import {FORMAT, isTime, MANIFEST_NAME, readFields, VERSION} from './format';
 import {inBatches} from './progress';
 import * as refusals from './refusals';
-import {assertInside, isTime, readFields, refuse} from './rules';
+
+const {assertInside, refuse} = refusals;
 
 // No release has stored an address with no host, a space or a control character.
 const ADDRESS = /^https?:\/\/(?![/\\?#])[!-~\x80-\uffff]+$/;

@@ -2,6 +2,7 @@ import {formatBytes} from '../../utils/format';
 import {quoted} from '../../utils/isolate';
 import {Problem} from '../../utils/problem';
 
+const OUTSIDE = /^[\\/]|^[a-z]:|(^|[\\/])\.\.([\\/]|$)/i;
 const LONGEST_SHOWN_PATH = 80;
 
 const refusal = (message, cause) => new Problem('refused', message, {cause});
@@ -32,12 +33,12 @@ export const fromNewerVersion = () =>
     'This backup was made by a newer version of the app. Update the app to restore it.',
   );
 
-export const outsideFolder = path =>
-  refusal(
-    `This file names a path outside its own folder: ${quoted(
-      path.slice(0, LONGEST_SHOWN_PATH),
-    )}.`,
-  );
+export function assertInside(path) {
+  if (OUTSIDE.test(path)) {
+    const shown = quoted(path.slice(0, LONGEST_SHOWN_PATH));
+    throw refusal(`This file names a path outside its own folder: ${shown}.`);
+  }
+}
 
 export const unknownCompression = cause =>
   refusal(
@@ -58,6 +59,13 @@ export const padded = () =>
 
 export const damaged = (fault, cause) =>
   refusal(`This backup is damaged: ${fault}.`, cause);
+
+/** `place` names the record, and `fault` is a sentence about it, if any. */
+export function refuse(place, fault) {
+  if (fault) {
+    throw damaged(`${place} is refused. ${fault}`);
+  }
+}
 
 export const unreadableManifest = cause =>
   damaged('its list of items cannot be read', cause);

@@ -59,7 +59,10 @@ export async function planRestore(backup, isUnreadable, progress) {
       setsAside,
       isReadable: !isUnreadable,
       settings,
-      categories: filing.categories.map(({name}) => ({title: name})),
+      categories: filing.categories.map(({name}) => ({
+        title: name,
+        isCategory: true,
+      })),
       absent: lists.absent.map(describe),
       later: lists.later.map(describe),
       earlier: lists.earlier.map(describe),

@@ -18,11 +18,7 @@ const HEADINGS = {
 
 /** Each list that is not empty, as `{list, count}` and then its entries. */
 function rowsOf(offer) {
-  const categories = offer.categories.map(each => ({
-    ...each,
-    isCategory: true,
-  }));
-  const lists = {...offer, absent: [...offer.absent, ...categories]};
+  const lists = {...offer, absent: [...offer.absent, ...offer.categories]};
   const [lost, ...others] = Object.keys(HEADINGS);
   // The shortest first, so that a long list hides no switch.
   others.sort((a, b) => lists[a].length - lists[b].length);
