@@ -91,7 +91,7 @@ test('at 320 px, 14 changed items scroll between the date and the buttons', asyn
   await app.byId('restore-confirm').tap({trial: true});
   assert.equal(await isInView(last), false);
   for (let swipes = 0; swipes < 3; swipes++) {
-    await app.fingers.slide(line([160, 440], [160, 180]));
+    await app.fingers.swipe(line([160, 420], [160, 180]));
   }
   for (const shown of [
     date,
@@ -101,6 +101,8 @@ test('at 320 px, 14 changed items scroll between the date and the buttons', asyn
   ]) {
     assert.ok(await isInView(shown));
   }
+  const topOf = async locator => (await locator.boundingBox()).y;
+  assert.ok((await topOf(last)) < (await topOf(app.byId('restore-confirm'))));
 });
 
 test('zeros inside an image are repaired, and never taken from a backup', async t => {

@@ -95,7 +95,10 @@ export default function RestoreLists({offer, note, choice, onChoose}) {
 }
 
 const styles = StyleSheet.create({
-  lists: {borderBottomWidth: StyleSheet.hairlineWidth},
+  lists: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   heading: {marginTop: 8, paddingHorizontal: SIZES.gutter, paddingVertical: 6},
   entry: {paddingHorizontal: SIZES.gutter, paddingVertical: 6},
 });
