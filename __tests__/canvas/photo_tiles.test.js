@@ -1,7 +1,8 @@
 import {Skia} from '@shopify/react-native-skia';
 import fc from 'fast-check';
 import * as photoTiles from '../../src/canvas/photo/tiles';
-import {drawArea, placed, render, sizeOf} from '../../src/canvas/skia/raster';
+import {drawCoveredArea} from '../../src/canvas/output/covered';
+import {placed, render, sizeOf} from '../../src/canvas/skia/raster';
 import {contains, inflate} from '../../src/canvas/geometry/rect';
 import {overviewOf, tilesOf} from '../../src/canvas/photo/tile_grid';
 import {fill} from '../editor/pages';
@@ -26,7 +27,9 @@ function paint({x, y, scale}, draw) {
 
 function show(source, sourceId = 1) {
   const cut = piece =>
-    render(Skia, piece, canvas => drawArea(canvas, placed(source), piece));
+    render(Skia, piece, canvas =>
+      drawCoveredArea(Skia, canvas, placed(source), [], piece),
+    );
   const piece = overviewOf(sizeOf(source));
   const overview = {...piece, image: cut(piece)};
   const photo = {sourceId, ...sizeOf(source), overview};

@@ -196,7 +196,7 @@ test('a tile has only the spans that can touch it', () => {
   expect(cubicTo).toHaveBeenCalledTimes(4);
 });
 
-test('no frame uploads more than four tiles, also for a grid out of sight', () => {
+test('no frame uploads more than its share, also for a grid out of sight', () => {
   const canvas = openBlotted(0, {density: 3});
   const seen = new Set([canvas.source]);
   let most = 0;

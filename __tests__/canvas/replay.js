@@ -6,6 +6,7 @@ import {applySnapshot, getSnapshot} from 'mobx-state-tree';
 import {Dimensions} from 'react-native';
 import {useManualGesture} from 'react-native-gesture-handler';
 import {rectOf} from '../../src/canvas/geometry/rect';
+import {fitsInFrame} from '../../src/canvas/skia/uploads';
 import {zoomBy} from '../../src/canvas/touch/fingers';
 import PhotoCanvas from '../../src/components/canvas/photo_canvas';
 import useWheel from '../../src/components/canvas/use_wheel';
@@ -48,6 +49,20 @@ global.requestAnimationFrame = callback =>
   frameRequests.add(callback) && callback;
 global.cancelAnimationFrame = callback => frameRequests.delete(callback);
 
+const timers = new Set();
+
+/** Runs `work` with the UI thread's timers, which go by the clock. */
+function withUiTimers(work) {
+  const real = {setTimeout, clearTimeout};
+  global.setTimeout = (callback, ms) => {
+    const timer = {callback, at: clock.now + ms};
+    return timers.add(timer) && timer;
+  };
+  global.clearTimeout = timer => timers.delete(timer);
+  work();
+  Object.assign(global, real);
+}
+
 export const line = ([x0, y0], [x1, y1], steps = 8) =>
   Array.from({length: steps + 1}, (_, step) => [
     x0 + ((x1 - x0) * step) / steps,
@@ -83,6 +98,7 @@ export function openCanvas({
     act(() => Dimensions.set({window}));
   }
   jsThreadQueue.length = 0;
+  timers.clear();
   inkThread.reset();
   const markup = setup ? undefined : Markup.create({bounds: rectOf(photo)});
   const actions = [];
@@ -153,10 +169,7 @@ export function openCanvas({
     },
 
     zoomBy(focus, factor) {
-      changeScene((scene, now) => {
-        'worklet';
-        zoomBy(scene, focus, factor, now);
-      });
+      changeScene(zoomBy, [focus, factor]);
       runStore();
     },
 
@@ -171,13 +184,16 @@ export function openCanvas({
      */
     frame() {
       const {answered} = inkThread;
+      const wasUploading = !fitsInFrame(canvas.scene.uploads);
+      [...timers]
+        .filter(timer => timer.at <= clock.now && timers.delete(timer))
+        .forEach(({callback}) => callback());
       const due = [...frameRequests];
       frameRequests.clear();
-      due.forEach(callback => callback());
+      withUiTimers(() => due.forEach(callback => callback()));
       runStore();
       const isDue = frameRequests.size > 0;
-      const isRepainting =
-        inkThread.answered > answered || canvas.scene.uploads.length > 0;
+      const isRepainting = inkThread.answered > answered || wasUploading;
       return isDue && isRepainting && !inkThread.isSlow
         ? canvas.frame()
         : isDue;

@@ -5,7 +5,7 @@ import {act, fireEvent, renderHook} from '@testing-library/react-native';
 import {photoOf} from '../support/photos';
 import {countDifferences, isRed, makeImage, pixelsOf} from '../support/pixels';
 import {toUi} from '../support/ui_runtime';
-import {line, openCanvas} from './replay';
+import {clock, line, openCanvas} from './replay';
 
 // After the replay, which puts the thread fakes in place.
 const {useTapGesture} = require('react-native-gesture-handler');
@@ -34,6 +34,7 @@ test('warming the shaders up shows nothing, and ends within half a second', () =
   const photo = pixelsOf(makeImage(size.width, size.height));
   for (let frame = 0; frame < 30; frame++) {
     expect(countDifferences(canvas.look(), photo, 0)).toBe(0);
+    clock.now += 16;
   }
   expect(canvas.scene.ink.warmedUp).toBeGreaterThan(10);
   expect(canvas.frame()).toBe(false);
@@ -59,6 +60,15 @@ test('the canvas has its test id once it shows, and then asks for no frames', ()
   expect(canvas.tree.queryByTestId('canvas')).toBeNull();
   expect(canvas.frame()).toBe(false);
   expect(canvas.tree.getByTestId('canvas')).toBeTruthy();
+});
+
+test('a finger that rests asks for no frames until its hold is due', () => {
+  const canvas = openCanvas();
+  canvas.down([100, 10]);
+  line([100, 10], [103, 390]).forEach(point => canvas.move(point));
+  expect(canvas.frame()).toBe(false);
+  canvas.wait(600);
+  expect(canvas.actions).toEqual([{tidied: true}]);
 });
 
 test('a stroke reaches the store once, as it lifts', () => {
@@ -100,9 +110,9 @@ test('closing frees every surface, snapshot, path and picture', () => {
       return made;
     });
   }
+  track(Skia.PathBuilder, 'Make', made => track(made, 'detach'));
   const canvas = openCanvas();
   track(Skia.Surface, 'Make', made => track(made, 'makeImageSnapshot'));
-  track(Skia.PathBuilder, 'Make', made => track(made, 'detach'));
   for (const tool of ['pen', 'highlighter']) {
     canvas.pickUp(tool);
     canvas.swipe(upright(100));

@@ -1,5 +1,4 @@
-import {rectOf} from '../../canvas/geometry/rect';
-import {bandsOf} from '../../canvas/photo/tile_grid';
+import {intersection, rectOf} from '../../canvas/geometry/rect';
 import {stopIfCancelled} from '../../utils/cancelling';
 import {damagedImage} from '../../utils/import_problems';
 import {isLasting} from '../../utils/open_failure';
@@ -13,6 +12,23 @@ const MAX_DECODED_PARTS = 3;
 /** Runs the background's tasks one at a time, in order. */
 export const enqueue = createQueue();
 let lastId = 0;
+
+/**
+ * A piece of a page as bands of whole rows, one for each of the `parts` that it
+ * shows: {part, top, piece}. Every row is in one band, so no seam can open.
+ */
+export function bandsOf(piece, parts) {
+  const {area, height} = piece;
+  const rowAt = y => Math.round(((y - area.y) * height) / area.h);
+  return parts
+    .map(part => {
+      const shown = intersection(area, part.area);
+      const top = Math.max(0, rowAt(part.area.y));
+      const bottom = Math.min(height, rowAt(part.area.y + part.area.h));
+      return {part, top, piece: {...piece, area: shown, height: bottom - top}};
+    })
+    .filter(band => band.piece.height > 0);
+}
 
 /**
  * A page's pixels, on the background thread. Each of its `parts` is

@@ -82,15 +82,21 @@ export const union = (a, b) =>
 export const sameRect = (a, b) =>
   a.x === b.x && a.y === b.y && a.w === b.w && a.h === b.h;
 
-/** Squares, each `step` past the last, that cover `rect` and are cut to it. */
-export function tilesOver(rect, side, step) {
-  const tiles = [];
-  for (let y = rect.y; y < rect.y + rect.h; y += step) {
-    for (let x = rect.x; x < rect.x + rect.w; x += step) {
-      tiles.push(intersection({x, y, w: side, h: side}, rect));
-    }
-  }
-  return tiles;
+function evenEdges(start, length, most) {
+  const count = Math.ceil(length / most);
+  return Array.from({length: count + 1}, (_, index) =>
+    Math.round(start + (index * length) / count),
+  );
+}
+
+/** A rect of whole px, in the fewest even parts whose sides are at most `side`. */
+export function splitEvenly({x, y, w, h}, side) {
+  const [xs, ys] = [evenEdges(x, w, side), evenEdges(y, h, side)];
+  return ys
+    .slice(1)
+    .flatMap((bottom, row) =>
+      xs.slice(1).map((right, at) => fromEdges(xs[at], ys[row], right, bottom)),
+    );
 }
 
 export const toSkiaRect = ({x, y, w, h}) => ({x, y, width: w, height: h});

@@ -2,7 +2,7 @@
 
 import {contains, inflate, overlaps, union} from '../geometry/rect';
 import {boundsAround} from '../marks/kinds';
-import {DIRECT, isKept, LEAVING, marksNear, WAITING} from './ink';
+import {isKept, marksNear} from './ink';
 import {dropStopgap} from './stopgap';
 
 // What frames draw themselves until the tiles catch up, so that a change shows
@@ -22,7 +22,7 @@ const BLUR_PX = 3;
 const isOlder = ({newest}, {mark, isCached}) =>
   isCached && mark.id < newest?.mark.id;
 
-const differsFromTiles = ({state}) => state >= LEAVING && state <= DIRECT;
+const differsFromTiles = ({state}) => state !== 'tiled' && state !== 'gone';
 
 function cutoutAround({grids, leastWidth}, entries) {
   const scale = Math.min(...grids.map(({view}) => view.scale));
@@ -35,7 +35,7 @@ export function piecesIn(scene, cutout, most = Infinity) {
   const isNear = ({bounds}) => overlaps(bounds, near);
   const pieces = [];
   for (const entry of marksNear(scene, near)) {
-    if (entry.state !== WAITING && isOlder(scene.ink, entry)) {
+    if (entry.state !== 'waiting' && isOlder(scene.ink, entry)) {
       pieces.push(...entry.pieces.filter(isNear));
     }
     if (pieces.length > most) {
@@ -67,25 +67,25 @@ const setStates = (entries, state) =>
 
 function tryOnTop(ink, entries) {
   const count = ink.direct
-    .filter(({state, isCached}) => state === DIRECT && isCached)
+    .filter(({state, isCached}) => state === 'direct' && isCached)
     .concat(entries)
     .reduce(
       (sum, {pieces, stopgap}) => sum + pieces.length - (stopgap?.count ?? 0),
       0,
     );
-  setStates(entries, count <= MOST_PIECES ? DIRECT : WAITING);
+  setStates(entries, count <= MOST_PIECES ? 'direct' : 'waiting');
 }
 
 function tryCutout(scene, entries) {
   const {ink} = scene;
   const around = cutoutAround(ink, entries);
   const cutout = union(ink.cutout ?? around, around);
-  const returning = entries.filter(({state}) => state === WAITING);
-  setStates(returning, DIRECT);
+  const returning = entries.filter(({state}) => state === 'waiting');
+  setStates(returning, 'direct');
   if (piecesIn(scene, cutout, MOST_PIECES)) {
     ink.cutout = cutout;
   } else {
-    setStates(returning, WAITING);
+    setStates(returning, 'waiting');
   }
 }
 
@@ -113,23 +113,23 @@ function planToggled(scene, toggled) {
   for (const entry of toggled.filter(differsFromTiles)) {
     if (isOlder(ink, entry)) {
       older.push(entry);
-    } else if (entry.state === WAITING) {
+    } else if (entry.state === 'waiting') {
       (entry.isCached ? onTop : uncached).push(entry);
     }
   }
-  setStates(uncached, DIRECT);
+  setStates(uncached, 'direct');
   tryOnTop(ink, onTop);
   if (older.length > 0) {
     tryCutout(scene, older);
   }
-  ink.direct.push(...toggled.filter(({state}) => state === DIRECT));
+  ink.direct.push(...toggled.filter(({state}) => state === 'direct'));
   ink.direct.sort((a, b) => a.mark.id - b.mark.id);
 }
 
 /** Call before a paint. */
 export function planDirect(scene) {
   const {ink} = scene;
-  const isDirect = ({state}) => state === DIRECT;
+  const isDirect = ({state}) => state === 'direct';
   ink.direct.forEach(entry => isDirect(entry) || dropStopgap(scene, entry));
   ink.direct = ink.direct.filter(isDirect);
   if (ink.toggled.size > 0) {

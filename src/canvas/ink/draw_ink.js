@@ -7,7 +7,6 @@ import {layInk} from '../marks/paint';
 import {clipOut, clipTo, drawImage} from '../skia/drawing';
 import {marksOnTop, piecesIn} from './direct';
 import {gridsFor} from './grids';
-import {TILED} from './ink';
 import {FRINGE_PX} from './paint_tile';
 
 /** Draws those of the grids' images that `isDue` picks, within `part`. */
@@ -54,7 +53,7 @@ function drawLayer(canvas, {ink, brush}, contents, part) {
   } else {
     drawImages(grids, false);
   }
-  if (ink.newest?.state === TILED) {
+  if (ink.newest?.state === 'tiled') {
     drawImages(grids, true);
   }
   for (const mark of onTop) {

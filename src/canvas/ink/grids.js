@@ -5,7 +5,7 @@ import {
   inflate,
   overlaps,
   roundOut,
-  tilesOver,
+  splitEvenly,
 } from '../geometry/rect';
 import {rectToImage, rectToScreen, sameView} from '../geometry/viewport';
 import {discardImage} from '../skia/uploads';
@@ -17,7 +17,8 @@ import {pixelsUnder} from './paint_tile';
 // crop widens. A grid shows once it is complete, and the ones that it replaces
 // stay until then.
 
-const TILE_SIDE_PX = 512;
+// Two span most phones. Ink that crosses an edge is drawn twice.
+const TILE_SIDE_PX = 590;
 const MAX_SIDE_PX = 4096;
 
 /** Has the tiles under a part of the image repainted. */
@@ -40,7 +41,7 @@ export function createGrid(ink, view, part) {
     isReady: false,
     isWanted: true,
   };
-  grid.tiles = tilesOver(region, TILE_SIDE_PX, TILE_SIDE_PX).map(rect => ({
+  grid.tiles = splitEvenly(region, TILE_SIDE_PX).map(rect => ({
     grid,
     rect,
     /** The latest images, which may not be shown yet. */

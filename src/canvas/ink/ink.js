@@ -8,28 +8,23 @@ import {dropStopgap} from './stopgap';
 // The UI thread's copy of the marks, which tools and the store change. Nothing
 // here paints: a change is noted, and repaint.js has the background paint it.
 //
-// Each mark has an entry, whose `state` says how it stands with the tiles on show.
-
-/** Undone or erased, and the tiles lack it. */
-export const GONE = 0;
-/** Undone or erased, but the tiles still have it. */
-export const LEAVING = 1;
-/** The tiles lack it, and it is too much for frames to draw. */
-export const WAITING = 2;
-/** The tiles lack it, and frames draw it: see direct.js. */
-export const DIRECT = 3;
-/** The tiles have it. */
-export const TILED = 4;
+// Each mark has an entry, whose `state` says how it stands with the tiles on show:
+//
+// - tiled: the tiles have it.
+// - direct: the tiles lack it, and frames draw it. See direct.js.
+// - waiting: the tiles lack it, and it is too much for frames to draw.
+// - leaving: it was undone or erased, but the tiles still have it.
+// - gone: it was undone or erased, and the tiles lack it.
 
 const AFTER_TOGGLE = {
-  [GONE]: WAITING,
-  [LEAVING]: TILED,
-  [WAITING]: GONE,
-  [DIRECT]: GONE,
-  [TILED]: LEAVING,
+  tiled: 'leaving',
+  direct: 'gone',
+  waiting: 'gone',
+  leaving: 'tiled',
+  gone: 'waiting',
 };
 
-export const isKept = ({state}) => state >= WAITING;
+export const isKept = ({state}) => state !== 'gone' && state !== 'leaving';
 
 /** `nextId` is above that of any mark that the store may pass on. */
 export const createInk = nextId => ({
@@ -65,7 +60,7 @@ export const createInk = nextId => ({
 export function setState(ink, entry, state) {
   const {mark} = entry;
   entry.state = state;
-  if (state === (ink.told.isKept[mark.id] ? TILED : GONE)) {
+  if (state === (ink.told.isKept[mark.id] ? 'tiled' : 'gone')) {
     ink.changed.delete(entry);
   } else if (entry.isCached) {
     ink.changed.add(entry);
@@ -95,10 +90,13 @@ function setKept(scene, id, wanted) {
   }
 }
 
-/** Follows the store. `added` and `removed` are ids, and `unknown` whole marks. */
-export function changeInk(scene, {unknown, added, removed}) {
+/** Takes in a mark that was drawn before this scene opened. */
+export const learnMark = ({ink}, mark) =>
+  addEntry(ink, {mark, pieces: piecesOf(mark)}, 'gone');
+
+/** Follows the store. `added` and `removed` are ids. */
+export function changeInk(scene, {added, removed}) {
   const {ink} = scene;
-  unknown.forEach(mark => addEntry(ink, {mark, pieces: piecesOf(mark)}, GONE));
   const follow = (id, isInStore) =>
     ink.underEraser.has(id)
       ? ink.underEraser.set(id, isInStore)
@@ -150,7 +148,7 @@ export function setTip({ink}, pieces) {
 
 /** Ends the live mark without its tip, and tells the store of it. */
 export function keepMark({ink, outbox}) {
-  ink.direct.push(addEntry(ink, ink.live, DIRECT));
+  ink.direct.push(addEntry(ink, ink.live, 'direct'));
   outbox.push({mark: ink.live.mark});
   ink.live = null;
   ink.tip = [];
@@ -162,13 +160,14 @@ export function marksNear({ink: {entries}}, {x, y, w, h}) {
   const near = [];
   // With no JIT, a call for each of thousands of marks would take much of a frame.
   for (let at = 0; at < entries.length; at++) {
-    const bounds = entries[at]?.state >= WAITING && entries[at].bounds;
+    const bounds = entries[at]?.bounds;
     if (
       bounds &&
       bounds.y < bottom &&
       bounds.x < right &&
       y < bounds.y + bounds.h &&
-      x < bounds.x + bounds.w
+      x < bounds.x + bounds.w &&
+      isKept(entries[at])
     ) {
       near.push(entries[at]);
     }

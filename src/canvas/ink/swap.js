@@ -3,7 +3,7 @@
 import {fitsInFrame} from '../skia/uploads';
 import {shrinkCutout} from './direct';
 import {dropGrids, showPainted} from './grids';
-import {GONE, isKept, LEAVING, setState, TILED, WAITING} from './ink';
+import {isKept, setState} from './ink';
 
 // Puts what the background has painted on show. All of an update is swapped in
 // within one frame, so every tile of every grid always shows the same marks.
@@ -15,11 +15,11 @@ import {GONE, isKept, LEAVING, setState, TILED, WAITING} from './ink';
 function isOutdated({changed, told, newest}) {
   // The newest mark has images of its own, which frames leave out once it goes.
   const isOffScreen = entry =>
-    entry.state === GONE || (entry.state === LEAVING && entry === newest);
+    entry.state === 'gone' || (entry.state === 'leaving' && entry === newest);
   return Array.from(changed).some(entry =>
     told.isKept[entry.mark.id]
       ? isOffScreen(entry) && entry !== told.newest
-      : entry.state === TILED,
+      : entry.state === 'tiled',
   );
 }
 
@@ -29,16 +29,18 @@ function swapInUpdate(scene) {
     .filter(({isReady}) => isReady)
     .forEach(grid => showPainted(scene, grid));
   ink.changed.forEach(entry => {
+    // The newest mark left the screen as it was undone, so that needs no paint.
+    const isUnseen = entry.state === 'leaving' && entry === ink.newest;
+    scene.needsPaint = scene.needsPaint || !isUnseen;
     if (ink.told.isKept[entry.mark.id]) {
-      setState(ink, entry, isKept(entry) ? TILED : LEAVING);
+      setState(ink, entry, isKept(entry) ? 'tiled' : 'leaving');
     } else if (!isKept(entry)) {
-      setState(ink, entry, GONE);
+      setState(ink, entry, 'gone');
     }
   });
   ink.newest = ink.told.newest;
   ink.job = null;
   shrinkCutout(ink);
-  scene.needsPaint = true;
 }
 
 function swapInNewGrids(scene) {
@@ -72,4 +74,4 @@ export function swapInk(scene) {
 
 /** Whether no mark is still waiting to be seen. */
 export const isInkShown = ({ink}) =>
-  Array.from(ink.changed).every(({state}) => state !== WAITING);
+  Array.from(ink.changed).every(({state}) => state !== 'waiting');

@@ -49,16 +49,15 @@ function mirror(handle, chord) {
 }
 
 /** Adds the two control points and the end of a span to `curve`. */
-function addSpan(curve, points, index) {
+function addSpan(curve, points, index, before, chord, after) {
   const x = points[2 * index];
   const y = points[2 * index + 1];
-  const chord = chordAt(points, index);
   if (!chord) {
     curve.push(x, y, x, y, x, y);
     return;
   }
-  const leaving = handleOf(chord, chordAt(points, index - 1));
-  const arriving = handleOf(chord, chordAt(points, index + 1));
+  const leaving = handleOf(chord, before);
+  const arriving = handleOf(chord, after);
   const out = leaving ?? mirror(arriving, chord);
   const back = arriving ?? mirror(leaving, chord);
   const endX = points[2 * index + 2];
@@ -73,10 +72,12 @@ export function hullOf(pairs, from, to) {
   let right = -Infinity;
   let bottom = -Infinity;
   for (let at = from; at < to; at += 2) {
-    left = Math.min(left, pairs[at]);
-    right = Math.max(right, pairs[at]);
-    top = Math.min(top, pairs[at + 1]);
-    bottom = Math.max(bottom, pairs[at + 1]);
+    const x = pairs[at];
+    const y = pairs[at + 1];
+    left = x < left ? x : left;
+    right = x > right ? x : right;
+    top = y < top ? y : top;
+    bottom = y > bottom ? y : bottom;
   }
   return fromEdges(left, top, right, bottom);
 }
@@ -114,9 +115,15 @@ export function nextSpanNear(curve, from, {x, y, w, h}, gap) {
 
 /** Spans `first` up to `end`. `curve` is a start, then six numbers a span. */
 export function pieceOf(stroke, first, end) {
-  const curve = stroke.points.slice(2 * first, 2 * first + 2);
+  const {points} = stroke;
+  const curve = points.slice(2 * first, 2 * first + 2);
+  let before = chordAt(points, first - 1);
+  let chord = chordAt(points, first);
   for (let index = first; index < end; index++) {
-    addSpan(curve, stroke.points, index);
+    const after = chordAt(points, index + 1);
+    addSpan(curve, points, index, before, chord, after);
+    before = chord;
+    chord = after;
   }
   const bounds = inflate(hullOf(curve, 0, curve.length), stroke.width / 2);
   return {mark: stroke, curve, bounds};

@@ -30,10 +30,17 @@ export function makeBrush(Skia) {
   paint.setStyle(PaintStyle.Stroke);
   paint.setStrokeCap(StrokeCap.Round);
   paint.setStrokeJoin(StrokeJoin.Round);
-  return {Skia, paint, fill: Skia.Paint(), tint: makeTint(Skia)};
+  return {
+    Skia,
+    paint,
+    fill: Skia.Paint(),
+    builder: Skia.PathBuilder.Make(),
+    tint: makeTint(Skia),
+  };
 }
 
-export function releaseBrush({paint, fill, tint}) {
+export function releaseBrush({paint, fill, builder, tint}) {
+  builder.dispose();
   fill.dispose();
   paint.dispose();
   releaseTint(tint);

@@ -8,12 +8,11 @@ import {isHit} from './hit';
 const SPOT_COUNT = 32;
 
 /** The spans of a curve within `gap` of a rect, or null if there are none. */
-function buildPath(Skia, curve, rect, gap) {
+function buildPath(builder, curve, rect, gap) {
   let at = rect ? nextSpanNear(curve, 0, rect, gap) : 0;
   if (at < 0) {
     return null;
   }
-  const builder = Skia.PathBuilder.Make();
   for (let end = -1; at >= 0 && at < curve.length - 2;) {
     if (at !== end) {
       builder.moveTo(curve[at], curve[at + 1]);
@@ -29,14 +28,12 @@ function buildPath(Skia, curve, rect, gap) {
     end = at + 6;
     at = rect ? nextSpanNear(curve, end, rect, gap) : end;
   }
-  const path = builder.detach();
-  builder.dispose();
-  return path;
+  return builder.detach();
 }
 
-function draw(canvas, piece, {Skia, paint}, leastWidth, within) {
+function draw(canvas, piece, {Skia, paint, builder}, leastWidth, within) {
   const {color, width, clip} = piece.mark;
-  const path = buildPath(Skia, piece.curve, within, width / 2);
+  const path = buildPath(builder, piece.curve, within, width / 2);
   if (!path) {
     return;
   }

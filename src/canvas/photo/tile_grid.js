@@ -1,6 +1,12 @@
 'worklet';
 
-import {fromEdges, inflate, intersection, rectOf} from '../geometry/rect';
+import {
+  fromEdges,
+  inflate,
+  intersection,
+  rectOf,
+  splitEvenly,
+} from '../geometry/rect';
 
 // A photo is shown at full size, a half, a quarter and so on. A piece of such a
 // level is {area, width, height, scale}: that area of the photo, in that many px.
@@ -31,13 +37,6 @@ export function overviewOf(size) {
   return {area: rectOf(size), ...sizeAt(size, scale), scale};
 }
 
-function evenEdges(length) {
-  const count = Math.ceil(length / TILE_SIDE_PX);
-  return Array.from({length: count + 1}, (_, index) =>
-    Math.round((index * length) / count),
-  );
-}
-
 /**
  * A level in pieces, each with a `key` and the `rect` that it shows. Its area
  * is a pixel larger all round, so that filtering leaves no seam.
@@ -51,37 +50,16 @@ export function tilesOf(photo, scale) {
       ((x + w) * photo.width) / level.width,
       ((y + h) * photo.height) / level.height,
     );
-  const [xs, ys] = [evenEdges(level.width), evenEdges(level.height)];
-  return ys.slice(1).flatMap((bottom, row) =>
-    xs.slice(1).map((right, column) => {
-      const shown = fromEdges(xs[column], ys[row], right, bottom);
-      const held = intersection(inflate(shown, 1), rectOf(level));
-      return {
-        key: [photo.sourceId, scale, row, column].join(),
-        sourceId: photo.sourceId,
-        rect: toPhoto(shown),
-        area: toPhoto(held),
-        width: held.w,
-        height: held.h,
-        scale,
-      };
-    }),
-  );
-}
-
-/**
- * A piece of a page as bands of whole rows, one for each of the `parts` that it
- * shows: {part, top, piece}. Every row is in one band, so no seam can open.
- */
-export function bandsOf(piece, parts) {
-  const {area, height} = piece;
-  const rowAt = y => Math.round(((y - area.y) * height) / area.h);
-  return parts
-    .map(part => {
-      const shown = intersection(area, part.area);
-      const top = Math.max(0, rowAt(part.area.y));
-      const bottom = Math.min(height, rowAt(part.area.y + part.area.h));
-      return {part, top, piece: {...piece, area: shown, height: bottom - top}};
-    })
-    .filter(band => band.piece.height > 0);
+  return splitEvenly(rectOf(level), TILE_SIDE_PX).map((shown, index) => {
+    const held = intersection(inflate(shown, 1), rectOf(level));
+    return {
+      key: [photo.sourceId, scale, index].join(),
+      sourceId: photo.sourceId,
+      rect: toPhoto(shown),
+      area: toPhoto(held),
+      width: held.w,
+      height: held.h,
+      scale,
+    };
+  });
 }

@@ -64,10 +64,7 @@ function keepOnly(held, wanted, uploads) {
 
 function nearestOf(tiles, visible) {
   const away = ({rect}) => distance(centreOf(rect), centreOf(visible));
-  return tiles.reduce(
-    (nearest, tile) => (nearest && away(nearest) < away(tile) ? nearest : tile),
-    null,
-  );
+  return tiles.sort((a, b) => away(a) - away(b))[0] ?? null;
 }
 
 function drawPiece(canvas, {image, area, width, height, rect}, mipmaps) {

@@ -11,7 +11,7 @@ import {savedScale} from '../output/sizes';
 import {fitsInFrame} from '../skia/uploads';
 import {TOOLS} from '../tools/tools';
 import {announceRest} from '../touch/gesture';
-import {glideOn} from '../touch/glide';
+import {glideOn, hasCome} from '../touch/glide';
 import {reportLoneTap} from '../touch/taps';
 import {endSlide} from './pages';
 import {visiblePart} from './scene';
@@ -20,8 +20,9 @@ import {takeDueSteps} from './steps';
 // Fingers that stay this still get a sharp picture before they lift.
 const REST_MS = 200;
 
-const isAtRest = ({glide, gesture, movedAt}, now) =>
-  !glide && (!gesture || now - movedAt >= REST_MS);
+const isAtRest = (scene, now) =>
+  !scene.glide &&
+  (!scene.gesture || hasCome(scene, scene.movedAt + REST_MS, now));
 
 function sharpen(scene) {
   const {ink, photo, limits, screen, density} = scene;
@@ -53,13 +54,12 @@ function followMotion(scene, now) {
   const action = gesture?.action;
   const isHolding =
     action && TOOLS[action.tool].hold?.(scene, action.state, now);
-  return Boolean(
-    isHolding || scene.glide || scene.lastTap || scene.steps.length > 0,
-  );
+  return Boolean(isHolding || scene.glide || scene.steps.length > 0);
 }
 
-/** Moves time on. Returns whether it should be called again next frame. */
+/** Moves time on. Returns whether it needs the very next frame. */
 export function advance(scene, now) {
+  scene.wakesAt = Infinity;
   const isMoving = followMotion(scene, now);
   if (!scene.isSharp && isAtRest(scene, now)) {
     sharpen(scene);
@@ -69,5 +69,5 @@ export function advance(scene, now) {
   const isExtending = extendStopgap(scene);
   const isUploading = !fitsInFrame(scene.uploads);
   scene.needsPaint = scene.needsPaint || isUploading;
-  return isMoving || !scene.isSharp || isExtending || isUploading;
+  return isMoving || isExtending || isUploading;
 }

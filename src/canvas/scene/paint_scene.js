@@ -11,6 +11,7 @@ import {applyView, clipTo} from '../skia/drawing';
 import {drawUploads} from '../skia/uploads';
 import {outline} from '../tools/outline';
 import {TOOLS} from '../tools/tools';
+import {hasCome} from '../touch/glide';
 import {scrollbarOf} from '../touch/scrollbar';
 import {pageBeside, pageInSight} from './pages';
 import {visiblePart} from './scene';
@@ -26,15 +27,17 @@ const FOUND_WIDTH_PX = 2;
 const FOUND_RADIUS_PX = 3;
 
 // The GPU compiles a shader for each way of drawing when it first meets it,
-// which would stall the first stroke. So as an image opens, each frame draws one
-// sample where it cannot be seen.
+// which would stall the first stroke. So once an image is open, each frame draws
+// one sample where it cannot be seen. That waits until the screen has slid in.
+const WARM_UP_AFTER_MS = 250;
 
 /** A Viewer has no tool, and draws no ink. The photo and the fingers come first. */
 export const needsWarmUp = scene =>
   scene.ink.warmedUp < SAMPLES.length &&
   Boolean(scene.tool) &&
   !scene.gesture &&
-  isPhotoSharp(scene);
+  isPhotoSharp(scene) &&
+  hasCome(scene, scene.shownAt + WARM_UP_AFTER_MS, Date.now());
 
 /** Draws the next sample, and with the last, the eraser's ring. */
 function drawWarmUp(canvas, {ink, brush}) {

@@ -50,7 +50,10 @@ export const createScene = (photo, nextId, place) => ({
   /** While a page slides sideways, its view with no slide. */
   slidFrom: null,
 
+  shownAt: Infinity,
   movedAt: 0,
+  /** When the next frame is due, if nothing moves before. */
+  wakesAt: Infinity,
   isSharp: false,
   needsPaint: false,
   /** Finished actions, in order, for the store. */

@@ -2,6 +2,7 @@
 
 import {centreOf, contains, inflate, union} from '../geometry/rect';
 import {centreOn, rectToImage, scaleToFit} from '../geometry/viewport';
+import {changeInk, learnMark} from '../ink/ink';
 import {spotsOf} from '../marks/kinds';
 import {glideTo, restingView} from '../touch/glide';
 
@@ -19,10 +20,12 @@ const GLIDE_SHARE = 0.5;
 const CHANGE_SHARE = 0.7;
 
 /** A few image points on a step's ink. Its bounds can be in view with none of it. */
-export function spotsOfStep({added, removed}) {
-  const marks = [...added, ...removed];
-  const stride = Math.ceil(marks.length / MOST_MARKS);
-  return marks.filter((_, index) => index % stride === 0).flatMap(spotsOf);
+function spotsOfStep({ink}, {added, removed}) {
+  const ids = added.concat(removed);
+  const stride = Math.ceil(ids.length / MOST_MARKS);
+  return ids
+    .filter((_, index) => index % stride === 0)
+    .flatMap(id => spotsOf(ink.entries[id].mark));
 }
 
 function isSeen(spots, {area}, view) {
@@ -65,7 +68,7 @@ export function takeDueSteps(scene, now) {
       step.dueAt = now + turn * CHANGE_SHARE;
       step.turnEnds = now + turn;
     } else {
-      steps.shift().change();
+      changeInk(scene, steps.shift().change);
       Object.assign(next ?? {}, {dueAt: step.turnEnds});
     }
   }
@@ -77,22 +80,22 @@ export function aimAgain({steps}) {
   steps.forEach(step => Object.assign(step, {dueAt: 0, turnEnds: 0}));
 }
 
-/** Calls `change` once some of `spots` are in view, after any step before it. */
-export function showStep(scene, spots, change, now) {
+/**
+ * Makes a change of ink.js, after any step before it, and in view if it
+ * `mustBeSeen`. `unknown` are the marks in it that the scene has yet to hear of.
+ */
+export function showStep(scene, change, now) {
+  change.unknown.forEach(mark => learnMark(scene, mark));
+  const spots = change.mustBeSeen ? spotsOfStep(scene, change) : [];
   if (scene.steps.length > 0 || glideToSpots(scene, spots)) {
-    scene.steps.push({
-      spots,
-      change,
-      endsBy: now + TURNS_MS,
-      dueAt: 0,
-      turnEnds: 0,
-    });
+    const endsBy = now + TURNS_MS;
+    scene.steps.push({spots, change, endsBy, dueAt: 0, turnEnds: 0});
   } else {
-    change();
+    changeInk(scene, change);
   }
 }
 
 /** A finger must find the ink as the store has it. */
 export function takeAllSteps(scene) {
-  scene.steps.splice(0).forEach(step => step.change());
+  scene.steps.splice(0).forEach(({change}) => changeInk(scene, change));
 }

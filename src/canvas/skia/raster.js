@@ -53,26 +53,6 @@ export const placed = (image, {x = 0, y = 0} = {}) => ({
   area: {x, y, w: image.width(), h: image.height()},
 });
 
-/** Makes `area` of an image fill a canvas of this size. */
-export function fitTo(canvas, {area, width, height}) {
-  canvas.scale(width / area.w, height / area.h);
-  canvas.translate(-area.x, -area.y);
-}
-
-/** Draws `piece.area` of the source at the piece's size, and leaves the canvas so. */
-export function drawArea(canvas, source, piece) {
-  const {area, scale} = piece;
-  // Down to half size, plain filtering skips no pixel. Mipmaps are made of the
-  // whole source, so they are quicker only for the whole.
-  const isWhole = area.w === source.area.w && area.h === source.area.h;
-  const needsNone = isWhole ? scale > 0.5 : scale >= 0.5;
-  // One mipmap is several times quicker than a blend of two.
-  const mipmaps = needsNone ? MipmapMode.None : MipmapMode.Nearest;
-  fitTo(canvas, piece);
-  const {x, y} = source.area;
-  canvas.drawImageOptions(source.image, x, y, FilterMode.Linear, mipmaps);
-}
-
 export function rotateUpright(Skia, image, orientation) {
   const {width, height} = sizeOf(image);
   const angle = ROTATIONS[orientation] ?? 0;

@@ -6,7 +6,7 @@ import {drawImage} from './drawing';
 // drop that frame. So new images wait in a list, and each frame draws a few of
 // them where they cannot be seen.
 
-// One tile of the photo, or four of ink.
+// One tile of the photo, or three of ink.
 const BYTES_PER_FRAME = 4.3e6;
 
 const uploadOf = image => ({image, bytes: image.width() * image.height() * 4});

@@ -1,6 +1,6 @@
 'worklet';
 
-import {between, contains, inflate, overlaps} from '../geometry/rect';
+import {between, contains, distance, inflate, overlaps} from '../geometry/rect';
 import {toImage} from '../geometry/viewport';
 import {cancelErase, eraseMark, keepErase, marksNear} from '../ink/ink';
 import {isCover, isHit, isTint, layerOf} from '../marks/kinds';
@@ -11,8 +11,10 @@ import {outline} from './outline';
 
 const REACH_PX = 12;
 // For each frame. On heavy ink, the rest waits for the next.
-const BUDGET_MS = 3;
+const BUDGET_MS = 2;
 const MARKS_PER_CHECK = 4;
+// A few waiting moves are tested as one, if that shortens their way by less than this.
+const SHORTCUT_PX = 0.02;
 
 const isUnder = (cover, {mark}, {to}) =>
   isTint(layerOf(mark)) && contains(cover.bounds, to);
@@ -47,8 +49,17 @@ function hold(scene, erasing, now) {
 
 function move(scene, erasing, finger) {
   const {view, limits} = scene;
-  const [from, to] = [erasing.finger, finger].map(at => toImage(view, at));
-  erasing.waiting.push({
+  const {waiting} = erasing;
+  const [via, to] = [erasing.finger, finger].map(at => toImage(view, at));
+  const last = waiting[waiting.length - 1];
+  const goesOn =
+    !erasing.cover &&
+    last?.untested === null &&
+    distance(last.from, to) < 2 * last.reach &&
+    distance(last.from, via) + distance(via, to) - distance(last.from, to) <
+      SHORTCUT_PX / view.scale;
+  const from = goesOn ? waiting.pop().from : via;
+  waiting.push({
     from,
     to,
     box: between(from, to),

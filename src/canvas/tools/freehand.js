@@ -5,6 +5,7 @@ import {toImage} from '../geometry/viewport';
 import {addPiece, clearMark, keepMark, setTip, startMark} from '../ink/ink';
 import {pieceOf, spanCount, SPANS_PER_PIECE} from '../marks/curve';
 import {recogniseShape, sampleStroke} from '../shapes/recognise';
+import {hasCome} from '../touch/glide';
 import {areaInSight} from './in_sight';
 import {addPoint, createSketch, pointsOf, takeShape} from './sketch';
 
@@ -54,7 +55,8 @@ function showShape(scene, drawing, shape) {
 /** Tidying a long stroke is too much for one frame, so it takes three. */
 function hold(scene, drawing, now) {
   const {sketch, rest} = drawing;
-  if (rest.isTimed && now - rest.since >= HOLD_MS) {
+  const isHeld = rest.isTimed && hasCome(scene, rest.since + HOLD_MS, now);
+  if (isHeld) {
     if (!rest.sampled) {
       // The rest of the trace is only how the resting finger trembled.
       const drawn = sketch.trace.points.slice(0, rest.drawn);
@@ -68,7 +70,7 @@ function hold(scene, drawing, now) {
       rest.isTimed = false;
     }
   }
-  return rest.isTimed;
+  return isHeld && rest.isTimed;
 }
 
 function cancel(scene, {stroke}) {

@@ -30,6 +30,12 @@ const differsBy = (factor, a, b) => Math.max(a / b, b / a) > factor;
 export const isZoomedIn = ({limits, view}) =>
   view.scale > limits.oneX * UNZOOMED;
 
+/** Whether `time` has come. If not, the scene asks for a frame then. */
+export function hasCome(scene, time, now) {
+  scene.wakesAt = now < time ? Math.min(scene.wakesAt, time) : scene.wakesAt;
+  return now >= time;
+}
+
 export function moveView(scene, view, now) {
   scene.view = view;
   scene.movedAt = now;

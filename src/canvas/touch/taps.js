@@ -1,7 +1,7 @@
 'worklet';
 
 import {distance} from '../geometry/rect';
-import {toggleZoom} from './glide';
+import {hasCome, toggleZoom} from './glide';
 
 // Taps on a scene that has no tool. With one, they would swallow dots.
 
@@ -18,7 +18,7 @@ export function takeTap(scene, gesture, now) {
   const {focus, startedAt, earlierTap, stoppedFling} = gesture;
   if (
     earlierTap &&
-    startedAt - earlierTap.at <= DOUBLE_TAP_GAP_MS &&
+    startedAt - earlierTap.at < DOUBLE_TAP_GAP_MS &&
     distance(earlierTap, focus) <= DOUBLE_TAP_SLOP_PX
   ) {
     return toggleZoom(scene, focus);
@@ -30,7 +30,7 @@ export function takeTap(scene, gesture, now) {
 /** Tells the store of a tap once no second one can follow it. */
 export function reportLoneTap(scene, now) {
   const tap = scene.lastTap;
-  if (tap && now - tap.at > DOUBLE_TAP_GAP_MS) {
+  if (tap && hasCome(scene, tap.at + DOUBLE_TAP_GAP_MS, now)) {
     scene.lastTap = null;
     if (!tap.stoppedFling) {
       scene.outbox.push({tap: true});

@@ -57,10 +57,7 @@ function LiveCanvas(props) {
     if (layout) {
       const screen = rectOf(layout);
       const origin = {x: layout.x ?? 0, y: layout.y ?? 0};
-      changeScene(scene => {
-        'worklet';
-        configure(scene, {...setup, photo, screen, origin, density});
-      });
+      changeScene(configure, [{...setup, photo, screen, origin, density}]);
     }
   }, [changeScene, setup, photo, layout, density]);
 

@@ -10,6 +10,7 @@ import {takeMovedGaps} from '../../canvas/photo/gaps';
 import {isPhotoSharp, takeTileRequest} from '../../canvas/photo/tiles';
 import {releaseScene} from '../../canvas/scene/scene';
 import {interrupt} from '../../canvas/touch/fingers';
+import {hasCome} from '../../canvas/touch/glide';
 
 // A stage runs a scene on the UI thread. It paints at most once a frame, hands
 // the picture straight to a Skia view, and tells the JS thread what happened.
@@ -56,8 +57,8 @@ export const createStage = (scene, showPicture, onEvent) => ({
   recorder: Skia.PictureRecorder(),
   picture: null,
   frameRequest: null,
+  timer: {id: null, at: Infinity},
   zoomed: {scale: 0, at: 0},
-  isShown: false,
   hasFailed: false,
 });
 
@@ -67,14 +68,14 @@ const tell = (stage, name, detail) =>
 const emptyOutbox = stage =>
   stage.scene.outbox.splice(0).forEach(action => tell(stage, 'action', action));
 
-function present(stage) {
+function present(stage, now) {
   const {scene, recorder, picture: previous} = stage;
   paintScene(recorder.beginRecording(), scene);
   stage.picture = recorder.finishRecordingAsPicture();
   stage.showPicture(stage.picture);
   previous?.dispose();
-  if (!stage.isShown && isPhotoSharp(scene) && isInkShown(scene)) {
-    stage.isShown = true;
+  if (now < scene.shownAt && isPhotoSharp(scene) && isInkShown(scene)) {
+    scene.shownAt = now;
     tell(stage, 'shown');
   }
   const gaps = takeMovedGaps(scene);
@@ -89,7 +90,8 @@ function askForDetail(stage, now) {
   if (Math.abs(zoomed.scale / scale - 1) > ZOOM_STEP) {
     stage.zoomed = {scale, at: now};
   }
-  const isZooming = !scene.isSharp && now - stage.zoomed.at < ZOOM_PAUSE_MS;
+  const isZooming =
+    !scene.isSharp && !hasCome(scene, stage.zoomed.at + ZOOM_PAUSE_MS, now);
   const tile = isZooming ? null : takeTileRequest(scene);
   if (tile) {
     tell(stage, 'tileWanted', tile);
@@ -129,7 +131,7 @@ function guarded(stage, work) {
 function runFrame(stage, now) {
   const wantsAnother = advance(stage.scene, now);
   if (stage.scene.needsPaint || needsWarmUp(stage.scene)) {
-    present(stage);
+    present(stage, now);
   }
   askForDetail(stage, now);
   askForInk(stage);
@@ -137,9 +139,19 @@ function runFrame(stage, now) {
 }
 
 function requestFrame(stage) {
+  const {scene, timer} = stage;
+  function onTime() {
+    timer.at = Infinity;
+    requestFrame(stage);
+  }
   function onFrame() {
     const isDue = !stage.hasFailed && guarded(stage, runFrame);
     stage.frameRequest = isDue ? requestAnimationFrame(onFrame) : null;
+    if (!isDue && !stage.hasFailed && scene.wakesAt < timer.at) {
+      clearTimeout(timer.id);
+      timer.at = scene.wakesAt;
+      timer.id = setTimeout(onTime, timer.at - Date.now());
+    }
   }
   stage.frameRequest = stage.frameRequest ?? requestAnimationFrame(onFrame);
 }
@@ -159,6 +171,7 @@ export function perform(stage, change) {
 
 export function closeStage(stage) {
   cancelAnimationFrame(stage.frameRequest);
+  clearTimeout(stage.timer.id);
   stage.picture?.dispose();
   stage.recorder.dispose();
   releaseScene(stage.scene);

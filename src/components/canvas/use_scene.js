@@ -1,16 +1,20 @@
 import {reaction} from 'mobx';
 import {useEffect, useRef, useState} from 'react';
-import {changeInk} from '../../canvas/ink/ink';
 import {receiveInk} from '../../canvas/ink/repaint';
 import {receiveGap} from '../../canvas/photo/gaps';
 import {receiveTile} from '../../canvas/photo/tiles';
 import {createScene, glideToPlace} from '../../canvas/scene/scene';
-import {showStep, spotsOfStep} from '../../canvas/scene/steps';
+import {showStep} from '../../canvas/scene/steps';
 import {interrupt} from '../../canvas/touch/fingers';
 import {pack, unpack} from './stage';
 import useStage from './use_stage';
 
 const idsOf = marks => marks.map(({id}) => id);
+
+function showPackedStep(scene, step, now) {
+  'worklet';
+  showStep(scene, unpack(step), now);
+}
 
 /**
  * Shows the store's marks in a scene, and returns how to stop. Points cross to
@@ -18,56 +22,17 @@ const idsOf = marks => marks.map(({id}) => id);
  */
 export function followMarkup(markup, firstOwnId, changeScene) {
   const sent = new Set();
-  function follow(step) {
-    const {added, removed, mustBeSeen} = step;
-    const spots = mustBeSeen ? spotsOfStep(step) : [];
+  function follow({added, removed, mustBeSeen}) {
     const unknown = added.filter(
       mark => mark.id < firstOwnId && !sent.has(mark),
     );
     unknown.forEach(mark => sent.add(mark));
-    const change = pack({
-      unknown,
-      added: idsOf(added),
-      removed: idsOf(removed),
-    });
-    changeScene((scene, now) => {
-      'worklet';
-      showStep(scene, spots, () => changeInk(scene, unpack(change)), now);
-    });
+    const ids = {added: idsOf(added), removed: idsOf(removed)};
+    changeScene(showPackedStep, [pack({...ids, unknown, mustBeSeen})]);
   }
   follow({added: markup.marks, removed: []});
   return markup.followHistory(follow);
 }
-
-const deliverInk = (changeScene, results) =>
-  changeScene(
-    scene => {
-      'worklet';
-      receiveInk(scene, results);
-    },
-    () => {
-      'worklet';
-      results.flat().forEach(({image}) => image?.dispose());
-    },
-  );
-
-const deliverTile = (changeScene, tile, image) =>
-  changeScene(
-    scene => {
-      'worklet';
-      receiveTile(scene, tile, image);
-    },
-    () => {
-      'worklet';
-      image?.dispose();
-    },
-  );
-
-const deliverGap = (changeScene, tile, gap) =>
-  changeScene(scene => {
-    'worklet';
-    receiveGap(scene, tile, gap);
-  });
 
 /** Keeps a scene on a stage, and passes news between it and the stores. */
 export default function useScene({
@@ -96,14 +61,17 @@ export default function useScene({
       shown: () => setIsShown(true),
       gapsMoved: setGaps,
       tileWanted: tile =>
-        cutTile(tile, gap => deliverGap(changeScene, tile, gap)).then(
-          image => deliverTile(changeScene, tile, image),
+        cutTile(tile, gap => changeScene(receiveGap, [tile, gap])).then(
+          image => changeScene(receiveTile, [tile, image], [{image}]),
           fail,
         ),
       inkWanted: job =>
         painter.current
           ?.paint(job)
-          .then(results => deliverInk(changeScene, results), fail),
+          .then(
+            results => changeScene(receiveInk, [results], results.flat()),
+            fail,
+          ),
     },
   );
 
@@ -125,14 +93,8 @@ export default function useScene({
   }, [markup, nextId, changeScene]);
 
   useEffect(() => {
-    function glideToAsked() {
-      const {place} = viewpoint;
-      changeScene(scene => {
-        'worklet';
-        glideToPlace(scene, place);
-      });
-    }
-    return reaction(() => viewpoint?.revision, glideToAsked);
+    const glide = () => changeScene(glideToPlace, [viewpoint.place]);
+    return reaction(() => viewpoint?.revision, glide);
   }, [viewpoint, changeScene]);
 
   return {stage, viewId, changeScene, isShown, gaps};

@@ -9,8 +9,8 @@ let nextViewId = 1000000;
  * Keeps a stage on the UI thread for as long as the component is mounted, which
  * paints the Skia view with `viewId`. `makeScene` is a worklet, and only its
  * first value counts. `listeners` hear the stage's events, by name.
- * `changeScene(change, otherwise)` runs a worklet on the scene, or the other
- * if the stage has closed.
+ * `changeScene(change, args, owned)` runs the worklet `change(scene, ...args, now)`,
+ * or if the stage has closed, disposes of each {image} that it would have `owned`.
  */
 export default function useStage(makeScene, listeners) {
   // Only the UI thread reads this, so the stage is never copied.
@@ -44,13 +44,13 @@ export default function useStage(makeScene, listeners) {
   }, [stage, open]);
 
   const changeScene = useCallback(
-    (change, otherwise = null) => {
+    (change, args = [], owned = []) => {
       stage.modify(current => {
         'worklet';
         if (current) {
-          perform(current, change);
+          perform(current, (scene, now) => change(scene, ...args, now));
         } else {
-          otherwise?.();
+          owned.forEach(({image}) => image?.dispose());
         }
         return current;
       });

@@ -12,7 +12,7 @@ export default function useWheel(viewRef, changeScene) {
       const {left, top} = element.getBoundingClientRect();
       const focus = {x: event.clientX - left, y: event.clientY - top};
       const factor = 2 ** (-event.deltaY / WHEEL_PX_PER_DOUBLING);
-      changeScene((scene, now) => zoomBy(scene, focus, factor, now));
+      changeScene(zoomBy, [focus, factor]);
     }
     element.addEventListener('wheel', onWheel, {passive: false});
     return () => element.removeEventListener('wheel', onWheel);
