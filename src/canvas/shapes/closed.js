@@ -24,15 +24,16 @@ const CORNER_PER_ROUNDNESS = 10 * DEGREE;
 // thinner than the least arm is a line that was drawn twice.
 const ARM_SHARE = 0.35;
 const LEAST_ARM_PX = 8;
+// This many points give a loop's area and offsets, and leave time in the frame.
+const MOST_MEASURED = 100;
 
 /** How much more a loop bends at its corners than midway between them. */
-function sharpnessOf(loop, {side, toLocal}) {
-  const points = loop.map(toLocal);
-  const outermost = (right, down) => {
-    const reaches = points.map(({x, y}) => right * x + down * y);
-    return reaches.indexOf(Math.max(...reaches));
-  };
-  const corners = [1, -1].flatMap(x => [outermost(x, 1), outermost(x, -1)]);
+function sharpnessOf(loop, {side, angle}) {
+  const corners = [45 * DEGREE, -45 * DEGREE].flatMap(turn => {
+    const [cos, sin] = [Math.cos(angle + turn), Math.sin(angle + turn)];
+    const reaches = loop.map(({x, y}) => x * cos + y * sin);
+    return [Math.min, Math.max].map(of => reaches.indexOf(of(...reaches)));
+  });
   corners.sort((a, b) => a - b);
   const step = distance(loop[0], loop[1]);
   const arm = Math.round(Math.max(ARM_SHARE * side, LEAST_ARM_PX) / step);
@@ -70,9 +71,11 @@ export function fitClosed(path, legs, isSmall) {
     return null;
   }
   const limit = isSmall ? SMALL_LIMITS : LIMITS;
-  const moments = momentsOf(loop);
-  const box = withOffsets(loop, boxOf(loop, moments));
-  const ellipse = withOffsets(loop, ellipseOf(moments));
+  const stride = Math.ceil(loop.length / MOST_MEASURED);
+  const some = loop.filter((_, at) => at % stride === 0);
+  const moments = momentsOf(some);
+  const box = withOffsets(some, boxOf(loop, moments));
+  const ellipse = withOffsets(some, ellipseOf(moments));
   const roundness = box.mean / ellipse.mean;
   const isBox =
     sharpnessOf(loop, box) >= limit.corner + CORNER_PER_ROUNDNESS * roundness;

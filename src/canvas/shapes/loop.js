@@ -9,7 +9,7 @@ import {axesAt, directionOf, levelledAngle} from './path';
 // Either end may overshoot by this share of the path.
 const MOST_OVERSHOOT = 0.25;
 // Trying this many points at each end finds where they meet nearly enough.
-const TRIES = 20;
+const TRIES = 12;
 // Each px left out counts as this much gap, or a thin loop would close sideways.
 const TRIM_COST = 0.4;
 // An ellipse whose axes differ by less than this share was meant as a circle.
@@ -85,7 +85,8 @@ function spreadAt({centre, xx, yy, xy}, angle) {
 }
 
 export function boxOf(loop, moments) {
-  const {along, across, toLocal, place} = spreadAt(moments, angleOfSides(loop));
+  const angle = angleOfSides(loop);
+  const {along, across, toLocal, place} = spreadAt(moments, angle);
   const [x, y] = [Math.sqrt(3) * along, Math.sqrt(3) * across];
   const corner = (right, down) => place({x: right, y: down});
   const corners = [corner(-x, -y), corner(x, -y), corner(x, y), corner(-x, y)];
@@ -95,7 +96,7 @@ export function boxOf(loop, moments) {
     return Math.max(Math.abs(local.x) - x, Math.abs(local.y) - y);
   };
   const [radius, side] = [Math.sqrt(x * y), 2 * Math.min(x, y)];
-  return {kind: 'box', corners, radius, side, toLocal, offsetOf};
+  return {kind: 'box', corners, radius, side, angle, offsetOf};
 }
 
 export function ellipseOf(moments) {
