@@ -25,7 +25,7 @@ function kindHeld(canvas, {points}) {
   canvas.down(touches[0]);
   touches.forEach(touch => canvas.move(touch));
   clock.now += 500;
-  canvas.wait(48);
+  canvas.wait(100);
   canvas.up(touches.at(-1));
   const isTidied = canvas.actions.some(action => action.tidied);
   const kind = isTidied ? kindOf(canvas.markup.marks.at(-1)) : undefined;

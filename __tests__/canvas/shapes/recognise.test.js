@@ -1,13 +1,11 @@
 /** @jest-environment node */
 import fc from 'fast-check';
-import {
-  recogniseShape,
-  sampleStroke,
-} from '../../../src/canvas/shapes/recognise';
+import {RECOGNISING} from '../../../src/canvas/shapes/recognise';
 import {HARD_SHAPES, OTHERS, pairsOf, roundEnded, SHAPES} from './figures';
 import {curveOf, densely, diceOf, rotated, strokeOf, touchesOf} from './thumb';
 
-const shapeOf = (points, px) => recogniseShape(sampleStroke(points, px));
+const shapeOf = (points, px) =>
+  RECOGNISING.reduce((found, stage) => found && stage(found, px), points);
 
 // The thresholds were tuned on seeds below this one.
 const FIRST_SEED = 100000;

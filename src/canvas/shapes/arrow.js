@@ -32,7 +32,7 @@ const SMALL_BARB = {share: 0.7, angle: 15 * DEGREE};
 const MOST_OPENING = 150 * DEGREE;
 // How far short the return may fall, as a share of the way out.
 const MOST_MISS = 0.6;
-// The length of the shaft or the head, over that of straight lines in its place.
+// The head's length over that of straight lines in its place.
 const MOST_DETOUR = 1.27;
 // A tidied barb keeps within these angles, and half the shaft's length.
 const NEAT_ANGLES = [30 * DEGREE, 45 * DEGREE];
@@ -42,7 +42,6 @@ const isSharp = (from, at, to) => Math.abs(bendAt(from, at, to)) > SHARP_TURN;
 const isShaft = (shaft, head) =>
   spanOf(shaft) >= LEAST_SHAFT_PX &&
   bowOf(shaft) <= MOST_BOW * spanOf(shaft) &&
-  lengthOf(shaft) <= MOST_DETOUR * spanOf(shaft) &&
   head.every(at => distance(shaft[0], at) >= LEAST_FROM_TAIL * spanOf(shaft));
 
 /** The head's foremost point, and what reaches farthest back and out on each side. */

@@ -16,11 +16,8 @@ const LEAST_STEP_PX = 2;
 const STEPS_A_DIAGONAL = 130;
 const MOST_STEPS = 4 * STEPS_A_DIAGONAL;
 
-/**
- * The path and size of x, y pairs, where `px` is a screen px in their units.
- * Steps are measured straight, so a finger that trembles in one place adds none.
- */
-export function sampleStroke(pairs, px) {
+/** Steps are measured straight, so a finger that trembles in one place adds none. */
+function sampleStroke(pairs, px) {
   const hull = hullOf(pairs, 0, pairs.length);
   const [w, h] = [hull.w / px, hull.h / px];
   const step = Math.max(Math.hypot(w, h) / STEPS_A_DIAGONAL, LEAST_STEP_PX);
@@ -37,22 +34,19 @@ export function sampleStroke(pairs, px) {
     }
   }
   path.push({x: pairs.at(-2) / px, y: pairs.at(-1) / px});
-  return {path, w, h, px};
+  const isDot = Math.max(w, h, spanOf(path)) < LEAST_SIZE_PX;
+  return isDot || path.length > MOST_STEPS ? null : {path, w, h};
 }
 
-/** A stroke's curve breaks at a point that is given twice. */
-const pairsOf = ({curve, corners}, px) =>
-  (curve ?? corners.flatMap(corner => [corner, corner]).slice(1, -1)).flatMap(
-    ({x, y}) => [x * px, y * px],
-  );
+const withLegs = stroke => ({...stroke, legs: legsOf(stroke.path)});
 
-/** The `{kind, points}` that a sampled stroke nearly is, or null if in doubt. */
-export function recogniseShape({path, w, h, px}) {
-  const size = Math.max(w, h, spanOf(path));
-  if (path.length > MOST_STEPS || size < LEAST_SIZE_PX) {
-    return null;
-  }
-  const legs = legsOf(path);
+/** A stroke's curve breaks at a point that is given twice. */
+function pairsOf({curve, corners}, px) {
+  const outline = curve ?? corners.flatMap(at => [at, at]).slice(1, -1);
+  return outline.flatMap(({x, y}) => [x * px, y * px]);
+}
+
+function shapeOf({path, legs, w, h}, px) {
   const isSmall = Math.max(w, h) < LETTER_PX;
   const shape =
     fitLine(path, legs) ??
@@ -61,3 +55,7 @@ export function recogniseShape({path, w, h, px}) {
     (w < WIDE_LETTER_PX && h < LETTER_PX ? null : fitPolyline(path, legs));
   return shape ? {kind: shape.kind, points: pairsOf(shape, px)} : null;
 }
+
+// From x, y pairs to the {kind, points} that they nearly are. Each stage takes what
+// the last one gave and a screen px in the pairs' units, and gives null if in doubt.
+export const RECOGNISING = [sampleStroke, withLegs, shapeOf];

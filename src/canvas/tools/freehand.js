@@ -4,7 +4,7 @@ import {distance, overlaps} from '../geometry/rect';
 import {toImage} from '../geometry/viewport';
 import {addPiece, clearMark, keepMark, setTip, startMark} from '../ink/ink';
 import {pieceOf, spanCount, SPANS_PER_PIECE} from '../marks/curve';
-import {recogniseShape, sampleStroke} from '../shapes/recognise';
+import {RECOGNISING} from '../shapes/recognise';
 import {hasCome} from '../touch/glide';
 import {areaInSight} from './in_sight';
 import {addPoint, createSketch, pointsOf, takeShape} from './sketch';
@@ -39,7 +39,13 @@ function move(scene, drawing, finger, now) {
   show(scene, drawing);
   if (sketch.shape !== shape || distance(rest.finger, finger) > HOLD_SLOP_PX) {
     const drawn = pointsOf(sketch).length;
-    drawing.rest = {finger, isTimed: !sketch.shape, since: now, drawn};
+    drawing.rest = {
+      finger,
+      isTimed: !sketch.shape,
+      since: now,
+      drawn,
+      stage: 0,
+    };
   }
 }
 
@@ -52,23 +58,21 @@ function showShape(scene, drawing, shape) {
   scene.needsPaint = true;
 }
 
-/** Tidying a long stroke is too much for one frame, so it takes three. */
+/** Past its first `count` numbers, the trace is only how the resting finger trembled. */
+const drawnBefore = ({trace, finger}, count) =>
+  trace.points.slice(0, count).concat(finger.x, finger.y);
+
+/** Gives a frame to each stage of recognising, and one more to showing the shape. */
 function hold(scene, drawing, now) {
   const {sketch, rest} = drawing;
   const isHeld = rest.isTimed && hasCome(scene, rest.since + HOLD_MS, now);
-  if (isHeld) {
-    if (!rest.sampled) {
-      // The rest of the trace is only how the resting finger trembled.
-      const drawn = sketch.trace.points.slice(0, rest.drawn);
-      drawn.push(sketch.finger.x, sketch.finger.y);
-      rest.sampled = sampleStroke(drawn, sketch.px);
-    } else if (!rest.shape) {
-      rest.shape = recogniseShape(rest.sampled);
-      rest.isTimed = Boolean(rest.shape);
-    } else {
-      showShape(scene, drawing, rest.shape);
-      rest.isTimed = false;
-    }
+  if (isHeld && rest.stage < RECOGNISING.length) {
+    const found = rest.found ?? drawnBefore(sketch, rest.drawn);
+    rest.found = RECOGNISING[rest.stage++](found, sketch.px);
+    rest.isTimed = Boolean(rest.found);
+  } else if (isHeld) {
+    showShape(scene, drawing, rest.found);
+    rest.isTimed = false;
   }
   return isHeld && rest.isTimed;
 }

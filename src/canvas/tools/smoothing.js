@@ -43,12 +43,8 @@ function blur({along, px}, from, to, index) {
   let x = from[2 * index];
   let y = from[2 * index + 1];
   let total = 1;
-  for (let step = -1; step <= 1; step += 2) {
-    for (
-      let at = index + step;
-      Math.abs(along[at] - here) < reach;
-      at += step
-    ) {
+  for (let way = -1; way <= 1; way += 2) {
+    for (let at = index + way; Math.abs(along[at] - here) < reach; at += way) {
       const sigmas = ((along[at] - here) / reach) * REACH_IN_SIGMAS;
       const weight = Math.exp((-sigmas * sigmas) / 2);
       x += weight * from[2 * at];
