@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
-import {importImage} from './support/editor.mjs';
+import {chooseWidth, importImage, saveEdit} from './support/editor.mjs';
 import {eventually} from './support/eventually.mjs';
 import {fillIn, named, openDetails} from './support/filing.mjs';
-import {makeImage} from './support/images.mjs';
+import {isNear, isRed, makeImage, readPixels} from './support/images.mjs';
+import {line} from './support/touch.mjs';
 
 const boxesOf = (app, id) =>
   app
@@ -50,4 +51,52 @@ test('Images is a grid of at least nine, with the same taps as rows', async t =>
     await app.byId('item-row').innerText(),
     /^Shot\nBy the canal\n\d+ \w+ \d{4}$/,
   );
+});
+
+test('in rows and tiles, a screenshot fills its place at its mark, and a wide image shows whole', async t => {
+  const app = await openApp(t);
+  const [BLUE, GREEN] = ['#3C5AC8', '#3CA050'];
+  const canvas = await importImage(
+    app,
+    makeImage({width: 390, height: 844, color: BLUE}),
+  );
+  await chooseWidth(app, 16);
+  const y = 0.9 * canvas.height;
+  await canvas.swipe(line([100, y], [290, y], 3));
+  await saveEdit(app, {title: 'Tall', path: ['Inbox']});
+  const blocks = [[1000, 0, 200, 200, GREEN]];
+  await importImage(
+    app,
+    makeImage({width: 1200, height: 200, color: BLUE, blocks}),
+  );
+  await saveEdit(app, {title: 'Wide'});
+
+  const pictureOf = async title =>
+    readPixels(
+      await named(app, 'item-row', title)
+        .getByTestId('item-picture')
+        .screenshot(),
+    );
+  for (const [type, leastWidth] of [
+    ['all', 96],
+    ['image', 116],
+  ]) {
+    await app.tap(`type-${type}`);
+    await eventually(async () => {
+      const tall = await pictureOf('Tall');
+      assert.ok(tall.width >= 2 * leastWidth);
+      assert.ok(
+        tall
+          .row(30)
+          .slice(6, -6)
+          .every(pixel => isNear(pixel, BLUE)),
+      );
+      assert.ok(tall.column(tall.width / 2).some(isRed));
+      const {at, width, height} = await pictureOf('Wide');
+      assert.ok(
+        isNear(at(8, height / 2), BLUE) &&
+          isNear(at(width - 8, height / 2), GREEN),
+      );
+    });
+  }
 });

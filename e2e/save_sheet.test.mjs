@@ -13,6 +13,11 @@ test('the picture comes first, the keyboard waits, and Save asks for a category'
   const picture = await boxOf('preview-part');
   assert.ok(picture.y + picture.height < (await boxOf('field-title')).y);
   assert.ok(picture.width > 360);
+  await app.page.waitForFunction(
+    () =>
+      document.querySelector('[data-testid=preview-part] img')?.naturalWidth ===
+      1080,
+  );
   assert.equal(await app.page.locator('input:focus').count(), 0);
 
   await app.tap('field-title');

@@ -15,6 +15,9 @@ import {device} from '../support/phone';
 import {isRed} from '../support/pixels';
 import {background} from './thread_fakes';
 
+// The image and its thumbnail.
+const FILES = 2;
+
 const drawAt = (edit, x) => drawLine(edit, [x, 0, x, 100]);
 const savedCount = async () => (await Repository.usage()).images;
 
@@ -23,9 +26,9 @@ test('Save uses the encode that began as the sheet opened', async () => {
   drawAt(edit, 50);
   edit.openSheet();
   await settle();
-  expect(countOf('encode')).toBe(1);
+  expect(countOf('encode')).toBe(FILES);
   expect(isRed(storedPixels(await edit.save()).at(50, 50))).toBe(true);
-  expect(countOf('encode')).toBe(1);
+  expect(countOf('encode')).toBe(FILES);
 });
 
 test('the row has the size of its files in bytes, whatever their base64 is padded with', async () => {
@@ -50,7 +53,7 @@ test('an outdated encode is skipped, or dropped if it had begun', async () => {
   first.open();
   const {at} = storedPixels(await saving);
   expect([30, 70, 110].filter(x => !isRed(at(x, 50)))).toEqual([]);
-  expect([countOf('encode'), edit.encoding.failure]).toEqual([2, null]);
+  expect([countOf('encode'), edit.encoding.failure]).toEqual([1 + FILES, null]);
 });
 
 test('going back from the sheet stops the work, and a crop made then is saved', async () => {
@@ -115,14 +118,15 @@ test('after a full disk, Save works once there is room, and encodes nothing agai
   await expect(edit.save()).rejects.toThrow(/^Not enough space/);
   device.freeBytes = Infinity;
   expect(isRed(storedPixels(await edit.save()).at(50, 50))).toBe(true);
-  expect(countOf('encode')).toBe(1);
+  expect(countOf('encode')).toBe(FILES);
 });
 
 test('Edit again encodes only if the image changed, and keeps the item', async () => {
   const first = await (await importImage()).save();
   expect((await (await editAgain(first)).save()).image).toEqual(first.image);
   await settle();
-  expect(countOf('encode')).toBe(1);
+  // Only a thumbnail, which a copy would need.
+  expect(countOf('encode')).toBe(FILES + 1);
 
   const marking = await editAgain(first);
   drawAt(marking, 50);

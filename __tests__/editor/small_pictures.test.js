@@ -1,4 +1,5 @@
 import {
+  drawCover,
   drawLine,
   editAgain,
   importImage,
@@ -6,9 +7,15 @@ import {
   pngOf,
   previewOf,
 } from './support';
+import fc from 'fast-check';
 import Repository from '../../src/api/archive/Repository';
 import Pixels from '../../src/api/pixels/Pixels';
-import {thumbnailFrame} from '../../src/canvas/output/sizes';
+import {rectOf} from '../../src/canvas/geometry/rect';
+import {
+  planThumbnail,
+  thumbnailAreaOf,
+  thumbnailPositionOf,
+} from '../../src/canvas/output/thumbnail';
 import {isRed, makeImage} from '../support/pixels';
 import {fill} from './pages';
 
@@ -17,23 +24,33 @@ const importBlank = (width, height) =>
 const thumbnailOf = ({image}) => pixelsAt(image.thumbPath);
 const isRedInMiddle = ({width, height, at}) => isRed(at(width / 2, height / 2));
 
+/** The top and bottom of what a square place shows of a stored image. */
+function shownOf(image) {
+  const {y, w, h} = thumbnailAreaOf(image);
+  const top = y + (h - w) * thumbnailPositionOf(image);
+  return [top, top + w];
+}
+
+/** Whether the thumbnail has red in the part of it that a square place shows. */
+function showsRed(item) {
+  const {width, height, at} = thumbnailOf(item);
+  const top = Math.floor((height - width) * thumbnailPositionOf(item.image));
+  return Array.from({length: width}).some((_, y) =>
+    isRed(at(width / 2, top + y)),
+  );
+}
+
 test.each([
   [800, 600, 320, 240],
-  [585, 1266, 148, 320],
-  [300, 900, 107, 320],
-  [295, 2000, 148, 320],
-  [2000, 320, 320, 148],
+  [585, 1266, 320, 693],
+  [300, 900, 300, 900],
+  [400, 2000, 320, 694],
+  [2000, 320, 320, 51],
   [9, 9, 9, 9],
-])(
-  'the thumbnail of %i×%i is %i×%i, as its row expects',
-  async (w, h, ...expected) => {
-    const item = await (await importBlank(w, h)).save();
-    const {width, height} = thumbnailOf(item);
-    expect([width, height]).toEqual(expected);
-    const shape = thumbnailFrame(item.image);
-    expect(shape.w / shape.h).toBeCloseTo(width / height, 1);
-  },
-);
+])('the thumbnail of %i×%i is %i×%i', async (w, h, ...expected) => {
+  const {width, height} = thumbnailOf(await (await importBlank(w, h)).save());
+  expect([width, height]).toEqual(expected);
+});
 
 test('with no mark, the thumbnail of a long image shows the start of its crop', async () => {
   const edit = await importImage(
@@ -45,35 +62,86 @@ test('with no mark, the thumbnail of a long image shows the start of its crop', 
   );
   edit.frame = {x: 0, y: 500, w: 200, h: 1400};
   const {at} = thumbnailOf(await edit.save());
-  expect([isRed(at(50, 1)), isRed(at(50, 318))]).toEqual([true, true]);
+  expect([isRed(at(50, 1)), isRed(at(50, 430))]).toEqual([true, true]);
+});
+
+test('a list shows the middle of a mark, wherever it is on a tall image', () => {
+  const share = fc.double({min: 0, max: 1, noNaN: true});
+  const ratio = fc.double({min: 1.01, max: 12, noNaN: true});
+  fc.assert(
+    fc.property(
+      fc.integer({min: 100, max: 1500}),
+      ratio,
+      share,
+      (width, tall, along) => {
+        const size = {width, height: Math.round(width * tall)};
+        const y = along * (size.height - 10);
+        const {area, start} = planThumbnail(rectOf(size), [
+          {x: 0, y, w: 10, h: 10},
+        ]);
+        const overviewPath = area.h < size.height ? 'overview' : null;
+        const image = {...size, thumbStart: start || null, overviewPath};
+        const [top, bottom] = shownOf(image);
+        expect(thumbnailAreaOf(image)).toEqual(area);
+        // A row's place is a twelfth taller than the square.
+        const spare = overviewPath ? width / 12 + 5 : 0;
+        expect(y + 5).toBeGreaterThanOrEqual(top - spare);
+        expect(y + 5).toBeLessThanOrEqual(bottom + spare);
+      },
+    ),
+  );
 });
 
 test.each([
-  ['page', [200, 9000], [100, 8000], [100, 5000]],
-  ['panorama', [5000, 200], [4000, 100], [2500, 100]],
+  ['screenshot', 433],
+  ['long page', 5000],
 ])(
-  'a %s’s thumbnail shows the mark nearest its start',
-  async (_, size, ...dots) => {
-    const edit = await importBlank(...size);
-    drawLine(edit, [...dots[0], ...dots[0]], 2);
-    drawLine(edit, [...dots[1], ...dots[1]], 60);
-    const {width, height, at} = thumbnailOf(await edit.save());
-    expect(isRed(at(width / 2 + 10, height / 2 + 10))).toBe(true);
+  'with no mark, a list shows the first part of a %s that is not blank',
+  async (_, height) => {
+    const edit = await importImage(
+      pngOf(
+        makeImage(200, height, 'black', canvas => {
+          fill(canvas, 'white', 10, 8, 40, 8);
+          fill(canvas, 'red', 0, Math.round(0.6 * height), 200, 100);
+        }),
+      ),
+    );
+    expect(showsRed(await edit.save())).toBe(true);
   },
 );
 
-test('after Edit again the thumbnail shows the first mark, be it old or new', async () => {
-  async function mark(edit, y, width) {
-    drawLine(edit, [0, y, 200, y], width);
-    return edit.save();
-  }
-  const first = await mark(await importBlank(200, 9000), 3000, 30);
-  const below = await mark(await editAgain(first), 8000, 30);
-  expect(below.image.thumbStart).toBe(first.image.thumbStart);
-  const above = await mark(await editAgain(below), 1000, 30);
-  expect(above.image.thumbStart).toBe(first.image.thumbStart - 2000);
-  expect(isRedInMiddle(thumbnailOf(above))).toBe(true);
-});
+test.each([433, 9000])(
+  'of an image %i px tall, a list shows the newest strokes, and a cover does not move it',
+  async height => {
+    async function mark(edit, share) {
+      drawLine(edit, [0, share * height, 200, share * height], 10);
+      return edit.save();
+    }
+    const first = await mark(await importBlank(200, height), 0.3);
+    const second = await mark(await editAgain(first), 0.9);
+    expect(shownOf(second.image)[0]).toBeGreaterThan(0.5 * height);
+    expect(showsRed(second)).toBe(true);
+
+    const edit = await editAgain(second);
+    drawCover(edit, [20, 20, 70, 40]);
+    const {image} = await edit.save();
+    expect(image.thumbStart).toBe(second.image.thumbStart);
+  },
+);
+
+test.each([
+  ['archive 1’s screenshot', 2532, null, null, 0],
+  ['archive 1’s long image', 4096, null, null, 0],
+  ['archive 3’s page, marked in its middle', 9000, 3000, 'overview', 3682.5],
+  ['archive 3’s page, marked at its end', 9000, 6465, 'overview', 7830],
+])(
+  'the thumbnail of %s keeps its meaning',
+  (_, height, thumbStart, overviewPath, top) => {
+    expect(shownOf({width: 1170, height, thumbStart, overviewPath})[0]).toBe(
+      top,
+    );
+  },
+);
 
 test('the preview is the crop, with its marks', async () => {
   const edit = await importImage(
@@ -87,8 +155,8 @@ test('the preview is the crop, with its marks', async () => {
   edit.frame = {x: 300, y: 300, w: 640, h: 320};
   await edit.save();
   const {width, height, at} = previewOf(edit);
-  expect([width, height]).toEqual([320, 160]);
-  expect([at(80, 80), at(200, 80), isRed(at(240, 80))]).toEqual([
+  expect([width, height]).toEqual([640, 320]);
+  expect([at(160, 160), at(400, 160), isRed(at(480, 160))]).toEqual([
     [0, 0, 0],
     [255, 255, 255],
     true,
@@ -101,8 +169,8 @@ test('a long page’s preview and overview show all of it, with its marks', asyn
   const {image} = await edit.save();
   for (const picture of [previewOf(edit), pixelsAt(image.overviewPath)]) {
     expect([picture.width, picture.height, isRedInMiddle(picture)]).toEqual([
-      68,
-      1536,
+      85,
+      1920,
       true,
     ]);
   }

@@ -91,7 +91,7 @@ test('one that cannot be saved is named, and stays waiting', async () => {
 test('Stop leaves the others waiting, ahead of an image shared meanwhile', async () => {
   await share(1, 2, 3, 4);
   await chooseAll('Trip');
-  const release = holdJob('encode', 2);
+  const release = holdJob('encode', 3);
   await tap('save');
   await share(5);
   expect(screen.getByText('Saving the rest: 2 of 3')).toBeTruthy();

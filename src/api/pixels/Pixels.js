@@ -2,7 +2,8 @@
 // background thread. Every image is a page of one or more parts.
 import {scheduleOnUI} from 'react-native-worklets';
 import {rectOf} from '../../canvas/geometry/rect';
-import {countParts, thumbnailAreaOf} from '../../canvas/output/plan';
+import {countParts} from '../../canvas/output/plan';
+import {shownSquareOf, thumbnailAreaOf} from '../../canvas/output/thumbnail';
 import {overviewOf} from '../../canvas/photo/tile_grid';
 import {isLasting} from '../../utils/open_failure';
 import Source, {enqueue} from './Source';
@@ -35,7 +36,7 @@ async function readOverview(small, area) {
  * An open image. `ready` gives the photo for a canvas (see canvas/photo/tiles.js),
  * or null once it is closed. For `encode`, see encode_output.js.
  */
-function opened(opening, source, oldMark) {
+function opened(opening, source, shownSquare) {
   sources.set(source.id, source);
   return {
     ready: opening.then(
@@ -49,7 +50,7 @@ function opened(opening, source, oldMark) {
     countParts: output => countParts(output, source.parts),
 
     encode: (output, options) =>
-      encodeOutput({source, oldMark}, output, options),
+      encodeOutput({source, shownSquare}, output, options),
 
     close() {
       if (sources.delete(source.id)) {
@@ -101,7 +102,7 @@ const locateAll = parts =>
  * page with a lost part can be read, but an edit would keep the gap for good.
  */
 function openStored(image, files, {isForEditing} = {}) {
-  const {width, height, parts, thumbStart} = image;
+  const {width, height, parts} = image;
   const source = new Source(partsOf(image, files));
   const fromParts = () => cutOverview(source, image);
 
@@ -119,7 +120,7 @@ function openStored(image, files, {isForEditing} = {}) {
   const opening = (parts.length > 1 ? findOverview() : fromParts()).then(
     overview => ({sourceId: source.id, width, height, overview}),
   );
-  return opened(opening, source, thumbStart !== null && thumbnailAreaOf(image));
+  return opened(opening, source, shownSquareOf(image));
 }
 
 /** The same from its small files alone: at once, and with no detail. */

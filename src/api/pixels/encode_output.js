@@ -2,18 +2,17 @@ import {intersection, overlaps} from '../../canvas/geometry/rect';
 import {isCover} from '../../canvas/marks/kinds';
 import {
   cutIntoParts,
-  longAxisOf,
   markedRects,
   planStretches,
-  screenfulAt,
 } from '../../canvas/output/plan';
 import {
   needsOverview,
-  overviewSize,
+  previewSize,
   savedScale as scaleInParts,
   savedSize,
   thumbnailSize,
 } from '../../canvas/output/sizes';
+import {firstFilledOf, planThumbnail} from '../../canvas/output/thumbnail';
 import {stopIfCancelled} from '../../utils/cancelling';
 
 // At 100 the encoder turns lossless, which a small picture never needs.
@@ -25,10 +24,10 @@ const ignore = () => {};
  * Starts encoding an output, {marks, frame, quality, isInParts}. Gives
  * whether it `isUnchanged` from what is stored, and the promise of
  * the `image` that the repository takes.
- * `oldMark` is the rect around the first mark that the source already has.
+ * `shownSquare` is what lists show of a source that is stored already.
  */
 export function encodeOutput(
-  {source, oldMark},
+  {source, shownSquare},
   output,
   {signal, onPreview = ignore, onCuts = ignore, onPart = ignore} = {},
 ) {
@@ -36,21 +35,13 @@ export function encodeOutput(
   const inked = markedRects(output);
   const stretches = planStretches(output, source.parts, inked);
   const savedScale = isInParts ? scaleInParts(frame) : savedSize(frame).scale;
-  const ink = {marks, savedScale};
+  const smallQuality = Math.min(quality, SMALL_MAX_QUALITY);
 
-  const encodeSmall = (job, area, sizeOf) =>
+  const draw = (job, area, sizeOf, fileQuality) =>
     source.draw(
       job,
       {area, ...sizeOf(area)},
-      {...ink, quality: Math.min(quality, SMALL_MAX_QUALITY)},
-      {signal},
-    );
-
-  const encodePart = area =>
-    source.draw(
-      'encode',
-      {area, ...savedSize(area)},
-      {...ink, quality},
+      {marks, savedScale, quality: fileQuality},
       {signal},
     );
 
@@ -69,33 +60,34 @@ export function encodeOutput(
     onCuts(planned.map(({area}) => area));
     const parts = [];
     for (const {area, stored} of planned) {
-      parts.push(stored ?? (await encodePart(area)));
+      parts.push(stored ?? (await draw('encode', area, savedSize, quality)));
       onPart(parts.length);
     }
     return parts;
   }
 
-  async function encodeScreenful() {
-    const isOldMarkKept = oldMark && overlaps(oldMark, frame);
-    const all = isOldMarkKept
-      ? [intersection(oldMark, frame), ...inked]
-      : inked;
-    const area = screenfulAt(frame, all);
-    const [axis] = longAxisOf(frame);
-    const {bytes} = await encodeSmall('encode', area, thumbnailSize);
-    const start = Math.floor((area[axis] - frame[axis]) * savedScale);
-    return {bytes, start: all.length > 0 ? start : null};
+  /** It shows new strokes, or else what it showed, or covers, or the first content. */
+  async function encodeThumbnail(filledRows) {
+    const wasShown = shownSquare && overlaps(shownSquare, frame);
+    const rects = [
+      markedRects({marks: marks.filter(mark => !isCover(mark)), frame}),
+      wasShown ? [intersection(shownSquare, frame)] : [],
+      inked,
+      [firstFilledOf(frame, filledRows)],
+    ].find(each => each.length > 0);
+    const {area, start} = planThumbnail(frame, rects);
+    const {bytes} = await draw('encode', area, thumbnailSize, smallQuality);
+    return {bytes, start: Math.floor(start * savedScale) || null};
   }
 
   async function encodeImage() {
-    const isLong = needsOverview(frame);
-    const sizeOf = isLong ? overviewSize : thumbnailSize;
-    const {uri, bytes} = await encodeSmall('preview', frame, sizeOf);
-    onPreview(uri);
+    const overviewQuality = needsOverview(frame) && smallQuality;
+    const preview = await draw('preview', frame, previewSize, overviewQuality);
+    onPreview(preview.uri);
     const parts = await encodeParts();
-    const thumbnail = isLong ? await encodeScreenful() : {bytes, start: null};
+    const thumbnail = await encodeThumbnail(preview.filledRows);
     stopIfCancelled(signal, source.closing.signal);
-    return {quality, parts, thumbnail, overview: isLong ? {bytes} : null};
+    return {quality, parts, thumbnail, overview: preview.file};
   }
 
   const isKept = ({stored}) =>

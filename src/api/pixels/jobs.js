@@ -6,7 +6,7 @@ import {AlphaType} from '@shopify/react-native-skia/lib/module/skia/types/Image/
 import {ImageFormat} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
 import {rectOf} from '../../canvas/geometry/rect';
 import {paintInk} from '../../canvas/ink/painter';
-import {bestCut} from '../../canvas/output/cuts';
+import {bestCut, filledRowsOf} from '../../canvas/output/cuts';
 import {drawFlattened} from '../../canvas/output/flatten';
 import {clipTo} from '../../canvas/skia/drawing';
 import {
@@ -133,12 +133,15 @@ const toFile = (host, image, {quality}) => ({
 const encode = (host, id, input) =>
   withDisposal(cut(host, id, input), image => toFile(host, image, input));
 
-/** A small file, with a `uri` that shows it on the Save sheet. */
+/** A `uri` for the Save sheet, its `filledRows`, and given a quality, its `file`. */
 const preview = (host, id, input) =>
   withDisposal(cut(host, id, input), image => {
     const base64 = image.encodeToBase64(ImageFormat.JPEG, PREVIEW_QUALITY);
-    const uri = `data:image/jpeg;base64,${base64}`;
-    return {...toFile(host, image, input), uri};
+    return {
+      uri: `data:image/jpeg;base64,${base64}`,
+      filledRows: filledRowsOf(image),
+      file: input.quality ? toFile(host, image, input) : null,
+    };
   });
 
 export const JOBS = {

@@ -11,6 +11,8 @@ import {MAX_SAVED_SIDE_PX, PART_STRIDE_PX} from './sizes';
 const REACH_PX = 600;
 // Skia narrows the rows to this many samples, so no loop here sees every pixel.
 const COLUMNS = 160;
+// This many samples tell whether a row is blank.
+const BLANK_SAMPLES = 48;
 // A change of up to this much, out of 255, is a JPEG's noise or a gradient.
 const NOISE = 8;
 // A calm stretch under twice this tall may be the middle of a short word.
@@ -88,4 +90,25 @@ export function bestCut(image, {first, last, even, piece}, inked) {
     best = harm < best.harm ? {harm, row} : best;
   }
   return best.row;
+}
+
+/** For each row of `image`, 0 if it is all of the picture's ground colour, or else 1. */
+export function filledRowsOf(image) {
+  const samples = image.readPixels();
+  const rowLength = image.width() * BYTES_PER_PIXEL;
+  const step = Math.ceil(image.width() / BLANK_SAMPLES) * BYTES_PER_PIXEL;
+  const toneAt = at => (samples[at] + samples[at + 1] + samples[at + 2]) / 3;
+  const tones = Array.from({length: image.height()}, (_, row) => {
+    const first = row * rowLength;
+    const tone = toneAt(first);
+    for (let at = first; at < first + rowLength; at += step) {
+      if (Math.abs(toneAt(at) - tone) > NOISE) {
+        return NaN;
+      }
+    }
+    return tone;
+  });
+  const plain = tones.filter(Number.isFinite).sort((a, b) => a - b);
+  const ground = plain[Math.floor(plain.length / 2)];
+  return tones.map(tone => (Math.abs(tone - ground) <= NOISE ? 0 : 1));
 }

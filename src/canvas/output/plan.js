@@ -1,30 +1,15 @@
 // Which files an output becomes, as far as that can be told without its pixels.
 import {
-  ACROSS,
-  clamp,
   contains,
-  DOWN,
   inflate,
   intersection,
   overlaps,
-  rectOf,
   sameRect,
 } from '../geometry/rect';
 import {boundsOf} from '../marks/kinds';
 import {leastWidthAt} from '../marks/paint';
 import {cutRange} from './cuts';
-import {
-  firstScreenfulOf,
-  isLongPage,
-  partCountOf,
-  savedScale,
-  thumbnailFrame,
-} from './sizes';
-
-// How far rounding may move the end of a reduced image's thumbnail.
-const ROUNDING_PX = 4;
-
-export const longAxisOf = ({w, h}) => (h > w ? DOWN : ACROSS);
+import {isLongPage, partCountOf, savedScale} from './sizes';
 
 /** A rect around the ink of each mark that shows in the frame. */
 export const markedRects = ({marks, frame}) =>
@@ -85,38 +70,4 @@ export async function cutIntoParts({area, count}, findCut) {
     rest = {...rest, y: rest.y + h, h: rest.h - h};
   }
   return [...parts, rest];
-}
-
-/** The screenful of `frame` around the first of `inked`, or else at its start. */
-export function screenfulAt(frame, inked) {
-  const [start, length] = longAxisOf(frame);
-  const screenful = firstScreenfulOf(frame);
-  const [first = screenful] = [...inked].sort((a, b) => a[start] - b[start]);
-  const before = Math.max(0, screenful[length] - first[length]) / 2;
-  const last = frame[start] + frame[length] - screenful[length];
-  const at = clamp(Math.round(first[start] - before), frame[start], last);
-  return {...screenful, [start]: at};
-}
-
-/** The rect of a stored image that its thumbnail holds. */
-export function thumbnailAreaOf(image) {
-  const whole = rectOf(image);
-  const [start, length] = longAxisOf(whole);
-  const area = thumbnailFrame(image);
-  const last = whole[length] - area[length];
-  return {...area, [start]: Math.min(image.thumbStart ?? 0, last)};
-}
-
-/** Which part of its thumbnail a shorter place shows: from 0, the top, to 1. */
-export function thumbnailPositionOf(image) {
-  const {width, height, thumbStart} = image;
-  const {y, h} = thumbnailAreaOf(image);
-  if (!thumbStart || height <= width) {
-    return 0;
-  }
-  if (h === height) {
-    return Math.min(1, thumbStart / (height - width));
-  }
-  // A screenful has what matters in its middle, unless the page ends first.
-  return y + h < height - ROUNDING_PX ? 0.5 : 1;
 }

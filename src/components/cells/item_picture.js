@@ -1,6 +1,9 @@
 import {useEffect, useMemo, useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import {thumbnailAreaOf, thumbnailPositionOf} from '../../canvas/output/plan';
+import {
+  thumbnailAreaOf,
+  thumbnailPositionOf,
+} from '../../canvas/output/thumbnail';
 import Archive from '../../stores/Archive';
 import usePalette from '../controls/use_palette';
 
