@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
 import {importImage} from './support/editor.mjs';
-import {createNamed, named} from './support/filing.mjs';
+import {createNamed, expectRows, named} from './support/filing.mjs';
+import {fillArchive} from './support/filled_archive.mjs';
 import {makeImage} from './support/images.mjs';
 
 test('the picture comes first, the keyboard waits, and Save asks for a category', async t => {
@@ -35,4 +36,21 @@ test('the picture comes first, the keyboard waits, and Save asks for a category'
   await createNamed(app, 'Inbox');
   await app.tap('save');
   await named(app, 'item-row', 'Chart').waitFor();
+});
+
+test('the last three other categories are one tap away', async t => {
+  const app = await openApp(t);
+  const paths = ['A', 'B', 'C', 'D', 'E'];
+  await fillArchive(
+    app,
+    paths,
+    paths.map(path => ({title: path, path})),
+  );
+  await importImage(app, makeImage());
+  await app.tap('editor-save');
+  await named(app, 'field-category', 'E').waitFor();
+  await expectRows(app, 'recent-category', [/^D$/, /^C$/, /^B$/]);
+  await named(app, 'recent-category', 'C').tap();
+  await app.tap('save');
+  await named(app, 'crumb', 'C').waitFor();
 });

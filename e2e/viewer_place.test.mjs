@@ -45,10 +45,12 @@ const expectLine = (canvas, {middle, height}) =>
 
 test('the bars hide none of a screenshot that has a note, at 1× or zoomed in', async t => {
   const {app, viewer} = await view(t, 'Screenshot');
-  const [first, last] = await bandsOf(viewer, BLUE);
-  assert.ok(last.bottom - first.top > 0.82 * viewer.height);
-  const height = ((last.bottom - first.top) * 40) / 1688;
-  [first, last].forEach(end => assertNear(end.height, height, 1.5));
+  // The picture has all the room between the bars. Its thumbnail blurs the lines.
+  const height = ((viewer.height - 50 - 94) * 40) / 1688;
+  await eventually(async () => {
+    const [first, last] = await bandsOf(viewer, BLUE);
+    [first, last].forEach(end => assertNear(end.height, height, 1.5));
+  });
 
   await drag(app, viewer, ...pinch(viewer.middle, 100, 160, 2));
   for (const path of [

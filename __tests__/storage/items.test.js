@@ -178,15 +178,15 @@ test('duplicates are every other link with that address, newest first', async ()
   expect(await besideFirst()).toEqual([]);
 });
 
-test('the last item saved names the category last used, whatever the dates', async () => {
-  expect(await Repository.lastSavedCategoryId()).toBeNull();
+test('the last items saved name the categories last used, whatever the dates', async () => {
+  expect(await Repository.listRecentCategoryIds(3)).toEqual([]);
   const [other] = await addPath('Other');
   setClock(9e12);
   const {id} = await addLink(inbox);
   setClock(1000);
   await addLink(other);
   await Repository.saveItem({id, note: 'Changed later'});
-  expect(await Repository.lastSavedCategoryId()).toBe(other);
+  expect(await Repository.listRecentCategoryIds(3)).toEqual([other, inbox]);
 });
 
 test('a missing file is reported, and its record can be deleted', async () => {

@@ -35,7 +35,7 @@ test('a move counts and changes only the items that were elsewhere', async () =>
     {ownCount: 3},
   ]);
   expect(await Repository.getItem(inB.id)).toEqual(inB);
-  expect(await Repository.lastSavedCategoryId()).toBe(a);
+  expect(await Repository.listRecentCategoryIds(1)).toEqual([a]);
 });
 
 test('a move to a category that has gone is refused', async () => {

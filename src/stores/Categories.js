@@ -5,6 +5,8 @@ import {isolate} from '../utils/isolate';
 import {isSpelledIn, searchTextOf, termsOf} from '../utils/search';
 import {nameKey} from '../utils/text';
 
+const RECENT_COUNT = 3;
+
 /** Every row of a list asks for its category's path, so each is made once. */
 function indexPaths(tree) {
   const paths = new Map();
@@ -34,8 +36,8 @@ const Categories = types
     tree: [],
     paths: new Map(),
     namesakes: new Set(),
-    /** The id of the category of the item that was saved last. */
-    newest_item_in: null,
+    /** Those of the items that were saved last, the latest first. */
+    recent_ids: [],
   }))
   .views(self => ({
     get has_items() {
@@ -50,6 +52,8 @@ const Categories = types
         ? self.find(id)?.count
         : self.tree.reduce((sum, {ownCount}) => sum + ownCount, 0),
     childrenOf: id => childrenOf(self.tree, id),
+    recentBesides: id =>
+      self.recent_ids.filter(each => each !== id).slice(0, RECENT_COUNT),
     fullName: id => spell(self.pathTo(id)),
     /** Its own name, or its full name where that alone could mean another. */
     shortName: id =>
@@ -77,11 +81,11 @@ const Categories = types
   }))
   .actions(self => ({
     load: flow(function* () {
-      const [categories, lastSavedIn] = yield Promise.all([
+      const [categories, recentIds] = yield Promise.all([
         Repository.listCategories(),
-        Repository.lastSavedCategoryId(),
+        Repository.listRecentCategoryIds(RECENT_COUNT + 1),
       ]);
-      self.newest_item_in = lastSavedIn;
+      self.recent_ids = recentIds;
       self.tree = flattenTree(categories);
       self.paths = indexPaths(self.tree);
       self.namesakes = namesakesIn(self.tree);

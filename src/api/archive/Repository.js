@@ -98,7 +98,7 @@ export default {
   findItems: locked(findItems),
   isFoundBy: locked(isFoundBy),
   getItem: locked(items.getItem),
-  lastSavedCategoryId: locked(items.lastSavedCategoryId),
+  listRecentCategoryIds: locked(items.listRecentCategoryIds),
   findDuplicates: locked(items.findDuplicates),
   saveItem,
   noteOpened: locked(items.noteOpened),

@@ -49,12 +49,18 @@ export const findDuplicates = (sql, url, {exceptId = null} = {}) =>
     exceptId,
   ]);
 
-/** By the order of saving, since a date may lie in the future. */
-export async function lastSavedCategoryId(sql) {
-  const [last] = await sql(
-    'SELECT categoryId FROM Item ORDER BY serial DESC LIMIT 1',
+/** The latest first, by the order of saving, since a date may lie in the future. */
+export async function listRecentCategoryIds(sql, count) {
+  // With the types named, each category's last item takes two looks in an index.
+  const rows = await sql(
+    `SELECT id FROM Category WHERE ownCount > 0
+    ORDER BY (
+      SELECT max(serial) FROM Item
+      WHERE categoryId = Category.id AND type IN ('image', 'link')
+    ) DESC LIMIT ?`,
+    [count],
   );
-  return last?.categoryId ?? null;
+  return rows.map(({id}) => id);
 }
 
 async function putImages(sql, items) {

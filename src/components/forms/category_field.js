@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Categories from '../../stores/Categories';
+import CategoryChip from '../cells/category_chip';
 import Icon from '../controls/icon';
 import Label from '../controls/label';
 import Tappable from '../controls/tappable';
@@ -8,11 +9,15 @@ import usePalette from '../controls/use_palette';
 import {pickCategory} from '../sheets/ask';
 import Field, {boxStyle} from './field';
 
-/** Shows a category's full path, and opens the picker. `noneLabel` allows none. */
+/**
+ * Shows a category's full path, and opens the picker. `noneLabel` allows none,
+ * and the `offeredIds` are one tap away.
+ */
 export default observer(function CategoryField({
   label,
   value,
   noneLabel,
+  offeredIds = [],
   error,
   refusal,
   testID,
@@ -43,6 +48,18 @@ export default observer(function CategoryField({
         </Label>
         <Icon name="forward" size={18} tone="muted" />
       </Tappable>
+      {offeredIds.length > 0 && (
+        <View style={styles.chips}>
+          {offeredIds.map(id => (
+            <CategoryChip
+              key={id}
+              name={Categories.shortName(id)}
+              testID="recent-category"
+              onPress={() => onChange(id)}
+            />
+          ))}
+        </View>
+      )}
     </Field>
   );
 });
@@ -50,4 +67,11 @@ export default observer(function CategoryField({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 10},
   name: {flex: 1},
+  // A chip's target is taller than it looks.
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginVertical: -4,
+  },
 });

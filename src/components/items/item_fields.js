@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useRef} from 'react';
+import Categories from '../../stores/Categories';
 import {MAX_PASTE_LENGTH} from '../../utils/links';
 import CategoryField from '../forms/category_field';
 import TextField from '../forms/text_field';
@@ -60,6 +61,7 @@ export default observer(function ItemFields({edit}) {
         {...field('category')}
         // With none chosen, Save opens the picker instead.
         error={draft.category && draft.errors.category}
+        offeredIds={Categories.recentBesides(draft.category)}
         onChange={id => change('category', id)}
       />
       <TextField

@@ -17,7 +17,7 @@ export const startingCategory = kept =>
     kept,
     Settings.defaultCategoryId,
     Archive.category_id,
-    Categories.newest_item_in,
+    Categories.recent_ids[0],
   ].find(Categories.find) ?? null;
 
 const initialFields = ({form, item, category, initial}) =>
