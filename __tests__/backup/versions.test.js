@@ -20,6 +20,7 @@ import {
   everything,
   furnish,
   holdings,
+  install,
   keepPhone,
   outline,
   withFlippedBit,
@@ -155,6 +156,21 @@ test('a version with the same date, edited by hand, is ticked', async () => {
   );
   expect((await tapRestore(zip)).result).toBe('Added 1 copy.');
   expect(outline()).toContain('Research/AI/Link (copy)');
+});
+
+test('items of one date are not taken for versions of each other', async () => {
+  const oneDate = ({items}) => items.forEach(item => (item.createdAt = 5));
+  const zip = await edited(await backUp(), oneDate);
+  const later = await edited(
+    await backupAfter(() => change(saved.link, {note: 'Later'})),
+    oneDate,
+  );
+  await install();
+  await tapRestore(zip);
+  await coverChart();
+  expect((await tapRestore(later)).lists.later).toEqual([
+    'Link: Its note differs',
+  ]);
 });
 
 test('files that were renamed by hand are known again', async () => {

@@ -24,9 +24,7 @@ export async function planRestore(backup, isUnreadable, progress) {
     : rows;
 
   const relativesOf = findRelatives(items);
-  const relatives = [
-    ...new Set(backup.items.flatMap(each => relativesOf(each).family)),
-  ];
+  const relatives = [...new Set(backup.items.flatMap(relativesOf))];
   const files = new FileMerge();
   await files.compare(backup, items, relatives, progress.part(0, 0.95));
   const lists = await listVersions(

@@ -5,7 +5,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {rectOf} from '../../canvas/geometry/rect';
 import {configure} from '../../canvas/scene/scene';
 import {explain} from '../../utils/problem';
-import {HOW_TO_MEND} from '../../utils/stored_problems';
+import {HOW_TO_REPAIR} from '../../utils/stored_problems';
 import Button from '../controls/button';
 import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
@@ -38,7 +38,7 @@ function GapNotices({gaps}) {
         {TITLES[kind]}
       </Label>
       <Label inBar size="small" style={styles.words}>
-        This part of the page cannot be shown. {HOW_TO_MEND}
+        This part of the page cannot be shown. {HOW_TO_REPAIR}
       </Label>
     </View>
   ));

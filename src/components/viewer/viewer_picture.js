@@ -2,7 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {HOW_TO_MEND} from '../../utils/stored_problems';
+import {HOW_TO_REPAIR} from '../../utils/stored_problems';
 import {SIZES} from '../../utils/theme';
 import PhotoCanvas from '../canvas/photo_canvas';
 import Button from '../controls/button';
@@ -29,7 +29,7 @@ function Failure({viewed, item}) {
     <Notice
       icon="missingImage"
       title={isMissing ? message : 'This image cannot be shown'}
-      message={`${isMissing ? HOW_TO_MEND : message} ${STILL_HERE}`}>
+      message={`${isMissing ? HOW_TO_REPAIR : message} ${STILL_HERE}`}>
       <Button
         label="Delete record"
         kind="danger"

@@ -24,18 +24,16 @@ function differencesOf(theirs, mine, files) {
   return Object.keys(isAlike).filter(name => !isAlike[name]);
 }
 
-/**
- * Gives `relativesOf(theirs)`: the item with its id, and the copies of either.
- * A copy keeps its item's date of creation, by which any archive knows it.
- */
+// A copy's id begins and ends as its item's does, so that any archive knows the two.
+const endsOf = id => [id.slice(0, 8), id.slice(24)];
+const copyId = id => endsOf(id).join(uuid.v4().slice(8, 24));
+
+/** Gives `relativesOf(theirs)`: the item with its id, and the copies of either. */
 export function findRelatives(items) {
-  const byId = new Map(items.map(item => [item.id, item]));
-  const byDate = new Map(items.map(({createdAt}) => [createdAt, []]));
-  items.forEach(item => byDate.get(item.createdAt).push(item));
-  return ({id, createdAt}) => ({
-    mine: byId.get(id),
-    family: [byId.get(id) ?? [], byDate.get(createdAt) ?? []].flat(),
-  });
+  const keyOf = ({id}) => endsOf(id).join();
+  const families = new Map(items.map(item => [keyOf(item), []]));
+  items.forEach(item => families.get(keyOf(item)).push(item));
+  return theirs => families.get(keyOf(theirs)) ?? [];
 }
 
 /** The versions that are not here, as `{theirs, mine, differences}` in three lists. */
@@ -43,7 +41,8 @@ export async function listVersions(items, relativesOf, files, progress) {
   const lists = {absent: [], later: [], earlier: []};
 
   function list(theirs) {
-    const {mine, family} = relativesOf(theirs);
+    const family = relativesOf(theirs);
+    const mine = family.find(({id}) => id === theirs.id);
     if (family.some(each => differencesOf(theirs, each, files).length === 0)) {
       return;
     }
@@ -69,7 +68,7 @@ export async function listVersions(items, relativesOf, files, progress) {
 /** The item to add for a version: itself, or else a copy beside mine. */
 export const itemFor = ({theirs, mine}, homes, files) => ({
   ...theirs,
-  ...(mine && {id: uuid.v4(), title: copyTitle(theirs.title)}),
+  ...(mine && {id: copyId(theirs.id), title: copyTitle(theirs.title)}),
   categoryId: mine?.categoryId ?? homes.get(theirs.categoryId).id,
   image: theirs.image && mapFiles(theirs.image, files.bring),
 });
