@@ -34,15 +34,13 @@ export function piecesIn(scene, cutout, most = Infinity) {
   const near = inflate(cutout, scene.ink.leastWidth / 2);
   const isNear = ({bounds}) => overlaps(bounds, near);
   const pieces = [];
-  for (const entry of marksNear(scene, near)) {
+  marksNear(scene, near, entry => {
     if (entry.state !== 'waiting' && isOlder(scene.ink, entry)) {
       pieces.push(...entry.pieces.filter(isNear));
     }
-    if (pieces.length > most) {
-      return null;
-    }
-  }
-  return pieces;
+    return pieces.length > most;
+  });
+  return pieces.length > most ? null : pieces;
 }
 
 const toDraw = ({mark, pieces, stopgap}, tip = []) => ({

@@ -154,8 +154,8 @@ export function keepMark({ink, outbox}) {
   ink.tip = [];
 }
 
-/** The entry of each kept mark whose bounds overlap `rect`. */
-export function marksNear({ink: {entries}}, {x, y, w, h}) {
+/** The entry of each kept mark whose bounds overlap a rect, up to one that `isLast`. */
+export function marksNear({ink: {entries}}, {x, y, w, h}, isLast) {
   const [right, bottom] = [x + w, y + h];
   const near = [];
   // With no JIT, a call for each of thousands of marks would take much of a frame.
@@ -170,6 +170,9 @@ export function marksNear({ink: {entries}}, {x, y, w, h}) {
       isKept(entries[at])
     ) {
       near.push(entries[at]);
+      if (isLast?.(entries[at])) {
+        break;
+      }
     }
   }
   return near;

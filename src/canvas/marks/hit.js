@@ -21,6 +21,14 @@ function cubicAt(curve, at, t) {
   );
 }
 
+/** The furthest that such a cubic can stray from its chord. */
+const bendOf = (curve, at) =>
+  0.75 *
+  Math.max(
+    Math.abs(curve[at] - 2 * curve[at + 2] + curve[at + 4]),
+    Math.abs(curve[at + 2] - 2 * curve[at + 4] + curve[at + 6]),
+  );
+
 /** Whether, on one axis, the range from a to b is within `gap` of c to d. */
 const isWithin = (a, b, c, d, gap) =>
   Math.min(a, b) - gap <= Math.max(c, d) &&
@@ -60,11 +68,15 @@ const reachesInto = (ax, ay, bx, by, {x, y, w, h}, gap) =>
 function isSpanHit({mark, curve}, at, swipe, radius) {
   const {reach, frame} = swipe;
   const gap = radius + reach;
+  let ax = curve[at];
+  let ay = curve[at + 1];
+  const bulge = Math.hypot(bendOf(curve, at), bendOf(curve, at + 1));
+  if (!passesNear(ax, ay, curve[at + 6], curve[at + 7], swipe, gap + bulge)) {
+    return false;
+  }
   const {w, h} = hullOf(curve, at, at + 8);
   const size = Math.max(w, h) / reach;
   const steps = Math.min(Math.floor(size / LEAST_STEP) + 1, MOST_STEPS);
-  let ax = curve[at];
-  let ay = curve[at + 1];
   for (let step = 1; step <= steps; step++) {
     const bx = cubicAt(curve, at, step / steps);
     const by = cubicAt(curve, at + 1, step / steps);

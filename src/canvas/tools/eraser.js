@@ -11,7 +11,7 @@ import {outline} from './outline';
 
 const REACH_PX = 12;
 // For each frame. On heavy ink, the rest waits for the next.
-const BUDGET_MS = 2;
+const BUDGET_MS = 3;
 const MARKS_PER_CHECK = 4;
 // A few waiting moves are tested as one, if that shortens their way by less than this.
 const SHORTCUT_PX = 0.02;
