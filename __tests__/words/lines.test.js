@@ -51,6 +51,16 @@ test('every line of a page is read once, wherever the bands fall', () =>
     {numRuns: 25},
   ));
 
+test('a sliver of a page is no larger to the detector than a screenshot', async () => {
+  const sizes = [];
+  function infer(_, {width, height}) {
+    sizes.push(width * height);
+    return {mask: new Uint8Array(1)};
+  }
+  await readBands(infer, {x: 0, y: 0, w: 2, h: 100000}, []);
+  expect(Math.max(...sizes)).toBeLessThan(500e3);
+});
+
 test('small print that is read with doubt is read again, from closer', async () => {
   const bands = [];
   const rects = [{x: 20, y: 100, w: 900, h: 40}];
@@ -95,6 +105,27 @@ test('a word goes on in the line below it, and not in the next column', () => {
   );
   expect(words).toBe('an inter-national fair\nThe end-\n新能源汽车销量');
   expect(places.map(({start}) => words[start])).toEqual([...'anT新车']);
+});
+
+test.each([
+  [
+    'a narrow ending',
+    [
+      ['the most fulfi-', 100],
+      ['lli', 170, 35],
+    ],
+    'fulfi-lli',
+  ],
+  [
+    'a long address',
+    [
+      ['a.org/sardinha/recip', 100],
+      ['es/42', 170],
+    ],
+    'recipes/42',
+  ],
+])('%s stays with its word', (_, lines, whole) => {
+  expect(arranged(...lines).words).toContain(whole);
 });
 
 const BODY = [

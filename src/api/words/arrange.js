@@ -13,7 +13,9 @@ const STATUS_BAR_END = 0.12;
 const FIRST_SCREEN_END = 2.2;
 
 const HAN = /[\u3000-\u9fff\uff00-\uffef]/g;
-const GOES_ON = /([\p{L}\p{N}]-|[\u3000-\u9fff\uff00-\uffef])$/u;
+const HYPHEN = /[\p{L}\p{N}]-$/u;
+// Chinese breaks anywhere, and so does an address that is too long for a line.
+const UNMARKED_BREAK = /([\u3000-\u9fff\uff00-\uffef]|\/\S{12,})$/;
 const CLOCK = /\b\d\d?[:.]\d\d/;
 const ADDRESS = /^(.{1,2} )?\S+\.[a-z]{2,}\S*( .{1,2})?$/i;
 const WORD = /\p{L}{3}|[\u4e00-\u9fff]{2}/u;
@@ -31,7 +33,7 @@ const isNextLine = (above, {box, size}) =>
   box.y < above.box.y + above.box.h * 1.6 &&
   box.x < above.box.x + above.box.w &&
   above.box.x < box.x + box.w &&
-  isSameSize(above.size, size);
+  (isSameSize(above.size, size) || HYPHEN.test(above.text));
 
 /** From the top down, each as its lines. Columns stay apart. */
 function paragraphsOf(lines) {
@@ -53,10 +55,12 @@ function paragraphsOf(lines) {
   return paragraphs;
 }
 
+const mayGoOn = text => HYPHEN.test(text) || UNMARKED_BREAK.test(text);
+
 /** Each line's text with what follows it: nothing where a word may go on. */
 const endedLines = paragraph =>
   paragraph.map(({text}, index) =>
-    index < paragraph.length - 1 && GOES_ON.test(text) ? text : `${text}\n`,
+    index < paragraph.length - 1 && mayGoOn(text) ? text : `${text}\n`,
   );
 
 /** The `key` of the middle letter of these lines, in order of that key. */

@@ -34,14 +34,12 @@ const LEAST_SCORE = 0.6;
 const SURE_SCORE = 0.9;
 const MOST_UNSURE_SHARE = 0.2;
 
-const sum = values => values.reduce((total, value) => total + value, 0);
-
 const scaleFor = ({w, h}, closeness) =>
   Math.min(1, (closeness * SHORT_SIDE) / Math.min(w, h), MOST_WIDTH / w);
 
 /** Overlapping bands that cover `area`, so that memory does not grow with it. */
 function bandsOver(area, scale) {
-  const most = BAND_PIXELS / (area.w * scale * scale);
+  const most = BAND_PIXELS / Math.max(area.w * scale, SIDE_STEP) / scale;
   const overlap = BAND_OVERLAP / scale;
   const count = Math.max(1, Math.ceil((area.h - overlap) / (most - overlap)));
   const step = (area.h - overlap) / count;
@@ -154,7 +152,7 @@ async function readBand(infer, page, {band, scale, known}) {
 }
 
 function isUnsure(lines) {
-  const widthOf = some => sum(some.map(({box}) => box.w));
+  const widthOf = some => some.reduce((width, {box}) => width + box.w, 0);
   const unsure = lines.filter(({score}) => score < SURE_SCORE);
   return widthOf(unsure) > MOST_UNSURE_SHARE * widthOf(lines);
 }
