@@ -63,11 +63,11 @@ const Archive = types
     },
   }))
   .actions(self => {
-    function* readListing({key, length = 0, openAt} = {}) {
+    function* readListing({key, length = 0, openAt, unchanged} = {}) {
       clearTimeout(self.search_timer);
       const listing = Listing.create({query: self.query, key});
       self.requested = listing;
-      yield listing.readFirst(Math.max(PAGE_SIZE, length));
+      yield listing.readFirst(Math.max(PAGE_SIZE, length), unchanged);
       if (openAt) {
         listing.openAt(openAt);
       }
@@ -77,10 +77,10 @@ const Archive = types
     }
 
     /** Reading as much as is on show keeps the scroll position. */
-    function* readListingAgain() {
+    function* readListingAgain(unchanged) {
       const {query, key, rows} = self.listing;
       const isSame = compareShallow(query, self.query);
-      yield* readListing(isSame ? {key, length: rows.length} : {});
+      yield* readListing(isSame ? {key, length: rows.length, unchanged} : {});
     }
 
     function* noteChange() {
@@ -172,7 +172,7 @@ const Archive = types
         if (listing.indexOf(item.id) >= 0) {
           yield listing.update(item);
         } else if (search && (yield isFoundBy(item, search))) {
-          yield* readListingAgain();
+          yield* readListingAgain(self.rows);
         }
       }),
 

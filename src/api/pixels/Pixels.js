@@ -158,7 +158,8 @@ async function cutTile(tile, onGap) {
 
 /** Opens an item's image for its pixels alone. A lost part is blank. */
 function openRaw(image, files) {
-  const source = new Source(partsOf(image, files));
+  // It is gone through once, from the top.
+  const source = new Source(partsOf(image, files), {mostDecoded: 1});
   return {
     pixelsOf: (piece, signal) =>
       source.draw('rawPixels', piece, {}, {signal, onLostPart() {}}),

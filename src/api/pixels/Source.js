@@ -43,7 +43,8 @@ export default class Source {
   /** The parts that `thread` holds, the most recently used last. */
   decoded = [];
 
-  constructor(parts) {
+  constructor(parts, {mostDecoded = MAX_DECODED_PARTS} = {}) {
+    this.mostDecoded = mostDecoded;
     this.parts = parts.map(part => ({...part, id: ++lastId, problem: null}));
   }
 
@@ -121,7 +122,7 @@ export default class Source {
   async decode(part, {file, orientation, assertWhole, release}) {
     try {
       stopIfCancelled(this.closing.signal);
-      if (this.decoded.length === MAX_DECODED_PARTS) {
+      if (this.decoded.length === this.mostDecoded) {
         await runJob('free', this.decoded.shift().id);
       }
       const decoded = await runJob('decode', part.id, {file, orientation});

@@ -143,7 +143,9 @@ async function readBand(infer, page, {band, scale, known}) {
   const boxes = (await findBoxes(infer, band, scale))
     .map(box => intersection(box, page))
     .filter(box => contains(band, box) || box.h > BAND_OVERLAP / scale)
-    .filter(box => !known.some(line => contains(line.box, centreOf(box))));
+    .filter(box => !known.some(line => contains(line.box, centreOf(box))))
+    // From the top, so that a page's parts are decoded in turn.
+    .sort((a, b) => a.y - b.y);
   const lines = [];
   for (const box of boxes) {
     lines.push(await readLine(infer, box));

@@ -131,14 +131,16 @@ const Listing = types
     });
 
     return {
-      readFirst: flow(function* (limit) {
+      /** Rows that are known to be `unchanged` are kept, and so not drawn again. */
+      readFirst: flow(function* (limit, unchanged = []) {
+        const kept = new Map(unchanged.map(row => [row.id, row]));
         // Unfiltered, the categories' own counts hold, and cost nothing.
         const {type, search} = self.query;
         const read = type || search ? 'findItems' : 'listItems';
         try {
           const page = yield Repository[read]({...self.query, limit});
           self.counts = page.counts ?? null;
-          self.rows = page.items;
+          self.rows = page.items.map(item => kept.get(item.id) ?? item);
           self.next = page.next;
         } catch (error) {
           self.problem = explain(error);
