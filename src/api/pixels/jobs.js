@@ -3,7 +3,11 @@
 import {BlendMode} from '@shopify/react-native-skia/lib/module/skia/types/Paint/BlendMode';
 import {ColorType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ColorType';
 import {AlphaType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ImageFactory';
-import {ImageFormat} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
+import {
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
 import {rectOf} from '../../canvas/geometry/rect';
 import {paintInk} from '../../canvas/ink/painter';
 import {bestCut, filledRowsOf} from '../../canvas/output/cuts';
@@ -12,7 +16,7 @@ import {clipTo} from '../../canvas/skia/drawing';
 import {
   makeSurface,
   placed,
-  rotateUpright,
+  render,
   sizeOf,
   withDisposal,
 } from '../../canvas/skia/raster';
@@ -30,6 +34,23 @@ const PREVIEW_QUALITY = 90;
 // High enough that a second encoding leaves text and ink looking the same.
 const SHARED_QUALITY = 95;
 const LOST_PART_COLOR = '#2B303A';
+
+// How each EXIF orientation is put right: degrees of rotation, then a mirroring.
+const ROTATIONS = {3: 180, 4: 180, 5: 90, 6: 90, 7: 270, 8: 270};
+const MIRRORED = [2, 4, 5, 7];
+
+function rotateUpright(Skia, image, orientation) {
+  const {width, height} = sizeOf(image);
+  const angle = ROTATIONS[orientation] ?? 0;
+  const size = angle % 180 ? {width: height, height: width} : {width, height};
+  return render(Skia, size, canvas => {
+    canvas.translate(size.width / 2, size.height / 2);
+    canvas.scale(MIRRORED.includes(orientation) ? -1 : 1, 1);
+    canvas.rotate(angle, 0, 0);
+    canvas.translate(-width / 2, -height / 2);
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None);
+  });
+}
 
 /** Skia reports no error where a file stops decoding, and leaves the rest zeros. */
 function endsBlank(image) {

@@ -1,17 +1,9 @@
 'worklet';
 
-// Drawing from a source image into memory. This runs in a Web Worker too, where
-// the package's root cannot be imported. So the enums come from a file of their
-// own, and Skia as an argument.
-import {
-  FilterMode,
-  MipmapMode,
-} from '@shopify/react-native-skia/lib/module/skia/types/Image/Image';
 import {rectOf} from '../geometry/rect';
 
-// How each EXIF orientation is put right: degrees of rotation, then a mirroring.
-const ROTATIONS = {3: 180, 4: 180, 5: 90, 6: 90, 7: 270, 8: 270};
-const MIRRORED = [2, 4, 5, 7];
+// Drawing into memory. This runs in a Web Worker too, where the package's root
+// cannot be imported. So Skia comes as an argument.
 
 export const sizeOf = image => ({width: image.width(), height: image.height()});
 
@@ -52,16 +44,3 @@ export const placed = (image, {x = 0, y = 0} = {}) => ({
   image,
   area: {x, y, w: image.width(), h: image.height()},
 });
-
-export function rotateUpright(Skia, image, orientation) {
-  const {width, height} = sizeOf(image);
-  const angle = ROTATIONS[orientation] ?? 0;
-  const size = angle % 180 ? {width: height, height: width} : {width, height};
-  return render(Skia, size, canvas => {
-    canvas.translate(size.width / 2, size.height / 2);
-    canvas.scale(MIRRORED.includes(orientation) ? -1 : 1, 1);
-    canvas.rotate(angle, 0, 0);
-    canvas.translate(-width / 2, -height / 2);
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None);
-  });
-}
