@@ -80,7 +80,8 @@ function useListScrolling(listingKey, firstId) {
   return list;
 }
 
-const typeOf = item => item.type;
+// Rows of one type are mostly as tall, which spares the list a second layout.
+const typeOf = ({type, link, note}) => (link && note ? 'noted link' : type);
 
 export default observer(function ItemList() {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import {useEffect, useMemo, useState} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, Platform, StyleSheet, View} from 'react-native';
 import {
   thumbnailAreaOf,
   thumbnailPositionOf,
@@ -57,17 +57,15 @@ export default function ItemPicture({image, ratio, style}) {
         {aspectRatio: 1 / ratio, backgroundColor: input, borderColor: divider},
         style,
       ]}>
-      {uri && (
-        <Image
-          // On iOS a reused Image shows its last picture until the next has loaded.
-          key={uri}
-          source={{uri}}
-          resizeMode="contain"
-          fadeDuration={0}
-          testID="thumbnail"
-          style={[styles.image, placeIn(ratio, image)]}
-        />
-      )}
+      <Image
+        // On iOS a reused Image shows its last picture until the next has loaded.
+        key={Platform.OS === 'ios' ? uri : null}
+        source={uri ? {uri} : undefined}
+        resizeMode="contain"
+        fadeDuration={0}
+        testID="thumbnail"
+        style={[styles.image, placeIn(ratio, image)]}
+      />
     </View>
   );
 }

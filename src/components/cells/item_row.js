@@ -26,6 +26,8 @@ export default observer(function ItemRow({item, search, onOpen, onInspect}) {
   const {divider, input} = usePalette();
   const {image, link} = item;
   const {heading, found, note, date} = textsOf(item, search);
+  // A link's row keeps to four lines, unless a search has matches to show.
+  const isBrief = link && note && !search;
 
   return (
     <ItemCell
@@ -50,7 +52,7 @@ export default observer(function ItemRow({item, search, onOpen, onInspect}) {
           pieces={heading}
           size="row"
           bold
-          numberOfLines={2}
+          numberOfLines={isBrief ? 1 : 2}
           style={styles.line}
         />
         <MatchLabel
@@ -63,7 +65,7 @@ export default observer(function ItemRow({item, search, onOpen, onInspect}) {
         <FoundLine pieces={found} iconSize={15} style={styles.line} />
         <MatchLabel
           pieces={note}
-          numberOfLines={(image || search) && !found ? 2 : 1}
+          numberOfLines={isBrief || found ? 1 : 2}
           style={styles.line}
         />
         <Caption

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {formatDate} from '../../utils/format';
 import ItemCell, {Caption, FoundLine, MatchLabel, textsOf} from './item_cell';
 import ItemPicture from './item_picture';
 
@@ -35,7 +36,7 @@ export default function ItemTile({item, search, onOpen, onInspect}) {
         )}
         <Caption
           item={item}
-          date={date}
+          date={heading ? [formatDate(item.createdAt)] : date}
           size="tiny"
           {...line}
           numberOfLines={heading ? 1 : 2}
