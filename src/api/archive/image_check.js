@@ -25,10 +25,11 @@ function agreesWithRow({size, header}, row) {
   );
 }
 
-export const isWhole = async ({file, size}, row) =>
+/** Reads the file's `header`, unless that is at hand. */
+export const isWhole = async ({file, size, header}, row) =>
   size >= HEADER_BYTES &&
   agreesWithRow(
-    {size, header: await Disk.readRange(file, 0, HEADER_BYTES)},
+    {size, header: header ?? (await Disk.readRange(file, 0, HEADER_BYTES))},
     row,
   );
 

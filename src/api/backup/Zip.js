@@ -141,7 +141,7 @@ async function open(picked, progress) {
 
   return {
     entries,
-    /** The file of each entry that is not corrupt, by entry. */
+    /** The `{file, size}` of each entry that is not corrupt, by entry. */
     async unpack(wanted, unpacking) {
       const into = absolutePath(`${folder}/unpacked`);
       const files =
@@ -149,8 +149,11 @@ async function open(picked, progress) {
       const moved = new Map();
       // Android reads a path as an address, which a folder's # or % would spoil.
       await forEachFile(files, async (file, index) => {
-        const plain = `${folder}/${count++}`;
-        moved.set(wanted[index], file && (await Disk.moveIn(file, plain)));
+        const entry = wanted[index];
+        if (file) {
+          const plain = await Disk.moveIn(file, `${folder}/${count++}`);
+          moved.set(entry, {file: plain, size: entry.size});
+        }
       });
       return moved;
     },

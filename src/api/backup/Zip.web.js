@@ -9,6 +9,7 @@ import {
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 import {FILES_AT_ONCE, forEachFile} from '../../utils/queue';
+import {HEADER_BYTES} from '../archive/image_check';
 import Disk from '../disk/Disk';
 import {MANIFEST_NAME} from './format';
 import {notUtf8, unlistable} from './refusals';
@@ -72,19 +73,23 @@ async function pack({manifest, files}, progress) {
 }
 
 /** A DOMException comes from the disk, and any other error from the zip. */
-const blobOf = ({source}) =>
+const unpackOne = ({source}) =>
   source.getData(new Uint8ArrayWriter(), {checkCrc32: true}).then(
-    bytes => new Blob([bytes]),
+    bytes => ({
+      file: new Blob([bytes]),
+      size: bytes.length,
+      header: String.fromCharCode(...bytes.subarray(0, HEADER_BYTES)),
+    }),
     error => (error instanceof DOMException ? Promise.reject(error) : null),
   );
 
 async function unpack(entries, progress) {
-  const blobs = new Map();
+  const unpacked = new Map();
   await forEachFile(entries, async (entry, index) => {
     progress.reach(index / entries.length);
-    blobs.set(entry, await blobOf(entry));
+    unpacked.set(entry, await unpackOne(entry));
   });
-  return blobs;
+  return unpacked;
 }
 
 async function readText(file) {

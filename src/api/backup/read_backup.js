@@ -59,7 +59,7 @@ export async function readBackup(picked, progress) {
   zip.entries.forEach(entry => refusals.assertInside(entry.name));
   const manifest = findManifest(zip.entries);
   const unpacked = await zip.unpack([manifest], progress.part(0.6, 0.65));
-  const file = unpacked.get(manifest);
+  const file = unpacked.get(manifest)?.file;
   if (!file) {
     throw refusals.unreadableManifest();
   }

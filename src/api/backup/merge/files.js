@@ -74,9 +74,9 @@ export default class FileMerge {
     untaggedName(row) === untaggedName(own) &&
     !this.unlikePairs.has(`${row.filePath} ${own.filePath}`);
 
-  async findSource(row, unpacked) {
-    let isHeld =
-      unpacked && (await isWhole({file: unpacked, size: row.bytes}, row));
+  async findSource(row, located) {
+    const unpacked = located?.file;
+    let isHeld = located && (await isWhole(located, row));
     let stored;
     for (const own of this.wholeNamesakesOf(row)) {
       const {file, size} = this.listed.get(own.filePath);
