@@ -56,7 +56,7 @@ function Parts({uri, frame, parts, room}) {
 /** It has its height before its picture, so that no field moves under a finger. */
 const Preview = observer(function Preview({encoding}) {
   const {accent} = usePalette();
-  const window = useWindowDimensions();
+  const screen = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const {
     preview_uri: uri,
@@ -64,9 +64,9 @@ const Preview = observer(function Preview({encoding}) {
     parts,
     failure,
   } = encoding;
-  const widest = Math.min(window.width, SIZES.column) - 2 * SIZES.gutter;
+  const widest = Math.min(screen.width, SIZES.column) - 2 * SIZES.gutter;
   const height = Math.min(
-    window.height * HEIGHT_SHARE,
+    screen.height * HEIGHT_SHARE,
     (widest * frame.h) / frame.w,
   );
   const isReady = Boolean(uri && parts && width);
