@@ -10,7 +10,7 @@ import {
 import {Linking} from 'react-native';
 import Repository from '../../src/api/archive/Repository';
 import ItemRow from '../../src/components/cells/item_row';
-import {openLink} from '../../src/components/items/open_link';
+import {attemptOpening} from '../../src/components/sheets/ask';
 import {present} from '../../src/components/sheets/present';
 import Archive from '../../src/stores/Archive';
 import {formatDate, formatMoment} from '../../src/utils/format';
@@ -29,6 +29,8 @@ beforeEach(async () => {
   present.mockClear();
   Linking.openURL.mockReset().mockResolvedValue(true);
 });
+
+const openLink = item => attemptOpening(Archive.openLink(item));
 
 async function showRow(item, props) {
   render(<ItemRow item={item} search="" onOpen={openLink} {...props} />);

@@ -64,22 +64,3 @@ export const SIZES = {
 export const BAR_TEXT_SCALE = 1.5;
 
 export const OPACITY = {pressed: 0.6, disabled: 0.35};
-
-/** The palette in React Navigation's terms. A weight would lose the font. */
-export const navigationTheme = palette => ({
-  dark: palette.is_dark,
-  colors: {
-    primary: palette.accent,
-    background: palette.background,
-    card: palette.bar,
-    text: palette.text,
-    border: palette.divider,
-    notification: palette.danger,
-  },
-  fonts: {
-    regular: {fontFamily: FONTS.regular},
-    medium: {fontFamily: FONTS.regular},
-    bold: {fontFamily: FONTS.bold},
-    heavy: {fontFamily: FONTS.bold},
-  },
-});

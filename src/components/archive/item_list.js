@@ -10,7 +10,7 @@ import ItemRow from '../cells/item_row';
 import ItemTile, {TILE_MARGIN} from '../cells/item_tile';
 import Button from '../controls/button';
 import {FullNotice} from '../controls/notice';
-import {openLink} from '../items/open_link';
+import {attemptOpening} from '../sheets/ask';
 import {ADD_BUTTON_ROOM} from './add_button';
 import EmptyArchive from './empty_archive';
 
@@ -100,7 +100,7 @@ export default observer(function ItemList() {
   const open = useCallback(
     item =>
       item.link
-        ? openLink(item)
+        ? attemptOpening(Archive.openLink(item))
         : navigation.navigate('Viewer', {itemId: item.id}),
     [navigation],
   );

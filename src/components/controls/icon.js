@@ -20,7 +20,6 @@ import Image from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Info from 'lucide-react-native/icons/info';
 import Link from 'lucide-react-native/icons/link';
-import Lock from 'lucide-react-native/icons/lock';
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -62,7 +61,6 @@ const GLYPHS = {
   highlighter: Highlighter,
   image: Image,
   link: Link,
-  lock: Lock,
   missingImage: ImageOff,
   more: Ellipsis,
   move: FolderInput,

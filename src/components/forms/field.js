@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {SIZES} from '../../utils/theme';
 import Label from '../controls/label';
+import usePalette from '../controls/use_palette';
 import {useKeepInView} from './form_scroll';
 
 /** The box around a field's value. `fill` names a colour of the palette. */
@@ -14,6 +15,12 @@ export function boxStyle(palette, {fill = 'input', error, isFocused}) {
       borderColor: error ? palette.danger : edge,
     },
   ];
+}
+
+/** That box, around anything else. Rows of controls bring their own padding. */
+export function Box({hasControls, style, ...props}) {
+  const look = boxStyle(usePalette(), {});
+  return <View style={[look, hasControls && styles.flush, style]} {...props} />;
 }
 
 /** A refusal. It is also spoken, since iOS has no live regions. */
@@ -31,8 +38,15 @@ export function ErrorText({message, style}) {
   ) : null;
 }
 
-/** A label, a control and its error. The form shows it while focused or refused. */
-export default function Field({label, error, isFocused, refusal, children}) {
+/** A label, a control, and its hint or error. The form shows it while focused or refused. */
+export default function Field({
+  label,
+  hint,
+  error,
+  isFocused,
+  refusal,
+  children,
+}) {
   const onLayout = useKeepInView({isFocused, refusal});
   return (
     <View style={styles.field} onLayout={onLayout}>
@@ -40,6 +54,11 @@ export default function Field({label, error, isFocused, refusal, children}) {
         {label}
       </Label>
       {children}
+      {hint && (
+        <Label size="small" tone="muted">
+          {hint}
+        </Label>
+      )}
       <ErrorText message={error} />
     </View>
   );
@@ -53,5 +72,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: SIZES.radius,
   },
+  flush: {paddingHorizontal: 0, paddingVertical: 0},
   field: {gap: 6},
 });

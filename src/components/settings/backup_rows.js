@@ -1,12 +1,11 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useCallback} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Backup from '../../stores/Backup';
 import MenuRow from '../cells/menu_row';
-import Label from '../controls/label';
 import usePalette from '../controls/use_palette';
-import Field, {boxStyle} from '../forms/field';
+import Field, {Box} from '../forms/field';
 import {backUp, restoreBackup} from './backup_actions';
 import {describeRestored, describeSaved, describeUnsaved} from './backup_words';
 
@@ -20,8 +19,10 @@ export default observer(function BackupRows() {
   useFocusEffect(useCallback(() => () => Backup.forgetResults(), []));
 
   return (
-    <Field label="Backup">
-      <View aria-live="polite" style={[boxStyle(palette, {}), styles.box]}>
+    <Field
+      label="Backup"
+      hint="The file is not encrypted, and goes wherever you put it. Anyone who has it can see your images, links and notes.">
+      <Box hasControls aria-live="polite">
         <MenuRow
           icon={saved ? iconOf(!describeUnsaved(saved)) : 'backUp'}
           label="Back up"
@@ -43,16 +44,11 @@ export default observer(function BackupRows() {
           style={[styles.second, {borderColor: palette.divider}]}
           onPress={restoreBackup}
         />
-      </View>
-      <Label size="small" tone="muted">
-        The file is not encrypted, and goes wherever you put it. Anyone who has
-        it can see your images, links and notes.
-      </Label>
+      </Box>
     </Field>
   );
 });
 
 const styles = StyleSheet.create({
-  box: {paddingHorizontal: 0, paddingVertical: 0},
   second: {borderTopWidth: StyleSheet.hairlineWidth},
 });

@@ -1,28 +1,25 @@
 import {observer} from 'mobx-react-lite';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {clamp} from '../../canvas/geometry/rect';
 import Settings from '../../stores/Settings';
 import {HIGHEST_QUALITY, LOWEST_QUALITY} from '../../utils/quality';
 import Label from '../controls/label';
-import usePalette from '../controls/use_palette';
-import Field, {boxStyle} from '../forms/field';
+import Field, {Box} from '../forms/field';
 import IconButton from '../header/icon_button';
 
 const STEP = 5;
+const HINT = `From ${LOWEST_QUALITY}, the smallest files, to ${HIGHEST_QUALITY}, which loses nothing. It applies to images saved from now on.`;
 
 export default observer(function QualityStepper({onChange}) {
-  const palette = usePalette();
   const value = Settings.webpQuality;
   // From the store, since a second tap may come before the next render.
   const stepBy = step =>
     onChange(
-      Math.min(
-        HIGHEST_QUALITY,
-        Math.max(LOWEST_QUALITY, Settings.webpQuality + step),
-      ),
+      clamp(Settings.webpQuality + step, LOWEST_QUALITY, HIGHEST_QUALITY),
     );
   return (
-    <Field label="WEBP quality">
-      <View style={[boxStyle(palette, {}), styles.box]}>
+    <Field label="WEBP quality" hint={HINT}>
+      <Box hasControls style={styles.row}>
         <IconButton
           icon="subtract"
           label="Lower the quality"
@@ -42,21 +39,15 @@ export default observer(function QualityStepper({onChange}) {
           canRepeat
           onPress={() => stepBy(STEP)}
         />
-      </View>
-      <Label size="small" tone="muted">
-        From {LOWEST_QUALITY}, the smallest files, to {HIGHEST_QUALITY}, which
-        loses nothing. It applies to images saved from now on.
-      </Label>
+      </Box>
     </Field>
   );
 });
 
 const styles = StyleSheet.create({
-  box: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: 0,
-    paddingVertical: 0,
   },
 });

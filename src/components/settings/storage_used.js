@@ -1,14 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
 import Archive from '../../stores/Archive';
 import Settings from '../../stores/Settings';
 import {formatBytes, formatNumber} from '../../utils/format';
 import FactRow from '../cells/fact_row';
 import MenuRow from '../cells/menu_row';
-import usePalette from '../controls/use_palette';
-import Field, {boxStyle} from '../forms/field';
+import Field, {Box} from '../forms/field';
 import {attempt, confirmDelete} from '../sheets/ask';
 
 const confirmRemoval = () =>
@@ -22,7 +20,6 @@ const confirmRemoval = () =>
   });
 
 export default observer(function StorageUsed() {
-  const palette = usePalette();
   const {usage} = Settings;
   const isFocused = useIsFocused();
   const {revision} = Archive;
@@ -34,7 +31,7 @@ export default observer(function StorageUsed() {
 
   return (
     <Field label="Storage used">
-      <View testID="storage-used" style={boxStyle(palette, {})}>
+      <Box testID="storage-used">
         {usage && (
           <>
             <FactRow name="Total" value={formatBytes(usage.bytes)} />
@@ -42,9 +39,9 @@ export default observer(function StorageUsed() {
             <FactRow name="Links" value={formatNumber(usage.links)} />
           </>
         )}
-      </View>
+      </Box>
       {usage && usage.setAsideBytes !== null && (
-        <View style={[boxStyle(palette, {}), styles.box]}>
+        <Box hasControls>
           <MenuRow
             icon="delete"
             kind="danger"
@@ -53,12 +50,8 @@ export default observer(function StorageUsed() {
             testID="remove-set-aside"
             onPress={confirmRemoval}
           />
-        </View>
+        </Box>
       )}
     </Field>
   );
-});
-
-const styles = StyleSheet.create({
-  box: {paddingHorizontal: 0, paddingVertical: 0},
 });

@@ -55,3 +55,6 @@ export const confirmDiscard = message =>
  * `refusalFor(id)` (why a row cannot be chosen) and `canCreate`.
  */
 export const pickCategory = options => present('category-picker', options);
+
+export const attemptOpening = opening =>
+  attempt('The link could not be opened', opening);

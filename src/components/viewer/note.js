@@ -9,7 +9,7 @@ import Icon from '../controls/icon';
 import Label from '../controls/label';
 import {takeTap} from '../controls/tap_shield';
 import Tappable from '../controls/tappable';
-import {attempt} from '../sheets/ask';
+import {attemptOpening} from '../sheets/ask';
 
 // An open note takes no more of the screen's height, and scrolls.
 const NOTE_MAX_SHARE = 0.4;
@@ -73,11 +73,7 @@ function withLinks(note, open) {
         key={start}
         role="link"
         style={styles.link}
-        onPress={event =>
-          takeTap(event, () =>
-            attempt('The link could not be opened', open(url)),
-          )
-        }>
+        onPress={event => takeTap(event, () => attemptOpening(open(url)))}>
         {note.slice(start, end)}
       </Text>,
       note.slice(end, addresses[index + 1]?.start),

@@ -1,20 +1,51 @@
 import {useIsFocused} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
+import {View} from 'react-native';
+import FactRow from '../../components/cells/fact_row';
 import {WholePicture} from '../../components/cells/item_picture';
 import Button from '../../components/controls/button';
 import FormScroll, {FormPicture} from '../../components/forms/form_scroll';
 import Page from '../../components/frame/page';
 import {BackArrow} from '../../components/header/header_bar';
 import IconButton from '../../components/header/icon_button';
-import ItemFacts from '../../components/items/item_facts';
 import ItemFields from '../../components/items/item_fields';
-import {openLink} from '../../components/items/open_link';
 import SaveButton from '../../components/items/save_button';
 import {useEdit} from '../../components/items/use_edit';
 import {useItem} from '../../components/items/use_item';
 import ShareButton from '../../components/sharing/share_button';
-import {confirmDeleteItem} from '../../components/sheets/ask';
+import {attemptOpening, confirmDeleteItem} from '../../components/sheets/ask';
+import {formatBytes, formatMoment, formatSize} from '../../utils/format';
+import {isolate} from '../../utils/isolate';
+
+/** What cannot be edited. A link's facts are those of the address on show. */
+const ItemFacts = observer(function ItemFacts({item, draft}) {
+  const {image, link, createdAt} = item;
+  const shown = draft.link;
+  const lastOpenedAt =
+    draft.last_opened_at ?? (shown?.url === link?.url && item.lastOpenedAt);
+  return (
+    <View>
+      {image && (
+        <>
+          <FactRow name="Format" value={image.format.toUpperCase()} />
+          <FactRow name="File size" value={formatBytes(image.bytes)} />
+          <FactRow name="Dimensions" value={formatSize(image)} />
+        </>
+      )}
+      {link && (
+        <>
+          <FactRow name="Domain" value={isolate(shown?.domain ?? '—')} />
+          <FactRow
+            name="Last opened"
+            value={lastOpenedAt ? formatMoment(lastOpenedAt) : 'Never'}
+          />
+        </>
+      )}
+      <FactRow name="Saved" value={formatMoment(createdAt)} />
+    </View>
+  );
+});
 
 export default observer(function Detail() {
   const edit = useEdit();
@@ -65,7 +96,7 @@ export default observer(function Detail() {
             icon="open"
             label="Open in browser"
             testID="open-link"
-            onPress={() => openLink(item, edit.draft)}
+            onPress={() => attemptOpening(edit.draft.openLink(item))}
           />
         )}
         <ItemFields edit={edit} />

@@ -1,9 +1,7 @@
 import {observer} from 'mobx-react-lite';
-import {View} from 'react-native';
 import Label from '../../components/controls/label';
-import usePalette from '../../components/controls/use_palette';
 import CategoryField from '../../components/forms/category_field';
-import Field, {boxStyle} from '../../components/forms/field';
+import Field, {Box} from '../../components/forms/field';
 import FormScroll from '../../components/forms/form_scroll';
 import Page from '../../components/frame/page';
 import BackupRows from '../../components/settings/backup_rows';
@@ -14,21 +12,6 @@ import Settings from '../../stores/Settings';
 
 const change = values =>
   attempt('The setting was not remembered', Settings.change(values));
-
-function PrivacyStatement() {
-  return (
-    <Field label="Privacy">
-      <View testID="privacy" style={boxStyle(usePalette(), {})}>
-        <Label bold>Everything stays on this device</Label>
-        <Label>
-          The app sends and collects nothing. Items leave only when you share or
-          back up. With no backup, uninstalling the app or losing the phone
-          loses them.
-        </Label>
-      </View>
-    </Field>
-  );
-}
 
 export default observer(function SettingsTab() {
   return (
@@ -44,7 +27,16 @@ export default observer(function SettingsTab() {
         />
         <StorageUsed />
         <BackupRows />
-        <PrivacyStatement />
+        <Field label="Privacy">
+          <Box testID="privacy">
+            <Label bold>Everything stays on this device</Label>
+            <Label>
+              The app sends and collects nothing. Items leave only when you
+              share or back up. With no backup, uninstalling the app or losing
+              the phone loses them.
+            </Label>
+          </Box>
+        </Field>
       </FormScroll>
     </Page>
   );

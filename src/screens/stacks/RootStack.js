@@ -1,4 +1,5 @@
 import {
+  DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
@@ -6,7 +7,6 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {raiseShield, useBackShield} from '../../components/controls/tap_shield';
 import usePalette from '../../components/controls/use_palette';
 import ErrorBoundary from '../../components/frame/error_boundary';
-import {navigationTheme} from '../../utils/theme';
 import Editor from '../editor/Editor';
 import Detail from '../items/Detail';
 import Save from '../items/Save';
@@ -26,7 +26,9 @@ const guardScreen = ({children, navigation}) => (
 );
 
 export default function RootStack() {
-  const theme = navigationTheme(usePalette());
+  const {is_dark: dark, background} = usePalette();
+  // The bars are our own, so a navigator paints only the ground.
+  const colors = {...DefaultTheme.colors, background, card: background};
   const navigation = useNavigationContainerRef();
   useEditRoutes(navigation);
   useBackShield();
@@ -35,7 +37,7 @@ export default function RootStack() {
   return (
     <NavigationContainer
       ref={navigation}
-      theme={theme}
+      theme={{...DefaultTheme, dark, colors}}
       documentTitle={{enabled: false}}
       onStateChange={raiseShield}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
