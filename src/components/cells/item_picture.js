@@ -1,5 +1,11 @@
 import {useEffect, useMemo, useState} from 'react';
-import {Image, Platform, StyleSheet, View} from 'react-native';
+import {
+  Image,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   thumbnailAreaOf,
   thumbnailPositionOf,
@@ -74,7 +80,8 @@ export default function ItemPicture({image, ratio, style}) {
 export function WholePicture({image}) {
   const {w, h} = thumbnailAreaOf(image);
   const ratio = Math.max(FLATTEST, Math.min(h / w, image.height / image.width));
-  const width = WHOLE_SIDE / Math.max(1, ratio);
+  const side = Math.min(WHOLE_SIDE, useWindowDimensions().height / 3);
+  const width = side / Math.max(1, ratio);
   return <ItemPicture image={image} ratio={ratio} style={{width}} />;
 }
 

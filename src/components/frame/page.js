@@ -47,5 +47,12 @@ export default function Page({title, left, right, bars, footer, children}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  actions: {gap: 8, paddingHorizontal: SIZES.gutter, paddingVertical: 8},
+  actions: {
+    width: '100%',
+    maxWidth: SIZES.column,
+    alignSelf: 'center',
+    gap: 8,
+    paddingHorizontal: SIZES.gutter,
+    paddingVertical: 8,
+  },
 });
