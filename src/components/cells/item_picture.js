@@ -25,9 +25,6 @@ export function useStoredUri(path) {
   const [answer, setAnswer] = useState(null);
 
   useEffect(() => {
-    if (!request.path) {
-      return;
-    }
     let isWanted = true;
     const loan = Archive.openImageUri(request.path).catch(() => null);
     loan.then(file => isWanted && file && setAnswer({request, uri: file.uri}));
@@ -69,7 +66,6 @@ export default function ItemPicture({image, ratio, style}) {
         source={uri ? {uri} : undefined}
         resizeMode="contain"
         fadeDuration={0}
-        testID="thumbnail"
         style={[styles.image, placeIn(ratio, image)]}
       />
     </View>
