@@ -112,6 +112,7 @@ function playersFor(canvas, model) {
   function travel(direction) {
     canvas.press(direction);
     model[direction]();
+    canvas.wait(scene.steps.length > 0 ? 500 : 0);
   }
 
   /** A change of the crop under a finger ends its action there, and keeps it. */
@@ -158,12 +159,13 @@ function playersFor(canvas, model) {
     },
     erase({at, ...ending}) {
       // Off the pixel grid, so that no gap is exactly the eraser's reach.
-      const finger = onImage(at).map(value => value + 0.123);
+      const finger = onImage(at).map(value => Math.abs(value - 0.123));
       const [tip, reach] = [inImage(finger), 12 / scene.view.scale];
       canvas.press('chooseTool', 'eraser');
       canvas.down(finger);
+      const hit = model.now().marks.filter(mark => gapTo(mark, tip) <= reach);
       endGesture(finger, ending, () => {
-        const marks = model.now().marks.filter(m => gapTo(m, tip) > reach);
+        const marks = model.now().marks.filter(mark => !hit.includes(mark));
         if (marks.length < model.now().marks.length) {
           model.step({marks});
         }
