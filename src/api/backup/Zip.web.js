@@ -20,6 +20,7 @@ const READABLE_METHODS = [0, 8, 9];
 configure({useWebWorkers: false, maxWorkers: FILES_AT_ONCE});
 
 const BLOCK_BYTES = 2 ** 21;
+const LONGEST_ZIP_HEADER = 1000;
 
 /**
  * Reads a file for zip.js a block at a time. Its own reader asks the browser
@@ -52,8 +53,9 @@ class BlockReader extends Reader {
       this.blocks.delete(this.blocks.keys().next().value);
     }
     const block = await this.blocks.get(start);
-    // A copy, since zip.js keeps parts of headers and they would hold the block.
-    return block.slice(offset - start, offset - start + length);
+    const bytes = block.subarray(offset - start, offset - start + length);
+    // zip.js keeps parts of headers, which as views would hold the whole block.
+    return length > LONGEST_ZIP_HEADER ? bytes : bytes.slice();
   }
 }
 
