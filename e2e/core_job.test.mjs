@@ -148,6 +148,7 @@ test('after Edit again there is one item, and its row and the Viewer show the ne
   await chooseWidth(app, 16);
   await canvas.swipe(upright(canvas, 195));
   await saveEdit(app, {});
+  await app.tap('back');
 
   assert.equal((await storedFiles(app)).size, 2);
   assert.equal(await named(app, 'item-row', 'First').count(), 1);

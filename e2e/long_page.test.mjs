@@ -168,6 +168,7 @@ test('a 1290×30000 page is one item, from import to restore', async t => {
   });
 
   await t.test('a backup brings it whole to a fresh install', async () => {
+    await app.tap('back');
     await app.tap('tab-settings');
     const zip = await backUp(app);
     const fresh = await openApp(t);

@@ -58,12 +58,15 @@ export async function fillIn(app, {path, ...texts}) {
   }
 }
 
-/** Fills the open Save sheet, saves, and waits for the row in Archive. */
+/** Fills the open Save sheet, saves, and waits for the row, or for the Viewer after Replace. */
 export async function fileAs(app, fields) {
   await fillIn(app, fields);
   const title = await app.byId('field-title').inputValue();
   await app.tap('save');
-  await named(app, 'item-row', title).first().waitFor();
+  await named(app, 'item-row', title)
+    .or(app.byId('edit-again'))
+    .first()
+    .waitFor();
 }
 
 export async function startLink(app) {
