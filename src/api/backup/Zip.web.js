@@ -8,14 +8,16 @@ import {
   ZipReader,
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
-import {FILES_AT_ONCE, forEachFile} from '../../utils/queue';
+import {buf as crc32} from 'crc-32';
+import {createQueue, FILES_AT_ONCE, forEachFile} from '../../utils/queue';
 import {HEADER_BYTES} from '../archive/image_check';
 import Disk from '../disk/Disk';
 import {MANIFEST_NAME} from './format';
 import {notUtf8, unlistable} from './refusals';
 
-// Stored, Deflate and Deflate64.
-const READABLE_METHODS = [0, 8, 9];
+const STORED = 0;
+// With Deflate and Deflate64.
+const READABLE_METHODS = [STORED, 8, 9];
 
 configure({useWebWorkers: false, maxWorkers: FILES_AT_ONCE});
 
@@ -59,6 +61,10 @@ class BlockReader extends Reader {
   }
 }
 
+// zip.js takes longer to set up its streams for an entry than the disk takes to
+// write it. So for stored entries it is spared the checksums and the buffering.
+const checksumOf = bytes => new Uint32Array([crc32(bytes)])[0];
+
 /** The browser keeps a large Blob on disk, so the zip is never all in memory. */
 async function pack({manifest, files}, progress) {
   const writer = new ZipWriter(new BlobWriter('application/zip'), {
@@ -66,30 +72,59 @@ async function pack({manifest, files}, progress) {
     dataDescriptor: false,
   });
   await writer.add(MANIFEST_NAME, new BlobReader(new Blob(manifest)));
+  const inTurn = createQueue();
   await forEachFile(files, async ({name, file}, index) => {
     progress.reach(index / files.length);
     const bytes = new Uint8Array(await file.arrayBuffer());
-    await writer.add(name, new Uint8ArrayReader(bytes));
+    await inTurn(() =>
+      writer.add(name, new Uint8ArrayReader(bytes), {
+        passThrough: true,
+        compressionMethod: STORED,
+        uncompressedSize: bytes.length,
+        crc32: checksumOf(bytes),
+      }),
+    );
   });
   return writer.close();
 }
 
-/** A DOMException comes from the disk, and any other error from the zip. */
-const unpackOne = ({source}) =>
-  source.getData(new Uint8ArrayWriter(), {checkCrc32: true}).then(
-    bytes => ({
-      file: new Blob([bytes]),
-      size: bytes.length,
-      header: String.fromCharCode(...bytes.subarray(0, HEADER_BYTES)),
-    }),
-    error => (error instanceof DOMException ? Promise.reject(error) : null),
-  );
+/** Its `file` is its part of the zip. It is null if the checksum differs. */
+async function readStored(reader, entry) {
+  await entry.getData(null, {checkOverlappingEntryOnly: true});
+  const start = entry.localDirectory.dataOffset;
+  const bytes = await reader.readUint8Array(start, entry.uncompressedSize);
+  const file = reader.file.slice(start, start + bytes.length);
+  return checksumOf(bytes) === entry.crc32 ? {bytes, file} : null;
+}
 
-async function unpack(entries, progress) {
+async function inflate(entry) {
+  const bytes = await entry.getData(new Uint8ArrayWriter(), {checkCrc32: true});
+  return {bytes, file: new Blob([bytes])};
+}
+
+/** A DOMException comes from the disk, and any other error from the zip. */
+async function unpackOne(reader, entry) {
+  const read = await (
+    entry.compressionMethod === STORED
+      ? readStored(reader, entry)
+      : inflate(entry)
+  ).catch(error =>
+    error instanceof DOMException ? Promise.reject(error) : null,
+  );
+  return (
+    read && {
+      file: read.file,
+      size: read.bytes.length,
+      header: String.fromCharCode(...read.bytes.subarray(0, HEADER_BYTES)),
+    }
+  );
+}
+
+async function unpack(reader, entries, progress) {
   const unpacked = new Map();
   await forEachFile(entries, async (entry, index) => {
     progress.reach(index / entries.length);
-    unpacked.set(entry, await unpackOne(entry));
+    unpacked.set(entry, await unpackOne(reader, entry.source));
   });
   return unpacked;
 }
@@ -104,11 +139,10 @@ async function readText(file) {
 }
 
 async function open(file) {
+  const reader = new BlockReader(file);
   // Paths are judged by the rules that the phones share.
-  const reader = new ZipReader(new BlockReader(file), {
-    filenameValidation: 'tolerant',
-  });
-  const listed = await reader.getEntries().catch(async cause => {
+  const zip = new ZipReader(reader, {filenameValidation: 'tolerant'});
+  const listed = await zip.getEntries().catch(async cause => {
     throw unlistable(await file.slice(0, 4).text(), cause);
   });
   const entries = listed.map(entry => ({
@@ -119,7 +153,7 @@ async function open(file) {
     isReadable: READABLE_METHODS.includes(entry.compressionMethod),
     source: entry,
   }));
-  return {entries, unpack};
+  return {entries, unpack: (...args) => unpack(reader, ...args)};
 }
 
 // Nothing is staged on the disk.
