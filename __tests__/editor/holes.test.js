@@ -1,8 +1,10 @@
 // A download that was never finished can have its full size, and zeros inside.
 import {fileOf, importFile, storedPixels} from './support';
+import {AlphaType, Skia} from '@shopify/react-native-skia';
 import {Buffer} from 'node:buffer';
 import {crc32, deflateSync} from 'node:zlib';
 import {prepare} from '../../src/api/intake/prepare';
+import {JOBS, PIXEL_FORMAT} from '../../src/api/pixels/jobs';
 import {be32, join} from '../intake/files';
 
 jest.mock('@bam.tech/react-native-image-resizer', () => ({}));
@@ -52,4 +54,23 @@ test('one that is meant to end clear is saved on white', async () => {
   expect(data.some((value, index) => index % 4 === 3 && value < 255)).toBe(
     false,
   );
+});
+
+// As a file whose rows run from the bottom, in passes, or turned, would leave it.
+test.each([
+  ['no row', () => false],
+  ['the top rows', (x, y) => y < 9],
+  ['every second row', (x, y) => y % 2 === 0],
+  ['the first columns', x => x < 9],
+])('an opaque image that lacks %s is kept only if whole', (_, isLost) => {
+  const pixels = new Uint32Array(SIDE * SIDE).map((zero, at) =>
+    isLost(at % SIDE, Math.floor(at / SIDE)) ? 0 : 0xff000000,
+  );
+  const image = Skia.Image.MakeImage(
+    {...PIXEL_FORMAT, alphaType: AlphaType.Opaque, width: SIDE, height: SIDE},
+    Skia.Data.fromBytes(new Uint8Array(pixels.buffer)),
+    4 * SIDE,
+  );
+  const host = {Skia, sources: new Map(), decode: () => image};
+  expect(Boolean(JOBS.decode(host, 1, {}))).toBe(!pixels.includes(0));
 });

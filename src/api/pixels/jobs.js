@@ -1,6 +1,5 @@
 'worklet';
 
-import {BlendMode} from '@shopify/react-native-skia/lib/module/skia/types/Paint/BlendMode';
 import {ColorType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ColorType';
 import {AlphaType} from '@shopify/react-native-skia/lib/module/skia/types/Image/ImageFactory';
 import {
@@ -52,19 +51,29 @@ function rotateUpright(Skia, image, orientation) {
   });
 }
 
-/** Skia reports no error where a file stops decoding, and leaves the rest zeros. */
-function endsBlank(image) {
-  const row = {width: image.width(), height: 1, ...PIXEL_FORMAT};
-  return !image.readPixels(0, image.height() - 1, row).some(Boolean);
-}
+// Skia reports no error where a file stops decoding, and leaves the rest zeros.
 
-/** Null if the file is damaged. Only an image with transparency can end blank. */
+const pixelsOf = (image, x, y, width, height) =>
+  image.readPixels(x, y, {width, height, ...PIXEL_FORMAT});
+
+const lastRowOf = image =>
+  pixelsOf(image, 0, image.height() - 1, image.width(), 1);
+
+const lastColumnOf = image =>
+  pixelsOf(image, image.width() - 1, 0, 1, image.height());
+
+const hasClearPixel = pixels =>
+  new Uint32Array(new Uint8Array(pixels).buffer).includes(0);
+
+/** Whichever way a file's rows run, those that are lost cross one of these edges. */
+const hasHole = image =>
+  image.getImageInfo().alphaType === AlphaType.Opaque &&
+  [lastRowOf(image), lastColumnOf(image)].some(hasClearPixel);
+
+/** Null if the file is damaged. */
 function decodeWhole(host, file) {
   const image = host.decode(file);
-  if (
-    image?.getImageInfo().alphaType === AlphaType.Opaque &&
-    endsBlank(image)
-  ) {
+  if (image && hasHole(image)) {
     image.dispose();
     return null;
   }
@@ -77,7 +86,7 @@ function decode(host, id, {file, orientation}) {
   if (!image) {
     return null;
   }
-  const mayBeDamaged = endsBlank(image);
+  const mayBeDamaged = !lastRowOf(image).some(Boolean);
   const upright =
     orientation > 1
       ? withDisposal(image, () => rotateUpright(host.Skia, image, orientation))
@@ -117,8 +126,6 @@ function drawBand(host, id, {size, band, marks = [], savedScale = 1}) {
   if (image) {
     const source = placed(image, origin);
     drawFlattened(Skia, canvas, source, marks, piece, savedScale);
-    // A hole in an image that calls itself opaque replaces the white under it.
-    canvas.drawColor(Skia.Color('white'), BlendMode.DstOver);
   } else {
     canvas.clear(Skia.Color(LOST_PART_COLOR));
   }
