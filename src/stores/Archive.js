@@ -140,7 +140,6 @@ const Archive = types
 
       /** Shows a saved item in its category, without filters that hide it. */
       reveal: flow(function* (item) {
-        yield* noteChange();
         self.category_id = item.categoryId;
         if (self.type !== item.type) {
           self.type = null;
@@ -148,7 +147,11 @@ const Archive = types
         if (!(yield isFoundBy(item, self.search))) {
           self.search = '';
         }
-        yield* readListing({openAt: item});
+        // In turn, the list would wait for the screen to draw the new counts.
+        yield Promise.all([
+          flow(noteChange)(),
+          flow(readListing)({openAt: item}),
+        ]);
       }),
 
       itemChanged: flow(function* (item) {
