@@ -37,11 +37,11 @@ export function encodeOutput(
   const savedScale = isInParts ? scaleInParts(frame) : savedSize(frame).scale;
   const smallQuality = Math.min(quality, SMALL_MAX_QUALITY);
 
-  const draw = (job, area, sizeOf, fileQuality) =>
+  const draw = (job, area, sizeOf, fileQuality, more) =>
     source.draw(
       job,
       {area, ...sizeOf(area)},
-      {marks, savedScale, quality: fileQuality},
+      {marks, savedScale, quality: fileQuality, ...more},
       {signal},
     );
 
@@ -66,15 +66,18 @@ export function encodeOutput(
     return parts;
   }
 
-  /** It shows new strokes, or else what it showed, or covers, or the first content. */
+  // A thumbnail shows new strokes, or else what it showed, or covers.
+  const wasShown = shownSquare && overlaps(shownSquare, frame);
+  const toShow = [
+    markedRects({marks: marks.filter(mark => !isCover(mark)), frame}),
+    wasShown ? [intersection(shownSquare, frame)] : [],
+    inked,
+  ].find(rects => rects.length > 0);
+  // With none of those, a tall one shows the first content.
+  const findsRows = !toShow && frame.h > frame.w;
+
   async function encodeThumbnail(filledRows) {
-    const wasShown = shownSquare && overlaps(shownSquare, frame);
-    const rects = [
-      markedRects({marks: marks.filter(mark => !isCover(mark)), frame}),
-      wasShown ? [intersection(shownSquare, frame)] : [],
-      inked,
-      [firstFilledOf(frame, filledRows)],
-    ].find(each => each.length > 0);
+    const rects = findsRows ? [firstFilledOf(frame, filledRows)] : toShow;
     const {area, start} = planThumbnail(frame, rects);
     const {bytes} = await draw('encode', area, thumbnailSize, smallQuality);
     return {bytes, start: Math.floor(start * savedScale) || null};
@@ -82,7 +85,9 @@ export function encodeOutput(
 
   async function encodeImage() {
     const overviewQuality = needsOverview(frame) && smallQuality;
-    const preview = await draw('preview', frame, previewSize, overviewQuality);
+    const preview = await draw('preview', frame, previewSize, overviewQuality, {
+      findsRows,
+    });
     onPreview(preview.uri);
     const parts = await encodeParts();
     const thumbnail = await encodeThumbnail(preview.filledRows);

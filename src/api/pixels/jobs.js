@@ -161,13 +161,13 @@ const toFile = (host, image, {quality}) => ({
 const encode = (host, id, input) =>
   withDisposal(cut(host, id, input), image => toFile(host, image, input));
 
-/** A `uri` for the Save sheet, its `filledRows`, and given a quality, its `file`. */
+/** A `uri` for the Save sheet, and if asked for, its `filledRows` and its `file`. */
 const preview = (host, id, input) =>
   withDisposal(cut(host, id, input), image => {
     const base64 = image.encodeToBase64(ImageFormat.JPEG, PREVIEW_QUALITY);
     return {
       uri: `data:image/jpeg;base64,${base64}`,
-      filledRows: filledRowsOf(image),
+      filledRows: input.findsRows ? filledRowsOf(image) : null,
       file: input.quality ? toFile(host, image, input) : null,
     };
   });
