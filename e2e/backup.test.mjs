@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import {spawnSync} from 'node:child_process';
+import {randomBytes, randomUUID} from 'node:crypto';
 import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {crc32, deflateRawSync} from 'node:zlib';
 import {
-  TextWriter,
   Uint8ArrayReader,
   Uint8ArrayWriter,
   ZipReader,
@@ -24,21 +24,40 @@ after(() => rmSync(folder, {recursive: true}));
 const unzip = (...args) => spawnSync('unzip', args, {encoding: 'utf8'});
 const WITH_UNZIP = {skip: unzip('-v').error && 'unzip is not installed'};
 
-async function recordsOf(zip) {
+/** A zip's files, as a Map of their bytes by name. */
+async function filesOf(zip) {
   const reader = new ZipReader(new Uint8ArrayReader(new Uint8Array(zip)));
-  const [manifest] = await reader.getEntries();
-  const text = await manifest.getData(new TextWriter());
-  return {...JSON.parse(text), createdAt: null};
+  const files = new Map();
+  for (const entry of await reader.getEntries()) {
+    const bytes = await entry.getData(new Uint8ArrayWriter());
+    files.set(entry.filename, Buffer.from(bytes));
+  }
+  return files;
 }
 
-async function zipOf(manifest, options) {
+const recordsOf = async zip => ({
+  ...JSON.parse((await filesOf(zip)).get('backup.json')),
+  createdAt: null,
+});
+
+async function zipOf(manifest, options, files = []) {
   const zip = new ZipWriter(new Uint8ArrayWriter(), {useWebWorkers: false});
-  await zip.add(
-    'backup.json',
-    new Uint8ArrayReader(new Uint8Array(manifest)),
-    options,
-  );
+  for (const [name, bytes] of [['backup.json', manifest], ...files]) {
+    await zip.add(name, new Uint8ArrayReader(new Uint8Array(bytes)), options);
+  }
   return Buffer.from(await zip.close());
+}
+
+/** The same picture, with `length` random bytes in a chunk that decoders skip. */
+function padded(webp, length) {
+  const file = Buffer.concat([
+    webp,
+    Buffer.from('JUNK    '),
+    randomBytes(length),
+  ]);
+  file.writeUInt32LE(length, webp.length + 4);
+  file.writeUInt32LE(file.length - 8, 4);
+  return file;
 }
 
 test('a backup restores into a fresh install, with every row and file equal', async t => {
@@ -118,4 +137,37 @@ test('a bad file is refused with its cause, and a phone’s backup then restores
   await answer(app, 'restore-confirm');
   await app.byText('Added 3 items and 4 categories').waitFor();
   await expectRows(app, 'storage-used', [/Images 1 Links 2$/]);
+});
+
+test('a large backup restores byte for byte, and one changed byte costs one image', async t => {
+  const original = fixture('version_1/browser');
+  const [records, stored] = [
+    await recordsOf(original),
+    await filesOf(original),
+  ];
+  const item = records.items.find(({image}) => image);
+  const files = new Map();
+  const items = Array.from({length: 40}, (_, index) => {
+    const id = randomUUID();
+    const [filePath, thumbPath] = [`${id}.webp`, `${id}.thumb.webp`];
+    const file = padded(stored.get(item.image.filePath), 40000 * index);
+    files.set(filePath, file).set(thumbPath, stored.get(item.image.thumbPath));
+    const image = {...item.image, filePath, thumbPath, bytes: file.length};
+    return {...item, id, title: `Scan ${index}`, image};
+  });
+  const manifest = Buffer.from(JSON.stringify({...records, items}));
+  const zip = await zipOf(manifest, {level: 0}, files);
+  const harmed = items[30].image.filePath;
+  zip[zip.indexOf(files.get(harmed).subarray(-50))] += 1;
+  files.delete(harmed);
+
+  const app = await openApp(t);
+  await chooseBackup(app, zip, 'empty-restore');
+  await app.byText('Damaged in the backup (1)').waitFor();
+  await answer(app, 'restore-confirm');
+  await app.byId('item-row').first().waitFor();
+  await app.tap('tab-settings');
+  const restored = await filesOf(await backUp(app));
+  assert.equal(restored.size, 1 + files.size);
+  files.forEach((bytes, name) => assert.ok(restored.get(name).equals(bytes)));
 });

@@ -31,6 +31,12 @@ const runJob = ({signal, onProgress}, job) =>
     }
   });
 
+/** What only the reading needs, such as the zip's entries, ends with this call. */
+async function readAndPlan(file, isUnreadable, progress) {
+  const backup = await readBackup(file, progress.part(0, 0.3));
+  return planRestore(backup, isUnreadable, progress.part(0.3, 1));
+}
+
 export default {
   /** Resolves to what was saved, or to null if the user chose no place. */
   backUp: (settings, watcher) =>
@@ -50,13 +56,7 @@ export default {
    */
   restore: (file, watcher, {isUnreadable = false} = {}) =>
     runJob(watcher, async begin => {
-      const reading = begin('reading');
-      const backup = await readBackup(file, reading.part(0, 0.3));
-      const plan = await planRestore(
-        backup,
-        isUnreadable,
-        reading.part(0.3, 1),
-      );
+      const plan = await readAndPlan(file, isUnreadable, begin('reading'));
       const choice = await watcher.confirm(plan.offer);
       if (choice) {
         await restore(plan, choice, begin('restoring'));

@@ -21,8 +21,17 @@ const READABLE_METHODS = [STORED, 8, 9];
 
 configure({useWebWorkers: false, maxWorkers: FILES_AT_ONCE});
 
+const ENTRY_HEADER_BYTES = 30;
 const BLOCK_BYTES = 2 ** 21;
-const LONGEST_ZIP_HEADER = 1000;
+
+const bytesOf = async file => new Uint8Array(await file.arrayBuffer());
+
+// What the browser has read would otherwise wait for a full garbage collection.
+const free = reading =>
+  reading.then(
+    bytes => bytes.buffer.transfer(0),
+    () => {},
+  );
 
 /**
  * Reads a file for zip.js a block at a time. Its own reader asks the browser
@@ -37,27 +46,35 @@ class BlockReader extends Reader {
     this.size = file.size;
   }
 
-  async readRange(start, length) {
-    const range = this.file.slice(start, start + length);
-    return new Uint8Array(await range.arrayBuffer());
-  }
+  readRange = (start, length) =>
+    bytesOf(this.file.slice(start, start + length));
 
-  async readUint8Array(offset, length) {
-    const start = offset - (offset % BLOCK_BYTES);
-    if (offset + length > start + BLOCK_BYTES) {
-      return this.readRange(offset, length);
-    }
+  blockAt(start) {
     if (!this.blocks.has(start)) {
       this.blocks.set(start, this.readRange(start, BLOCK_BYTES));
     }
     // One for each file that is being read.
     if (this.blocks.size > FILES_AT_ONCE) {
-      this.blocks.delete(this.blocks.keys().next().value);
+      const [[oldest, block]] = this.blocks;
+      this.blocks.delete(oldest);
+      free(block);
     }
-    const block = await this.blocks.get(start);
-    const bytes = block.subarray(offset - start, offset - start + length);
-    // zip.js keeps parts of headers, which as views would hold the whole block.
-    return length > LONGEST_ZIP_HEADER ? bytes : bytes.slice();
+    return this.blocks.get(start);
+  }
+
+  /** Resolves to `look(bytes)`, which must not keep them. */
+  async lookAt(offset, length, look) {
+    const start = offset - (offset % BLOCK_BYTES);
+    if (offset + length > start + BLOCK_BYTES) {
+      const range = this.readRange(offset, length);
+      return range.then(look).finally(() => free(range));
+    }
+    const block = await this.blockAt(start);
+    return look(block.subarray(offset - start, offset - start + length));
+  }
+
+  readUint8Array(offset, length) {
+    return this.lookAt(offset, length, bytes => bytes.slice());
   }
 }
 
@@ -75,7 +92,7 @@ async function pack({manifest, files}, progress) {
   const inTurn = createQueue();
   await forEachFile(files, async ({name, file}, index) => {
     progress.reach(index / files.length);
-    const bytes = new Uint8Array(await file.arrayBuffer());
+    const bytes = await bytesOf(file);
     await inTurn(() =>
       writer.add(name, new Uint8ArrayReader(bytes), {
         passThrough: true,
@@ -88,71 +105,83 @@ async function pack({manifest, files}, progress) {
   return writer.close();
 }
 
+const describe = (file, bytes) => ({
+  file,
+  size: bytes.length,
+  header: String.fromCharCode(...bytes.subarray(0, HEADER_BYTES)),
+});
+
 /** Its `file` is its part of the zip. It is null if the checksum differs. */
-async function readStored(reader, entry) {
-  await entry.getData(null, {checkOverlappingEntryOnly: true});
-  const start = entry.localDirectory.dataOffset;
-  const bytes = await reader.readUint8Array(start, entry.uncompressedSize);
-  const file = reader.file.slice(start, start + bytes.length);
-  return checksumOf(bytes) === entry.crc32 ? {bytes, file} : null;
+async function readStored(reader, {offset, size, checksum}) {
+  // An entry's header ends with the lengths of the two fields that follow it.
+  const start = await reader.lookAt(offset, ENTRY_HEADER_BYTES, header => {
+    const lengths = new Uint16Array(header.slice(-4).buffer);
+    return offset + ENTRY_HEADER_BYTES + lengths[0] + lengths[1];
+  });
+  return reader.lookAt(start, size, bytes =>
+    checksumOf(bytes) === checksum
+      ? describe(reader.file.slice(start, start + bytes.length), bytes)
+      : null,
+  );
 }
 
 async function inflate(entry) {
   const bytes = await entry.getData(new Uint8ArrayWriter(), {checkCrc32: true});
-  return {bytes, file: new Blob([bytes])};
+  return describe(new Blob([bytes]), bytes);
 }
 
 /** A DOMException comes from the disk, and any other error from the zip. */
-async function unpackOne(reader, entry) {
-  const read = await (
-    entry.compressionMethod === STORED
-      ? readStored(reader, entry)
-      : inflate(entry)
+const unpackOne = (reader, entry) =>
+  (entry.compressed
+    ? inflate(entry.compressed)
+    : readStored(reader, entry)
   ).catch(error =>
     error instanceof DOMException ? Promise.reject(error) : null,
   );
-  return (
-    read && {
-      file: read.file,
-      size: read.bytes.length,
-      header: String.fromCharCode(...read.bytes.subarray(0, HEADER_BYTES)),
-    }
-  );
-}
 
 async function unpack(reader, entries, progress) {
   const unpacked = new Map();
   await forEachFile(entries, async (entry, index) => {
     progress.reach(index / entries.length);
-    unpacked.set(entry, await unpackOne(reader, entry.source));
+    unpacked.set(entry, await unpackOne(reader, entry));
   });
   return unpacked;
 }
 
 async function readText(file) {
-  const bytes = await file.arrayBuffer();
+  const reading = bytesOf(file);
+  const bytes = await reading;
   try {
     return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
   } catch (cause) {
     throw notUtf8(cause);
+  } finally {
+    free(reading);
   }
 }
+
+// zip.js's own entry takes 5 KB, so it is kept only where it has to inflate.
+const toEntry = entry => ({
+  name: entry.filename,
+  size: entry.uncompressedSize,
+  compressedSize: entry.compressedSize,
+  isEncrypted: entry.encrypted,
+  isReadable: READABLE_METHODS.includes(entry.compressionMethod),
+  offset: entry.offset,
+  checksum: entry.crc32,
+  compressed: entry.compressionMethod === STORED ? null : entry,
+});
 
 async function open(file) {
   const reader = new BlockReader(file);
   // Paths are judged by the rules that the phones share.
   const zip = new ZipReader(reader, {filenameValidation: 'tolerant'});
-  const listed = await zip.getEntries().catch(async cause => {
+  const entries = await Array.fromAsync(
+    zip.getEntriesGenerator(),
+    toEntry,
+  ).catch(async cause => {
     throw unlistable(await file.slice(0, 4).text(), cause);
   });
-  const entries = listed.map(entry => ({
-    name: entry.filename,
-    size: entry.uncompressedSize,
-    compressedSize: entry.compressedSize,
-    isEncrypted: entry.encrypted,
-    isReadable: READABLE_METHODS.includes(entry.compressionMethod),
-    source: entry,
-  }));
   return {entries, unpack: (...args) => unpack(reader, ...args)};
 }
 

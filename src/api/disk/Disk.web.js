@@ -43,8 +43,10 @@ async function bytesIn(folder) {
 
 async function copyIn(file, path) {
   const handle = await handleOf(path, {create: true});
-  // Piping closes the file, or aborts it on failure so that it can be removed.
-  await file.stream().pipeTo(await handle.createWritable());
+  const writable = await handle.createWritable();
+  // Written whole, its bytes stay out of the page's memory. A failure aborts it.
+  await writable.write(file);
+  await writable.close();
 }
 
 const write = (path, contents) => copyIn(new Blob([contents]), path);

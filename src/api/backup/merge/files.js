@@ -54,9 +54,9 @@ export default class FileMerge {
     const checkBatch = async (rows, _, part) => {
       const entries = rows.flatMap(({entry}) => entry ?? []);
       const unpacked = await backup.unpack(entries, part.part(0, 0.8));
-      await forEachFile(rows, (row, index) => {
+      await forEachFile(rows, ({entry, ...row}, index) => {
         part.part(0.8, 1).reach(index / rows.length);
-        return this.findSource(row, unpacked.get(row.entry));
+        return this.findSource(row, unpacked.get(entry));
       });
     };
     // In batches, so that the files that are here already never fill the disk.
