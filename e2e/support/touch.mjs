@@ -34,7 +34,11 @@ export async function stopClock(page) {
   return {
     async pass(ms) {
       await nextFrames(page);
-      await clock.evaluate((stopped, by) => (stopped.at += by), ms);
+      // The page's timers are real, and those that were due end before this one.
+      await clock.evaluate((stopped, by) => {
+        stopped.at += by;
+        return new Promise(resolve => window.setTimeout(resolve, by));
+      }, ms);
     },
     start: () =>
       clock.evaluate(({at, real}) => {

@@ -37,11 +37,11 @@ export function encodeOutput(
   const savedScale = isInParts ? scaleInParts(frame) : savedSize(frame).scale;
   const smallQuality = Math.min(quality, SMALL_MAX_QUALITY);
 
-  const draw = (job, area, sizeOf, fileQuality, more) =>
+  const draw = (job, area, sizeOf, input) =>
     source.draw(
       job,
       {area, ...sizeOf(area)},
-      {marks, savedScale, quality: fileQuality, ...more},
+      {marks, savedScale, ...input},
       {signal},
     );
 
@@ -60,7 +60,7 @@ export function encodeOutput(
     onCuts(planned.map(({area}) => area));
     const parts = [];
     for (const {area, stored} of planned) {
-      parts.push(stored ?? (await draw('encode', area, savedSize, quality)));
+      parts.push(stored ?? (await draw('encode', area, savedSize, {quality})));
       onPart(parts.length);
     }
     return parts;
@@ -79,13 +79,15 @@ export function encodeOutput(
   async function encodeThumbnail(filledRows) {
     const rects = findsRows ? [firstFilledOf(frame, filledRows)] : toShow;
     const {area, start} = planThumbnail(frame, rects);
-    const {bytes} = await draw('encode', area, thumbnailSize, smallQuality);
+    const {bytes} = await draw('encode', area, thumbnailSize, {
+      quality: smallQuality,
+    });
     return {bytes, start: Math.floor(start * savedScale) || null};
   }
 
   async function encodeImage() {
-    const overviewQuality = needsOverview(frame) && smallQuality;
-    const preview = await draw('preview', frame, previewSize, overviewQuality, {
+    const preview = await draw('preview', frame, previewSize, {
+      quality: needsOverview(frame) && smallQuality,
       findsRows,
     });
     onPreview(preview.uri);

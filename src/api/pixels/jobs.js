@@ -65,9 +65,11 @@ const lastColumnOf = image =>
 const hasClearPixel = pixels =>
   new Uint32Array(new Uint8Array(pixels).buffer).includes(0);
 
+const isOpaque = image => image.getImageInfo().alphaType === AlphaType.Opaque;
+
 /** Whichever way a file's rows run, those that are lost cross one of these edges. */
 const hasHole = image =>
-  image.getImageInfo().alphaType === AlphaType.Opaque &&
+  isOpaque(image) &&
   [lastRowOf(image), lastColumnOf(image)].some(hasClearPixel);
 
 /** Null if the file is damaged. */
@@ -86,7 +88,7 @@ function decode(host, id, {file, orientation}) {
   if (!image) {
     return null;
   }
-  const mayBeDamaged = !lastRowOf(image).some(Boolean);
+  const mayBeDamaged = !isOpaque(image) && !lastRowOf(image).some(Boolean);
   const upright =
     orientation > 1
       ? withDisposal(image, () => rotateUpright(host.Skia, image, orientation))
