@@ -1,5 +1,5 @@
 /**
- * Gives `enqueue(task)`, which runs tasks one at a time, in order, and settles
+ * Gives `inTurn(task)`, which runs tasks one at a time, in order, and settles
  * as its task does. A failure does not hold up the next task.
  */
 export function createQueue() {

@@ -39,7 +39,7 @@ const SETTINGS = [
 
 const sql = (statement, params = []) => Database.execute(statement, params);
 
-const enqueue = createQueue();
+const inTurn = createQueue();
 // While set, the database is left alone and every task fails with this.
 let refusal = new Problem('storage', 'The archive is not open.');
 let reportDamage = null;
@@ -121,7 +121,7 @@ async function connect(chooseFolder, onProgress) {
 
 /** Opens the archive in the folder that `chooseFolder` takes. */
 const openIn = (chooseFolder, onProgress = () => {}) =>
-  enqueue(async () => {
+  inTurn(async () => {
     try {
       await connect(chooseFolder, onProgress);
       refusal = null;
@@ -164,7 +164,7 @@ export async function setAside(fill) {
  * task that `readsDamage` runs on a database that is known to be damaged.
  */
 export const withLock = (task, {readsDamage} = {}) =>
-  enqueue(async () => {
+  inTurn(async () => {
     if (refusal && !(readsDamage && refusal.kind === 'damaged')) {
       throw refusal;
     }

@@ -10,11 +10,11 @@ import {readBackup} from './read_backup';
 import {planRestore, restore} from './restore';
 
 // Jobs and the sweep share the staging folder.
-const enqueue = createQueue();
+const inTurn = createQueue();
 
 /** Runs `job(begin)`, where `begin(stage)` gives that stage's progress. */
 const runJob = ({signal, onProgress}, job) =>
-  enqueue(async () => {
+  inTurn(async () => {
     function begin(stage) {
       const progress = trackProgress(signal, share => onProgress(stage, share));
       progress.reach(0);
@@ -65,5 +65,5 @@ export default {
     }).finally(() => Dialogs.releaseFile(file)),
 
   /** Removes what a killed job left. Never rejects. */
-  sweep: () => enqueue(Zip.clearStaging),
+  sweep: () => inTurn(Zip.clearStaging),
 };

@@ -15,7 +15,7 @@ import ShareIn from './ShareIn';
 import {check, prepare} from './prepare';
 import {discard, keep, recordOfShare, restore, writeRecord} from './records';
 import {
-  enqueue,
+  inTurn,
   newPath,
   readJson,
   removeEdit,
@@ -96,7 +96,7 @@ async function takeSource(record, source) {
  * records. One that fails has a `problem`, and costs only itself.
  */
 const receive = (sources, category) =>
-  enqueue(async () => {
+  inTurn(async () => {
     const records = sources.map(({name, share, isLink}, index) => ({
       id: uuid.v4(),
       form: share || isLink ? 'link' : 'image',
@@ -112,7 +112,7 @@ const receive = (sources, category) =>
     for (const [index, record] of records.entries()) {
       results.push(await takeSource(record, sources[index]));
     }
-    enqueue(() => removeEdit(listId));
+    inTurn(() => removeEdit(listId));
     return results;
   });
 

@@ -6,7 +6,7 @@ import {createQueue} from '../../utils/queue';
 import {absolutePath, copyToCache, filesAt} from '../disk/Disk';
 
 // One collection at a time, or two would list the same file.
-const enqueue = createQueue();
+const inTurn = createQueue();
 
 async function load(address) {
   // With a path, another app could point us at our own private files.
@@ -45,7 +45,7 @@ export default {
   /** Gives `take` the shared sources in order. Returns how to stop. */
   subscribe(take) {
     const collect = () =>
-      enqueue(async () =>
+      inTurn(async () =>
         take([...(await leftovers()), ...(await takeIntent())]),
       );
 

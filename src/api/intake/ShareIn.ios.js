@@ -10,7 +10,7 @@ const LOOK_EVERY_MS = 2000;
 const NOTE = '.note';
 
 // One collection at a time, or two would list the same file.
-const enqueue = createQueue();
+const inTurn = createQueue();
 
 const listInbox = async () =>
   filesAt(`${await groupFolder(appGroup)}/SharedImages`);
@@ -45,7 +45,7 @@ export default {
     let known = [];
 
     const collect = ({onlyNew}) =>
-      enqueue(async () => {
+      inTurn(async () => {
         try {
           const inbox = await listInbox();
           const files = inbox.filter(file => !onlyNew || !known.includes(file));

@@ -11,7 +11,7 @@
 import {fieldsOfShare} from '../../utils/message';
 import Disk from '../disk/Disk';
 import {
-  enqueue,
+  inTurn,
   list,
   readJson,
   removeAll,
@@ -45,7 +45,7 @@ export function keep(record) {
   const isQueued = unwritten.has(record.id);
   unwritten.set(record.id, record);
   if (!isQueued) {
-    enqueue(() => {
+    inTurn(() => {
       const latest = unwritten.get(record.id);
       unwritten.delete(record.id);
       return latest && writeRecord(latest);
@@ -56,7 +56,7 @@ export function keep(record) {
 /** Never rejects: at worst the edit is offered once more. */
 export function discard({id}) {
   unwritten.delete(id);
-  return enqueue(() => removeEdit(id));
+  return inTurn(() => removeEdit(id));
 }
 
 async function readRecord({path}) {
@@ -77,7 +77,7 @@ const wholeOnes = async reads =>
  * was lost on its way in has no `file`.
  */
 export const restore = () =>
-  enqueue(async () => {
+  inTurn(async () => {
     const files = await list();
     const ofKind = (kind, id) =>
       files.filter(file => file.kind === kind && (!id || file.id === id));

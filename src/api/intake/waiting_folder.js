@@ -8,7 +8,7 @@ const FOLDER = 'waiting';
 let lastTime = 0;
 
 /** One change at a time, so no text is written after its edit has gone. */
-export const enqueue = createQueue();
+export const inTurn = createQueue();
 
 export async function newPath(id, kind) {
   await Disk.makeFolder(FOLDER);

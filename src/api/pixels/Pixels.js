@@ -6,7 +6,7 @@ import {countParts} from '../../canvas/output/plan';
 import {shownSquareOf, thumbnailAreaOf} from '../../canvas/output/thumbnail';
 import {overviewOf} from '../../canvas/photo/tile_grid';
 import {isLasting} from '../../utils/open_failure';
-import Source, {enqueue} from './Source';
+import Source, {inTurn} from './Source';
 import {lostPart} from '../../utils/stored_problems';
 import {encodeOutput} from './encode_output';
 import {openInkPainter} from './ink_painter';
@@ -180,7 +180,7 @@ async function encodeFile(locate, {quality, signal}) {
 }
 
 /** See jobs.js. */
-const convert = input => enqueue(() => runJob('convert', null, input));
+const convert = input => inTurn(() => runJob('convert', null, input));
 
 export default {
   open,

@@ -4,13 +4,13 @@ import {damagedImage} from '../../utils/import_problems';
 import {isLasting} from '../../utils/open_failure';
 import {createQueue} from '../../utils/queue';
 import {damagedFile, lostPart} from '../../utils/stored_problems';
-import {currentThread, isCurrent, runJob} from './thread';
+import {currentThread, isRunning, runJob} from './thread';
 
 // A screen can show two parts, and the reader may go back to the one before.
 const MAX_DECODED_PARTS = 3;
 
 /** Runs the background's tasks one at a time, in order. */
-export const enqueue = createQueue();
+export const inTurn = createQueue();
 let lastId = 0;
 
 /**
@@ -56,7 +56,7 @@ export default class Source {
   async measure() {
     const [part] = this.parts;
     const located = await part.locate();
-    const size = await enqueue(() => this.decode(part, located));
+    const size = await inTurn(() => this.decode(part, located));
     part.area = rectOf(size);
     this.divisor = located.divisor ?? 1;
     return size;
@@ -69,7 +69,7 @@ export default class Source {
   draw(job, piece, input, {signal, onLostPart} = {}) {
     const size = {width: piece.width, height: piece.height};
     const bands = bandsOf(piece, this.parts);
-    return enqueue(async () => {
+    return inTurn(async () => {
       let result;
       for (const [index, {part, ...rows}] of bands.entries()) {
         stopIfCancelled(signal, this.closing.signal);
@@ -90,9 +90,9 @@ export default class Source {
 
   close() {
     this.closing.abort();
-    return enqueue(async () => {
+    return inTurn(async () => {
       for (const {id} of [this, ...this.decoded]) {
-        if (isCurrent(this.thread)) {
+        if (isRunning(this.thread)) {
           // A thread that fails here is given up, which frees the pixels too.
           await runJob('free', id).catch(() => {});
         }
@@ -101,7 +101,7 @@ export default class Source {
   }
 
   async hold(part) {
-    if (!isCurrent(this.thread)) {
+    if (!isRunning(this.thread)) {
       this.thread = currentThread();
       this.decoded = [];
     }

@@ -1,8 +1,8 @@
 import {createQueue} from '../../utils/queue';
 import {inkThread} from './thread';
 
-const {currentThread, runJob, isCurrent} = inkThread;
-const enqueue = createQueue();
+const {currentThread, runJob, isRunning} = inkThread;
+const inTurn = createQueue();
 let lastId = 0;
 
 /** Paints one canvas's ink in the background: see canvas/ink/repaint.js. */
@@ -13,7 +13,7 @@ export function openInkPainter() {
   let holder = null;
 
   async function attempt(job) {
-    const changes = isCurrent(holder) ? job.changes : told.flat();
+    const changes = isRunning(holder) ? job.changes : told.flat();
     const images = await runJob('paintInk', id, {...job, changes});
     holder = currentThread();
     return images;
@@ -22,13 +22,13 @@ export function openInkPainter() {
   return {
     /** A job that fails is tried once more, on a fresh thread. */
     paint: job =>
-      enqueue(() => {
+      inTurn(() => {
         told.push(job.changes);
         return attempt(job).catch(() => attempt(job));
       }),
 
     // A thread that fails here is given up, which frees the pixels too.
     close: () =>
-      enqueue(() => isCurrent(holder) && runJob('free', id)).catch(() => {}),
+      inTurn(() => isRunning(holder) && runJob('free', id)).catch(() => {}),
   };
 }

@@ -18,12 +18,12 @@ function createThread(threadName) {
     }
   }
 
-  const isCurrent = thread => thread !== null && thread === current;
-  return {currentThread, runJob, isCurrent};
+  const isRunning = thread => thread !== null && thread === current;
+  return {currentThread, runJob, isRunning};
 }
 
 /** The thread that holds the sources, and runs jobs.js. */
-export const {currentThread, runJob, isCurrent} = createThread('pixels');
+export const {currentThread, runJob, isRunning} = createThread('pixels');
 
 /** Paints ink, which could not wait seconds for a decode or an encode. */
 export const inkThread = createThread('ink');

@@ -9,7 +9,7 @@ const MODELS = ['detector', 'recogniser'];
 const OPTIONS = {intraOpNumThreads: 1, enableMemPattern: false};
 
 // A stopped runtime may still be loading from the files that the next one needs.
-const enqueue = createQueue();
+const inTurn = createQueue();
 let library = null;
 
 function loadLibrary() {
@@ -23,7 +23,7 @@ function loadLibrary() {
 /** Loads the models. They hold their memory until `stop`. */
 export function startRuntime() {
   const sessions = {};
-  const ready = enqueue(async () => {
+  const ready = inTurn(async () => {
     const {InferenceSession} = loadLibrary();
     for (const model of MODELS) {
       // By path, since the library drops the options of a model in a buffer.
@@ -46,7 +46,7 @@ export function startRuntime() {
     },
 
     stop: () =>
-      enqueue(() =>
+      inTurn(() =>
         Promise.allSettled(Object.values(sessions).map(each => each.release())),
       ),
   };

@@ -21,7 +21,7 @@ const SETBACKS = 'readingSetbacks';
 const MOST_SETBACKS = 3;
 const REST_MS = 7 * 24 * 60 * 60 * 1000;
 
-const enqueue = createQueue();
+const inTurn = createQueue();
 /** The bands read so far of the picture that was last begun. */
 let progress = null;
 
@@ -109,7 +109,7 @@ export default {
    * Rejects with a Problem when it is aborted, or when nothing can be read.
    */
   readWaiting: options =>
-    enqueue(() => readWaiting(options)).catch(async error => {
+    inTurn(() => readWaiting(options)).catch(async error => {
       throw await toProblem(error);
     }),
 };

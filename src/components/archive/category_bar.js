@@ -15,24 +15,24 @@ const TOP = {id: null, name: 'All'};
 const Breadcrumb = ({path}) => (
   <View testID="breadcrumb" style={styles.path}>
     {[TOP, ...path].map(({id, name}, index) => {
-      const isCurrent = index === path.length;
+      const isOnShow = index === path.length;
       return (
         <Tappable
           key={id}
           aria-label={id ? name : 'All categories'}
-          aria-selected={isCurrent}
+          aria-selected={isOnShow}
           testID="crumb"
           style={styles.crumb}
           onPress={() => Archive.show({category_id: id})}>
           <Label
-            bold={isCurrent}
-            tone={isCurrent ? 'text' : 'muted'}
+            bold={isOnShow}
+            tone={isOnShow ? 'text' : 'muted'}
             numberOfLines={1}
             inBar
-            style={isCurrent ? styles.current : styles.above}>
+            style={isOnShow ? styles.current : styles.above}>
             {name}
           </Label>
-          {!isCurrent && <Icon name="forward" size={16} tone="muted" />}
+          {!isOnShow && <Icon name="forward" size={16} tone="muted" />}
         </Tappable>
       );
     })}

@@ -11,13 +11,13 @@ export function useItem(id) {
   const {revision} = Archive;
 
   useEffect(() => {
-    let isCurrent = true;
+    let isWanted = true;
     Archive.findItem(id).then(
-      found => isCurrent && setRead({item: found}),
-      failure => isCurrent && setRead({error: failure}),
+      found => isWanted && setRead({item: found}),
+      failure => isWanted && setRead({error: failure}),
     );
     return () => {
-      isCurrent = false;
+      isWanted = false;
     };
   }, [id, revision]);
 

@@ -16,13 +16,13 @@ function TabBar({state, navigation}) {
   return (
     <View role="tablist" style={[useBottomBarStyle(), styles.bar]}>
       {state.routes.map(({key, name}, index) => {
-        const isCurrent = index === state.index;
+        const isOnShow = index === state.index;
         const id = name.toLowerCase();
         return (
           <Tappable
             key={key}
             role="tab"
-            aria-selected={isCurrent}
+            aria-selected={isOnShow}
             testID={`tab-${id}`}
             style={styles.tab}
             canRepeat
@@ -34,11 +34,11 @@ function TabBar({state, navigation}) {
               });
               navigation.navigate(name);
             }}>
-            <Icon name={id} size={24} tone={isCurrent ? 'accent' : 'muted'} />
+            <Icon name={id} size={24} tone={isOnShow ? 'accent' : 'muted'} />
             <Label
               size="tiny"
-              bold={isCurrent}
-              tone={isCurrent ? 'text' : 'muted'}
+              bold={isOnShow}
+              tone={isOnShow ? 'text' : 'muted'}
               inBar>
               {name}
             </Label>

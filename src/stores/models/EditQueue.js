@@ -1,12 +1,12 @@
 import {types} from 'mobx-state-tree';
 import {draftSnapshot, startingCategory} from './draft_snapshot';
-import Edit from './Edit';
+import ItemEdit from './ItemEdit';
 import EditSession from './EditSession';
 
 /** A waiting edit, from a record and the stored `item` that it names, if any. */
 export function createEdit(record) {
   const {id, form, item, focus, file, origin, isLent, marked} = record;
-  return (form === 'image' ? EditSession : Edit).create({
+  return (form === 'image' ? EditSession : ItemEdit).create({
     id,
     form,
     item,

@@ -6,12 +6,12 @@ import Pixels from '../../api/pixels/Pixels';
 import {rectOf} from '../../canvas/geometry/rect';
 import {failureOf} from '../../utils/open_failure';
 import Settings from '../Settings';
-import Edit from './Edit';
+import ItemEdit from './ItemEdit';
 import Encoding from './Encoding';
 import Markup from './Markup';
 
 /** An edit with an image: its pixels, its marks and its encoding. */
-const EditSession = Edit.named('EditSession')
+const EditSession = ItemEdit.named('EditSession')
   .props({
     markup: types.maybe(Markup),
     encoding: types.optional(Encoding, {}),

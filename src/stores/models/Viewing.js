@@ -53,7 +53,7 @@ const Viewing = types
   }))
   .actions(self => {
     // Each move starts from where the last one ended, however slow the list is.
-    const enqueue = createQueue();
+    const inTurn = createQueue();
 
     function openThumbnails(beside) {
       self.beside = beside;
@@ -69,7 +69,7 @@ const Viewing = types
 
     /** Resolves to whether `choose({previous, next})` gave an image to go to. */
     const move = (choose, swipes = 0) =>
-      enqueue(async () => {
+      inTurn(async () => {
         const item = choose(await Archive.findNeighbours(self.item_id));
         self.arriveAt(item, swipes);
         return Boolean(item);

@@ -19,8 +19,8 @@ const NEXT_STATES = {
 };
 
 /** One form's life, from its arrival until it is saved, discarded or put off. */
-const Edit = types
-  .model('Edit', {
+const ItemEdit = types
+  .model('ItemEdit', {
     /** A new item takes this id, by which a later launch knows that it was saved. */
     id: types.optional(types.string, () => uuid.v4()),
     form: types.enumeration(['image', 'link', 'details']),
@@ -173,4 +173,4 @@ const Edit = types
     };
   });
 
-export default Edit;
+export default ItemEdit;
