@@ -66,6 +66,14 @@ describe('while the tabs are on show', () => {
     await when(() => Archive.rows.length === 2);
     expect(query('SELECT 1 FROM ImageWords WHERE failures')).toEqual([]);
   });
+
+  test('reading waits while the list scrolls, and then goes on', async () => {
+    const scrolling = setInterval(Reading.noteScroll, 20);
+    await new Promise(resolve => setTimeout(resolve, 1500));
+    clearInterval(scrolling);
+    expect(countOf('rawPixels')).toBe(0);
+    await when(() => Archive.rows.length === 2);
+  });
 });
 
 describe('a match in a picture', () => {

@@ -1,4 +1,4 @@
-import {reaction} from 'mobx';
+import {reaction, when} from 'mobx';
 import {flow, types} from 'mobx-state-tree';
 import {AppState} from 'react-native';
 import Repository from '../api/archive/Repository';
@@ -9,17 +9,21 @@ import Editor from './Editor';
 // Long enough for the list to settle, and for a hurried person to move on.
 const START_DELAY_MS = 800;
 
+// Longer than the gap between two swipes.
+const SCROLL_REST_MS = 500;
+
 const isInFront = state => state !== 'background' && state !== 'inactive';
 
 /** Has the words in saved images read, whenever nothing else needs their pixels. */
 const Reading = types
-  .model('Reading', {waiting_count: 0, is_in_front: true})
+  .model('Reading', {waiting_count: 0, is_in_front: true, is_scrolling: false})
   .volatile(() => ({
     /** Why no picture can be read, or null. */
     problem: null,
     /** Aborts the reading under way. */
     stopping: null,
     timer: null,
+    scroll_timer: null,
   }))
   .views(self => ({
     get may_read() {
@@ -47,6 +51,17 @@ const Reading = types
       self.is_in_front = isInFront(state);
     },
 
+    /** A moving list needs the processor. Reading keeps its models, and waits. */
+    noteScroll() {
+      self.is_scrolling = true;
+      clearTimeout(self.scroll_timer);
+      self.scroll_timer = setTimeout(self.noteRest, SCROLL_REST_MS);
+    },
+
+    noteRest() {
+      self.is_scrolling = false;
+    },
+
     resume() {
       self.stopping ??= new AbortController();
       clearTimeout(self.timer);
@@ -68,7 +83,11 @@ const Reading = types
     readWaiting: flow(function* () {
       const {signal} = self.stopping;
       try {
-        yield Words.readWaiting({signal, onRead: self.takeRead});
+        yield Words.readWaiting({
+          signal,
+          giveWay: () => when(() => !self.is_scrolling),
+          onRead: self.takeRead,
+        });
         self.problem = null;
       } catch (problem) {
         self.problem = signal.aborted ? self.problem : problem;

@@ -43,10 +43,11 @@ async function assertNotResting() {
   }
 }
 
-async function wordsIn({files, image}, runtime, signal) {
+async function wordsIn({files, image}, runtime, {signal, giveWay}) {
   progress = progress?.files === files ? progress : {files, bands: []};
   const source = Pixels.openRaw(image, Repository);
   async function infer(model, piece) {
+    await giveWay?.();
     const pixels = await source.pixelsOf(piece, signal);
     stopIfCancelled(signal);
     const dims = [1, piece.height, piece.width, 4];
@@ -58,7 +59,7 @@ async function wordsIn({files, image}, runtime, signal) {
   return arrange(lines, image);
 }
 
-async function readWaiting({signal, onRead}) {
+async function readWaiting({signal, giveWay, onRead}) {
   let runtime = null;
 
   /** Resolves to its item, or to null if no words were stored. */
@@ -67,7 +68,7 @@ async function readWaiting({signal, onRead}) {
     await unlessCancelled(runtime.ready, signal);
     let words;
     try {
-      words = await wordsIn(picture, runtime, signal);
+      words = await wordsIn(picture, runtime, {signal, giveWay});
     } catch (error) {
       stopIfCancelled(signal);
       if (isLasting(error)) {
@@ -105,7 +106,8 @@ async function readWaiting({signal, onRead}) {
 export default {
   /**
    * Reads every picture that waits, the newest first, and then frees its memory.
-   * After each it awaits `onRead(item)`, with null if no words were stored.
+   * It awaits `giveWay()` before each run of a model, and `onRead(item)` after
+   * each picture, with null if no words were stored.
    * Rejects with a Problem when it is aborted, or when nothing can be read.
    */
   readWaiting: options =>

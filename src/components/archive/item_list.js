@@ -5,6 +5,7 @@ import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Archive from '../../stores/Archive';
 import Editor from '../../stores/Editor';
+import Reading from '../../stores/Reading';
 import {SIZES} from '../../utils/theme';
 import ItemRow from '../cells/item_row';
 import ItemTile, {TILE_MARGIN} from '../cells/item_tile';
@@ -148,6 +149,7 @@ export default observer(function ItemList() {
       testID="item-list"
       contentContainerStyle={isGrid ? styles.grid : styles.rows}
       onLayout={fitColumns}
+      onScroll={Reading.noteScroll}
       onEndReached={Archive.readNextPage}
       onEndReachedThreshold={3}
     />
