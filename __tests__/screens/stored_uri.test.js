@@ -3,8 +3,10 @@ import {act, renderHook} from '@testing-library/react-native';
 import Repository from '../../src/api/archive/Repository';
 import {useStoredUri} from '../../src/components/cells/item_picture';
 
+const nextFrame = () => act(() => new Promise(requestAnimationFrame));
+
 /** Renders the hook as a recycled row does. The test answers each loan. */
-function renderRow(firstPath) {
+async function renderRow(firstPath) {
   const loans = {};
   const released = [];
   const shown = [];
@@ -23,14 +25,19 @@ function renderRow(firstPath) {
     },
     {initialProps: firstPath},
   );
-  return {...row, loans, released, shown};
+  async function recycle(path) {
+    row.rerender(path);
+    await nextFrame();
+  }
+  await nextFrame();
+  return {...row, recycle, loans, released, shown};
 }
 
 test('a recycled row never shows another item’s thumbnail', async () => {
-  const {loans, rerender, result, shown} = renderRow('a');
+  const {loans, recycle, result, shown} = await renderRow('a');
   await act(async () => loans.a.grant());
-  rerender('slow');
-  rerender('c');
+  await recycle('slow');
+  await recycle('c');
   await act(async () => loans.c.grant());
   await act(async () => loans.slow.grant());
 
@@ -41,10 +48,10 @@ test('a recycled row never shows another item’s thumbnail', async () => {
 });
 
 test('every address is released, and never shown afterwards', async () => {
-  const {loans, released, rerender, result, unmount} = renderRow('a');
+  const {loans, released, recycle, result, unmount} = await renderRow('a');
   await act(async () => loans.a.grant());
-  rerender('late');
-  rerender('a');
+  await recycle('late');
+  await recycle('a');
   expect(result.current).toBeNull();
 
   unmount();
@@ -53,7 +60,18 @@ test('every address is released, and never shown afterwards', async () => {
 });
 
 test('a missing file gives no address', async () => {
-  const {loans, result} = renderRow('gone');
+  const {loans, result} = await renderRow('gone');
   await act(async () => loans.gone.reject(new Error('Image file not found')));
   expect(result.current).toBeNull();
+});
+
+test('a picture is opened a frame after its row is drawn, unless the row has moved on', async () => {
+  const {loans, rerender} = await renderRow('a');
+  rerender('passed');
+  rerender('c');
+  await Promise.resolve();
+  expect(Object.keys(loans)).toEqual(['a']);
+
+  await nextFrame();
+  expect(Object.keys(loans)).toEqual(['a', 'c']);
 });

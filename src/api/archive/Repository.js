@@ -58,9 +58,8 @@ async function sweep() {
     throw await toProblem(error);
   });
   const strays = await withLock(async sql => {
-    const named = new Set(await items.allPaths(sql));
-    const unnamed = listed.filter(
-      path => !named.has(path) && !imageFiles.isBeingSaved(path),
+    const unnamed = (await items.unnamedAmong(sql, listed)).filter(
+      path => !imageFiles.isBeingSaved(path),
     );
     // In a damaged database, they may belong to rows that cannot be read.
     if (unnamed.length > 0 && !(await isIntact(sql))) {

@@ -153,19 +153,27 @@ export async function noteOpened(sql, id) {
   await sql('UPDATE Item SET lastOpenedAt = ? WHERE id = ?', [Date.now(), id]);
 }
 
-async function pathsWhere(sql, condition, params) {
+const FILES = `(
+  SELECT itemId, filePath AS path FROM ImagePart
+  UNION ALL SELECT itemId, thumbPath FROM ImageAsset
+  UNION ALL SELECT itemId, overviewPath FROM ImageAsset WHERE overviewPath NOT NULL
+)`;
+
+async function selectPaths(sql, source, params) {
   const [{paths}] = await sql(
-    `SELECT json_group_array(path) AS paths FROM (
-      SELECT itemId, filePath AS path FROM ImagePart
-      UNION ALL SELECT itemId, thumbPath FROM ImageAsset
-      UNION ALL SELECT itemId, overviewPath FROM ImageAsset
-    ) WHERE path NOT NULL AND ${condition}`,
+    `SELECT json_group_array(path) AS paths FROM ${source}`,
     params,
   );
   return JSON.parse(paths);
 }
 
-export const allPaths = sql => pathsWhere(sql, 'TRUE');
+/** Those of `paths` that no row names. SQLite compares them, so no frame waits. */
+export const unnamedAmong = (sql, paths) =>
+  selectPaths(
+    sql,
+    `(SELECT value AS path FROM json_each(?) EXCEPT SELECT path FROM ${FILES})`,
+    [JSON.stringify(paths)],
+  );
 
 // Any number of ids as one value. Those that are gone are passed over.
 const IDS = '(SELECT value FROM json_each(?1))';
@@ -185,7 +193,11 @@ export async function moveItems(sql, ids, categoryId) {
 /** Resolves to the `count` of items, and the `paths` of the files that they had. */
 export async function deleteItems(sql, ids) {
   const params = [JSON.stringify(ids)];
-  const paths = await pathsWhere(sql, `itemId IN ${IDS}`, params);
+  const paths = await selectPaths(
+    sql,
+    `${FILES} WHERE itemId IN ${IDS}`,
+    params,
+  );
   await sql(`DELETE FROM Item WHERE id IN ${IDS}`, params);
   return {count: await countChanged(sql), paths};
 }

@@ -78,7 +78,7 @@ export function Caption({item, date, place, size, ...props}) {
       {item.displacement && (
         <Label size={size} bold>{`${REMARKS[item.displacement]} · `}</Label>
       )}
-      <Text>{marked(date)}</Text>
+      {marked(date)}
       {place && ` · ${place}`}
     </Label>
   );

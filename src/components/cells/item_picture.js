@@ -26,11 +26,14 @@ export function useStoredUri(path) {
 
   useEffect(() => {
     let isWanted = true;
-    const loan = Archive.openImageUri(request.path).catch(() => null);
+    // A cell's words take one frame and its picture the next, so neither is long.
+    const loan = new Promise(requestAnimationFrame)
+      .then(() => isWanted && Archive.openImageUri(request.path))
+      .catch(() => null);
     loan.then(file => isWanted && file && setAnswer({request, uri: file.uri}));
     return () => {
       isWanted = false;
-      loan.then(file => file?.release());
+      loan.then(file => file && file.release());
     };
   }, [request]);
 
