@@ -14,7 +14,9 @@ const ORDERS = {
   title: {column: 'titleKey', direction: 'ASC', beyond: '>'},
 };
 
-const ofType = type => type && ['type = ?', [type]];
+/** All that a query asks of an item, where `match` is its search. */
+const filterOf = ({type, categoryId}, match) =>
+  allOf([type && ['type = ?', [type]], within(categoryId), match]);
 
 // The list is JSON, since a statement takes only so many values.
 const isIn = (column, list) => [
@@ -22,18 +24,16 @@ const isIn = (column, list) => [
   [list],
 ];
 
-/** A page of the items that meet `match`, found through `index`. */
-async function readPage(sql, query, {match, index}) {
-  const {categoryId, type, sort, after, limit = PAGE_LENGTH} = query;
+/** A page of the items that pass `filter`, found through `index`. */
+async function readPage(sql, query, filter, index) {
+  const {sort, after, limit = PAGE_LENGTH} = query;
   const {column, direction, beyond} = ORDERS[sort ?? 'new'];
   const [where, params] = allOf([
     after && [
       `${column} ${beyond}= ? AND (${column} <> ? OR serial > ?)`,
       [after.value, after.value, after.serial],
     ],
-    ofType(type),
-    within(categoryId),
-    match,
+    filter,
   ]);
   const order = `${column} ${direction}, serial`;
 
@@ -62,15 +62,13 @@ async function readPage(sql, query, {match, index}) {
  * a place in that index, not an offset, so saving or deleting shifts nothing.
  */
 export const listItems = (sql, query = {}) =>
-  readPage(sql, query, {match: conditionOf(query.search)});
+  readPage(sql, query, filterOf(query, conditionOf(query.search)));
 
 /** The ids of all that a query lists, or of those `among` some, in no order. */
-export async function listItemIds(sql, {categoryId, type, search, among}) {
+export async function listItemIds(sql, {among, ...query}) {
   const [where, params] = allOf([
     among && isIn('id', JSON.stringify(among)),
-    ofType(type),
-    within(categoryId),
-    conditionOf(search),
+    filterOf(query, conditionOf(query.search)),
   ]);
   const [{ids}] = await sql(
     `SELECT json_group_array(id) AS ids FROM Item WHERE ${where}`,
@@ -128,12 +126,10 @@ export async function findItems(sql, query) {
   if (listed === 0) {
     return {items: [], next: null, counts};
   }
-  const source = serials
-    ? {
-        match: isIn('serial', `[${serials}]`),
-        // To sort more than a page would read rows that may still be on disk.
-        index: listed <= PAGE_LENGTH ? 'NOT INDEXED' : undefined,
-      }
-    : {match};
-  return {...(await readPage(sql, query, source)), counts};
+  // To sort more than a page would read rows that may still be on disk.
+  const index = listed <= PAGE_LENGTH ? 'NOT INDEXED' : undefined;
+  const page = serials
+    ? readPage(sql, query, isIn('serial', `[${serials}]`), index)
+    : readPage(sql, query, filterOf(query, match));
+  return {...(await page), counts};
 }
