@@ -27,11 +27,15 @@ const BLOCK_BYTES = 2 ** 21;
 const bytesOf = async file => new Uint8Array(await file.arrayBuffer());
 
 // What the browser has read would otherwise wait for a full garbage collection.
-const free = reading =>
-  reading.then(
-    bytes => bytes.buffer.transfer(0),
-    () => {},
-  );
+const free = bytes => bytes.buffer.transfer(0);
+
+function lookOnce(bytes, look) {
+  try {
+    return look(bytes);
+  } finally {
+    free(bytes);
+  }
+}
 
 /**
  * Reads a file for zip.js a block at a time. Its own reader asks the browser
@@ -57,7 +61,8 @@ class BlockReader extends Reader {
     if (this.blocks.size > FILES_AT_ONCE) {
       const [[oldest, block]] = this.blocks;
       this.blocks.delete(oldest);
-      free(block);
+      // Whoever asked for a block that failed has been told.
+      block.then(free, () => {});
     }
     return this.blocks.get(start);
   }
@@ -66,8 +71,7 @@ class BlockReader extends Reader {
   async lookAt(offset, length, look) {
     const start = offset - (offset % BLOCK_BYTES);
     if (offset + length > start + BLOCK_BYTES) {
-      const range = this.readRange(offset, length);
-      return range.then(look).finally(() => free(range));
+      return lookOnce(await this.readRange(offset, length), look);
     }
     const block = await this.blockAt(start);
     return look(block.subarray(offset - start, offset - start + length));
@@ -148,17 +152,15 @@ async function unpack(reader, entries, progress) {
   return unpacked;
 }
 
-async function readText(file) {
-  const reading = bytesOf(file);
-  const bytes = await reading;
+function decode(bytes) {
   try {
     return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
   } catch (cause) {
     throw notUtf8(cause);
-  } finally {
-    free(reading);
   }
 }
+
+const readText = async file => lookOnce(await bytesOf(file), decode);
 
 // zip.js's own entry takes 5 KB, so it is kept only where it has to inflate.
 const toEntry = entry => ({
