@@ -199,8 +199,8 @@ test('a search finds a link by its path, and offers the categories that it names
   assert.equal(await app.byId('search').inputValue(), '');
 });
 
-test('two bars lie above the list, even in a search that a category narrows', async t => {
-  const app = await openApp(t);
+test('two bars lie above the list, even at 320 px in a search that a category narrows', async t => {
+  const app = await openApp(t, {viewport: {width: 320, height: 568}});
   await fillArchive(
     app,
     ['Work', 'Work > Admin', 'Home'],

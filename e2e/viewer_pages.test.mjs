@@ -93,6 +93,12 @@ test('swipes and buttons go through the images in the list’s order, and Back s
   await app.fingers.up();
   await titled(app, 'Green');
   await app.byText('2 of 3').waitFor();
+  const [previous, position, next] = await Promise.all(
+    ['previous', 'position', 'next'].map(id =>
+      app.byId(`viewer-${id}`).boundingBox(),
+    ),
+  );
+  assert.ok(previous.x < position.x && position.x < next.x);
   await until('Green', 'Green');
 
   await viewer.swipe(...pinch(viewer.middle, 100, 200, 3));

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Archive from '../../stores/Archive';
 import {BAR_TEXT_SCALE, SIZES} from '../../utils/theme';
 import Icon from '../controls/icon';
@@ -15,13 +15,17 @@ const TYPES = [
   {type: 'link', label: 'Links'},
 ];
 
+// About seven letters, at the usual size of text.
+const LEAST_SEARCH_WIDTH = 96;
+
 /** Once it has words, its icon gives them its room. */
 const SearchBox = observer(function SearchBox() {
   const {accent, input} = usePalette();
   const [isFocused, setFocused] = useState(false);
+  const scale = Math.min(useWindowDimensions().fontScale, BAR_TEXT_SCALE);
   const isEmpty = Archive.search === '';
   return (
-    <View style={[styles.box, !isEmpty && styles.filledBox]}>
+    <View style={[styles.box, {flexBasis: LEAST_SEARCH_WIDTH * scale}]}>
       <View
         style={[
           styles.pill,
@@ -51,6 +55,7 @@ const SearchBox = observer(function SearchBox() {
           tone="muted"
           label="Clear search"
           testID="search-clear"
+          style={styles.clear}
           onPress={() => Archive.show({search: ''})}
         />
       )}
@@ -88,8 +93,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SIZES.gutter,
   },
   types: {flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 4},
-  box: {flexGrow: 1, flexBasis: 96, flexDirection: 'row', alignItems: 'center'},
-  filledBox: {flexBasis: 136},
+  box: {flexGrow: 1, flexDirection: 'row', alignItems: 'center'},
   // As tall as a pill, behind a target as tall as a thumb.
   pill: {
     position: 'absolute',
@@ -107,9 +111,11 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: SIZES.target,
     paddingVertical: 0,
-    paddingLeft: 14,
+    paddingLeft: 12,
     paddingRight: 0,
     position: 'relative',
   },
   afterIcon: {paddingLeft: 32},
+  // The words may run up to its cross, which a small phone needs.
+  clear: {marginLeft: -14},
 });
