@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {openApp} from './support/app.mjs';
 import {importImage} from './support/editor.mjs';
+import {eventually} from './support/eventually.mjs';
 import {
   addLink,
   answer,
@@ -232,4 +233,14 @@ test('a new search starts at the top of the same list', async t => {
     assert.ok(await isInView(app, first));
     assert.ok(await list.evaluate(node => node.isConnected));
   }
+});
+
+test('fling after fling reaches the last of five pages', async t => {
+  const app = await openApp(t);
+  await fillArchive(app, ['Inbox'], numberedLinks(230, 'Inbox'));
+  const last = named(app, 'item-row', 'Link 230');
+  await eventually(async () => {
+    await app.fingers.swipe(line([195, 720], [195, 160], 3));
+    assert.equal(await last.count(), 1);
+  });
 });
