@@ -167,7 +167,7 @@ async function selectPaths(sql, source, params) {
   return JSON.parse(paths);
 }
 
-/** Those of `paths` that no row names. SQLite compares them, so no frame waits. */
+/** Those of `paths` that no row names. SQLite compares them, on its own thread. */
 export const unnamedAmong = (sql, paths) =>
   selectPaths(
     sql,

@@ -78,7 +78,8 @@ export function Caption({item, date, place, size, ...props}) {
       {item.displacement && (
         <Label size={size} bold>{`${REMARKS[item.displacement]} · `}</Label>
       )}
-      {marked(date)}
+      {/* A text of its own, since it may be the item’s title. */}
+      <Text>{marked(date)}</Text>
       {place && ` · ${place}`}
     </Label>
   );
